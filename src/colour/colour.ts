@@ -1,0 +1,49 @@
+/** A colour exactly as the user entered it. Every readout derives from it; none is stored. */
+export type Colour = RgbColour | HsiColour | CctColour;
+
+/** Rec.709 code values, 0–255. */
+export interface RgbColour {
+  model: 'rgb';
+  r: number;
+  g: number;
+  b: number;
+}
+
+/** Hue in degrees; saturation and intensity 0–1. */
+export interface HsiColour {
+  model: 'hsi';
+  hue: number;
+  saturation: number;
+  intensity: number;
+}
+
+export interface CctColour {
+  model: 'cct';
+  kelvin: number;
+  duv: number;
+  intensity: number;
+}
+
+export const PRIMARIES = ['709', 'P3', '2020'] as const;
+export type Primaries = (typeof PRIMARIES)[number];
+
+/** A colour outside these has no Kelvin. */
+export const KELVIN_LIMITS = { min: 1000, max: 20000 } as const;
+export const DUV_LIMIT = 0.05;
+
+export interface CurvePoint {
+  x: number;
+  y: number;
+}
+
+export type Triple = [number, number, number];
+
+export interface Grade {
+  exposure: number;
+  saturation: number;
+  lift: Triple;
+  gamma: Triple;
+  gain: Triple;
+  pan: number;
+  tilt: number;
+}

@@ -1,0 +1,45 @@
+import type { Fixture, Project } from './types';
+
+/**
+ * What an edit changed, small enough to cross to the show and the engine on every frame of a drag. Applying it keeps the
+ * identity of everything that it leaves alone, so both can skip work with `===`.
+ */
+export interface ProjectChange extends Partial<Omit<Project, 'fixtures'>> {
+  /** A new fixture whole, or the changed fields of a known one. */
+  fixtures?: (Partial<Fixture> & Pick<Fixture, 'id'>)[];
+  /** Every fixture's id, when any was added, removed or moved. */
+  order?: string[];
+}
+
+function changedFields<T extends object>(before: T, after: T): Partial<T> {
+  const fields: Partial<T> = {};
+  for (const key in after) if (before[key] !== after[key]) fields[key] = after[key];
+  return fields;
+}
+
+const byId = (fixtures: Fixture[]) => new Map(fixtures.map((fixture) => [fixture.id, fixture]));
+
+export function changeBetween(before: Project, after: Project): ProjectChange {
+  const { fixtures, ...sections } = changedFields(before, after);
+  const change: ProjectChange = sections;
+  if (!fixtures) return change;
+
+  const known = byId(before.fixtures);
+  change.fixtures = [];
+  for (const fixture of fixtures) {
+    const old = known.get(fixture.id);
+    if (old !== fixture) change.fixtures.push(old ? { ...changedFields(old, fixture), id: fixture.id } : fixture);
+  }
+  if (fixtures.length !== before.fixtures.length || fixtures.some(({ id }, at) => id !== before.fixtures[at]?.id)) {
+    change.order = fixtures.map(({ id }) => id);
+  }
+  return change;
+}
+
+export function applyChange(project: Project, { fixtures: changed, order, ...sections }: ProjectChange): Project {
+  if (!changed && !order) return { ...project, ...sections };
+  const known = byId(project.fixtures);
+  for (const fields of changed ?? []) known.set(fields.id, { ...known.get(fields.id), ...fields } as Fixture);
+  const fixtures = order ? order.flatMap((id) => known.get(id) ?? []) : [...known.values()];
+  return { ...project, ...sections, fixtures };
+}

@@ -1,0 +1,32 @@
+import { MAX_UNIVERSES } from './limits';
+
+export const PAID_TIERS = ['player', 'artist', 'show', 'pro'] as const;
+export const LICENCE_KINDS = ['quarter', 'year', 'lifetime'] as const;
+
+export type PaidTier = (typeof PAID_TIERS)[number];
+export type Tier = 'none' | PaidTier;
+export type LicenceKind = (typeof LICENCE_KINDS)[number];
+
+export interface Licence {
+  tier: Tier;
+  kind: LicenceKind;
+  expiresAt: string | null;
+  verifiedAt: string;
+}
+
+export const TIERS: Record<Tier, { name: string; universes: number }> = {
+  none: { name: 'No licence', universes: 0 },
+  player: { name: 'Player', universes: 2 },
+  artist: { name: 'Artist', universes: 8 },
+  show: { name: 'Show', universes: 20 },
+  pro: { name: 'Pro', universes: MAX_UNIVERSES },
+};
+
+/** The tier that a licence grants at `now`, in milliseconds since 1970. */
+export function tierAt(licence: Licence, now: number): Tier {
+  return licence.expiresAt !== null && Date.parse(licence.expiresAt) <= now ? 'none' : licence.tier;
+}
+
+export function tierLimitMessage(tier: Tier): string {
+  return `Tier allows ${TIERS[tier].universes} universes`;
+}

@@ -1,0 +1,90 @@
+import * as z from 'zod';
+
+import { MAX_CELLS, MAX_UNIVERSES, RANGES } from '../limits';
+import { parseTarget, TARGET_HINT } from '../target';
+import { colourSchema, gradeSchema, swatchSchema } from './colour';
+import { date, id, oneOf, wholeWithin } from './fields';
+import { fixtureSchema } from './fixture';
+import { profileSchema } from './profile';
+
+export const FORMAT_VERSION = 1;
+
+const optionalText = z.string().min(1).nullable().default(null);
+
+export const sourceSchema = z
+  .object({
+    id,
+    kind: oneOf(['video', 'camera', 'uvc', 'generator']).optional(),
+    videoUri: optionalText,
+    optimizedUri: optionalText,
+    /** The camera or capture device. Null takes the first of its kind. */
+    deviceId: optionalText,
+    generatorType: oneOf(['solid', 'colourBars', 'gradientSweep', 'chase', 'noiseFire', 'reactionDiffusion'])
+      .nullable()
+      .default(null),
+    params: z
+      .record(
+        z.string(),
+        z.union([z.number(), colourSchema, z.array(colourSchema)], {
+          error: 'must be a number, a colour or a list of colours',
+        }),
+      )
+      .default({}),
+    loop: z.boolean().default(true),
+  })
+  .transform((source) => ({ ...source, kind: source.kind ?? (source.generatorType ? 'generator' : 'video') }))
+  .refine((source) => source.kind !== 'video' || source.videoUri, { path: ['videoUri'], error: 'must name a clip' })
+  .refine((source) => source.kind !== 'generator' || source.generatorType, {
+    path: ['generatorType'],
+    error: 'must name a generator',
+  });
+
+export const outputSchema = z.object({
+  protocol: oneOf(['sacn', 'artnet', 'off']).default('sacn'),
+  iface: oneOf(['wifi', 'ethernet']).nullable().default(null),
+  ifaceName: optionalText,
+  targets: z.array(z.string().refine(parseTarget, TARGET_HINT)).default([]),
+  priority: wholeWithin(RANGES.priority).default(100),
+  fps: wholeWithin(RANGES.fps).default(RANGES.fps.max),
+  artnetFirstUniverse: z.literal([0, 1], { error: 'must be 0 or 1' }).default(0),
+  hdmiMode: oneOf(['off', 'mirror', 'clean']).default('off'),
+});
+
+export const inputSchema = z.object({
+  enabled: z.boolean().default(false),
+  protocol: oneOf(['sacn', 'artnet']).default('sacn'),
+  universe: wholeWithin(RANGES.universe).default(10),
+  startAddress: wholeWithin(RANGES.controlAddress).default(1),
+});
+
+export const mergeRuleSchema = z.object({
+  universe: wholeWithin(RANGES.universe),
+  mode: oneOf(['htp', 'ltp', 'off']).default('htp'),
+});
+
+export const projectSchema = z.object({
+  formatVersion: z.literal(FORMAT_VERSION).default(FORMAT_VERSION),
+  project: z
+    .object({
+      id,
+      name: z.string().default('Untitled'),
+      createdAt: date,
+      updatedAt: date,
+      fileUri: optionalText,
+      grade: gradeSchema.prefault({}),
+      swatches: z.array(swatchSchema).default([]),
+    })
+    .prefault({}),
+  source: sourceSchema.nullable().default(null),
+  fixtures: z.array(fixtureSchema).max(MAX_CELLS).default([]),
+  profiles: z.array(profileSchema).default([]),
+  output: outputSchema.prefault({}),
+  input: inputSchema.prefault({}),
+  mergeRules: z
+    .array(mergeRuleSchema)
+    .refine(
+      (rules) => rules.filter(({ mode }) => mode !== 'off').length <= MAX_UNIVERSES,
+      `can merge at most ${MAX_UNIVERSES} universes`,
+    )
+    .default([]),
+});

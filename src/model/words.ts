@@ -1,0 +1,12 @@
+import type { OutputConfig } from './types';
+
+export const PROTOCOL_NAMES: Record<OutputConfig['protocol'], string> = { sacn: 'sACN', artnet: 'Art-Net', off: 'Off' };
+
+/** "1 cell", "2,560 cells". */
+export const count = (number: number, noun: string): string =>
+  `${number.toLocaleString('en')} ${noun}${number === 1 ? '' : 's'}`;
+
+export function formatBytes(bytes: number): string {
+  if (bytes < 1e6) return `${Math.ceil(bytes / 1e3)} kB`;
+  return bytes < 1e9 ? `${(bytes / 1e6).toFixed(1)} MB` : `${(bytes / 1e9).toFixed(2)} GB`;
+}
