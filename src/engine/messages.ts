@@ -1,0 +1,86 @@
+import type { Grade } from '../colour/colour';
+import type { ProjectChange } from '../model/change';
+import type { Tier } from '../model/licence';
+import type { Project } from '../model/types';
+import type { Frame } from './frameSource';
+import type { NetworkView, SendResult, TransportHealth } from './transport';
+
+/** What the visible screens show live. Status needs no subscription. */
+export interface Watch {
+  cells: boolean;
+  /** A generator's frames. Clips and cameras reach the screen without the engine. */
+  picture: boolean;
+  control: boolean;
+  universes: number[];
+}
+
+export interface Chase {
+  universe: number;
+  /** At 0, the chase moves only by `testStep`. */
+  stepsPerSecond: number;
+}
+
+/** Commands that the screens give directly. None of them is saved. */
+export type LiveCommand =
+  | { type: 'output'; on: boolean }
+  | { type: 'blackout'; on: boolean }
+  | { type: 'play'; on: boolean }
+  | { type: 'takeControl' }
+  | { type: 'testSet'; universe: number; address: number; value: number | null }
+  | { type: 'testChase'; chase: Chase | null }
+  | { type: 'testStep'; by: 1 | -1 }
+  | { type: 'testRelease' }
+  | { type: 'watch'; watch: Watch };
+
+/** `Media` is the platform's handle on a decoder whose first frame is ready. */
+export type EngineCommand<Media = unknown> =
+  | LiveCommand
+  /** Switches output off and forgets the last project's media, blackout, test values and console. */
+  | { type: 'load'; project: Project | null }
+  | { type: 'change'; change: ProjectChange }
+  | { type: 'tier'; tier: Tier }
+  | { type: 'network'; network: NetworkView }
+  /** `aspect` is the picture's width over its height, as the Stage shows it. */
+  | { type: 'media'; media: Media; aspect: number };
+
+/** Why nothing is sent even with Output on. */
+export type Idle = 'noLicence' | 'protocolOff' | 'lockedGenerator' | 'noPicture' | 'noUniverses';
+
+export interface UniverseHealth {
+  universe: number;
+  wireUniverse: number;
+  destinations: string[];
+  /** Measured frames a second. */
+  rate: number;
+  result: SendResult;
+  /** Failed sends since Output went on. */
+  faults: number;
+}
+
+export type InputState = 'off' | 'waiting' | 'live' | 'lost';
+
+export interface EngineStatus {
+  output: boolean;
+  idle: Idle | null;
+  blackout: boolean;
+  /** The app's own Play. It goes off at the end of a clip that does not loop. */
+  playing: boolean;
+  universes: UniverseHealth[];
+  network: TransportHealth;
+  input: { state: InputState; sourceName: string | null; master: number; playback: 'app' | 'cue' | 'stop' | 'play' };
+  merges: { universe: number; state: InputState; sourceName: string | null }[];
+  test: { set: { universe: number; address: number }[]; chase: (Chase & { address: number }) | null };
+}
+
+/** Each comes at a bounded rate, when it changes or is first watched. A newer one replaces an unread one of its kind. */
+export type EngineEvent =
+  | { type: 'status'; status: EngineStatus }
+  /** The fixtures, and each one's number of cells, in the `cells` events that follow. */
+  | { type: 'cellLayout'; ids: string[]; counts: number[] }
+  /** What each cell's lamp shows, as Rec.709 RGBA in reading order. Fixtures that are not sent are included. */
+  | { type: 'cells'; colours: Uint8Array }
+  /** 512 levels for each watched universe, one after another, as the wire would carry them. */
+  | { type: 'levels'; universes: number[]; levels: Uint8Array }
+  | { type: 'picture'; frame: Frame }
+  /** The 16 control channels (null before the first packet), and the grade while a console overrides any of it. */
+  | { type: 'control'; levels: Uint8Array | null; grade: Grade | null };

@@ -1,0 +1,48 @@
+import type { Frame } from '../engine/frameSource';
+import type { Picked, ShowLink } from '../show/api';
+
+/** `replaced`: a newer page took over the show. `unavailable` does not mend by itself, and its message says what to do. */
+export type Connection = { state: 'connecting' | 'connected' | 'replaced' } | { state: 'unavailable'; message: string };
+
+export type PickKind = 'clip' | 'libraryClip' | 'sheet' | 'project' | 'folder';
+
+export interface FolderListing {
+  folder: Picked;
+  parent: Picked | null;
+  /** Home, drives and the like. */
+  shortcuts: Picked[];
+  folders: Picked[];
+  files: (Picked & { bytes: number })[];
+}
+
+/** A phone has the system's pickers, which resolve to null when cancelled. A computer lists folders for Dapple's own. */
+export type FileChooser =
+  | { by: 'system'; pick(kind: PickKind): Promise<Picked | null> }
+  | { by: 'listing'; list(folder: string | null, kind: PickKind): Promise<FolderListing> };
+
+/** What differs between a phone and a computer. The entry point installs one before the first screen. */
+export interface Platform {
+  link: ShowLink;
+  files: FileChooser;
+  /** Calls back at once with the current state. Like each `on…`, it returns the function that unsubscribes. */
+  onConnection(listener: (connection: Connection) => void): () => void;
+  /** Takes the show back after `replaced`. */
+  reconnect(): void;
+  /** The clip's or camera's frames at preview size, starting with the current one. */
+  onPreview(listener: (frame: Frame) => void): () => void;
+  /** A project file that the system asked Dapple to open. */
+  onOpenFile?(listener: (file: Picked) => void): () => void;
+  /** Opens the system's settings, where a permission was refused. */
+  openSystemSettings?(): void;
+}
+
+let installed: Platform | undefined;
+
+export function installPlatform(version: Platform): void {
+  installed = version;
+}
+
+export function platform(): Platform {
+  if (!installed) throw new Error('The entry point has not installed a platform.');
+  return installed;
+}

@@ -1,0 +1,18 @@
+import type { Licence, LicenceKind, PaidTier } from '../model/licence';
+
+export interface Product {
+  tier: PaidTier;
+  kind: LicenceKind;
+  /** As the store words it, or null where no payment is taken. */
+  price: string | null;
+}
+
+/** A purchase that is cancelled, times out or cannot reach the store rejects, and leaves the licence as it was. */
+export interface LicenceService {
+  getLicence(): Promise<Licence>;
+  listProducts(): Promise<Product[]>;
+  purchase(tier: PaidTier, kind: LicenceKind): Promise<Licence>;
+  restore(): Promise<Licence>;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (licence: Licence) => void): () => void;
+}
