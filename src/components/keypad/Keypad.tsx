@@ -1,0 +1,107 @@
+import clsx from 'clsx';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { hapticTick } from '../kit/haptics';
+import { Text } from '../kit/Text';
+import { Touch } from '../kit/Touch';
+import { useHardwareKeys } from '../kit/useHardwareKeys';
+import { formatRange, isKeyUsable, pressKey, readEntry, roundTo, withUnit, type NumberSpec } from './entry';
+
+const ROWS = [
+  ['7', '8', '9', 'Delete'],
+  ['4', '5', '6', 'Clear'],
+  ['1', '2', '3', 'Next'],
+  ['±', '0', '.', 'Set'],
+];
+
+const HARDWARE_KEYS: Partial<Record<string, string>> = {
+  '.': '.',
+  ',': '.',
+  '-': '±',
+  Backspace: 'Delete',
+  Delete: 'Clear',
+  Enter: 'Set',
+};
+
+const SPOKEN: Partial<Record<string, string>> = { '±': 'Change sign', '.': 'Decimal point' };
+
+interface Props {
+  spec: NumberSpec;
+  onDone(): void;
+  /** Absent on the last field. */
+  onNext?(): void;
+}
+
+export function Keypad({ spec, onDone, onNext }: Props) {
+  const [entry, setEntry] = useState({
+    text: spec.display ? '' : String(roundTo(spec.value, spec.decimals)),
+    fresh: true,
+  });
+  const [tabbed, setTabbed] = useState(false);
+  const { value, error } = readEntry(entry, spec);
+
+  function press(key: string) {
+    if (key !== 'Set' && key !== 'Next') return setEntry((typed) => pressKey(typed, key));
+    if (value === undefined) return;
+    // An untouched entry is the old value rounded for display, which must not replace it.
+    if (!entry.fresh) spec.onChange(value);
+    (key === 'Set' ? onDone : onNext)?.();
+  }
+
+  function isUsable(key: string) {
+    if (key === 'Set' || key === 'Next') return value !== undefined && (key === 'Set' || !!onNext);
+    return isKeyUsable(key, spec);
+  }
+
+  // A typed "." or "-" is taken even where its key is disabled: dropping it would turn 1.5 into 15.
+  useHardwareKeys((event) => {
+    if (event.key === 'Tab') setTabbed(true);
+    const key = /^\d$/.test(event.key) ? event.key : HARDWARE_KEYS[event.key];
+    if (!key || event.ctrlKey || event.metaKey || (key === 'Set' && tabbed)) return false;
+    setTabbed(false);
+    press(key);
+    return true;
+  });
+
+  return (
+    <View className="gap-2">
+      <View
+        className={clsx(
+          'min-h-key flex-row items-center gap-2 rounded-field border-2 bg-page px-3',
+          error ? 'border-alarm' : 'border-edge',
+        )}
+      >
+        <Text aria-live="polite" variant="caption" tone={error ? 'alarm' : 'muted'} className="flex-1">
+          {error ?? formatRange(spec)}
+        </Text>
+        <Text role="status" variant="keypad" tone={entry.fresh ? 'link' : 'plain'}>
+          {withUnit(entry.text, spec.unit)}
+        </Text>
+      </View>
+      {ROWS.map((row) => (
+        <View key={row[0]} className="flex-row gap-2">
+          {row.map((key) => (
+            <Touch
+              key={key}
+              aria-label={SPOKEN[key]}
+              disabled={!isUsable(key)}
+              onPress={() => {
+                hapticTick();
+                press(key);
+              }}
+              className={clsx(
+                'h-key flex-1 items-center justify-center rounded-field border-2',
+                key === 'Set' ? 'border-action bg-action' : 'border-edge bg-well',
+              )}
+            >
+              <Text variant={key.length > 1 ? 'label' : 'readout'} tone={key === 'Set' ? 'white' : 'plain'}>
+                {key}
+              </Text>
+            </Touch>
+          ))}
+        </View>
+      ))}
+    </View>
+  );
+}

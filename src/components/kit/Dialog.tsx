@@ -1,0 +1,74 @@
+import { useState, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
+
+import { Layer } from '../shell/Layer';
+import { OutputSwitch } from '../shell/OutputSwitch';
+import { Button, type ButtonProps } from './Button';
+import { Text } from './Text';
+import { TextField } from './TextField';
+
+interface DialogProps extends PropsWithChildren {
+  title: string;
+  message?: string;
+  confirm: Pick<ButtonProps, 'label' | 'kind' | 'disabled'> & { onPress(): void };
+  cancelLabel?: string;
+  /** Called on cancelling, and also before `confirm.onPress`. */
+  onClose(): void;
+}
+
+/** A question, open for as long as it is rendered. */
+export function Dialog({ title, message, confirm, cancelLabel = 'Cancel', onClose, children }: DialogProps) {
+  return (
+    <Layer label={title} dim onClose={onClose} className="items-center justify-center p-4">
+      <View className="w-full max-w-dialog gap-3 rounded-dialog border-2 border-outline bg-card p-4">
+        <View className="flex-row items-center gap-2">
+          <Text role="heading" aria-level={2} variant="title" className="flex-1" numberOfLines={3}>
+            {title}
+          </Text>
+          <OutputSwitch onlyWhenOn />
+        </View>
+        {!!message && <Text tone="muted">{message}</Text>}
+        {children}
+        <View className="flex-row gap-2">
+          <Button label={cancelLabel} onPress={onClose} className="flex-1" />
+          <Button
+            kind="primary"
+            {...confirm}
+            className="flex-1"
+            onPress={() => {
+              onClose();
+              confirm.onPress();
+            }}
+          />
+        </View>
+      </View>
+    </Layer>
+  );
+}
+
+interface NameDialogProps extends Pick<DialogProps, 'title' | 'onClose'> {
+  name: string;
+  onSave(name: string): void;
+}
+
+export function NameDialog({ title, name, onSave, onClose }: NameDialogProps) {
+  const [text, setText] = useState(name);
+  const typed = text.trim();
+  return (
+    <Dialog title={title} onClose={onClose} confirm={{ label: 'Save', disabled: !typed, onPress: () => onSave(typed) }}>
+      <TextField
+        label="Name"
+        value={text}
+        onChangeText={setText}
+        autoFocus
+        selectTextOnFocus
+        returnKeyType="done"
+        onSubmitEditing={() => {
+          if (!typed) return;
+          onClose();
+          onSave(typed);
+        }}
+      />
+    </Dialog>
+  );
+}

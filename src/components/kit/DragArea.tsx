@@ -1,0 +1,86 @@
+import { useLayoutEffect, useState } from 'react';
+import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+/** Where a finger or the mouse is, in points from the area's top left. It may lie outside the area. */
+export interface DragPoint {
+  x: number;
+  y: number;
+  /** The movement since the last point; both are 0 on the first. */
+  dx: number;
+  dy: number;
+  width: number;
+  height: number;
+  first: boolean;
+  /** The same object for the whole drag, for `edit` to make one undo step of. */
+  step: object;
+}
+
+interface Handlers {
+  onDrag(point: DragPoint): void;
+  onRelease?(): void;
+}
+
+interface Props extends ViewProps, Handlers {
+  /** Leaves upright swipes to the scroll view around it, so that scrolling past never changes a value. */
+  sideways?: boolean;
+}
+
+const SLOP = 4;
+
+function createTracker(sideways: boolean) {
+  let handlers: Handlers | undefined;
+  let size = { width: 1, height: 1 };
+  let last: DragPoint | undefined;
+
+  const move = ({ x, y }: { x: number; y: number }) => {
+    last = { x, y, dx: x - (last?.x ?? x), dy: y - (last?.y ?? y), ...size, first: !last, step: last?.step ?? {} };
+    handlers?.onDrag(last);
+  };
+  const release = () => {
+    if (last) handlers?.onRelease?.();
+    last = undefined;
+  };
+
+  const pan = Gesture.Pan().runOnJS(true).maxPointers(1).onUpdate(move).onFinalize(release);
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(SLOP * 2)
+    .onStart((point) => {
+      move(point);
+      release();
+    });
+  return {
+    gesture: sideways
+      ? Gesture.Race(
+          pan
+            .activeOffsetX([-SLOP, SLOP])
+            .failOffsetY([-SLOP * 3, SLOP * 3])
+            .onStart(move),
+          tap,
+        )
+      : pan.minDistance(0).onBegin(move),
+    report: (latest: Handlers) => void (handlers = latest),
+    measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
+      size = { width: layout.width, height: layout.height };
+    },
+  };
+}
+
+/** The surface of a slider, pad, wheel or curve. A tap is a drag of one point. */
+export function DragArea({ onDrag, onRelease, sideways = false, onLayout, ...props }: Props) {
+  const [tracker] = useState(() => createTracker(sideways));
+  useLayoutEffect(() => tracker.report({ onDrag, onRelease }));
+  return (
+    <GestureDetector gesture={tracker.gesture} touchAction={sideways ? 'pan-y' : 'none'}>
+      <View
+        collapsable={false}
+        onLayout={(event) => {
+          tracker.measure(event);
+          onLayout?.(event);
+        }}
+        {...props}
+      />
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,47 @@
+import clsx from 'clsx';
+import { View } from 'react-native';
+
+import { Text } from './Text';
+import { Touch } from './Touch';
+
+export interface ChoiceProps<T> {
+  label: string;
+  options: readonly { value: T; label: string }[];
+  value: T;
+  onChange(value: T): void;
+}
+
+/** One of a few choices, side by side. With `captioned`, the label shows above them. */
+export function Segments<T>({ label, options, value, onChange, captioned }: ChoiceProps<T> & { captioned?: boolean }) {
+  return (
+    <View className="gap-1">
+      {captioned && (
+        <Text variant="caption" tone="muted">
+          {label}
+        </Text>
+      )}
+      <View
+        role="radiogroup"
+        aria-label={label}
+        className="flex-row overflow-hidden rounded-field border-2 border-edge bg-well"
+      >
+        {options.map((option) => {
+          const chosen = option.value === value;
+          return (
+            <Touch
+              key={option.label}
+              role="radio"
+              aria-checked={chosen}
+              onPress={() => onChange(option.value)}
+              className={clsx('flex-auto items-center justify-center px-1', chosen ? 'bg-action' : 'bg-well')}
+            >
+              <Text variant={chosen ? 'label' : 'body'} tone={chosen ? 'white' : 'plain'} className="text-center">
+                {option.label}
+              </Text>
+            </Touch>
+          );
+        })}
+      </View>
+    </View>
+  );
+}

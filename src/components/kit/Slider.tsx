@@ -1,0 +1,99 @@
+import { useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { clamp } from '../../colour/maths';
+import { formatNumber, roundTo, type NumberSpec } from '../keypad/entry';
+import { NumberField } from '../keypad/NumberField';
+import { IconButton } from './Button';
+import { DragArea, type DragPoint } from './DragArea';
+import { hapticTick } from './haptics';
+import { nudgeProps } from './keys';
+import { Text } from './Text';
+
+/** Between a value and its place along the track, 0–1. */
+export interface Scale {
+  toPlace(value: number): number;
+  toValue(place: number): number;
+}
+
+export interface SliderProps extends Omit<NumberSpec, 'onChange'> {
+  /** What −, + and an arrow key add. */
+  increment: number;
+  /** `step` is the same object throughout one drag. */
+  onChange(value: number, step?: object): void;
+  scale?: Scale;
+  /** Values that a drag catches on. */
+  detents?: readonly number[];
+  /** Paints the track, in place of the plain fill. */
+  track?: ReactNode;
+}
+
+const THUMB = 20;
+const DETENT_REACH = 3;
+/** Each time this far from the track, a drag moves the value by one more part less. */
+const FINE_DISTANCE = 44;
+
+export function Slider({ increment, onChange, scale, detents = [], track, ...spec }: SliderProps) {
+  const { label, value, range, decimals } = spec;
+  const { toPlace, toValue }: Scale = scale ?? {
+    toPlace: (at) => (at - range.min) / (range.max - range.min),
+    toValue: (place) => range.min + place * (range.max - range.min),
+  };
+  const dragged = useRef(0);
+
+  function set(next: number, step?: object) {
+    const taken = clamp(roundTo(next, decimals), range.min, range.max);
+    if (taken !== value) onChange(taken, step);
+  }
+
+  function onDrag({ x, y, dx, width, height, first, step }: DragPoint) {
+    const length = width - THUMB;
+    const fineness = 1 + 4 * Math.max(0, Math.abs(y - height / 2) / FINE_DISTANCE - 1);
+    dragged.current = first ? (x - THUMB / 2) / length : dragged.current + dx / length / fineness;
+    const place = clamp(dragged.current, 0, 1);
+    const detent = detents.find((at) => Math.abs(toPlace(at) - place) * length * fineness < DETENT_REACH);
+    if (detent !== undefined && detent !== value) hapticTick();
+    set(detent ?? toValue(place), step);
+  }
+
+  const place = `${clamp(toPlace(value), 0, 1) * 100}%` as const;
+  return (
+    <View>
+      <Text variant="caption" tone="muted">
+        {label}
+      </Text>
+      <View className="flex-row items-center">
+        <IconButton
+          label={`Decrease ${label}`}
+          icon="remove"
+          className="-ml-2"
+          onPress={() => set(value - increment)}
+        />
+        <DragArea
+          sideways
+          role="slider"
+          aria-label={label}
+          aria-valuemin={Math.floor(range.min)}
+          aria-valuemax={Math.ceil(range.max)}
+          aria-valuenow={Math.round(value)}
+          aria-valuetext={formatNumber(spec)}
+          {...nudgeProps((right, up) => set(value + (right + up) * increment))}
+          onDrag={onDrag}
+          className="h-target flex-1 overflow-hidden rounded-field border-2 border-edge bg-well"
+        >
+          <View className="pointer-events-none absolute inset-0">
+            {track ?? <View className="h-full bg-accent" style={{ width: place }} />}
+          </View>
+          <View className="pointer-events-none mx-2 flex-1">
+            <View
+              className="absolute inset-y-0.5 -ml-1.5 w-3 rounded-full border-2 border-ink bg-white"
+              style={{ left: place }}
+            />
+          </View>
+        </DragArea>
+        <IconButton label={`Increase ${label}`} icon="add" onPress={() => set(value + increment)} />
+        <NumberField {...spec} onChange={(typed) => onChange(typed)} hideLabel className="min-w-20" />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,42 @@
+import clsx from 'clsx';
+import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+
+import type { Tone } from '../../theme/tokens';
+
+const VARIANTS = {
+  caption: 'font-regular text-caption',
+  tag: 'font-strong text-caption',
+  body: 'font-regular text-body',
+  label: 'font-strong text-body',
+  heading: 'font-strong text-heading',
+  title: 'font-heavy text-title',
+  readout: 'font-heavy text-readout',
+  keypad: 'font-strong text-keypad',
+};
+
+const TONES: Record<Tone, string> = {
+  plain: 'text-plain',
+  muted: 'text-muted',
+  link: 'text-link',
+  alarm: 'text-alarm',
+  ink: 'text-ink',
+  white: 'text-white',
+};
+
+const TABULAR: TextStyle = { fontVariant: ['tabular-nums'] };
+
+interface Props extends TextProps {
+  variant?: keyof typeof VARIANTS;
+  tone?: Tone;
+}
+
+export function Text({ variant = 'body', tone = 'plain', className, style, ...props }: Props) {
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.4}
+      className={clsx(VARIANTS[variant], TONES[tone], className)}
+      style={style ? [TABULAR, style] : TABULAR}
+      {...props}
+    />
+  );
+}

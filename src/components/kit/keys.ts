@@ -1,0 +1,34 @@
+import type { KeyboardEvent } from 'react';
+import { Platform, type AccessibilityActionEvent } from 'react-native';
+
+const ARROWS: Partial<Record<string, [right: number, up: number]>> = {
+  ArrowLeft: [-1, 0],
+  ArrowRight: [1, 0],
+  ArrowUp: [0, 1],
+  ArrowDown: [0, -1],
+};
+
+const SHIFT_STEPS = 10;
+const ADJUST = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** View props that let arrow keys, or a phone's screen reader, move a control by whole steps. */
+export function nudgeProps(nudge: (right: number, up: number) => void) {
+  if (Platform.OS !== 'web') {
+    return {
+      accessible: true,
+      accessibilityActions: ADJUST,
+      onAccessibilityAction: ({ nativeEvent }: AccessibilityActionEvent) =>
+        nudge(nativeEvent.actionName === 'increment' ? 1 : -1, 0),
+    };
+  }
+  return {
+    tabIndex: 0 as const,
+    onKeyDown(event: KeyboardEvent) {
+      const arrow = ARROWS[event.key];
+      if (!arrow) return;
+      event.preventDefault();
+      const steps = event.shiftKey ? SHIFT_STEPS : 1;
+      nudge(arrow[0] * steps, arrow[1] * steps);
+    },
+  };
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useAlerts, type Remedy } from '../../stores/alerts';
+import { command } from '../../stores/show';
+import { Notice } from '../kit/Notice';
+
+const LABELS: Record<Remedy, string> = {
+  Licence: 'Licence',
+  Output: 'Set up',
+  Input: 'Input',
+  Source: 'Source',
+  Library: 'Add',
+  takeControl: 'Take control',
+  testRelease: 'Release',
+  endBlackout: 'End',
+};
+
+/** Everything that now keeps the lamps from showing the picture, each with its remedy. */
+export function Alerts({ onRemedy }: { onRemedy?(): void }) {
+  const navigation = useNavigation();
+
+  function apply(remedy: Remedy) {
+    onRemedy?.();
+    if (remedy === 'endBlackout') command({ type: 'blackout', on: false });
+    else if (remedy === 'takeControl' || remedy === 'testRelease') command({ type: remedy });
+    else navigation.navigate(remedy);
+  }
+
+  return useAlerts().map(({ title, detail, remedy }) => (
+    <Notice
+      key={detail}
+      kind="warning"
+      title={title}
+      message={detail}
+      action={remedy && { label: LABELS[remedy], onPress: () => apply(remedy) }}
+    />
+  ));
+}

@@ -1,0 +1,54 @@
+import clsx from 'clsx';
+import type { PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useTheme } from '../../theme/useTheme';
+import { Toasts } from './Toasts';
+
+interface Props extends PropsWithChildren {
+  label: string;
+  /** Darkens what lies under it. Sheets do not, so that the preview keeps its true colours. */
+  dim?: boolean;
+  /** On Escape or Android's back button. */
+  onClose(): void;
+  onPressOutside?(): void;
+  className: string;
+}
+
+/** The window-filling base of a sheet or dialog. */
+export function Layer({ label, dim, onClose, onPressOutside, className, children }: Props) {
+  const { variables } = useTheme();
+  const { top, left, right } = useSafeAreaInsets();
+  return (
+    <Modal
+      aria-label={label}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      onRequestClose={onClose}
+    >
+      <GestureHandlerRootView style={StyleSheet.absoluteFill}>
+        <View style={variables} className="flex-1">
+          <View
+            className={clsx('absolute inset-0', dim && 'bg-black/60')}
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={onPressOutside}
+          />
+          <KeyboardAvoidingView
+            behavior="padding"
+            pointerEvents="box-none"
+            style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}
+          >
+            <View pointerEvents="box-none" className={clsx('flex-1', className)}>
+              {children}
+              <Toasts className="top-16" />
+            </View>
+          </KeyboardAvoidingView>
+        </View>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}

@@ -1,0 +1,28 @@
+import { useProjectStore } from '../../stores/project';
+import { command, useShow } from '../../stores/show';
+import { toast } from '../../stores/toast';
+import { IconButton } from '../kit/Button';
+
+export const useOutputOn = (): boolean => useShow(({ status }) => status?.output ?? false);
+
+export function switchOutput(on: boolean): void {
+  command({ type: 'output', on });
+  if (!on && !useShow.getState().status?.idle) toast('Dapple has stopped sending. Lamps may hold their last level.');
+}
+
+/** One tap, never confirmed or disabled. It shows wherever a project is open. */
+export function OutputSwitch({ onlyWhenOn = false }) {
+  const on = useOutputOn();
+  const isOpen = useProjectStore((store) => store.isOpen);
+  if (!on && (onlyWhenOn || !isOpen)) return null;
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={on}
+      label="Output"
+      icon="power"
+      kind={on ? 'on' : 'off'}
+      onPress={() => switchOutput(!on)}
+    />
+  );
+}

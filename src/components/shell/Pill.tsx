@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { count, PROTOCOL_NAMES } from '../../model/words';
+import { useAlerts } from '../../stores/alerts';
+import { useProject } from '../../stores/project';
+import { command, useShow } from '../../stores/show';
+import { Icon } from '../kit/Icon';
+import { Sheet } from '../kit/Sheet';
+import { Text } from '../kit/Text';
+import { Touch } from '../kit/Touch';
+import { Alerts } from './Alerts';
+import { OutputSwitch, useOutputOn } from './OutputSwitch';
+import { PlayButton } from './PlayButton';
+
+function BlackoutSwitch() {
+  const on = useShow(({ status }) => status?.blackout ?? false);
+  const tone = on ? 'ink' : 'plain';
+  return (
+    <Touch
+      role="switch"
+      aria-checked={on}
+      onPress={() => command({ type: 'blackout', on: !on })}
+      className={clsx('items-center justify-center rounded-field px-1', on ? 'bg-warning' : 'bg-card')}
+    >
+      <Icon name={on ? 'moon' : 'moon-outline'} tone={tone} />
+      <Text variant="caption" tone={tone} maxFontSizeMultiplier={1}>
+        Blackout
+      </Text>
+    </Touch>
+  );
+}
+
+/** Output, its status, Blackout and Play, under the thumb. */
+export function Pill() {
+  const navigation = useNavigation();
+  const on = useOutputOn();
+  const alert = useAlerts().at(0);
+  const protocol = PROTOCOL_NAMES[useProject(({ output }) => output.protocol)];
+  const summary = useShow(({ status, tier }) => {
+    if (tier === 'none') return 'Preview only';
+    return status?.output ? count(status.universes.length, 'universe') : protocol;
+  });
+  const [explaining, setExplaining] = useState(false);
+  if (explaining && !alert) setExplaining(false);
+
+  return (
+    <View
+      className={clsx(
+        'min-h-pill max-w-dialog flex-1 flex-row items-center rounded-pill border-2 bg-card px-1',
+        alert ? 'border-warning' : 'border-edge',
+      )}
+    >
+      <OutputSwitch />
+      <Touch
+        className="flex-1 justify-center pl-2"
+        onPress={() => (alert ? setExplaining(true) : navigation.navigate('Output'))}
+      >
+        <Text variant="label" numberOfLines={1}>
+          {on ? 'Output on' : 'Output off'}
+        </Text>
+        <Text variant={alert ? 'tag' : 'caption'} tone={alert ? 'alarm' : 'muted'} numberOfLines={2}>
+          {alert?.title ?? summary}
+        </Text>
+      </Touch>
+      <BlackoutSwitch />
+      <PlayButton />
+      {explaining && (
+        <Sheet title="Status" onClose={() => setExplaining(false)}>
+          <Alerts onRemedy={() => setExplaining(false)} />
+        </Sheet>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,34 @@
+import { messageOf } from '../model/fault';
+import { platform, type Connection } from '../services/platform';
+import type { ShowEvent } from '../show/api';
+import { publishLive, sendWatch } from './live';
+import { adoptProject } from './project';
+import { show, useShow } from './show';
+import { toast } from './toast';
+
+function onEvent(event: ShowEvent): void {
+  if (event.type === 'state') useShow.setState(event.state);
+  else if (event.type === 'status') useShow.setState({ status: event.status });
+  else if (event.type === 'notice') toast(event.message);
+  else publishLive(event);
+}
+
+async function onConnection(connection: Connection): Promise<void> {
+  if (connection.state !== 'connected') return useShow.setState({ connection });
+  const before = useShow.getState().connection;
+  try {
+    const { state, project } = await show().attach();
+    useShow.setState(state);
+    adoptProject(project);
+    sendWatch();
+  } catch (error) {
+    connection = { state: 'unavailable', message: messageOf(error) };
+  }
+  if (useShow.getState().connection === before) useShow.setState({ connection });
+}
+
+/** Keeps the stores in step with the show, until the returned function is called. */
+export function connectStores(): () => void {
+  const stops = [platform().link.subscribe(onEvent), platform().onConnection(onConnection)];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,37 @@
+import { create } from 'zustand';
+
+import type { EngineStatus, LiveCommand } from '../engine/messages';
+import { settingsSchema, type Settings } from '../model/schema/settings';
+import { platform, type Connection } from '../services/platform';
+import type { ShowRequests, ShowState } from '../show/api';
+import { toastFailure } from './toast';
+
+export interface ShowStore extends ShowState {
+  /** `connected` only once the show's state and open project have arrived. */
+  connection: Connection;
+  /** Null until the engine has reported. */
+  status: EngineStatus | null;
+}
+
+/** The screens' copy of what the show and the engine report. */
+export const useShow = create<ShowStore>(() => ({
+  connection: { state: 'connecting' },
+  status: null,
+  licence: { tier: 'none', kind: 'lifetime', expiresAt: null, verifiedAt: new Date(0).toISOString() },
+  tier: 'none',
+  settings: settingsSchema.parse({}),
+  customProfiles: [],
+  network: { interfaces: [], blocked: false },
+  media: null,
+  optimizing: null,
+  saveFault: null,
+}));
+
+export const show = (): ShowRequests => platform().link.requests;
+
+export const command = (live: LiveCommand): void => platform().link.command(live);
+
+export function changeSettings(changed: Partial<Settings>): void {
+  useShow.setState(({ settings }) => ({ settings: { ...settings, ...changed } }));
+  show().changeSettings(changed).catch(toastFailure);
+}

@@ -1,0 +1,28 @@
+import { create } from 'zustand';
+
+import { messageOf } from '../model/fault';
+
+export interface Toast {
+  message: string;
+  action?: { label: string; run(): void };
+}
+
+const BASE_MS = 4000;
+const READING_MS_PER_CHARACTER = 40;
+
+export const useToast = create<{ toast: Toast | null }>(() => ({ toast: null }));
+
+let timer: ReturnType<typeof setTimeout> | undefined;
+
+export function dismissToast(): void {
+  clearTimeout(timer);
+  useToast.setState({ toast: null });
+}
+
+export function toast(message: string, action?: Toast['action']): void {
+  clearTimeout(timer);
+  useToast.setState({ toast: { message, action } });
+  timer = setTimeout(dismissToast, BASE_MS + message.length * READING_MS_PER_CHARACTER);
+}
+
+export const toastFailure = (error: unknown): void => toast(messageOf(error));
