@@ -29,17 +29,26 @@ interface Props extends ViewProps, Handlers {
 const SLOP = 4;
 
 function createTracker(sideways: boolean) {
-  let handlers: Handlers | undefined;
-  let size = { width: 1, height: 1 };
-  let last: DragPoint | undefined;
+  // The worklets Babel plugin copies the variables that a gesture callback uses, so what changes lives in an object.
+  const now: { handlers?: Handlers; last?: DragPoint; width: number; height: number } = { width: 1, height: 1 };
 
   const move = ({ x, y }: { x: number; y: number }) => {
-    last = { x, y, dx: x - (last?.x ?? x), dy: y - (last?.y ?? y), ...size, first: !last, step: last?.step ?? {} };
-    handlers?.onDrag(last);
+    const { last, width, height } = now;
+    now.last = {
+      x,
+      y,
+      dx: x - (last?.x ?? x),
+      dy: y - (last?.y ?? y),
+      width,
+      height,
+      first: !last,
+      step: last?.step ?? {},
+    };
+    now.handlers?.onDrag(now.last);
   };
   const release = () => {
-    if (last) handlers?.onRelease?.();
-    last = undefined;
+    if (now.last) now.handlers?.onRelease?.();
+    now.last = undefined;
   };
 
   const pan = Gesture.Pan().runOnJS(true).maxPointers(1).onUpdate(move).onFinalize(release);
@@ -60,9 +69,10 @@ function createTracker(sideways: boolean) {
           tap,
         )
       : pan.minDistance(0).onBegin(move),
-    report: (latest: Handlers) => void (handlers = latest),
+    report: (latest: Handlers) => void (now.handlers = latest),
     measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
-      size = { width: layout.width, height: layout.height };
+      now.width = layout.width;
+      now.height = layout.height;
     },
   };
 }

@@ -1,5 +1,15 @@
 import clsx from 'clsx';
-import { Pressable, type PressableProps } from 'react-native';
+import type { KeyboardEvent } from 'react';
+import { Platform, Pressable, type PressableProps } from 'react-native';
+
+/** In a browser, Pressable answers the space bar only for buttons. */
+const SPACE_PRESSES = Platform.OS === 'web' && {
+  onKeyDown(event: KeyboardEvent<HTMLElement>) {
+    if (event.key !== ' ') return;
+    event.preventDefault();
+    if (!event.repeat) event.currentTarget.click();
+  },
+};
 
 /** Anything that can be tapped: thumb-sized, and visibly pressed or disabled. */
 export function Touch({ className, role = 'button', ...props }: PressableProps) {
@@ -7,6 +17,7 @@ export function Touch({ className, role = 'button', ...props }: PressableProps) 
     <Pressable
       role={role}
       className={clsx('min-h-target min-w-target active:opacity-60', props.disabled && 'opacity-40', className)}
+      {...(role !== 'button' && SPACE_PRESSES)}
       {...props}
     />
   );

@@ -32,8 +32,10 @@ export function Layer({ label, dim, onClose, onPressOutside, className, children
     >
       <GestureHandlerRootView style={StyleSheet.absoluteFill}>
         <View style={variables} className="flex-1">
+          {/* It takes the first focus, which would otherwise put the Output switch under the space bar. */}
           <View
-            className={clsx('absolute inset-0', dim && 'bg-black/60')}
+            tabIndex={-1}
+            className={clsx('absolute inset-0 web:outline-none', dim && 'bg-black/60')}
             onStartShouldSetResponder={() => true}
             onResponderRelease={onPressOutside}
           />
