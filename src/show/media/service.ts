@@ -1,0 +1,70 @@
+import type { Grade } from '../../colour/colour';
+import type { Frame } from '../../engine/frameSource';
+import { Fault } from '../../model/fault';
+import type { OutputConfig } from '../../model/types';
+import type { CaptureDevice, Picked } from '../api';
+
+export const UNPLAYABLE = "This file can't be played; try pre-optimizing";
+export const CAMERA_DENIED = 'Enable camera in Settings';
+
+/** The file is not there, as against there but unplayable. */
+export class MissingClip extends Fault {}
+
+export interface Size {
+  width: number;
+  height: number;
+}
+
+/** A null `deviceId` takes the first device of its kind. */
+export type MediaInput = { kind: 'video'; uri: string } | { kind: CaptureDevice['kind']; deviceId: string | null };
+
+/** While `interrupted`, a decoder holds its last frame and keeps trying by itself. */
+export type DecoderHealth = 'ready' | 'slow' | 'interrupted';
+
+/** An open clip or camera. Two are open at once during a switch. A clip waits on its first frame for the engine. */
+export interface Decoder<Media> {
+  /** What the engine's `openFrames` is given. */
+  media: Media;
+  /** The file's or the device's name. */
+  name: string;
+  /** As shown, after rotation and pixel aspect. */
+  size: Size;
+  /** Null for a camera. */
+  seconds: number | null;
+  /** Makes it the one that the preview and the external display show. */
+  present(): void;
+  close(): Promise<void>;
+}
+
+export interface DisplaySetup {
+  /** Always `clean` under a watermark. */
+  mode: OutputConfig['hdmiMode'];
+  watermark: boolean;
+  /** Where the clean feed's picture comes from: the presented decoder, `show`, or nowhere (black). */
+  picture: 'decoder' | 'generator' | 'none';
+}
+
+/** HDMI: an external screen on a phone, the feed window on a computer. It is set up afresh whenever it connects. */
+export interface ExternalDisplay {
+  /** Returns the function that unsubscribes. A display counts as absent until the first call. */
+  onConnected(listener: (connected: boolean) => void): () => void;
+  configure(setup: DisplaySetup): void;
+  /** The grade in force, with pan and tilt: the project's or a console's. */
+  look(grade: Grade): void;
+  /** A generator's frame. */
+  show(frame: Frame): void;
+}
+
+/** Clips, cameras and HDMI, as a platform provides them. Each failure is a Fault. */
+export interface MediaService<Media> {
+  /** Resolves once the first frame is ready. Rejects with MissingClip, UNPLAYABLE, CAMERA_DENIED or another Fault. */
+  open(input: MediaInput, onHealth: (health: DecoderHealth) => void): Promise<Decoder<Media>>;
+  listCaptureDevices(): Promise<CaptureDevice[]>;
+  /** Returns the picked clip's `videoUri`. */
+  importClip(file: Picked): Promise<string>;
+  /** Returns the all-intra copy's `optimizedUri`. Progress runs 0–1. A failure or an abort rejects and leaves no file. */
+  optimize(videoUri: string, onProgress: (progress: number) => void, signal: AbortSignal): Promise<string>;
+  /** The sample show's `videoUri`, where the platform can make a clip. */
+  sampleClip?(): Promise<string>;
+  display?: ExternalDisplay;
+}
