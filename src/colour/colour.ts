@@ -17,10 +17,14 @@ export interface HsiColour {
   intensity: number;
 }
 
-export interface CctColour {
-  model: 'cct';
+/** A place beside the Planckian locus. Duv is the distance from it in CIE 1960 uv; plus is green. */
+export interface White {
   kelvin: number;
   duv: number;
+}
+
+export interface CctColour extends White {
+  model: 'cct';
   intensity: number;
 }
 
@@ -30,6 +34,9 @@ export type Primaries = (typeof PRIMARIES)[number];
 /** A colour outside these has no Kelvin. */
 export const KELVIN_LIMITS = { min: 1000, max: 20000 } as const;
 export const DUV_LIMIT = 0.05;
+
+/** Tint ±100 is Duv ±0.02. */
+export const TINT_PER_DUV = 5000;
 
 export interface CurvePoint {
   x: number;
