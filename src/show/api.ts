@@ -58,6 +58,10 @@ export interface ShowState {
   media: MediaState | null;
   /** A running pre-optimise's progress, 0–1. */
   optimizing: number | null;
+  /** Whether a clean feed has a display to go to. */
+  displayConnected: boolean;
+  /** The file outside Dapple's storage that the open project is also saved to. */
+  savedTo: Picked | null;
   /** Why the last save failed, or went only to the app's own storage. */
   saveFault: string | null;
 }
@@ -77,15 +81,19 @@ export interface ShowRequests {
   /** These three store a new project and return its id. */
   createProject(): Promise<string>;
   createSample(): Promise<string>;
+  /** Edits are saved back to the file. A file that is already a project here gives that project's id. */
   importProject(file: Picked): Promise<string>;
   /** Opens with Output off. Opening the project that is already open changes nothing. */
   openProject(id: string): Promise<Project>;
+  /** For the open project, the screens' copy takes the new name by an edit as well. */
   renameProject(id: string, name: string): Promise<void>;
   duplicateProject(id: string): Promise<void>;
   /** Closes the project first, if it is the open one. */
   deleteProject(id: string): Promise<void>;
-  /** Writes the open project into a folder and returns the `fileUri` that keeps it saving there. */
-  saveToFolder(folder: Picked): Promise<string>;
+  /** Writes the open project into a folder and keeps saving it there. `savedTo` follows; an edit cannot set it. */
+  saveToFolder(folder: Picked): Promise<void>;
+  /** Leaves the outside file as it is. */
+  stopSavingToFolder(): Promise<void>;
 
   /** Returns the `videoUri` for a picked clip: in place on a computer, a kept copy on a phone. */
   importClip(file: Picked): Promise<string>;

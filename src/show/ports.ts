@@ -1,0 +1,71 @@
+import type { EngineCommand, EngineEvent } from '../engine/messages';
+import type { NetworkView } from '../engine/transport';
+import type { Picked } from './api';
+import type { LicenceService } from './licenceService';
+import type { MediaService } from './media/service';
+
+/** The folders of Dapple's storage. A platform's MediaService keeps its copies directly in `clips` and `optimized`. */
+export const FOLDERS = { projects: 'projects', links: 'links', clips: 'clips', optimized: 'optimized' } as const;
+
+export interface StoredFile {
+  name: string;
+  bytes: number;
+  /** Milliseconds since 1970. */
+  modifiedAt: number;
+}
+
+/** Dapple's own data folder, by relative paths such as `projects/abc.dapple`. Text is UTF-8. */
+export interface Storage {
+  /** The files directly in a folder: none, if there is no such folder. */
+  list(folder: string): Promise<StoredFile[]>;
+  /** Null if there is no such file. */
+  read(path: string): Promise<string | null>;
+  /** Makes the folder if need be, writes a new file and renames it: a failure leaves the old one whole. */
+  write(path: string, text: string): Promise<void>;
+  /** Does nothing if there is no such file. */
+  remove(path: string): Promise<void>;
+}
+
+/** Files outside Dapple's storage. Only the platform can read a `uri`, which stays good after a restart. */
+export interface Places {
+  /** Null if there is no such file. Rejects with `tooBig` past `maxBytes`, and if the place is out of reach. */
+  read(file: Picked, maxBytes: number): Promise<string | null>;
+  /** Never makes a folder, so that a lost drive is noticed. */
+  write(file: Picked, text: string): Promise<void>;
+  /** Names a file in a folder, whether or not it exists. */
+  inside(folder: Picked, name: string): Picked;
+  /** Null where the user granted only the file. */
+  folderOf(file: Picked): Picked | null;
+  /** The `videoUri` of a clip as a project file names it, which may be relative to that file. */
+  resolveClip(file: Picked, written: string): string;
+  /** The reverse: how a project file names a clip. */
+  referToClip(file: Picked, videoUri: string): string;
+}
+
+export interface EngineListener {
+  onEvent(event: EngineEvent): void;
+  /** The engine threw. It has been dropped, with no goodbye packets, and the show starts another. */
+  onFailure(message: string): void;
+}
+
+/** A running engine on its own thread, with its clock. */
+export interface EngineLink<Media> {
+  command(command: EngineCommand<Media>): void;
+  /** Resolves once the engine has handled every command so far, or has failed. */
+  settled(): Promise<void>;
+  /** Resolves once the goodbye packets have left. */
+  close(): Promise<void>;
+}
+
+/** What a platform hands the show. */
+export interface ShowPorts<Media> {
+  storage: Storage;
+  places: Places;
+  licences: LicenceService;
+  media: MediaService<Media>;
+  /** `cid` is this installation's sACN identity, as a UUID. */
+  startEngine(cid: string, listener: EngineListener): EngineLink<Media>;
+  /** Calls back with the first view as soon as it is known. Returns the function that stops watching. */
+  watchNetwork(listener: (network: NetworkView) => void): () => void;
+  randomUuid(): string;
+}
