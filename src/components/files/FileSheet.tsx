@@ -1,0 +1,136 @@
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
+
+import { messageOf } from '../../model/fault';
+import { formatBytes } from '../../model/words';
+import type { FolderListing, PickKind } from '../../services/platform';
+import type { Picked } from '../../show/api';
+import { Button, IconButton } from '../kit/Button';
+import type { IconName } from '../kit/Icon';
+import { Busy } from '../kit/Placeholder';
+import { Row } from '../kit/Row';
+import { Sheet } from '../kit/Sheet';
+import { Text } from '../kit/Text';
+import { TextField } from '../kit/TextField';
+import { hasExtension, typedPath } from './typedPath';
+
+const CLIP = { title: 'Choose a clip', icon: 'film-outline', none: 'No clips in this folder.' } as const;
+const KINDS: Record<PickKind, { title: string; icon: IconName; none: string }> = {
+  clip: CLIP,
+  libraryClip: CLIP,
+  sheet: { title: 'Choose a patch sheet', icon: 'document-text-outline', none: 'No patch sheets in this folder.' },
+  project: { title: 'Open a project', icon: 'albums-outline', none: 'No projects in this folder.' },
+  folder: { title: 'Choose a folder', icon: 'document-outline', none: 'No folders in this folder.' },
+};
+
+const lastFolders = new Map<PickKind, string>();
+
+interface Props {
+  kind: PickKind;
+  list(folder: string | null): Promise<FolderListing>;
+  onDone(file: Picked | null): void;
+}
+
+export function FileSheet({ kind, list, onDone }: Props) {
+  const { title, icon, none } = KINDS[kind];
+  const [listing, setListing] = useState<FolderListing | null>(null);
+  const [typed, setTyped] = useState<string | null>(null);
+  const [error, setError] = useState<string | null>(null);
+  const newest = useRef<Promise<FolderListing>>(null);
+
+  function showListing(request: Promise<FolderListing>, onRefusal = (cause: unknown) => setError(messageOf(cause))) {
+    newest.current = request;
+    request.then(
+      (found) => newest.current === request && setListing(found),
+      (cause) => newest.current === request && onRefusal(cause),
+    );
+  }
+
+  function enter(folder: Picked) {
+    setTyped(null);
+    setError(null);
+    showListing(list(folder.uri));
+  }
+
+  /** What cannot be listed and looks like a file is handed on: whoever opens it can say best what is wrong with it. */
+  async function follow(text: string, onFolder: (folder: Picked) => void) {
+    const path = typedPath(text);
+    try {
+      onFolder((await list(path.uri || null)).folder);
+    } catch (cause) {
+      if (kind !== 'folder' && hasExtension(path)) onDone(path);
+      else setError(messageOf(cause));
+    }
+  }
+
+  const start = useEffectEvent(() => showListing(list(lastFolders.get(kind) ?? null), () => showListing(list(null))));
+  useEffect(() => start(), []);
+  useEffect(() => void (listing && lastFolders.set(kind, listing.folder.uri)), [kind, listing]);
+
+  const path = typed ?? listing?.folder.uri ?? '';
+  const parent = listing?.parent;
+  return (
+    <Sheet
+      full
+      scroll={false}
+      title={title}
+      onClose={() => onDone(null)}
+      footer={
+        kind === 'folder' && (
+          <Button kind="primary" label="Use this folder" className="flex-1" onPress={() => follow(path, onDone)} />
+        )
+      }
+    >
+      <View className="gap-2 border-b border-outline p-3">
+        <View className="flex-row items-start gap-1">
+          <IconButton
+            label="Up one folder"
+            icon="arrow-up"
+            disabled={!parent}
+            onPress={() => parent && enter(parent)}
+          />
+          <TextField
+            hideLabel
+            label="Path"
+            placeholder="Type or paste a path"
+            autoCapitalize="none"
+            selectTextOnFocus
+            className="flex-1"
+            value={path}
+            error={error}
+            onChangeText={setTyped}
+            onSubmitEditing={() => follow(path, enter)}
+          />
+          <Button label="Go" onPress={() => follow(path, enter)} />
+        </View>
+        <ScrollView horizontal contentContainerClassName="gap-2">
+          {listing?.shortcuts.map((place) => (
+            <Button key={place.uri} label={place.name} onPress={() => enter(place)} />
+          ))}
+        </ScrollView>
+      </View>
+      {!listing && !error && <Busy label="Reading the folder…" />}
+      {listing && (
+        <FlatList<Picked & { bytes?: number }>
+          key={listing.folder.uri}
+          data={[...listing.folders, ...listing.files]}
+          keyExtractor={({ uri }) => uri}
+          initialNumToRender={20}
+          contentContainerClassName="px-3 py-1"
+          ListEmptyComponent={
+            <Text tone="muted" className="p-6 text-center">
+              {none}
+            </Text>
+          }
+          renderItem={({ item: { bytes, ...entry } }) =>
+            bytes === undefined ? (
+              <Row label={entry.name} icon="folder" onPress={() => enter(entry)} />
+            ) : (
+              <Row label={entry.name} detail={formatBytes(bytes)} icon={icon} onPress={() => onDone(entry)} />
+            )
+          }
+        />
+      )}
+    </Sheet>
+  );
+}

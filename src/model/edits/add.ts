@@ -1,0 +1,119 @@
+// New fixtures go at the end of the list, where they cannot take the tier's universes from those already sent.
+import { addressOf, type Address } from '../address';
+import { checkCellCap, defaultGrid, type Grid } from '../cells';
+import { Fault } from '../fault';
+import { footprintOf } from '../footprint';
+import { RANGES } from '../limits';
+import { nextFreeAddress, patchOf } from '../patch';
+import { newId, wholeWithin } from '../schema/fields';
+import { fixtureSchema } from '../schema/fixture';
+import type { Fixture, Project } from '../types';
+import { checked } from './check';
+import { checkGrid } from './grid';
+import { layOutAtCentre, spreadOut } from './layout';
+import { carry, chosenMode, withFixtures, type ModeChoice } from './profiles';
+
+const WIDESCREEN = 16 / 9;
+
+interface Kind extends ModeChoice {
+  /** The mode's own cells by default. */
+  grid?: Grid;
+}
+
+interface Addition extends Kind {
+  count?: number;
+  wholePixels?: boolean;
+  /** The first fixture's address: the next free one by default. */
+  start?: Address;
+  /** The picture's width over its height. */
+  aspect?: number;
+}
+
+export interface ImportedFixture extends Kind, Address {
+  name: string;
+  send: boolean;
+}
+
+function gridOf(kind: Kind): Grid {
+  const mode = chosenMode(kind);
+  const { pixelCols, pixelRows } = kind.grid ?? defaultGrid(mode);
+  checkGrid(kind.profile, mode, { pixelCols, pixelRows });
+  return { pixelCols, pixelRows };
+}
+
+const freeAddress = (project: Project) => nextFreeAddress(patchOf(project, 'pro'));
+
+function startingAt({ universe, address }: Address) {
+  if (universe > RANGES.universe.max) throw new Fault(`There is no address past universe ${RANGES.universe.max}.`);
+  return { startUniverse: universe, startAddress: address };
+}
+
+const NUMBERED = /^(.*) (\d{1,6})$/;
+
+/** The highest number among names such as "Tube 3". */
+function lastNumber(fixtures: Fixture[], stem: string): number {
+  return fixtures.reduce((last, { name }) => {
+    const parts = NUMBERED.exec(name);
+    return parts?.[1] === stem ? Math.max(last, Number(parts[2])) : last;
+  }, 0);
+}
+
+/** Adds fixtures of one mode at the picture's centre, laid out, named and addressed in order. */
+export function addFixtures(project: Project, addition: Addition): Project {
+  const { profile, modeName, wholePixels, aspect = WIDESCREEN } = addition;
+  const count = checked(wholeWithin(RANGES.cells), addition.count ?? 1, 'The number of fixtures');
+  const grid = gridOf(addition);
+  checkCellCap([...project.fixtures, ...Array<Grid>(count).fill(grid)]);
+
+  const { profiles, profileId } = carry(project.profiles, addition);
+  const firstNumber = lastNumber(project.fixtures, profile.name) + 1;
+  let start = addition.start ?? freeAddress(project);
+  const added = layOutAtCentre(grid, count, aspect).map((rect, at) => {
+    const name = `${profile.name} ${firstNumber + at}`;
+    const fields = { name, profileId, modeName, ...grid, ...startingAt(start), rect, wholePixels };
+    const fixture = checked(fixtureSchema, fields, name);
+    start = addressOf(footprintOf(fixture, chosenMode(addition)).lastSlot + 1);
+    return fixture;
+  });
+  return withFixtures(project, [...project.fixtures, ...added], profiles);
+}
+
+/** Adds a patch sheet's fixtures with their own names and addresses, spread over the picture. */
+export function importFixtures(project: Project, rows: readonly ImportedFixture[], aspect = WIDESCREEN): Project {
+  if (rows.length === 0) return project;
+  const grids = rows.map(gridOf);
+  checkCellCap([...project.fixtures, ...grids]);
+
+  const rects = spreadOut(grids, aspect);
+  let { profiles } = project;
+  const added = rows.map((row, at) => {
+    const { name, modeName, send } = row;
+    const carried = carry(profiles, row);
+    profiles = carried.profiles;
+    const fields = { name, profileId: carried.profileId, modeName, send, rect: rects[at] };
+    return checked(fixtureSchema, { ...fields, ...grids[at], ...startingAt(row) }, name);
+  });
+  return withFixtures(project, [...project.fixtures, ...added], profiles);
+}
+
+const COPY_OFFSET = 0.04;
+
+/** Adds a copy with the next number and the next free address, a little to one side. */
+export function duplicateFixture(project: Project, id: string): Project {
+  const original = project.fixtures.find((fixture) => fixture.id === id);
+  if (!original) return project;
+  checkCellCap([...project.fixtures, original]);
+
+  const stem = NUMBERED.exec(original.name)?.[1] ?? original.name;
+  const aside = (at: number, size: number) =>
+    at + size + COPY_OFFSET <= 1 ? at + COPY_OFFSET : Math.max(0, at - COPY_OFFSET);
+  const { x, y, w, h } = original.rect;
+  const copy: Fixture = {
+    ...original,
+    ...startingAt(freeAddress(project)),
+    id: newId(),
+    name: `${stem} ${Math.max(1, lastNumber(project.fixtures, stem)) + 1}`,
+    rect: { x: aside(x, w), y: aside(y, h), w, h },
+  };
+  return withFixtures(project, [...project.fixtures, copy]);
+}

@@ -1,0 +1,68 @@
+import { cellCount, checkCellCap, defaultGrid, hasFixedCells, type Grid } from '../cells';
+import { Fault } from '../fault';
+import { checkChannelCap } from '../footprint';
+import { profileAndMode } from '../patch';
+import { fixtureSchema } from '../schema/fixture';
+import type { Fixture, Mode, Profile, Project } from '../types';
+import { count } from '../words';
+import { checked } from './check';
+import { carry, chosenMode, withFixtures, type ModeChoice } from './profiles';
+
+export function checkGrid(profile: Profile, mode: Mode, grid: Grid): void {
+  const isWhole = Number.isInteger(grid.pixelCols) && Number.isInteger(grid.pixelRows);
+  if (hasFixedCells(profile, mode) && !(isWhole && cellCount(grid) === mode.cellCount)) {
+    throw new Fault(`This mode has ${count(mode.cellCount, 'cell')}, so columns × rows must make ${mode.cellCount}.`);
+  }
+  checked(fixtureSchema.shape.pixelCols, grid.pixelCols, 'Columns');
+  checked(fixtureSchema.shape.pixelRows, grid.pixelRows, 'Rows');
+  checkCellCap([grid]);
+  checkChannelCap(mode, grid);
+}
+
+/** Cells that are only rearranged keep their dimmers in order. Otherwise each keeps its column and row. */
+function regridded(fixture: Fixture, { pixelCols, pixelRows }: Grid): Fixture {
+  const cells = pixelCols * pixelRows;
+  if (fixture.cellDimmers.length === 0 || cells === cellCount(fixture)) return { ...fixture, pixelCols, pixelRows };
+  const cellDimmers = Array.from({ length: cells }, (_, at) => {
+    const [col, row] = [at % pixelCols, Math.floor(at / pixelCols)];
+    return col < fixture.pixelCols ? (fixture.cellDimmers[row * fixture.pixelCols + col] ?? 1) : 1;
+  });
+  return { ...fixture, pixelCols, pixelRows, cellDimmers };
+}
+
+function withReplaced(project: Project, replacement: Fixture, profiles?: Profile[]): Project {
+  const fixtures = project.fixtures.map((fixture) => (fixture.id === replacement.id ? replacement : fixture));
+  checkCellCap(fixtures);
+  return withFixtures(project, fixtures, profiles);
+}
+
+/** Where the number of cells is the lamp's own, the side that is not given follows from the other. */
+export function changeGrid(project: Project, id: string, sides: Partial<Grid>): Project {
+  const fixture = project.fixtures.find((each) => each.id === id);
+  if (!fixture) return project;
+  const { profile, mode } = profileAndMode(project.profiles, fixture);
+  const following = (side?: number) => (side && hasFixedCells(profile, mode) ? mode.cellCount / side : undefined);
+  const grid = {
+    pixelCols: sides.pixelCols ?? following(sides.pixelRows) ?? fixture.pixelCols,
+    pixelRows: sides.pixelRows ?? following(sides.pixelCols) ?? fixture.pixelRows,
+  };
+  if (grid.pixelCols === fixture.pixelCols && grid.pixelRows === fixture.pixelRows) return project;
+  checkGrid(profile, mode, grid);
+  return withReplaced(project, regridded(fixture, grid));
+}
+
+/** The fixture keeps its name, address, place and colour, and its grid unless the mode has a number of its own. */
+export function changeMode(project: Project, id: string, choice: ModeChoice & { grid?: Grid }): Project {
+  const fixture = project.fixtures.find((each) => each.id === id);
+  if (!fixture) return project;
+  const mode = chosenMode(choice);
+  const setsCells = mode.cellCount > 1 || mode.pixelChannels.length === 0 || hasFixedCells(choice.profile, mode);
+  const grid = choice.grid ?? (setsCells && mode.cellCount !== cellCount(fixture) ? defaultGrid(mode) : fixture);
+  checkGrid(choice.profile, mode, grid);
+
+  const { profiles, profileId } = carry(project.profiles, choice);
+  if (profileId === fixture.profileId && mode.name === fixture.modeName) return changeGrid(project, id, grid);
+  // Channel values go by index, and would land on other functions in the new mode.
+  const replacement = { ...regridded(fixture, grid), profileId, modeName: mode.name, channelValues: {} };
+  return withReplaced(project, replacement, profiles);
+}

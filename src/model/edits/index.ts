@@ -1,0 +1,5 @@
+// Each edit takes a project and returns the next, keeping the identity of whatever it leaves alone. One that cannot be
+// made throws a Fault. An id that the project does not hold changes nothing.
+export { addFixtures, duplicateFixture, importFixtures, type ImportedFixture } from './add';
+export { changeGrid, changeMode } from './grid';
+export { removeFixture, reorderFixture, updateFixtures, type FixtureFields } from './update';

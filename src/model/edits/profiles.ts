@@ -1,0 +1,53 @@
+import { Fault } from '../fault';
+import { modeSchema } from '../schema/profile';
+import type { Fixture, Mode, Profile, Project } from '../types';
+import { checked } from './check';
+
+/** A mode from the library or the user's own profiles. */
+export interface ModeChoice {
+  profile: Profile;
+  modeName: string;
+}
+
+export function chosenMode({ profile, modeName }: ModeChoice): Mode {
+  const mode = profile.modes.find(({ name }) => name === modeName);
+  if (!mode) throw new Fault(`${profile.name} has no mode "${modeName}".`);
+  return mode;
+}
+
+const fingerprints = new WeakMap<Mode, string>();
+
+function fingerprintOf(mode: Mode): string {
+  const fingerprint = fingerprints.get(mode) ?? JSON.stringify(checked(modeSchema, mode, mode.name));
+  fingerprints.set(mode, fingerprint);
+  return fingerprint;
+}
+
+/**
+ * Copies a chosen mode into a project's profiles; a lamp's other modes can run to megabytes. Where the project holds
+ * another version of that mode, the new one goes under an id of its own, so placed fixtures keep their channels.
+ */
+export function carry(profiles: Profile[], choice: ModeChoice): { profiles: Profile[]; profileId: string } {
+  const mode = chosenMode(choice);
+  const fingerprint = fingerprintOf(mode);
+  for (let version = 1; ; version++) {
+    const profileId = version === 1 ? choice.profile.id : `${choice.profile.id}~${version}`;
+    const held = profiles.find(({ id }) => id === profileId);
+    if (!held) return { profileId, profiles: [...profiles, { ...choice.profile, id: profileId, modes: [mode] }] };
+    if (held.source !== choice.profile.source || held.name !== choice.profile.name) continue;
+
+    const heldMode = held.modes.find(({ name }) => name === mode.name);
+    if (!heldMode) {
+      const widened = { ...held, modes: [...held.modes, mode] };
+      return { profileId, profiles: profiles.map((profile) => (profile === held ? widened : profile)) };
+    }
+    if (fingerprintOf(heldMode) === fingerprint) return { profileId, profiles };
+  }
+}
+
+/** The project with these fixtures, and just the profiles that they use. */
+export function withFixtures(project: Project, fixtures: Fixture[], profiles = project.profiles): Project {
+  const usedIds = new Set(fixtures.map(({ profileId }) => profileId));
+  const used = profiles.filter(({ id }) => usedIds.has(id));
+  return { ...project, fixtures, profiles: used.length === profiles.length ? profiles : used };
+}
