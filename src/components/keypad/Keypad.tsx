@@ -2,11 +2,12 @@ import clsx from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { round } from '../../colour/maths';
 import { hapticTick } from '../kit/haptics';
 import { Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
 import { useHardwareKeys } from '../kit/useHardwareKeys';
-import { formatRange, isKeyUsable, pressKey, readEntry, roundTo, withUnit, type NumberSpec } from './entry';
+import { formatRange, isKeyUsable, pressKey, readEntry, withUnit, type NumberSpec } from './entry';
 
 const ROWS = [
   ['7', '8', '9', 'Delete'],
@@ -35,7 +36,7 @@ interface Props {
 
 export function Keypad({ spec, onDone, onNext }: Props) {
   const [entry, setEntry] = useState({
-    text: spec.display ? '' : String(roundTo(spec.value, spec.decimals)),
+    text: spec.display ? '' : String(round(spec.value, spec.decimals)),
     fresh: true,
   });
   const [tabbed, setTabbed] = useState(false);

@@ -1,3 +1,4 @@
+import { round } from '../../colour/maths';
 import type { Range } from '../../model/limits';
 
 export interface NumberSpec {
@@ -25,8 +26,6 @@ export interface Entry {
 
 const MAX_LENGTH = 9;
 
-export const roundTo = (value: number, decimals = 0): number => Number(value.toFixed(decimals)) + 0;
-
 export function withUnit(text: string, unit = ''): string {
   return `${text.replace('-', '−')}${/^\w/.test(unit) ? ' ' : ''}${unit}`;
 }
@@ -37,7 +36,7 @@ export function formatNumber({
   decimals,
   display,
 }: Pick<NumberSpec, 'value' | 'unit' | 'decimals' | 'display'>): string {
-  return display ?? withUnit(String(roundTo(value, decimals)), unit);
+  return display ?? withUnit(String(round(value, decimals)), unit);
 }
 
 export const formatRange = ({ range, unit }: Format): string =>
@@ -68,7 +67,7 @@ export function readEntry(
   if (!/\d/.test(text)) return {};
   const value = Number(text) + 0;
   if (value < spec.range.min || value > spec.range.max) return { error: `Must be from ${formatRange(spec)}` };
-  if (roundTo(value, spec.decimals) !== value) {
+  if (round(value, spec.decimals) !== value) {
     return {
       error: spec.decimals ? `Use steps of ${(10 ** -spec.decimals).toFixed(spec.decimals)}` : 'Must be a whole number',
     };

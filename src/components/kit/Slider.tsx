@@ -1,8 +1,8 @@
 import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { clamp } from '../../colour/maths';
-import { formatNumber, roundTo, type NumberSpec } from '../keypad/entry';
+import { clamp, round } from '../../colour/maths';
+import { formatNumber, type NumberSpec } from '../keypad/entry';
 import { NumberField } from '../keypad/NumberField';
 import { IconButton } from './Button';
 import { DragArea, type DragPoint } from './DragArea';
@@ -42,7 +42,7 @@ export function Slider({ increment, onChange, scale, detents = [], track, ...spe
   const dragged = useRef(0);
 
   function set(next: number, step?: object) {
-    const taken = clamp(roundTo(next, decimals), range.min, range.max);
+    const taken = clamp(round(next, decimals), range.min, range.max);
     if (taken !== value) onChange(taken, step);
   }
 

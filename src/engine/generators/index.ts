@@ -1,0 +1,110 @@
+import { Fault } from '../../model/fault';
+import type { Tier } from '../../model/licence';
+import type { GeneratorType, Source } from '../../model/types';
+import type { Frame, FrameSource, Playback } from '../frameSource';
+import { chase } from './chase';
+import { colourBars } from './colourBars';
+import { PALETTE_SIZE, type Generator, type Param } from './generator';
+import { gradientSweep } from './gradientSweep';
+import { noiseFire } from './noiseFire';
+import { reactionDiffusion } from './reactionDiffusion';
+import { solid } from './solid';
+
+export const GENERATORS: Record<GeneratorType, Generator> = {
+  solid,
+  colourBars,
+  gradientSweep,
+  chase,
+  noiseFire,
+  reactionDiffusion,
+};
+
+type Chosen = Pick<Source, 'kind' | 'generatorType' | 'params'>;
+
+/** A longer gap between frames is a stall, after which a generator carries on where it was. */
+const LONGEST_STEP_MS = 1100;
+
+export function generatorOf(source: Chosen | null): Generator | null {
+  return source?.kind === 'generator' && source.generatorType ? GENERATORS[source.generatorType] : null;
+}
+
+export function isLocked(source: Chosen | null, tier: Tier): boolean {
+  return tier !== 'pro' && generatorOf(source)?.needsPro === true;
+}
+
+function requirement(param: Param, value: Source['params'][string]): string | null {
+  if (param.kind === 'colour') return typeof value === 'object' && !Array.isArray(value) ? null : 'a colour';
+  if (param.kind === 'number') {
+    const { min, max } = param.range;
+    return typeof value === 'number' && value >= min && value <= max ? null : `a number from ${min} to ${max}`;
+  }
+  const { min, max } = PALETTE_SIZE;
+  return Array.isArray(value) && value.length >= min && value.length <= max
+    ? null
+    : `a list of ${min} to ${max} colours`;
+}
+
+/** Refuses parameters that the source's generator does not declare, or not with such a value. */
+export function checkGeneratorParams(source: Chosen | null): void {
+  const generator = generatorOf(source);
+  if (!source || !generator) return;
+  const names = Object.keys(generator.params);
+  for (const [name, value] of Object.entries(source.params)) {
+    if (!names.includes(name))
+      throw new Fault(`source.params.${name} is unknown: ${generator.name} takes ${names.join(', ')}.`);
+    const wanted = requirement(generator.params[name], value);
+    if (wanted) throw new Fault(`source.params.${name} must be ${wanted}.`);
+  }
+}
+
+export interface GeneratorSource extends FrameSource {
+  setParams(params: Source['params']): void;
+}
+
+export function createGeneratorSource(source: Chosen): GeneratorSource {
+  const generator = generatorOf(source);
+  if (!generator) throw new Error('The source is not a generator.');
+  const { width } = generator;
+  const height = (width * 9) / 16;
+  const pixels = new Int32Array(width * height);
+  const frame: Frame = { width, height, pixels: new Uint8Array(pixels.buffer), serial: 0 };
+  const values: Source['params'] = {};
+
+  let painter = generator.start({ width, height, pixels });
+  let playback: Playback = 'play';
+  let speed = 0;
+  let seconds = 0;
+  let painted = NaN;
+  let lastTime = NaN;
+
+  const setParams = (params: Source['params']) => {
+    for (const [name, { initial }] of Object.entries(generator.params)) values[name] = params[name] ?? initial;
+    speed = typeof values.speed === 'number' ? values.speed : 0;
+    painter.tune(values);
+    painted = NaN;
+  };
+  setParams(source.params);
+
+  return {
+    setParams,
+    frameAt(time) {
+      const elapsed = time - lastTime;
+      if (playback === 'play' && elapsed > 0 && elapsed < LONGEST_STEP_MS) seconds += (elapsed * speed) / 1000;
+      if (!(elapsed < 0)) lastTime = time;
+      if (painted !== seconds) {
+        painter.paint(seconds);
+        painted = seconds;
+        frame.serial++;
+      }
+      return frame;
+    },
+    setPlayback(next) {
+      playback = next;
+      if (next !== 'cue' || seconds === 0) return;
+      seconds = 0;
+      painter = generator.start({ width, height, pixels });
+      painter.tune(values);
+    },
+    ended: () => false,
+  };
+}
