@@ -25,6 +25,7 @@ module.exports = defineConfig([
   {
     // TypeScript already checks these, without parsing every library again.
     rules: {
+      'import/no-unresolved': 'off',
       'import/namespace': 'off',
       'import/default': 'off',
       'import/no-named-as-default': 'off',

@@ -16,6 +16,8 @@ export const RANGES = {
   controlAddress: { min: 1, max: UNIVERSE_SIZE - CONTROL_CHANNELS + 1 },
   level: { min: 0, max: 255 },
   unit: { min: 0, max: 1 },
+  /** A rectangle's corner before rotation, which lies off the picture when a turned fixture stands at its edge. */
+  position: { min: -0.5, max: 1 },
   cells: { min: 1, max: MAX_CELLS },
   curvePoints: { min: 2, max: 16 },
   rotation: { min: -360, max: 360 },

@@ -25,6 +25,8 @@ export const useShow = create<ShowStore>(() => ({
   media: null,
   optimizing: null,
   saveFault: null,
+  savedTo: null,
+  displayConnected: false,
 }));
 
 export const show = (): ShowRequests => platform().link.requests;

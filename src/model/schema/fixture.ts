@@ -6,6 +6,7 @@ import { colourSchema } from './colour';
 import { id, oneOf, wholeWithin, within } from './fields';
 
 const unit = within(RANGES.unit);
+const position = within(RANGES.position).default(0);
 
 const pointCount = { error: `must have ${RANGES.curvePoints.min} to ${RANGES.curvePoints.max} points` };
 const curve = z
@@ -26,7 +27,7 @@ export const fixtureSchema = z.object({
   modeName: z.string(),
   startUniverse: wholeWithin(RANGES.universe).default(1),
   startAddress: wholeWithin(RANGES.address).default(1),
-  rect: z.object({ x: unit.default(0), y: unit.default(0), w: unit.default(1), h: unit.default(1) }).prefault({}),
+  rect: z.object({ x: position, y: position, w: unit.default(1), h: unit.default(1) }).prefault({}),
   rotation: within(RANGES.rotation).default(0),
   pixelCols: wholeWithin(RANGES.cells),
   pixelRows: wholeWithin(RANGES.cells),
