@@ -34,12 +34,13 @@ export function linearOf(colour: Colour): Triple {
   }
 }
 
+/** Sheds the arithmetic's last digits, or 50% (exactly 127.5) could come back from linear light as 127. */
+export const codesOfLinear = (linear: Triple): Triple => map3(linear, (part) => Math.round(toCode(part) * 1e12) / 1e12);
+
 /** Rec.709 code values up to 1, unclipped like `linearOf`. */
 export function codesOf(colour: Colour): Triple {
   if (colour.model === 'rgb') return [colour.r / 255, colour.g / 255, colour.b / 255];
-  // A trip through linear light could turn an exact half, such as 127.5, into a value that rounds down.
-  if (colour.model === 'hsi' && colour.intensity === 1) return codesOfHue(colour.hue, colour.saturation);
-  return map3(linearOf(colour), toCode);
+  return codesOfLinear(linearOf(colour));
 }
 
 export const toByte = (code: number): number => Math.round(255 * clamp(code, 0, 1));
