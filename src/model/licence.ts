@@ -22,6 +22,8 @@ export const TIERS: Record<Tier, { name: string; universes: number }> = {
   pro: { name: 'Pro', universes: MAX_UNIVERSES },
 };
 
+export const KIND_NAMES: Record<LicenceKind, string> = { quarter: '3 months', year: 'Yearly', lifetime: 'Lifetime' };
+
 /** The tier that a licence grants at `now`, in milliseconds since 1970. */
 export function tierAt(licence: Licence, now: number): Tier {
   return licence.expiresAt !== null && Date.parse(licence.expiresAt) <= now ? 'none' : licence.tier;
@@ -29,4 +31,11 @@ export function tierAt(licence: Licence, now: number): Tier {
 
 export function tierLimitMessage(tier: Tier): string {
   return `Tier allows ${TIERS[tier].universes} universes`;
+}
+
+const WARNING_MS = 7 * 24 * 60 * 60 * 1000;
+
+/** Whether the licence is in its last week. */
+export function endsSoon(licence: Licence, now: number): boolean {
+  return tierAt(licence, now) !== tierAt(licence, now + WARNING_MS);
 }

@@ -1,6 +1,8 @@
 import { useShallow } from 'zustand/shallow';
 
 import type { EngineStatus, Idle } from '../engine/messages';
+import { endsSoon } from '../model/licence';
+import { formatMoment } from '../model/words';
 import { useShow, type ShowStore } from './show';
 
 /** The screen or command that deals with an alert. */
@@ -47,12 +49,11 @@ function* consoleAlerts({ input, merges }: EngineStatus): Generator<Alert> {
   }
 }
 
+const watched = ({ status, media, saveFault, licence }: ShowStore) => ({ status, media, saveFault, licence });
+type Watched = ReturnType<typeof watched>;
+
 /** Most urgent first. */
-export function* alertsOf({
-  status,
-  media,
-  saveFault,
-}: Pick<ShowStore, 'status' | 'media' | 'saveFault'>): Generator<Alert> {
+function* alertsOf({ status, media, saveFault, licence }: Watched): Generator<Alert> {
   if (!status) return;
   const { network, test } = status;
   if (status.idle && (status.output || status.idle === 'lockedGenerator')) yield IDLE[status.idle];
@@ -74,8 +75,10 @@ export function* alertsOf({
       remedy: 'Output',
     };
   }
+  if (licence.expiresAt && endsSoon(licence, Date.now())) {
+    const detail = `Sending stops on ${formatMoment(licence.expiresAt)} unless it is renewed.`;
+    yield { title: 'Licence ends soon', detail, remedy: 'Licence' };
+  }
 }
 
-export function useAlerts(): Alert[] {
-  return [...alertsOf(useShow(useShallow(({ status, media, saveFault }) => ({ status, media, saveFault }))))];
-}
+export const useAlerts = (): Alert[] => [...alertsOf(useShow(useShallow(watched)))];

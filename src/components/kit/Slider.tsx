@@ -2,6 +2,7 @@ import { useRef, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { clamp, round } from '../../colour/maths';
+import { FIXED } from '../../theme/tokens';
 import { formatNumber, type NumberSpec } from '../keypad/entry';
 import { NumberField } from '../keypad/NumberField';
 import { IconButton } from './Button';
@@ -26,6 +27,10 @@ export interface SliderProps extends Omit<NumberSpec, 'onChange'> {
   detents?: readonly number[];
   /** Paints the track, in place of the plain fill. */
   track?: ReactNode;
+  /** The plain fill's colour. */
+  fill?: string;
+  /** Where a title above already names it. */
+  hideLabel?: boolean;
 }
 
 const THUMB = 20;
@@ -33,7 +38,16 @@ const DETENT_REACH = 3;
 /** Each time this far from the track, a drag moves the value by one more part less. */
 const FINE_DISTANCE = 44;
 
-export function Slider({ increment, onChange, scale, detents = [], track, ...spec }: SliderProps) {
+export function Slider({
+  increment,
+  onChange,
+  scale,
+  detents = [],
+  track,
+  fill = FIXED.accent,
+  hideLabel,
+  ...spec
+}: SliderProps) {
   const { label, value, range, decimals } = spec;
   const { toPlace, toValue }: Scale = scale ?? {
     toPlace: (at) => (at - range.min) / (range.max - range.min),
@@ -59,9 +73,11 @@ export function Slider({ increment, onChange, scale, detents = [], track, ...spe
   const place = `${clamp(toPlace(value), 0, 1) * 100}%` as const;
   return (
     <View>
-      <Text variant="caption" tone="muted">
-        {label}
-      </Text>
+      {!hideLabel && (
+        <Text variant="caption" tone="muted">
+          {label}
+        </Text>
+      )}
       <View className="flex-row items-center">
         <IconButton
           label={`Decrease ${label}`}
@@ -82,7 +98,7 @@ export function Slider({ increment, onChange, scale, detents = [], track, ...spe
           className="h-target flex-1 overflow-hidden rounded-field border-2 border-edge bg-well"
         >
           <View className="pointer-events-none absolute inset-0">
-            {track ?? <View className="h-full bg-accent" style={{ width: place }} />}
+            {track ?? <View className="h-full" style={{ width: place, backgroundColor: fill }} />}
           </View>
           <View className="pointer-events-none mx-2 flex-1">
             <View
