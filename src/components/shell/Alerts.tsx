@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useAlerts, type Remedy } from '../../stores/alerts';
+import type { Remedy } from '../../show/alerts';
+import { useAlerts } from '../../stores/alerts';
 import { command } from '../../stores/show';
 import { Notice } from '../kit/Notice';
 

@@ -1,0 +1,79 @@
+import type { EngineStatus, Idle } from '../engine/messages';
+import { endsSoon } from '../model/licence';
+import { formatMoment } from '../model/words';
+import type { ShowState } from './api';
+
+/** The screen or command that deals with an alert. */
+export type Remedy =
+  'Licence' | 'Output' | 'Input' | 'Source' | 'Library' | 'takeControl' | 'testRelease' | 'endBlackout';
+
+/** Something that keeps the lamps from showing the picture, or the project from being saved, for as long as it lasts. */
+export interface Alert {
+  title: string;
+  detail: string;
+  remedy?: Remedy;
+}
+
+const IDLE: Record<Idle, Alert> = {
+  noLicence: { title: 'No licence', detail: 'Dapple previews but sends nothing without a licence.', remedy: 'Licence' },
+  protocolOff: { title: 'Protocol is Off', detail: 'Choose sACN or Art-Net to send.', remedy: 'Output' },
+  lockedGenerator: {
+    title: 'Source needs Pro',
+    detail: 'This generator previews, but sends only with Pro.',
+    remedy: 'Licence',
+  },
+  noPicture: { title: 'No picture yet', detail: 'Nothing is sent until the first frame is ready.', remedy: 'Source' },
+  noUniverses: { title: 'Nothing to send', detail: 'Add a fixture, or switch one’s Send on.', remedy: 'Library' },
+};
+
+const MEDIA_TITLES = {
+  slow: 'Clip is too slow',
+  interrupted: 'Holding last frame',
+  missing: 'Clip is missing',
+  failed: 'Source can’t be played',
+};
+
+function* consoleAlerts({ input, merges }: EngineStatus): Generator<Alert> {
+  if (input.state === 'lost' || merges.some(({ state }) => state === 'lost')) {
+    yield { title: 'Input lost', detail: 'The console’s last values are held.', remedy: 'takeControl' };
+  }
+  if (input.master < 1) {
+    const title = `Console master ${Math.floor(input.master * 100)}%`;
+    yield { title, detail: 'A console holds the master down.', remedy: 'Input' };
+  }
+  if (input.playback === 'cue' || input.playback === 'stop') {
+    const title = input.playback === 'cue' ? 'Cued by console' : 'Stopped by console';
+    yield { title, detail: 'A console holds the picture still.', remedy: 'Input' };
+  }
+}
+
+type Watched = Pick<ShowState, 'media' | 'saveFault' | 'licence'> & { status: EngineStatus | null };
+
+/** Most urgent first. */
+export function* alertsOf({ status, media, saveFault, licence }: Watched): Generator<Alert> {
+  if (!status) return;
+  const { network, test } = status;
+  if (status.idle && (status.output || status.idle === 'lockedGenerator')) yield IDLE[status.idle];
+  if (status.output && network.sendFault) yield { title: 'Not sending', detail: network.sendFault, remedy: 'Output' };
+  if (status.blackout) yield { title: 'Blackout', detail: 'Every light channel is at 0.', remedy: 'endBlackout' };
+  yield* consoleAlerts(status);
+  if (network.receiveFault) yield { title: 'Not receiving', detail: network.receiveFault, remedy: 'Input' };
+  if (media && media.phase !== 'opening' && media.phase !== 'ready') {
+    yield { title: MEDIA_TITLES[media.phase], detail: media.message ?? media.name, remedy: 'Source' };
+  }
+  if (saveFault) yield { title: 'Save problem', detail: saveFault };
+  if (test.chase || test.set.length > 0) {
+    yield { title: 'Test values', detail: 'Test values lie over the picture.', remedy: 'testRelease' };
+  }
+  if (status.output && network.unreachable.length > 0) {
+    yield {
+      title: 'Target unreachable',
+      detail: `Packets don’t reach ${network.unreachable.join(', ')}.`,
+      remedy: 'Output',
+    };
+  }
+  if (licence.expiresAt && endsSoon(licence, Date.now())) {
+    const detail = `Sending stops on ${formatMoment(licence.expiresAt)} unless it is renewed.`;
+    yield { title: 'Licence ends soon', detail, remedy: 'Licence' };
+  }
+}
