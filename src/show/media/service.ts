@@ -10,6 +10,9 @@ export const CAMERA_DENIED = 'Enable camera in Settings';
 /** The file is not there, as against there but unplayable. */
 export class MissingClip extends Fault {}
 
+/** The camera or dongle is not plugged in. */
+export class MissingDevice extends Fault {}
+
 export interface Size {
   width: number;
   height: number;

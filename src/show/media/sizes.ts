@@ -1,0 +1,21 @@
+import type { Size } from './service';
+
+const ANALYSIS_PIXELS = 256 * 144;
+const PREVIEW_PIXELS = 768 * 432;
+const PREVIEW_MIN_WIDTH = 640;
+
+const scaleFor = ({ width, height }: Size, pixels: number) => Math.sqrt(pixels / (width * height));
+
+function shrink({ width, height }: Size, scale: number): Size {
+  const side = (length: number) => Math.max(1, Math.round(length * Math.min(1, scale)));
+  return { width: side(width), height: side(height) };
+}
+
+export const sameSize = (a: Size, b: Size): boolean => a.width === b.width && a.height === b.height;
+
+/** The size of the frames that the engine samples. A small source keeps its own pixels. */
+export const analysisSize = (size: Size): Size => shrink(size, scaleFor(size, ANALYSIS_PIXELS));
+
+/** The size of the frames that the screens show. Nothing is enlarged. */
+export const previewSize = (size: Size): Size =>
+  shrink(size, Math.max(scaleFor(size, PREVIEW_PIXELS), PREVIEW_MIN_WIDTH / size.width));
