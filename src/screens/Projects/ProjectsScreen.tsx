@@ -1,5 +1,110 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useState } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { useFilePicker } from '../../components/files/useFilePicker';
+import { Button, IconButton } from '../../components/kit/Button';
+import { Busy, Empty } from '../../components/kit/Placeholder';
 import { Screen } from '../../components/shell/Screen';
+import { platform } from '../../services/platform';
+import type { Picked, ProjectSummary } from '../../show/api';
+import { show } from '../../stores/show';
+import { toastFailure } from '../../stores/toast';
+import { useIsTablet } from '../../theme/useTheme';
+import { ProjectCard } from './ProjectCard';
+import { ProjectOptions } from './ProjectOptions';
+import { useOpener } from './useOpener';
+import { useProjectList } from './useProjectList';
 
 export function ProjectsScreen() {
-  return <Screen title="Projects" />;
+  const navigation = useNavigation();
+  const columns = useIsTablet() ? 3 : 1;
+  const { projects, error, reload } = useProjectList();
+  const { busy, open, openNew, question } = useOpener(reload);
+  const { pick, sheet } = useFilePicker();
+  const [chosen, setChosen] = useState<ProjectSummary | null>(null);
+
+  const create = () => openNew('create', () => show().createProject());
+  const makeSample = () => openNew('sample', () => show().createSample());
+  const openFile = (file: Picked | null) => file && openNew('file', () => show().importProject(file));
+  const onOpenFile = useEffectEvent(openFile);
+  useEffect(() => platform().onOpenFile?.((file) => onOpenFile(file)), []);
+
+  const createButton = {
+    kind: 'primary',
+    label: 'Create',
+    icon: 'add',
+    busy: busy === 'create',
+    onPress: create,
+  } as const;
+  const sampleButton = { label: 'Try the sample show', busy: busy === 'sample', onPress: makeSample };
+
+  function content() {
+    if (error) {
+      return (
+        <Empty icon="alert-circle-outline" title="Projects can’t be listed" message={error}>
+          <Button label="Try again" onPress={reload} />
+        </Empty>
+      );
+    }
+    if (!projects) return <Busy label="Reading projects…" />;
+    if (projects.length === 0) {
+      return (
+        <Empty icon="albums-outline" title="No projects yet" message="A project lays your fixtures over a video.">
+          <Button {...createButton} className="w-full" />
+          <Button {...sampleButton} className="w-full" />
+        </Empty>
+      );
+    }
+    return (
+      <FlatList
+        key={columns}
+        numColumns={columns}
+        data={projects}
+        contentContainerClassName="px-2.5"
+        renderItem={({ item }) => (
+          <View className="p-1.5" style={{ width: `${100 / columns}%` }}>
+            <ProjectCard
+              project={item}
+              busy={busy === item.id}
+              onOpen={() => open(item.id)}
+              onOptions={() => setChosen(item)}
+            />
+          </View>
+        )}
+        ListFooterComponent={<Button {...sampleButton} kind="link" className="my-1.5 self-center" />}
+      />
+    );
+  }
+
+  return (
+    <Screen
+      isRoot
+      outsideProject
+      title="Projects"
+      actions={
+        <>
+          <IconButton label="Licence" icon="ribbon-outline" onPress={() => navigation.navigate('Licence')} />
+          <IconButton label="Settings" icon="settings-outline" onPress={() => navigation.navigate('Settings')} />
+        </>
+      }
+      footer={
+        <>
+          <Button
+            label="Open from Files"
+            icon="folder-open-outline"
+            busy={busy === 'file'}
+            className="grow"
+            onPress={() => pick('project').then(openFile, toastFailure)}
+          />
+          {!!projects?.length && <Button {...createButton} className="grow" />}
+        </>
+      }
+    >
+      {content()}
+      <ProjectOptions project={chosen} onClose={() => setChosen(null)} onChanged={reload} />
+      {sheet}
+      {question}
+    </Screen>
+  );
 }

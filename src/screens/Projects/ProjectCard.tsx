@@ -1,0 +1,70 @@
+import clsx from 'clsx';
+import { ActivityIndicator, View } from 'react-native';
+
+import { IconButton } from '../../components/kit/Button';
+import { Icon } from '../../components/kit/Icon';
+import { Text } from '../../components/kit/Text';
+import { Touch } from '../../components/kit/Touch';
+import { useOutputOn } from '../../components/shell/OutputSwitch';
+import { count } from '../../model/words';
+import type { ProjectSummary } from '../../show/api';
+import { FIXED } from '../../theme/tokens';
+import { useOpenId } from './useProjectList';
+
+const DATE = new Intl.DateTimeFormat('en-GB', {
+  day: 'numeric',
+  month: 'short',
+  year: 'numeric',
+  hour: '2-digit',
+  minute: '2-digit',
+});
+
+interface Props {
+  project: ProjectSummary;
+  busy: boolean;
+  onOpen(): void;
+  onOptions(): void;
+}
+
+export function ProjectCard({ project: { id, name, updatedAt, fixtureCount, fault }, busy, onOpen, onOptions }: Props) {
+  const isOpen = useOpenId() === id;
+  const outputOn = useOutputOn();
+  const border = isOpen ? 'border-accent' : 'border-outline';
+  return (
+    <View
+      className={clsx(
+        'grow flex-row items-center rounded-card border-2 bg-card pr-1',
+        fault ? 'border-danger' : border,
+      )}
+    >
+      <Touch
+        aria-busy={busy}
+        onPress={fault ? onOptions : onOpen}
+        onLongPress={onOptions}
+        className="flex-1 flex-row items-center gap-3 self-stretch py-3 pl-3"
+      >
+        <View className="h-target w-target items-center justify-center rounded-field bg-well">
+          {busy ? (
+            <ActivityIndicator aria-hidden color={FIXED.accent} />
+          ) : (
+            <Icon name={fault ? 'alert-circle' : 'grid'} tone={fault ? 'alarm' : 'link'} size={24} />
+          )}
+        </View>
+        <View className="flex-1">
+          <Text variant="heading" numberOfLines={2}>
+            {name}
+          </Text>
+          <Text variant="caption" tone={fault ? 'alarm' : 'muted'}>
+            {fault ?? `${count(fixtureCount, 'fixture')} · ${DATE.format(new Date(updatedAt))}`}
+          </Text>
+          {isOpen && (
+            <Text variant="tag" tone="link">
+              {outputOn ? 'Running · Output on' : 'Running'}
+            </Text>
+          )}
+        </View>
+      </Touch>
+      <IconButton label={`Options for ${name}`} icon="ellipsis-vertical" onPress={onOptions} />
+    </View>
+  );
+}
