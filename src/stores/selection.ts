@@ -5,7 +5,9 @@ import { useProjectStore } from './project';
 /** The fixture whose properties the Stage shows. */
 export const useSelection = create<{ id: string | null }>(() => ({ id: null }));
 
-export const select = (id: string | null): void => useSelection.setState({ id });
+export function select(id: string | null): void {
+  if (id !== useSelection.getState().id) useSelection.setState({ id });
+}
 
 // A fixture that arrives alone is selected, wherever it was added. One that has gone is not.
 useProjectStore.subscribe(({ project: now }, { project: before }) => {
