@@ -1,8 +1,8 @@
 // A colour keeps the model in which it was entered until a control of another model moves it.
-import type { CctColour, Colour, HsiColour, RgbColour, Triple, White } from './colour';
-import { hsiOfLinear, linearOf, linearOfXy } from './convert';
+import type { CctColour, Colour, HsiColour, Primaries, RgbColour, Triple, White } from './colour';
+import { hueOfLinear, linearOf, linearOfXy } from './convert';
 import { round } from './maths';
-import { readoutOf, whiteOfXy, type XyColour } from './readout';
+import { readoutOf, whiteOfXy, xyOf, type XyColour } from './readout';
 
 export const DAYLIGHT: CctColour = { model: 'cct', kelvin: 5600, duv: 0, intensity: 1 };
 
@@ -12,10 +12,10 @@ export const intensityOf = (colour: Colour): number =>
   colour.model === 'rgb' ? Math.max(colour.r, colour.g, colour.b) / 255 : colour.intensity;
 
 /** A white keeps its hue at zero intensity. */
-export function hsiOf(colour: Colour): HsiColour {
+export function hsiOf(colour: Colour | XyColour, primaries: Primaries = '709'): HsiColour {
   if (colour.model === 'hsi') return colour;
-  const lit = colour.model === 'cct' ? { ...colour, intensity: 1 } : colour;
-  return { ...hsiOfLinear(linearOf(lit)), intensity: intensityOf(colour) };
+  if (colour.model === 'rgb') return { ...hueOfLinear(linearOf(colour)), intensity: intensityOf(colour) };
+  return { ...hueOfLinear(linearOfXy(xyOf(colour), 1, primaries)), intensity: colour.intensity };
 }
 
 export const withIntensity = (colour: Colour, intensity: number): Colour => ({
@@ -43,6 +43,6 @@ export function storable(colour: Colour | XyColour): Colour {
   if (colour.model !== 'xy') return colour;
   const { xy, intensity } = colour;
   const white = whiteOfXy(xy);
-  if (!white) return { ...hsiOfLinear(linearOfXy(xy, 1)), intensity };
+  if (!white) return hsiOf(colour);
   return { model: 'cct', kelvin: round(white.kelvin, 1), duv: round(white.duv, 6), intensity };
 }

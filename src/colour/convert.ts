@@ -48,12 +48,12 @@ export const toByte = (code: number): number => Math.round(255 * clamp(code, 0, 
 /** Rec.709 code values 0–255, clipped and rounded: what a screen or a picture holds. */
 export const bytesOf = (colour: Colour): Triple => map3(codesOf(colour), toByte);
 
-/** Clips what is out of gamut. Grey has hue 0, and black saturation 0 too. */
-export function hsiOfLinear(linear: Triple): HsiColour {
+/** The colour at full intensity, clipped to its gamut. Grey has hue 0, and black saturation 0 too. */
+export function hueOfLinear(linear: Triple): HsiColour {
   const peak = Math.max(...linear);
   const [r, g, b] = peak > 0 ? map3(linear, (part) => toCode(Math.max(part, 0) / peak)) : [1, 1, 1];
   const saturation = 1 - Math.min(r, g, b);
   const sector = r === 1 ? 6 + (g - b) / saturation : g === 1 ? 2 + (b - r) / saturation : 4 + (r - g) / saturation;
   const hue = saturation > 0 ? (60 * sector) % 360 : 0;
-  return { model: 'hsi', hue, saturation, intensity: clamp(toCode(peak), 0, 1) };
+  return { model: 'hsi', hue, saturation, intensity: 1 };
 }

@@ -1,4 +1,4 @@
-import type { Colour, Primaries, Triple, White } from './colour';
+import type { CctColour, Colour, Primaries, Triple, White } from './colour';
 import { bytesOf, codesOfLinear, linearOf, linearOfXy, toByte } from './convert';
 import { measureXyz, xyOfWhite } from './kelvin';
 import { map3, TO_XYZ, transform, xyzOf, type Xy } from './primaries';
@@ -30,6 +30,8 @@ export function whiteOfXy(xy: Xy): White | null {
   return measureXyz(...xyzOf(xy), white) ? white : null;
 }
 
+export const xyOf = (colour: CctColour | XyColour): Xy => (colour.model === 'xy' ? colour.xy : xyOfWhite(colour));
+
 export function xyOfLinear(linear: Triple, primaries: Primaries): Xy | null {
   const [x, y, z] = transform(TO_XYZ[primaries], linear);
   const sum = x + y + z;
@@ -43,7 +45,7 @@ export function readoutOf(colour: Colour | XyColour, primaries: Primaries = '709
     return { rgb: bytesOf(colour), xy, white: xy && whiteOfXy(xy), inGamut: true };
   }
   if (colour.intensity === 0) return { rgb: [0, 0, 0], xy: null, white: null, inGamut: true };
-  const xy = colour.model === 'xy' ? colour.xy : xyOfWhite(colour);
+  const xy = xyOf(colour);
   return {
     rgb: map3(codesOfLinear(linearOfXy(xy, colour.intensity, primaries)), toByte),
     xy,

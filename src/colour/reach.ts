@@ -1,0 +1,46 @@
+import type { Colour, Primaries, White } from './colour';
+import { linearOfXy } from './convert';
+import { formatKelvin, formatTint, formatWhite, formatXy, PRIMARIES_NAMES } from './format';
+import { xyOfWhite } from './kelvin';
+import { clamp } from './maths';
+import { map3 } from './primaries';
+import { isInGamut, readoutOf, whiteOfXy, xyOfLinear, type XyColour } from './readout';
+import { duvOf, TINT_RANGE } from './tint';
+
+/** What a lamp can make: any mix of three primaries, or only its own whites (none, for a plain dimmer). */
+export type Reach = { primaries: Primaries } | { kelvin: { min: number; max: number } | null; hasTint: boolean };
+
+export function canMake(white: White, reach: Reach): boolean {
+  if ('primaries' in reach) return isInGamut(xyOfWhite(white), reach.primaries);
+  const { kelvin, hasTint } = reach;
+  return !!kelvin && white.kelvin >= kelvin.min && white.kelvin <= kelvin.max && (hasTint || white.duv === 0);
+}
+
+const FULL_TINT = duvOf(TINT_RANGE.max);
+
+/** Says what is sent in place of a colour that the lamp cannot make. Null where it can. */
+export function shortfallOf(colour: Colour | XyColour, reach: Reach): string | null {
+  const { xy, white } = readoutOf(colour);
+  if (!xy) return null;
+
+  if ('primaries' in reach) {
+    const { primaries } = reach;
+    if (isInGamut(xy, primaries)) return null;
+    const clipped = map3(linearOfXy(xy, 1, primaries), (part) => Math.max(part, 0));
+    const sentXy = xyOfLinear(clipped, primaries);
+    const sent = sentXy && whiteOfXy(sentXy);
+    return `Outside ${PRIMARIES_NAMES[primaries]}. Sends ${sent ? formatWhite(sent) : `xy ${formatXy(sentXy)}`}.`;
+  }
+
+  if (!reach.kelvin) return 'This lamp has no colour. Sends only a level.';
+  if (!white) return 'This lamp makes only white. Sends a level.';
+  const { min, max } = reach.kelvin;
+  const sent = {
+    kelvin: clamp(white.kelvin, min, max),
+    duv: reach.hasTint ? clamp(white.duv, -FULL_TINT, FULL_TINT) : 0,
+  };
+  const sends = `Sends ${formatWhite(sent)}.`;
+  if (sent.kelvin !== white.kelvin) return `Outside ${min}–${formatKelvin(max)}. ${sends}`;
+  if (formatTint(sent.duv) === formatTint(white.duv)) return null;
+  return `${reach.hasTint ? 'Past the lamp’s tint' : 'This lamp has no tint'}. ${sends}`;
+}

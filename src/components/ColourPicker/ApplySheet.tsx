@@ -1,0 +1,70 @@
+import { FlatList, View } from 'react-native';
+
+import type { Fixture } from '../../model/types';
+import { count } from '../../model/words';
+import { usePatch } from '../../stores/patch';
+import { useProject } from '../../stores/project';
+import { Button } from '../kit/Button';
+import { Empty } from '../kit/Placeholder';
+import { CheckRow } from '../kit/Row';
+import { Sheet } from '../kit/Sheet';
+import { useDraft, usePick } from './pick';
+
+/** Ticks the other fixtures that take the same colour. */
+export function ApplySheet({ fixtureId, onClose }: { fixtureId: string; onClose(): void }) {
+  const { change } = usePick();
+  const ticked = useDraft(({ others }) => others);
+  const byId = usePatch((patch) => patch.byId);
+  const others = useProject(({ fixtures }) => fixtures).filter(({ id }) => id !== fixtureId);
+
+  function typeOf(id: string) {
+    const profile = byId.get(id)?.profile;
+    return profile && `${profile.manufacturer} ${profile.name}`.trim();
+  }
+
+  const tickOf = (fixtures: { id: string }[]) => ({
+    value: fixtures.every(({ id }) => ticked.has(id)),
+    onChange(on: boolean) {
+      const next = new Set(ticked);
+      for (const { id } of fixtures) next[on ? 'add' : 'delete'](id);
+      change({ others: next });
+    },
+  });
+
+  const types = new Map<string | undefined, Fixture[]>(others.map(({ id }) => [typeOf(id), []]));
+  for (const fixture of others) types.get(typeOf(fixture.id))?.push(fixture);
+  const wholeTypes = [...types].filter(([, { length }]) => length > 1 && length < others.length);
+  const groups = (
+    <View className="mb-1 border-b border-outline pb-1">
+      <CheckRow label="All fixtures" detail={count(others.length, 'other')} {...tickOf(others)} />
+      {wholeTypes.map(([type, alike]) => (
+        <CheckRow key={type} label={`Every ${type}`} detail={count(alike.length, 'other')} {...tickOf(alike)} />
+      ))}
+    </View>
+  );
+  const footer = (
+    <Button
+      kind="primary"
+      label={`Pick for ${count(ticked.size + 1, 'fixture')}`}
+      className="flex-1"
+      onPress={onClose}
+    />
+  );
+
+  return (
+    <Sheet title="Apply to…" scroll={false} footer={footer} onClose={onClose}>
+      {others.length === 0 ? (
+        <Empty icon="bulb-outline" title="No other fixtures" message="Add more on the Stage to colour them together." />
+      ) : (
+        <FlatList
+          data={others}
+          extraData={ticked}
+          initialNumToRender={16}
+          contentContainerClassName="p-3"
+          ListHeaderComponent={groups}
+          renderItem={({ item }) => <CheckRow label={item.name} detail={typeOf(item.id)} {...tickOf([item])} />}
+        />
+      )}
+    </Sheet>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import type { Colour } from '../../colour/colour';
+import { shortfallOf, type Reach } from '../../colour/reach';
+import { Text } from '../kit/Text';
+import { ColourPicker } from './ColourPicker';
+import { FollowNote } from './FollowNote';
+import { Note } from './Note';
+import { useDraft, useNewPick } from './pick';
+import { SwatchTile } from './SwatchTile';
+
+interface Props {
+  label: string;
+  colour: Colour;
+  /** Hand `step` to `edit`: Cancel and undo depend on it. */
+  onChange(colour: Colour, step: object): void;
+}
+
+const PICTURE: Reach = { primaries: '709' };
+
+function GamutNote() {
+  const shortfall = useDraft(({ colour }) => shortfallOf(colour, PICTURE));
+  return shortfall ? (
+    <Note text={shortfall} />
+  ) : (
+    <Note icon="image-outline" text="A colour of the picture, in Rec.709." />
+  );
+}
+
+function PicturePicker({ label, colour, onChange, onClose }: Props & { onClose(): void }) {
+  const pick = useNewPick({ colour }, (draft, step) => onChange(draft.colour, step));
+  const status = (
+    <>
+      <GamutNote />
+      <FollowNote />
+    </>
+  );
+  return <ColourPicker title={label} pick={pick} reach={PICTURE} status={status} onClose={onClose} />;
+}
+
+/** A generator's colour, as a row whose swatch opens the picker. */
+export function ColourField(props: Props) {
+  const [open, setOpen] = useState(false);
+  return (
+    <View className="grow flex-row items-center gap-2">
+      <Text variant="label" className="flex-1">
+        {props.label}
+      </Text>
+      <SwatchTile label={props.label} colour={props.colour} className="w-44" onPress={() => setOpen(true)} />
+      {open && <PicturePicker {...props} onClose={() => setOpen(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,112 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { Reach } from '../../colour/reach';
+import { toast } from '../../stores/toast';
+import { Button, IconButton } from '../kit/Button';
+import { MenuSheet, type MenuItem } from '../kit/MenuSheet';
+import { Sheet } from '../kit/Sheet';
+import { copyColour } from './clipboard';
+import { PickContext, useDraft, usePick, type ColourPick } from './pick';
+import { Readouts } from './Readouts';
+import { rememberColour } from './swatchLists';
+import { Tabs } from './Tabs';
+import { Tool } from './Tool';
+import { TypeSheet } from './TypeSheet';
+
+interface Props {
+  title: string;
+  pick: ColourPick;
+  /** The whites that can be made; the pad shades the rest. */
+  reach: Reach;
+  /** Above and under the readouts. */
+  strip?: ReactNode;
+  status: ReactNode;
+  /** In the footer, before Blind. */
+  tools?: ReactNode;
+  onClose(): void;
+}
+
+function BlindTool() {
+  const { setBlind } = usePick();
+  const blind = useDraft((draft) => draft.blind);
+  return (
+    <Tool
+      role="switch"
+      aria-checked={blind}
+      icon={blind ? 'eye-off' : 'eye-off-outline'}
+      label="Blind"
+      lit={blind}
+      onPress={() => setBlind(!blind)}
+    />
+  );
+}
+
+export function ColourPicker({ title, pick, reach, strip, status, tools, onClose }: Props) {
+  const [over, setOver] = useState<'menu' | 'type' | 'eyedropper'>();
+  const closeOver = () => setOver(undefined);
+
+  function keep() {
+    const { colour, isSet, isChanged } = pick.store.getState();
+    pick.commit();
+    if (isSet && isChanged) rememberColour(colour);
+  }
+
+  function done() {
+    keep();
+    onClose();
+  }
+
+  function cancel() {
+    pick.cancel();
+    onClose();
+  }
+
+  // A swipe or Escape cancels too, but may be a slip, so the colour can still be had.
+  function dismiss() {
+    cancel();
+    if (pick.store.getState().isChanged) toast('The old colour is back.', { label: 'Keep new', run: keep });
+  }
+
+  const menu: MenuItem[] = [
+    {
+      icon: 'create-outline',
+      label: 'Paste or type',
+      detail: 'Kelvin, a meter’s xy, hex, RGB or HSI',
+      onPress: () => setOver('type'),
+    },
+    {
+      icon: 'copy-outline',
+      label: 'Copy',
+      detail: 'As text that pastes back exactly',
+      onPress: () => copyColour(pick),
+    },
+  ];
+  const footer = (
+    <>
+      <View className="-ml-1 flex-1 flex-row">
+        {tools}
+        <BlindTool />
+      </View>
+      <Button label="Cancel" onPress={cancel} />
+      <Button kind="primary" label="Done" onPress={done} />
+    </>
+  );
+
+  return (
+    <PickContext value={pick}>
+      <Sheet full scroll={false} title={title} footer={footer} onClose={dismiss}>
+        <View className="px-3 pt-2">
+          {strip}
+          <Readouts onType={() => setOver('type')} />
+          <View className="gap-0.5">{status}</View>
+        </View>
+        <Tabs reach={reach}>
+          <IconButton label="Eyedropper, paste and copy" icon="eyedrop-outline" onPress={() => setOver('menu')} />
+        </Tabs>
+        {over === 'menu' && <MenuSheet title="Other ways in" items={menu} onClose={closeOver} />}
+        {over === 'type' && <TypeSheet onClose={closeOver} />}
+      </Sheet>
+    </PickContext>
+  );
+}

@@ -1,0 +1,56 @@
+import { useState } from 'react';
+
+import { rgbColour } from '../../colour/adjust';
+import type { Colour, Triple } from '../../colour/colour';
+import { bytesOf } from '../../colour/convert';
+import type { Fixture, Project } from '../../model/types';
+import { usePatch } from '../../stores/patch';
+import { currentProject, useProject } from '../../stores/project';
+import { FixturePicker } from './FixturePicker';
+import { SwatchTile } from './SwatchTile';
+import { useLiveColour } from './useLiveColour';
+import { USES } from './uses';
+
+const ROUNDING = 1.5;
+
+/** Whether `live` is `picked`, perhaps dimmed. */
+function isShowing(live: Triple, picked: Colour): boolean {
+  const full = bytesOf(picked);
+  const level = Math.max(...live) / Math.max(...full);
+  return level > 0 && full.every((part, at) => Math.abs(part * level - live[at]) <= ROUNDING);
+}
+
+const fixtureOf = ({ fixtures }: Project, fixtureId: string) => fixtures.find(({ id }) => id === fixtureId);
+
+interface Props {
+  fixtureId: string;
+  className?: string;
+}
+
+function LiveTile({ fixtureId, ...tile }: Props & { onPress(): void }) {
+  const fixture = useProject((project) => fixtureOf(project, fixtureId));
+  const live = useLiveColour(fixtureId);
+  const picked = fixture?.colour;
+  return (
+    <SwatchTile
+      label={`Colour of ${fixture?.name}`}
+      colour={rgbColour(live)}
+      // Read back from bytes, a picked 5600 K would show as 5589 K.
+      white={picked?.value.model === 'cct' && isShowing(live, picked.value) ? picked.value : undefined}
+      badge={picked ? USES[picked.use].icon : undefined}
+      {...tile}
+    />
+  );
+}
+
+/** A fixture's live colour. One tap opens its picker. */
+export function FixtureSwatch(props: Props) {
+  const [opened, setOpened] = useState<Fixture>();
+  const patched = usePatch(({ byId }) => byId.get(props.fixtureId));
+  return (
+    <>
+      <LiveTile {...props} onPress={() => setOpened(fixtureOf(currentProject(), props.fixtureId))} />
+      {opened && patched && <FixturePicker fixture={opened} patched={patched} onClose={() => setOpened(undefined)} />}
+    </>
+  );
+}

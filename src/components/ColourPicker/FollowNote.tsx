@@ -1,0 +1,38 @@
+import { tierLimitMessage } from '../../model/licence';
+import type { Withheld } from '../../model/patch';
+import { count } from '../../model/words';
+import { alertsOf } from '../../stores/alerts';
+import { useShow, type ShowStore } from '../../stores/show';
+import { Note } from './Note';
+import { useDraft } from './pick';
+
+interface Lamp {
+  withheld: Withheld | null;
+  overlaps: boolean;
+  dimmer: number;
+}
+
+/** Why the lamp cannot follow the picker, most decisive first. */
+function obstacleOf({ status, tier }: ShowStore, lamp?: Lamp): string | undefined {
+  if (tier === 'none') return 'No licence: nothing is sent to the lamp.';
+  if (!status?.output) return 'Output off: the lamp can’t follow.';
+  if (lamp?.withheld === 'off') return 'This fixture’s Send is off.';
+  if (lamp?.withheld === 'tier') return `Not sent. ${tierLimitMessage(tier)}.`;
+  if (lamp?.withheld) return 'Not sent: its universe is out of range.';
+  const [alert] = alertsOf({ status, media: null, saveFault: null });
+  if (alert)
+    return `${alert.title}: ${status.blackout || status.idle ? 'the lamp can’t follow' : 'the lamp may differ'}.`;
+  if (lamp?.dimmer === 0) return 'This fixture’s dimmer is at 0%.';
+  if (lamp?.overlaps) return 'Another fixture shares these channels.';
+}
+
+export function FollowNote({ lamp }: { lamp?: Lamp }) {
+  const blind = useDraft((draft) => draft.blind);
+  const others = useDraft((draft) => draft.others.size);
+  const obstacle = useShow((show) => obstacleOf(show, lamp));
+  if (blind) return <Note text="Blind: the lamp holds until Done." />;
+  if (obstacle) return <Note text={obstacle} />;
+  const lamps = others ? count(others + 1, 'fixture') : lamp ? 'the lamp' : 'the lamps';
+  const dimmed = lamp && lamp.dimmer < 1 ? `, with its dimmer at ${Math.round(100 * lamp.dimmer)}%` : '';
+  return <Note icon="radio-outline" text={`Live on ${lamps}${dimmed}.`} />;
+}

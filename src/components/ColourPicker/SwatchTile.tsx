@@ -1,0 +1,61 @@
+import clsx from 'clsx';
+import { View, type PressableProps } from 'react-native';
+
+import type { Colour, White } from '../../colour/colour';
+import { formatWhite } from '../../colour/format';
+import { readoutOf } from '../../colour/readout';
+import { Icon, type IconName } from '../kit/Icon';
+import { Text } from '../kit/Text';
+import { Touch } from '../kit/Touch';
+import { fillOf, textOn } from './fill';
+
+interface Props extends Omit<PressableProps, 'children'> {
+  /** What a screen reader says before the figures. */
+  label: string;
+  colour: Colour;
+  /** Where the Kelvin is known better than the colour can tell. */
+  white?: White;
+  /** Written on the colour, above the figures. Without one, the colour lies beside them, to fit a row. */
+  name?: string;
+  badge?: IconName;
+}
+
+/** A colour with its Kelvin, tint and RGB. */
+export function SwatchTile({ label, colour, white, name, badge, className, ...props }: Props) {
+  const readout = readoutOf(colour);
+  const shown = white ?? readout.white;
+  const [kelvin, rgb] = [formatWhite(shown), readout.rgb.join(' ')];
+  const inRow = name === undefined;
+  return (
+    <Touch
+      aria-label={`${label}: ${shown ? `${kelvin}, ` : ''}RGB ${rgb}`}
+      className={clsx(
+        'overflow-hidden rounded-field border-edge bg-well',
+        inRow ? 'flex-row border-2' : 'border',
+        className,
+      )}
+      {...props}
+    >
+      <View className={clsx('grow justify-end', inRow ? 'w-8' : 'min-h-target pb-0.5')} style={fillOf(colour)}>
+        {!!name && (
+          <Text variant="tag" numberOfLines={2} className="text-center tracking-tight" style={textOn(colour)}>
+            {name}
+          </Text>
+        )}
+        {badge && (
+          <View className="absolute right-0.5 top-0.5 rounded-full bg-ink p-0.5">
+            <Icon name={badge} tone="white" size={14} />
+          </View>
+        )}
+      </View>
+      <View className={clsx('items-center justify-center py-0.5', inRow && 'min-w-24')}>
+        <Text variant="tag" className="text-center tracking-tighter">
+          {kelvin}
+        </Text>
+        <Text variant="caption" tone="muted" className="text-center tracking-tighter">
+          {rgb}
+        </Text>
+      </View>
+    </Touch>
+  );
+}

@@ -1,0 +1,92 @@
+import { createContext, useContext, useLayoutEffect, useState } from 'react';
+import { createStore, useStore } from 'zustand';
+
+import type { Colour } from '../../colour/colour';
+import type { FixtureColour } from '../../model/types';
+import { cancelStep, useProjectStore } from '../../stores/project';
+
+export type Use = FixtureColour['use'];
+
+export interface Draft {
+  colour: Colour;
+  /** False for "None". The controls still need a colour to stand at. */
+  isSet: boolean;
+  use: Use;
+  /** The ids of the fixtures ticked in "Apply to…". */
+  others: ReadonlySet<string>;
+}
+
+/** Writes a draft into the project. `step` is the same object for the whole visit. */
+type Apply = (draft: Draft, step: object) => void;
+
+/** One visit to the picker. It is a store so that a drag draws only the parts that it changes. */
+export function createPick(start: Partial<Draft> & Pick<Draft, 'colour'>, apply: Apply) {
+  const opened: Draft = { isSet: true, use: 'fixed', others: new Set(), ...start };
+  const store = createStore(() => ({ ...opened, blind: false, isChanged: false }));
+  const step = {};
+  let written = false;
+  let interrupted = false;
+
+  const noteInterruption = () => (interrupted ||= written && useProjectStore.getState().lastStep !== step);
+
+  function write(draft: Draft): void {
+    noteInterruption();
+    apply(draft, step);
+    written ||= useProjectStore.getState().lastStep === step;
+  }
+
+  function follow(): void {
+    const { blind, isChanged } = store.getState();
+    if (isChanged && !blind) write(store.getState());
+  }
+
+  function change(changed: Partial<Draft>): void {
+    store.setState({ ...changed, isChanged: true });
+    follow();
+  }
+
+  function setBlind(blind: boolean): void {
+    store.setState({ blind });
+    follow();
+  }
+
+  return {
+    store,
+    opened,
+    change,
+    setBlind,
+    adjust: (recipe: (colour: Colour) => Colour) => change({ colour: recipe(store.getState().colour), isSet: true }),
+    compare(held: boolean) {
+      if (written && !store.getState().blind) write(held ? opened : store.getState());
+    },
+    commit: () => setBlind(false),
+    cancel() {
+      // Once another edit lies among this visit's, taking back the last step would no longer take back all of them.
+      if (noteInterruption()) write(opened);
+      else cancelStep(step);
+    },
+    applyWith: (latest: Apply) => void (apply = latest),
+  };
+}
+
+export type ColourPick = ReturnType<typeof createPick>;
+
+export function useNewPick(start: Parameters<typeof createPick>[0], apply: Apply): ColourPick {
+  const [pick] = useState(() => createPick(start, apply));
+  useLayoutEffect(() => pick.applyWith(apply));
+  return pick;
+}
+
+export const PickContext = createContext<ColourPick | null>(null);
+
+export function usePick(): ColourPick {
+  const pick = useContext(PickContext);
+  if (!pick) throw new Error('This control belongs inside a ColourPicker.');
+  return pick;
+}
+
+export function useDraft<T>(select: (draft: Draft & { blind: boolean }) => T): T {
+  return useStore(usePick().store, select);
+}
+
+export const useDraftColour = (): Colour => useDraft(({ colour }) => colour);

@@ -1,0 +1,71 @@
+import { DAYLIGHT } from '../../colour/adjust';
+import type { Colour } from '../../colour/colour';
+import { copyText } from '../../colour/format';
+import { duvOf } from '../../colour/tint';
+import { newId } from '../../model/schema/fields';
+import type { Swatch } from '../../model/types';
+import { currentProject, edit } from '../../stores/project';
+import { changeSettings, useShow } from '../../stores/show';
+import { toast } from '../../stores/toast';
+
+const RECENT_COUNT = 8;
+
+const white = (name: string, kelvin: number, tint = 0) => ({ name, colour: { ...DAYLIGHT, kelvin, duv: duvOf(tint) } });
+
+const pure = (name: string, hue: number) => ({
+  name,
+  colour: { model: 'hsi', hue, saturation: 1, intensity: 1 } satisfies Colour,
+});
+
+export const LIGHT_SOURCES = [
+  white('Candle', 1950),
+  white('Sodium', 2100, 5),
+  white('Household', 2700),
+  white('Tungsten', 3200),
+  white('Fluorescent', 4100, 25),
+  white('Daylight', 5600),
+  white('Shade', 7500),
+  // As films light it. Real moonlight is near 4,100 K.
+  white('Moonlight', 10000, 25),
+];
+
+export const PURE_COLOURS = [
+  pure('Red', 0),
+  pure('Orange', 30),
+  pure('Yellow', 60),
+  pure('Green', 120),
+  pure('Cyan', 180),
+  pure('Blue', 240),
+  pure('Violet', 270),
+  pure('Magenta', 300),
+];
+
+export function rememberColour(colour: Colour): void {
+  const earlier = useShow.getState().settings.recentColours.filter((other) => copyText(other) !== copyText(colour));
+  changeSettings({ recentColours: [colour, ...earlier].slice(0, RECENT_COUNT) });
+}
+
+function editSwatches(recipe: (swatches: Swatch[]) => Swatch[]): void {
+  edit((whole) => ({ ...whole, project: { ...whole.project, swatches: recipe(whole.project.swatches) } }));
+}
+
+export function saveSwatch(name: string, colour: Colour): void {
+  editSwatches((swatches) => [...swatches, { id: newId(), name, colour }]);
+}
+
+/** Adds, replaces or moves a swatch, so that it stands at `index`. */
+export function placeSwatch(swatch: Swatch, index: number): void {
+  editSwatches((swatches) => {
+    const others = swatches.filter(({ id }) => id !== swatch.id);
+    return [...others.slice(0, index), swatch, ...others.slice(index)];
+  });
+}
+
+export function deleteSwatch(swatch: Swatch): void {
+  const { id: projectId, swatches } = currentProject().project;
+  editSwatches(() => swatches.filter(({ id }) => id !== swatch.id));
+  toast(`Deleted “${swatch.name}”.`, {
+    label: 'Undo',
+    run: () => currentProject().project.id === projectId && placeSwatch(swatch, swatches.indexOf(swatch)),
+  });
+}
