@@ -67,6 +67,7 @@ export interface EngineStatus {
   playing: boolean;
   universes: UniverseHealth[];
   network: TransportHealth;
+  /** `master` is 0–1. */
   input: { state: InputState; sourceName: string | null; master: number; playback: 'app' | 'cue' | 'stop' | 'play' };
   merges: { universe: number; state: InputState; sourceName: string | null }[];
   test: { set: { universe: number; address: number }[]; chase: (Chase & { address: number }) | null };

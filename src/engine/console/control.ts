@@ -1,0 +1,98 @@
+import type { Grade } from '../../colour/colour';
+import { clamp } from '../../colour/maths';
+import { CONTROL_CHANNELS, RANGES } from '../../model/limits';
+import type { EngineStatus } from '../messages';
+import type { IncomingLevels } from '../transport';
+import { Feed } from './feed';
+
+// Each function's offset from the start address.
+const PLAYBACK = 0;
+const MASTER = 1;
+const LIFT = 2;
+const GAMMA = 5;
+const GAIN = 8;
+const SATURATION = 11;
+const PAN = 12;
+const TILT = 14;
+
+/** One for each quarter of the playback channel. */
+const PLAYBACKS = ['app', 'cue', 'stop', 'play'] as const;
+
+/** The 16 channels with which a console drives playback, the master and the grade. */
+export class Control {
+  readonly feed = new Feed();
+  readonly levels = new Uint8Array(CONTROL_CHANNELS);
+  /** Which channels have been above 0 since their group was last all 0. A console sends 0 for what nobody patched. */
+  private readonly taken = new Uint8Array(CONTROL_CHANNELS);
+  private overrides = false;
+  private readonly grade: Grade = {
+    exposure: 0,
+    saturation: 1,
+    lift: [0, 0, 0],
+    gamma: [1, 1, 1],
+    gain: [1, 1, 1],
+    pan: 0,
+    tilt: 0,
+  };
+
+  constructor() {
+    this.levels[MASTER] = 255;
+  }
+
+  /** Channels past the end of a short frame keep their values. Returns whether any changed. */
+  take({ levels, length }: IncomingLevels, startAddress: number): boolean {
+    let changed = false;
+    for (let offset = 0, slot = startAddress - 1; offset < CONTROL_CHANNELS && slot < length; offset++, slot++) {
+      changed ||= this.levels[offset] !== levels[slot];
+      this.levels[offset] = levels[slot];
+    }
+    const grades = this.takeGroup(LIFT, PAN);
+    const aims = this.takeGroup(PAN, CONTROL_CHANNELS);
+    this.overrides = grades || aims;
+    return changed;
+  }
+
+  master(): number {
+    return this.levels[MASTER] / 255;
+  }
+
+  playback(): EngineStatus['input']['playback'] {
+    return PLAYBACKS[this.levels[PLAYBACK] >> 6];
+  }
+
+  /** The app's grade with the console's values over it, or null if it has taken none. The object is reused. */
+  gradeOver(app: Grade): Grade | null {
+    if (!this.overrides) return null;
+    const { grade, taken } = this;
+    grade.exposure = app.exposure;
+    for (let colour = 0; colour < 3; colour++) {
+      grade.lift[colour] = taken[LIFT + colour] ? this.swing(LIFT + colour) : app.lift[colour];
+      grade.gamma[colour] = taken[GAMMA + colour] ? RANGES.gamma.max ** this.swing(GAMMA + colour) : app.gamma[colour];
+      grade.gain[colour] = taken[GAIN + colour] ? 1 + this.swing(GAIN + colour) : app.gain[colour];
+    }
+    grade.saturation = taken[SATURATION] ? 1 + this.swing(SATURATION) : app.saturation;
+    grade.pan = taken[PAN] || taken[PAN + 1] ? RANGES.pan.max * this.fineSwing(PAN) : app.pan;
+    grade.tilt = taken[TILT] || taken[TILT + 1] ? RANGES.tilt.max * this.fineSwing(TILT) : app.tilt;
+    return grade;
+  }
+
+  private takeGroup(first: number, end: number): boolean {
+    let inUse = false;
+    for (let offset = first; offset < end; offset++) {
+      if (this.levels[offset] === 0) continue;
+      this.taken[offset] = 1;
+      inUse = true;
+    }
+    if (!inUse) this.taken.fill(0, first, end);
+    return inUse;
+  }
+
+  /** How far a channel stands from its centre, −1…1. */
+  private swing(offset: number): number {
+    return clamp((this.levels[offset] - 128) / 127, -1, 1);
+  }
+
+  private fineSwing(offset: number): number {
+    return clamp((this.levels[offset] * 256 + this.levels[offset + 1] - 32768) / 32767, -1, 1);
+  }
+}

@@ -1,0 +1,117 @@
+import { Clock } from './clock';
+import { LiveEvents } from './liveEvents';
+import type { EngineCommand } from './messages';
+import type { Engine, EnginePorts } from './ports';
+import { Production, type Surroundings } from './production';
+
+export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
+  const { transport } = ports;
+  const emit: typeof ports.emit = (event) => ports.emit(event);
+  const around: Surroundings = { transport, tier: 'none', network: { interfaces: [], blocked: false } };
+  const clock = new Clock();
+  let production = new Production(null, around);
+  let live = new LiveEvents({ cells: false, picture: false, control: false, universes: [] }, production, emit);
+  /** Whether the last tick left the cells' means ready for this one. */
+  let prepared = false;
+  let time = 0;
+
+  transport.onPacket((incoming) => production.input.hear(incoming, time));
+
+  function obey(command: EngineCommand<Media>): void {
+    switch (command.type) {
+      case 'change':
+        return production.change(command.change);
+      case 'watch':
+        live = new LiveEvents(command.watch, production, emit);
+        return;
+      case 'blackout':
+        production.output.blackout = command.on;
+        return;
+      case 'play':
+        production.picture.playing = command.on;
+        return;
+      case 'takeControl':
+        return production.input.takeControl();
+      case 'testStep':
+        return production.test.step(command.by);
+
+      // Each of the rest can change what is sent, or where.
+      case 'load':
+        production.end();
+        production = new Production(command.project, around);
+        live = new LiveEvents(live.watch, production, emit);
+        break;
+      case 'tier':
+        around.tier = command.tier;
+        break;
+      case 'network':
+        around.network = command.network;
+        break;
+      case 'media':
+        production.picture.show(ports.openFrames(command.media), command.aspect);
+        break;
+      case 'output':
+        production.outputOn = command.on;
+        break;
+      case 'testSet':
+        production.test.set(command.universe, command.address, command.value);
+        break;
+      case 'testChase':
+        production.test.setChase(command.chase);
+        break;
+      case 'testRelease':
+        production.test.release();
+        break;
+    }
+    production.settle();
+  }
+
+  return {
+    command(command) {
+      const wasSending = production.sending;
+      obey(command);
+      // What was prepared before sending began may be black, or a locked generator's picture.
+      if (command.type === 'load' || (production.sending && !wasSending)) prepared = false;
+      if (command.type !== 'change') live.touchStatus();
+
+      const { project, sending, picture, input } = production;
+      const busy = sending || live.needsPicture() || picture.isMedia() || input.isListening();
+      clock.setRate(project && busy ? project.output.fps : null);
+    },
+
+    tick(now) {
+      if (!clock.startTick(now)) return clock.deadline;
+      const { input, picture, rig, sending } = production;
+      const lit = sending || live.needsPicture();
+      const { playing } = picture;
+      const masterBefore = input.control.master();
+
+      time = now;
+      transport.receive(now);
+      const master = input.control.master();
+      if (production.test.advance(now)) live.touchStatus();
+      if (lit && !prepared) production.prepare(now);
+      if (lit) rig.render(master);
+      if (sending && clock.startFrame()) production.output.send(now);
+
+      transport.maintain(now);
+      input.expire(now);
+      live.publish(now);
+
+      // A clip plays on unseen by the engine, because its preview follows it.
+      if (lit) production.prepare(clock.deadline);
+      else if (picture.isMedia()) picture.advance(clock.deadline, input.control.playback());
+      prepared = lit;
+      // The next frame's levels are made now, unless a fade is under way and would only make them again.
+      if (lit && master === masterBefore) rig.render(master);
+      if (picture.playing !== playing) live.touchStatus();
+      return clock.deadline;
+    },
+
+    close() {
+      production.end();
+      production = new Production(null, around);
+      transport.close();
+    },
+  };
+}

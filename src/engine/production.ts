@@ -1,0 +1,153 @@
+import type { Grade } from '../colour/colour';
+import { applyChange, type ProjectChange } from '../model/change';
+import { TIERS, type Tier } from '../model/licence';
+import { patchOf, samePatch, wireUniverse } from '../model/patch';
+import type { Project } from '../model/types';
+import { ChannelTest } from './channelTest';
+import { ConsoleInput } from './console/consoleInput';
+import type { EngineStatus, Idle } from './messages';
+import { Output, type Route } from './output';
+import { Picture } from './picture';
+import { Rig } from './rig';
+import { SummedTable } from './sampling/summedTable';
+import type { DmxTransport, NetworkView } from './transport';
+
+/** What outlasts a project. */
+export interface Surroundings {
+  readonly transport: DmxTransport;
+  tier: Tier;
+  network: NetworkView;
+}
+
+/** One project, from `load` to the next: its picture, its fixtures, its console and its streams. */
+export class Production {
+  readonly picture = new Picture();
+  readonly rig = new Rig();
+  readonly input = new ConsoleInput();
+  readonly test = new ChannelTest((universe) => this.rig.channelsOf(universe));
+  readonly output: Output;
+  outputOn = false;
+  sending = false;
+
+  private readonly table = new SummedTable();
+  private sampledSerial = NaN;
+  private patchedTier: Tier | null = null;
+  private patchPending = true;
+  private unsettled = false;
+  private idle: Idle | null = null;
+
+  constructor(
+    public project: Project | null,
+    private readonly around: Surroundings,
+  ) {
+    this.output = new Output(around.transport, this.test);
+    if (project) this.picture.follow(project.source);
+  }
+
+  change(change: ProjectChange): void {
+    const before = this.project;
+    if (!before) return;
+    const project = (this.project = applyChange(before, change));
+    if (project.source !== before.source) this.picture.follow(project.source);
+    this.patchPending ||= !samePatch(before, project);
+    if (!this.patchPending) this.rig.edit(project.fixtures);
+    this.unsettled ||= this.patchPending || Boolean(change.project ?? change.input ?? change.mergeRules);
+    // Patching is slow, so it waits until the next frame has gone, unless the edit may forbid that frame.
+    if (!this.sending || project.output !== before.output || project.source !== before.source) this.settle();
+  }
+
+  /** Brings the patch, the streams and the transport into line with the project and the switches. */
+  settle(): void {
+    const { project } = this;
+    if (!project) return;
+    const { tier } = this.around;
+    // Without a licence nothing is sent, but the screens still show every level.
+    const shownTier = tier === 'none' ? 'pro' : tier;
+    const sameTier = tier === this.patchedTier;
+    if (this.patchPending || !sameTier) {
+      this.rig.repatch(project.fixtures, patchOf(project, shownTier));
+      // A newly compiled fixture must not send a black frame first.
+      if (this.table.width > 0) this.rig.sample(this.table, this.picture.aspect, false);
+    }
+    this.patchPending = this.unsettled = false;
+    this.patchedTier = tier;
+    this.input.configure(project.input, project.mergeRules);
+
+    const routes = this.routes(project, TIERS[shownTier].universes);
+    this.idle = this.whyIdle(project, routes);
+    const wasSending = this.sending;
+    this.sending = this.outputOn && this.idle === null;
+    // The last universe to go out of use still gets its dark frames.
+    this.sending ||= wasSending && this.outputOn && this.idle === 'noUniverses';
+    if (wasSending && !this.sending) this.output.stop();
+    this.output.route(routes, sameTier);
+    this.configure(project, this.outputOn && tier !== 'none' && project.output.protocol !== 'off');
+  }
+
+  /** Makes the picture and the cells' means for the tick at `time`. */
+  prepare(time: number): void {
+    const { picture, project } = this;
+    if (this.unsettled) this.settle();
+    picture.advance(time, this.input.control.playback());
+    if (!project) return;
+    const isNewFrame = picture.serial !== this.sampledSerial;
+    this.sampledSerial = picture.serial;
+    const changed = this.table.update(picture.frame, isNewFrame, this.consoleGrade() ?? project.project.grade);
+    this.rig.sample(this.table, picture.aspect, changed);
+  }
+
+  consoleGrade(): Grade | null {
+    return this.project && this.input.control.gradeOver(this.project.project.grade);
+  }
+
+  status(): EngineStatus {
+    const { tier, transport } = this.around;
+    return {
+      output: this.outputOn,
+      idle: this.idle,
+      blackout: this.output.blackout,
+      playing: this.picture.playing,
+      universes: tier === 'none' ? [] : this.output.health(),
+      network: transport.health(),
+      ...this.input.status(),
+      test: this.test.status(),
+    };
+  }
+
+  /** Ends its streams and stops listening. */
+  end(): void {
+    const { project } = this;
+    if (!project) return;
+    this.output.stop();
+    this.input.configure({ ...project.input, enabled: false }, []);
+    this.configure(project, false);
+  }
+
+  /** The fixtures' universes count against the tier first, then those of merges, then those of tests. */
+  private routes({ output }: Project, allowed: number): Route[] {
+    const merged = this.input.merges.map(({ universe }) => universe);
+    return [...new Set([...this.rig.universes, ...merged, ...this.test.universes()])]
+      .flatMap((universe) => {
+        const onWire = wireUniverse(universe, output);
+        if (onWire === null) return [];
+        const channels = this.rig.channelsOf(universe);
+        return [{ universe, wireUniverse: onWire, channels, merge: this.input.mergeOf(universe) }];
+      })
+      .slice(0, allowed)
+      .sort((a, b) => a.universe - b.universe);
+  }
+
+  private whyIdle({ output }: Project, routes: Route[]): Idle | null {
+    if (this.around.tier === 'none') return 'noLicence';
+    if (output.protocol === 'off') return 'protocolOff';
+    if (this.picture.isLocked(this.around.tier)) return 'lockedGenerator';
+    if (!this.picture.isReady()) return 'noPicture';
+    return routes.length === 0 ? 'noUniverses' : null;
+  }
+
+  private configure({ project, output, input }: Project, active: boolean): void {
+    const { transport, network } = this.around;
+    const listen = { protocol: input.protocol, universes: this.input.universes() };
+    transport.configure({ active, sourceName: `Dapple: ${project.name}`, output, listen, network });
+  }
+}

@@ -1,0 +1,73 @@
+import { MAX_CELLS } from '../../model/limits';
+import type { Lattice } from './lattice';
+import { createPlanes, type Planes } from './planes';
+import type { SummedTable } from './summedTable';
+
+/** For each column of cells, its sum as far as the last row of corners. */
+const columnSums = createPlanes(MAX_CELLS + 1);
+
+/** Each cell's mean from the table at its four corners, which neighbours share. */
+export function sampleUpright(table: SummedTable, lattice: Lattice, means: Planes): void {
+  const { width, firstColumn, lastColumn, firstRow, lastRow } = table;
+  const { red, green, blue } = table.sums;
+  const { red: redMeans, green: greenMeans, blue: blueMeans } = means;
+  const { red: redColumns, green: greenColumns, blue: blueColumns } = columnSums;
+  const { cols, rows, colX, colY, rowX, rowY } = lattice;
+  const stride = width + 1;
+  // An odd number of quarter turns reverses one axis, and with it the sign.
+  const toMean = colX === 0 ? -lattice.toMean : lattice.toMean;
+
+  let cell = 0;
+  for (let down = 0; down <= rows; down++) {
+    const startX = lattice.x + table.offsetX + down * rowX;
+    const startY = lattice.y + table.offsetY + down * rowY;
+    let lastRed = 0;
+    let lastGreen = 0;
+    let lastBlue = 0;
+    for (let across = 0; across <= cols; across++) {
+      const x = startX + across * colX;
+      const y = startY + across * colY;
+      const column = x < firstColumn ? firstColumn : x > lastColumn ? lastColumn : x | 0;
+      const row = y < firstRow ? firstRow : y > lastRow ? lastRow : y | 0;
+      // Beyond the Stage these weights leave 0–1, which continues the edge pixel.
+      const lower = y - row;
+      const upper = 1 - lower;
+      const upperRight = upper * (x - column);
+      const lowerRight = lower * (x - column);
+      const upperLeft = upper - upperRight;
+      const lowerLeft = lower - lowerRight;
+
+      const wraps = column >= width;
+      const a = row * stride + (wraps ? column - width : column);
+      const b = a + 1;
+      const c = a + stride;
+      const d = c + 1;
+      let redSum = red[a] * upperLeft + red[b] * upperRight + red[c] * lowerLeft + red[d] * lowerRight;
+      let greenSum = green[a] * upperLeft + green[b] * upperRight + green[c] * lowerLeft + green[d] * lowerRight;
+      let blueSum = blue[a] * upperLeft + blue[b] * upperRight + blue[c] * lowerLeft + blue[d] * lowerRight;
+      if (wraps) {
+        const end = row * stride + width;
+        redSum += red[end] * upper + red[end + stride] * lower;
+        greenSum += green[end] * upper + green[end + stride] * lower;
+        blueSum += blue[end] * upper + blue[end + stride] * lower;
+      }
+
+      if (across > 0) {
+        if (down > 0) {
+          redMeans[cell] = (redSum - lastRed - redColumns[across]) * toMean;
+          greenMeans[cell] = (greenSum - lastGreen - greenColumns[across]) * toMean;
+          blueMeans[cell] = (blueSum - lastBlue - blueColumns[across]) * toMean;
+          cell++;
+        }
+        if (down < rows) {
+          redColumns[across] = redSum - lastRed;
+          greenColumns[across] = greenSum - lastGreen;
+          blueColumns[across] = blueSum - lastBlue;
+        }
+      }
+      lastRed = redSum;
+      lastGreen = greenSum;
+      lastBlue = blueSum;
+    }
+  }
+}
