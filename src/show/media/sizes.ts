@@ -19,3 +19,8 @@ export const analysisSize = (size: Size): Size => shrink(size, scaleFor(size, AN
 /** The size of the frames that the screens show. Nothing is enlarged. */
 export const previewSize = (size: Size): Size =>
   shrink(size, Math.max(scaleFor(size, PREVIEW_PIXELS), PREVIEW_MIN_WIDTH / size.width));
+
+/** Of generators, and of a Stage with no picture. */
+export const DEFAULT_ASPECT = 16 / 9;
+
+export const aspectOf = ({ width, height }: Size): number => width / height;

@@ -4,6 +4,7 @@ import type { Source } from '../../model/types';
 import type { MediaState } from '../api';
 import { mediaKey, mediaName, openSource, type OpenSource } from './openSource';
 import { MissingClip, MissingDevice, type MediaService } from './service';
+import { aspectOf } from './sizes';
 
 const LOOK_AGAIN_MS = 2000;
 /** A prepared source that no edit takes up is closed, so that a camera is never left on. */
@@ -47,7 +48,7 @@ export function createSourceSwitch<Media>(ports: SwitchPorts<Media>, report: (st
   function resend(): void {
     if (!playing) return;
     const { media, size } = playing.decoder;
-    ports.command({ type: 'media', media, aspect: size.width / size.height });
+    ports.command({ type: 'media', media, aspect: aspectOf(size) });
   }
 
   function play(next: OpenSource<Media> | null): void {

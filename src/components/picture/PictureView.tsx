@@ -1,0 +1,17 @@
+import { useCallback, useState } from 'react';
+
+import { FILL } from './fill';
+import { mountPictureCanvas } from './pictureCanvas';
+import { useLivePicture } from './useLivePicture';
+
+/** The live picture, graded and panned. It fills its parent and takes no touches. */
+export function PictureView() {
+  const [canvas, setCanvas] = useState<ReturnType<typeof mountPictureCanvas>>();
+  useLivePicture(canvas);
+  const mount = useCallback((parent: HTMLDivElement) => {
+    const mounted = mountPictureCanvas(parent);
+    setCanvas(mounted);
+    return mounted.unmount;
+  }, []);
+  return <div ref={mount} role="img" aria-label="Live picture" style={FILL} />;
+}

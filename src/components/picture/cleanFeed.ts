@@ -1,0 +1,82 @@
+// A computer's HDMI output: a window with nothing but the picture. It has its own link to the host, so it plays on while
+// the app's page is reloaded, hidden or closed.
+import { receivePictures } from '../../services/preview';
+import { FEED_PATH } from '../../services/previewWire';
+import type { DisplaySetup } from '../../show/media/service';
+import { FIXED, RADII, SIZES } from '../../theme/tokens';
+import { mountPictureCanvas } from './pictureCanvas';
+
+export { isFeedWindow } from './feedWindow';
+
+function add<Tag extends 'div' | 'button'>(tag: Tag, style: Partial<CSSStyleDeclaration>, text = '') {
+  const element = document.body.appendChild(document.createElement(tag));
+  Object.assign(element.style, { position: 'fixed', left: '50%', translate: '-50% -50%' }, style);
+  element.textContent = text;
+  return element;
+}
+
+function addFullScreenButton(): void {
+  const button = add(
+    'button',
+    {
+      bottom: '0',
+      height: `${SIZES.target}px`,
+      padding: '0 24px',
+      border: 'none',
+      borderRadius: `${RADII.card}px`,
+      background: FIXED.action,
+      color: FIXED.white,
+      font: '600 14px system-ui',
+      cursor: 'pointer',
+    },
+    'Full screen',
+  );
+  button.onclick = () => document.documentElement.requestFullscreen({ navigationUI: 'hide' });
+  document.onfullscreenchange = () => {
+    button.hidden = !!document.fullscreenElement;
+    document.documentElement.style.cursor = button.hidden ? 'none' : '';
+  };
+}
+
+function keepAwake(): void {
+  // A browser may refuse, as on a low battery, and drops the lock whenever the window is hidden.
+  const ask = () => document.hidden || navigator.wakeLock?.request('screen').catch(() => undefined);
+  document.addEventListener('visibilitychange', ask);
+  void ask();
+}
+
+export function startCleanFeed(socketUrl: (path: string) => string): void {
+  document.title = 'Dapple clean feed';
+  document.body.replaceChildren();
+  document.body.style.background = document.documentElement.style.background = FIXED.black;
+
+  const frame = add('div', { top: '50%' });
+  const watermark = add(
+    'div',
+    {
+      top: '50%',
+      whiteSpace: 'nowrap',
+      font: '700 7vw system-ui',
+      color: FIXED.white,
+      textShadow: `0 0 1vw ${FIXED.black}`,
+      opacity: '0.6',
+    },
+    'Dapple · No licence',
+  );
+  frame.hidden = watermark.hidden = true;
+  addFullScreenButton();
+  keepAwake();
+
+  const canvas = mountPictureCanvas(frame);
+  function configure(setup: DisplaySetup): void {
+    frame.hidden = setup.mode !== 'clean' || setup.picture === 'none';
+    watermark.hidden = !setup.watermark;
+  }
+  receivePictures(socketUrl(FEED_PATH), {
+    onFrame(image, aspect) {
+      Object.assign(frame.style, { width: `min(100vw, ${100 * aspect}vh)`, aspectRatio: aspect });
+      canvas.show(image);
+    },
+    onMessage: (message) => ('setup' in message ? configure(message.setup) : canvas.grade(message.grade)),
+  });
+}

@@ -1,0 +1,55 @@
+import type { Grade } from '../../colour/colour';
+import type { Frame } from '../../engine/frameSource';
+import { FILL } from './fill';
+import { lookOf, type Look } from './look';
+import { paintWithCanvas } from './paintWithCanvas';
+import { paintWithWebGl } from './paintWithWebGl';
+
+/** Fills `parent` with a canvas at the frames' own resolution, which shows the latest frame under the latest grade. */
+export function mountPictureCanvas(parent: HTMLElement) {
+  let frame: Frame | undefined;
+  let look: Look | undefined;
+  let request = 0;
+  let surface = createSurface();
+
+  function createSurface() {
+    const canvas = document.createElement('canvas');
+    Object.assign(canvas.style, FILL);
+    canvas.addEventListener('webglcontextlost', () => {
+      if (!canvas.isConnected) return;
+      surface = createSurface();
+      schedule();
+    });
+    parent.replaceChildren(canvas);
+    return { canvas, ...(paintWithWebGl(canvas) ?? paintWithCanvas(canvas)) };
+  }
+
+  function paint(): void {
+    request = 0;
+    if (!frame || !look) return;
+    const { canvas } = surface;
+    const { width, height } = frame;
+    if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
+    surface.paint(frame, look);
+  }
+
+  function schedule(): void {
+    request ||= requestAnimationFrame(paint);
+  }
+
+  return {
+    show(next: Frame): void {
+      frame = next;
+      schedule();
+    },
+    grade(grade: Grade): void {
+      look = lookOf(grade);
+      schedule();
+    },
+    unmount(): void {
+      cancelAnimationFrame(request);
+      surface.canvas.remove();
+      surface.release();
+    },
+  };
+}

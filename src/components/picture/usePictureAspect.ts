@@ -1,0 +1,6 @@
+import { aspectOf, DEFAULT_ASPECT } from '../../show/media/sizes';
+import { useShow } from '../../stores/show';
+
+/** The picture's width over its height. */
+export const usePictureAspect = (): number =>
+  useShow(({ media }) => (media?.size ? aspectOf(media.size) : DEFAULT_ASPECT));

@@ -1,0 +1,28 @@
+import type { Frame } from '../../engine/frameSource';
+import { platform } from '../../services/platform';
+import { pictureOrigin } from '../../show/media/displayFeed';
+import { watchGeneratorPicture } from '../../stores/live';
+import { currentProject, useProjectStore } from '../../stores/project';
+import { useShow } from '../../stores/show';
+
+const BLACK: Frame = { width: 1, height: 1, pixels: Uint8Array.of(0, 0, 0, 255), serial: -1 };
+
+/** Gives the source's ungraded frames, whatever the source is or becomes, until the returned function is called. */
+export function watchPicture(listener: (frame: Frame) => void): () => void {
+  let origin: ReturnType<typeof pictureOrigin> | undefined;
+  let stopFrames: (() => void) | undefined;
+
+  function follow(): void {
+    const next = pictureOrigin(currentProject().source, !!useShow.getState().media?.size);
+    if (next === origin) return;
+    origin = next;
+    stopFrames?.();
+    stopFrames = undefined;
+    if (origin === 'none') listener(BLACK);
+    else stopFrames = origin === 'decoder' ? platform().onPreview(listener) : watchGeneratorPicture(listener);
+  }
+
+  follow();
+  const stops = [useProjectStore.subscribe(follow), useShow.subscribe(follow), () => stopFrames?.()];
+  return () => stops.forEach((stop) => stop());
+}

@@ -1,0 +1,74 @@
+import type { Frame } from '../engine/frameSource';
+import type { Platform } from './platform';
+import { PREVIEW_PATH, readFrame, type FeedMessage } from './previewWire';
+
+const RECONNECT_MS = 1000;
+/** Going from one screen to the next does not restart the host's decoder. */
+const LINGER_MS = 1500;
+
+interface PictureListener {
+  onFrame(frame: Frame, aspect: number): void;
+  onMessage?(message: FeedMessage): void;
+}
+
+let serial = 0;
+
+/** Receives the host's pictures, reconnecting as needed, until the returned function is called. */
+export function receivePictures(url: string, { onFrame, onMessage }: PictureListener): () => void {
+  let socket: WebSocket;
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  function connect(): void {
+    socket = new WebSocket(url);
+    socket.binaryType = 'arraybuffer';
+    socket.onclose = () => (retry = setTimeout(connect, RECONNECT_MS));
+    socket.onmessage = ({ data }: MessageEvent<ArrayBuffer | string>) => {
+      if (typeof data === 'string') return onMessage?.(JSON.parse(data));
+      socket.send('');
+      const { aspect, ...image } = readFrame(data);
+      onFrame({ ...image, serial: ++serial }, aspect);
+    };
+  }
+
+  connect();
+  return () => {
+    clearTimeout(retry);
+    socket.onclose = socket.onmessage = null;
+    socket.close();
+  };
+}
+
+/** The page's preview. It is connected only while something watches it in a visible tab. */
+export function createPreview(socketUrl: (path: string) => string): Platform['onPreview'] {
+  const listeners = new Set<(frame: Frame) => void>();
+  let latest: Frame | undefined;
+  let disconnect: (() => void) | undefined;
+  let linger: ReturnType<typeof setTimeout> | undefined;
+
+  function onFrame(frame: Frame): void {
+    latest = frame;
+    for (const listener of listeners) listener(frame);
+  }
+
+  function rest(): void {
+    disconnect?.();
+    disconnect = latest = undefined;
+  }
+
+  function review(): void {
+    clearTimeout(linger);
+    if (listeners.size === 0 || document.hidden) linger = setTimeout(rest, LINGER_MS);
+    else disconnect ??= receivePictures(socketUrl(PREVIEW_PATH), { onFrame });
+  }
+
+  document.addEventListener('visibilitychange', review);
+  return (listener) => {
+    listeners.add(listener);
+    review();
+    if (latest) listener(latest);
+    return () => {
+      listeners.delete(listener);
+      review();
+    };
+  };
+}
