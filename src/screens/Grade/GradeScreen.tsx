@@ -1,5 +1,38 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { Notice } from '../../components/kit/Notice';
+import { LiveCard } from '../../components/picture/LiveCard';
+import { Panes } from '../../components/shell/Panes';
 import { Screen } from '../../components/shell/Screen';
+import { watchControl } from '../../stores/live';
+import { AmountSection, ColoursSection, PanTiltSection } from './sections';
+
+function ConsoleNotice() {
+  const [overridden, setOverridden] = useState(false);
+  useFocusEffect(useCallback(() => watchControl(({ grade }) => setOverridden(grade !== null)), []));
+  if (!overridden) return null;
+  return <Notice kind="warning" title="A console is grading" message="Its values replace these until it lets go." />;
+}
 
 export function GradeScreen() {
-  return <Screen title="Grade" />;
+  return (
+    <Screen title="Grade">
+      <Panes
+        pinned={<LiveCard />}
+        side={
+          <>
+            <AmountSection title="Exposure" icon="sunny-outline" field="exposure" unit="EV" />
+            <AmountSection title="Saturation" icon="water-outline" field="saturation" />
+            <ColoursSection title="Lift" icon="moon-outline" field="lift" />
+            <ColoursSection title="Gamma" icon="contrast-outline" field="gamma" />
+            <ColoursSection title="Gain" icon="flash-outline" field="gain" />
+          </>
+        }
+      >
+        <ConsoleNotice />
+        <PanTiltSection />
+      </Panes>
+    </Screen>
+  );
 }
