@@ -10,6 +10,8 @@ import { updateFixtures } from '../../model/edits';
 import type { PatchedFixture } from '../../model/patch';
 import type { Fixture, FixtureColour, Mode } from '../../model/types';
 import { currentProject, edit } from '../../stores/project';
+import { FixtureChannels } from '../fixture/FixtureChannels';
+import { LiveCells } from '../fixture/LiveCells';
 import { ColourPicker } from './ColourPicker';
 import { FixtureTools } from './FixtureTools';
 import { FollowNote } from './FollowNote';
@@ -66,6 +68,7 @@ export function FixturePicker({ fixture, patched: { mode, withheld, overlaps }, 
 
   const status = (
     <>
+      <FixtureChannels fixtureId={id} compact />
       <ColourNote mode={mode} primaries={primaries} />
       <FollowNote lamp={{ withheld, overlaps: !!overlaps, dimmer }} />
     </>
@@ -75,6 +78,7 @@ export function FixturePicker({ fixture, patched: { mode, withheld, overlaps }, 
       title={name}
       pick={pick}
       reach={reach}
+      strip={<LiveCells fixtureId={id} className="mb-1.5 h-4" />}
       status={status}
       tools={<FixtureTools fixtureId={id} />}
       onClose={onClose}

@@ -3,9 +3,10 @@ import { useState } from 'react';
 import { rgbColour } from '../../colour/adjust';
 import type { Colour, Triple } from '../../colour/colour';
 import { bytesOf } from '../../colour/convert';
-import type { Fixture, Project } from '../../model/types';
+import type { Fixture } from '../../model/types';
 import { usePatch } from '../../stores/patch';
-import { currentProject, useProject } from '../../stores/project';
+import { currentProject } from '../../stores/project';
+import { findFixture, useFixtureField } from '../fixture/editFixture';
 import { FixturePicker } from './FixturePicker';
 import { SwatchTile } from './SwatchTile';
 import { useLiveColour } from './useLiveColour';
@@ -20,20 +21,18 @@ function isShowing(live: Triple, picked: Colour): boolean {
   return level > 0 && full.every((part, at) => Math.abs(part * level - live[at]) <= ROUNDING);
 }
 
-const fixtureOf = ({ fixtures }: Project, fixtureId: string) => fixtures.find(({ id }) => id === fixtureId);
-
 interface Props {
   fixtureId: string;
   className?: string;
 }
 
 function LiveTile({ fixtureId, ...tile }: Props & { onPress(): void }) {
-  const fixture = useProject((project) => fixtureOf(project, fixtureId));
+  const name = useFixtureField(fixtureId, 'name');
   const live = useLiveColour(fixtureId);
-  const picked = fixture?.colour;
+  const picked = useFixtureField(fixtureId, 'colour');
   return (
     <SwatchTile
-      label={`Colour of ${fixture?.name}`}
+      label={`Colour of ${name}`}
       colour={rgbColour(live)}
       // Read back from bytes, a picked 5600 K would show as 5589 K.
       white={picked?.value.model === 'cct' && isShowing(live, picked.value) ? picked.value : undefined}
@@ -49,7 +48,7 @@ export function FixtureSwatch(props: Props) {
   const patched = usePatch(({ byId }) => byId.get(props.fixtureId));
   return (
     <>
-      <LiveTile {...props} onPress={() => setOpened(fixtureOf(currentProject(), props.fixtureId))} />
+      <LiveTile {...props} onPress={() => setOpened(findFixture(currentProject(), props.fixtureId))} />
       {opened && patched && <FixturePicker fixture={opened} patched={patched} onClose={() => setOpened(undefined)} />}
     </>
   );

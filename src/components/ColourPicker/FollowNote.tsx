@@ -1,7 +1,7 @@
 import { tierLimitMessage } from '../../model/licence';
 import type { Withheld } from '../../model/patch';
 import { count } from '../../model/words';
-import { alertsOf } from '../../stores/alerts';
+import { alertsOf } from '../../show/alerts';
 import { useShow, type ShowStore } from '../../stores/show';
 import { Note } from './Note';
 import { useDraft } from './pick';
