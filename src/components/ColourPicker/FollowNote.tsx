@@ -13,13 +13,13 @@ interface Lamp {
 }
 
 /** Why the lamp cannot follow the picker, most decisive first. */
-function obstacleOf({ status, tier }: ShowStore, lamp?: Lamp): string | undefined {
+function obstacleOf({ status, tier, licence }: ShowStore, lamp?: Lamp): string | undefined {
   if (tier === 'none') return 'No licence: nothing is sent to the lamp.';
   if (!status?.output) return 'Output off: the lamp can’t follow.';
   if (lamp?.withheld === 'off') return 'This fixture’s Send is off.';
   if (lamp?.withheld === 'tier') return `Not sent. ${tierLimitMessage(tier)}.`;
   if (lamp?.withheld) return 'Not sent: its universe is out of range.';
-  const [alert] = alertsOf({ status, media: null, saveFault: null });
+  const [alert] = alertsOf({ status, licence, media: null, saveFault: null });
   if (alert)
     return `${alert.title}: ${status.blackout || status.idle ? 'the lamp can’t follow' : 'the lamp may differ'}.`;
   if (lamp?.dimmer === 0) return 'This fixture’s dimmer is at 0%.';
