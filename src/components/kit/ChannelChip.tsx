@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { ChannelType } from '../../model/channel';
@@ -12,6 +13,8 @@ interface Props {
   caption?: string | number;
   /** Under the label, such as the level. */
   value?: string | number;
+  /** In place of `value`: a live level that renders without the chip. */
+  children?: ReactNode;
   /** What a screen reader says before the value; the type's name by default. */
   name?: string;
   selected?: boolean;
@@ -19,7 +22,7 @@ interface Props {
   className?: string;
 }
 
-export function ChannelChip({ type, caption, value, name, selected, onPress, className }: Props) {
+export function ChannelChip({ type, caption, value, children = value, name, selected, onPress, className }: Props) {
   const chip = CHIPS[type];
   const props = {
     'aria-label': [name ?? chip.name, value].filter((part) => part !== undefined).join(', '),
@@ -39,9 +42,9 @@ export function ChannelChip({ type, caption, value, name, selected, onPress, cla
         <Text variant="tag" tone={chip.tone}>
           {chip.label}
         </Text>
-        {value !== undefined && (
+        {children !== undefined && (
           <Text variant="caption" tone={chip.tone}>
-            {value}
+            {children}
           </Text>
         )}
       </>

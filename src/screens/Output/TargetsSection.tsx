@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Button, IconButton } from '../../components/kit/Button';
+import { Notice } from '../../components/kit/Notice';
+import { Section } from '../../components/kit/Section';
+import { Text } from '../../components/kit/Text';
+import { TextField } from '../../components/kit/TextField';
+import { useProject } from '../../stores/project';
+import { useShow } from '../../stores/show';
+import { addTargets } from './addTargets';
+import { changeOutput } from './changeOutput';
+
+export function TargetsSection() {
+  const { protocol, targets } = useProject(({ output }) => output);
+  const onWifi = useShow(({ status }) => status?.network.nic?.kind === 'wifi');
+  const [entry, setEntry] = useState<{ text: string; error?: string }>({ text: '' });
+  const toEveryone = protocol === 'artnet' ? 'broadcast' : 'multicast';
+
+  function add() {
+    const result = addTargets(targets, entry.text);
+    if ('error' in result) return setEntry({ ...entry, ...result });
+    changeOutput(result);
+    setEntry({ text: '' });
+  }
+
+  return (
+    <Section title="Targets" icon="locate-outline">
+      <Text tone="muted">
+        {targets.length === 0
+          ? `Sending by ${toEveryone}. Add a node’s address to send by unicast instead.`
+          : `Sending by unicast to these alone. With no targets, Dapple sends by ${toEveryone}.`}
+      </Text>
+      {targets.length === 0 && onWifi && (
+        <Notice message={`Wi-Fi loses ${toEveryone} packets. Add targets, or use Ethernet.`} />
+      )}
+      {[...new Set(targets)].map((target) => (
+        <View key={target} className="flex-row items-center rounded-field bg-well pl-3">
+          <Text variant="label" className="flex-1">
+            {target}
+          </Text>
+          <IconButton
+            label={`Remove ${target}`}
+            icon="close"
+            onPress={() => changeOutput({ targets: targets.filter((other) => other !== target) })}
+          />
+        </View>
+      ))}
+      <View className="flex-row items-start gap-2">
+        <TextField
+          label="Target address"
+          placeholder="10.0.0.20"
+          keyboardType="numbers-and-punctuation"
+          autoCapitalize="none"
+          value={entry.text}
+          error={entry.error}
+          onChangeText={(text) => setEntry({ text })}
+          onSubmitEditing={add}
+          className="flex-1"
+        />
+        <Button label="Add" icon="add" kind="primary" className="mt-5" onPress={add} />
+      </View>
+    </Section>
+  );
+}

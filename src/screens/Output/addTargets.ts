@@ -1,0 +1,12 @@
+import { parseTarget, TARGET_HINT } from '../../model/target';
+
+/** Adds the typed or pasted addresses, all or none. */
+export function addTargets(targets: string[], text: string): { targets: string[] } | { error: string } {
+  const all = new Set(targets);
+  for (const word of text.match(/[^\s,;]+/g) ?? ['']) {
+    const target = parseTarget(word);
+    if (!target) return { error: `A target ${TARGET_HINT}.` };
+    all.add(target.port === null ? target.address : `${target.address}:${target.port}`);
+  }
+  return all.size > new Set(targets).size ? { targets: [...all] } : { error: 'This is already a target.' };
+}
