@@ -1,0 +1,71 @@
+import clsx from 'clsx';
+import { useState } from 'react';
+
+import { IconButton } from '../../components/kit/Button';
+import { Sheet } from '../../components/kit/Sheet';
+import { Text } from '../../components/kit/Text';
+import { Touch } from '../../components/kit/Touch';
+import { OutputSwitch } from '../../components/shell/OutputSwitch';
+import { PlayButton } from '../../components/shell/PlayButton';
+import { UniverseHealthList } from '../../components/UniverseHealthList';
+import { edit, useProject } from '../../stores/project';
+import { useShow } from '../../stores/show';
+
+/** Only a clip has an end to loop from. */
+function LoopSwitch() {
+  const isClip = useProject(({ source }) => source?.kind === 'video');
+  const loop = useProject(({ source }) => source?.loop ?? true);
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={loop}
+      label="Loop"
+      icon="repeat"
+      kind={isClip && loop ? 'primary' : 'quiet'}
+      disabled={!isClip}
+      onPress={() => edit((project) => ({ ...project, source: project.source && { ...project.source, loop: !loop } }))}
+    />
+  );
+}
+
+function Health() {
+  const [isOpen, setOpen] = useState(false);
+  const status = useShow((state) => state.status);
+  const universes = status?.universes ?? [];
+  const isSending = !!status?.output && !status.idle;
+  const ok = universes.filter(({ result }) => result === 'ok').length;
+  const isWell = ok === universes.length;
+  const reading = isSending ? `${ok}/${universes.length} OK` : 'Idle';
+  return (
+    <>
+      <Touch
+        aria-label={`Universe health: ${reading}`}
+        onPress={() => setOpen(true)}
+        className={clsx(
+          'mr-2 items-center justify-center rounded-pill border-2 px-2',
+          isSending ? (isWell ? 'border-on' : 'border-warning bg-warning') : 'border-edge',
+        )}
+      >
+        <Text variant="tag" tone={isSending && !isWell ? 'ink' : 'plain'}>
+          {reading}
+        </Text>
+      </Touch>
+      {isOpen && (
+        <Sheet title="Universe health" onClose={() => setOpen(false)}>
+          <UniverseHealthList />
+        </Sheet>
+      )}
+    </>
+  );
+}
+
+export function TopBar() {
+  return (
+    <>
+      <PlayButton />
+      <LoopSwitch />
+      <OutputSwitch />
+      <Health />
+    </>
+  );
+}

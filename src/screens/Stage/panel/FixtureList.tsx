@@ -1,0 +1,83 @@
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { FlatList, View } from 'react-native';
+
+import { clamp } from '../../../colour/maths';
+import { Text } from '../../../components/kit/Text';
+import { totalCells } from '../../../model/cells';
+import { MAX_CELLS } from '../../../model/limits';
+import type { PatchedFixture } from '../../../model/patch';
+import { count } from '../../../model/words';
+import { usePatch } from '../../../stores/patch';
+import { useProject } from '../../../stores/project';
+import { useSelection } from '../../../stores/selection';
+import { FixtureRow, ROW_HEIGHT, type RowActions } from './FixtureRow';
+
+function Totals() {
+  const { fixtures } = usePatch();
+  const cells = useProject((project) => totalCells(project.fixtures));
+  const universes = new Set(fixtures.flatMap((fixture) => (fixture.withheld === 'off' ? [] : fixture.universes))).size;
+  const totals = [
+    count(fixtures.length, 'fixture'),
+    count(universes, 'universe'),
+    `${cells.toLocaleString('en')} of ${count(MAX_CELLS, 'cell')}`,
+  ];
+  return (
+    <Text variant="caption" tone="muted" className="py-2 text-center">
+      {totals.join(' · ')}
+    </Text>
+  );
+}
+
+export function FixtureList({ header, ...actions }: RowActions & { header: ReactNode }) {
+  const { fixtures } = usePatch();
+  const { id: selectedId } = useSelection();
+  const list = useRef<FlatList<PatchedFixture>>(null);
+  const scrolled = useRef(0);
+  const [height, setHeight] = useState(0);
+  const [headerHeight, setHeaderHeight] = useState(0);
+  const [move, setMove] = useState<{ from: number; to: number } | null>(null);
+  const target = move && clamp(move.to, 0, fixtures.length - 1);
+
+  const reveal = useEffectEvent((place = fixtures.findIndex(({ id }) => id === selectedId)) => {
+    const top = headerHeight + place * ROW_HEIGHT;
+    const offset = clamp(scrolled.current, top + ROW_HEIGHT - height, top);
+    if (place >= 0 && height > 0) list.current?.scrollToOffset({ offset, animated: false });
+  });
+  useEffect(() => reveal(), [selectedId, height]);
+  useEffect(() => reveal(target ?? -1), [target]);
+
+  function landing(place: number) {
+    if (!move || place !== target || place === move.from) return undefined;
+    return place < move.from ? 'above' : 'below';
+  }
+
+  return (
+    <FlatList
+      ref={list}
+      className="flex-1"
+      data={fixtures}
+      getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: headerHeight + index * ROW_HEIGHT })}
+      initialNumToRender={6}
+      windowSize={3}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.y)}
+      ListHeaderComponent={
+        <View className="gap-1.5 pb-0.5" onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
+          {header}
+        </View>
+      }
+      ListFooterComponent={Totals}
+      renderItem={({ item, index }) => (
+        <FixtureRow
+          patched={item}
+          place={index}
+          selected={item.id === selectedId}
+          lifted={index === move?.from}
+          landing={landing(index)}
+          onMove={setMove}
+          {...actions}
+        />
+      )}
+    />
+  );
+}

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import { View } from 'react-native';
+
+import { FixtureSwatch } from '../../../components/ColourPicker/FixtureSwatch';
+import { editFixture, useFixtureField } from '../../../components/fixture/editFixture';
+import { AddressFields, DimmerSlider, GridFields, SendSwitch } from '../../../components/fixture/fields';
+import { PatchNotices } from '../../../components/fixture/PatchNotices';
+import { formatSpan, formatUniverses } from '../../../components/fixture/patchWords';
+import { Button, IconButton } from '../../../components/kit/Button';
+import { Card } from '../../../components/kit/Card';
+import { Notice } from '../../../components/kit/Notice';
+import { Text } from '../../../components/kit/Text';
+import { usePatch } from '../../../stores/patch';
+import { PlaceFields } from './PlaceFields';
+
+export function Properties({ id, onOptions }: { id: string; onOptions(id: string): void }) {
+  const navigation = useNavigation();
+  const name = useFixtureField(id, 'name');
+  const wholePixels = useFixtureField(id, 'wholePixels');
+  const patched = usePatch(({ byId }) => byId.get(id));
+  if (!patched) return null;
+  return (
+    <Card role="region" aria-label="Properties">
+      <View className="-mr-2 flex-row items-center">
+        <FixtureSwatch fixtureId={id} />
+        <View className="flex-1 px-2">
+          <Text variant="label" numberOfLines={1}>
+            {name}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {formatUniverses(patched)}
+          </Text>
+          <Text variant="caption" tone="muted">
+            {formatSpan(patched)}
+          </Text>
+        </View>
+        <Button kind="primary" label="Edit" onPress={() => navigation.navigate('FixtureEditor', { fixtureId: id })} />
+        <IconButton label="Fixture options" icon="ellipsis-vertical" onPress={() => onOptions(id)} />
+      </View>
+      <PatchNotices patched={patched} />
+      <View className="flex-row gap-1.5">
+        <AddressFields id={id} />
+        <GridFields id={id} />
+      </View>
+      {patched.splitsPixel && !wholePixels && (
+        <Notice
+          title="A pixel is split"
+          message="Its channels lie in two universes. Pixel controllers expect whole pixels."
+          action={{ label: 'Keep pixels whole', onPress: () => editFixture(id, { wholePixels: true }) }}
+        />
+      )}
+      <PlaceFields id={id} />
+      <View>
+        <DimmerSlider id={id} />
+        <SendSwitch id={id} />
+      </View>
+    </Card>
+  );
+}

@@ -1,0 +1,70 @@
+import { useLayoutEffect, useRef, useState } from 'react';
+import { View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+
+import { editFixture } from '../../../components/fixture/editFixture';
+import { nudgeProps } from '../../../components/kit/keys';
+import { useSelection } from '../../../stores/selection';
+import { moved } from './geometry';
+import { Touches, type Surface } from './touches';
+import { useMouse } from './useMouse';
+
+/** A finger that strays less than this is still tapping or holding. */
+const SLOP = 6;
+
+function gestureFor(touches: Touches) {
+  const drag = Gesture.Pan()
+    .runOnJS(true)
+    .maxPointers(1)
+    .minDistance(SLOP)
+    .onBegin((at) => touches.press(at))
+    .onStart((to) => touches.dragTo(to, { x: 0, y: 0 }))
+    .onChange((to) => touches.dragTo(to, { x: to.changeX, y: to.changeY }))
+    .onFinalize((_, finished) => (finished ? touches.release() : touches.abandon()));
+  const hold = Gesture.LongPress()
+    .runOnJS(true)
+    .maxDistance(SLOP)
+    .onStart((at) => touches.hold(at));
+  const tap = Gesture.Tap()
+    .runOnJS(true)
+    .maxDistance(SLOP)
+    .onStart((at) => touches.tap(at));
+  const pinch = Gesture.Pinch()
+    .runOnJS(true)
+    .onStart(() => touches.abandon())
+    .onChange(({ scaleChange, focalX, focalY }) => touches.surface.zoomBy(scaleChange, { x: focalX, y: focalY }));
+  const slide = Gesture.Pan()
+    .runOnJS(true)
+    .minPointers(2)
+    .averageTouches(true)
+    .onStart(() => touches.abandon())
+    .onChange(({ changeX, changeY }) => touches.surface.panBy({ x: changeX, y: changeY }));
+  return Gesture.Race(Gesture.Simultaneous(drag, pinch, slide), hold, tap);
+}
+
+/** Lies over the Stage and takes its touches, mouse and arrow keys. */
+export function TouchSurface(surface: Surface) {
+  const view = useRef<View>(null);
+  const [touches] = useState(() => new Touches(surface));
+  const [gesture] = useState(() => gestureFor(touches));
+  useLayoutEffect(() => touches.report(surface));
+  useMouse(view, touches);
+
+  function nudge(right: number, up: number) {
+    const { id } = useSelection.getState();
+    if (id) editFixture(id, (fixture) => ({ rect: moved(fixture, surface.picture, { x: right, y: -up }) }));
+  }
+
+  return (
+    <GestureDetector gesture={gesture}>
+      <View
+        ref={view}
+        collapsable={false}
+        role="group"
+        aria-label="Stage"
+        className="absolute inset-0"
+        {...nudgeProps(nudge)}
+      />
+    </GestureDetector>
+  );
+}

@@ -1,0 +1,2 @@
+/** A tablet's pointer arrives as ordinary gestures. */
+export function useMouse(): void {}
