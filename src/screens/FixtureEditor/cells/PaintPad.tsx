@@ -1,0 +1,93 @@
+import { memo, useRef } from 'react';
+import { View } from 'react-native';
+
+import { GridLines } from '../../../components/fixture/GridLines';
+import type { Size } from '../../../components/fixture/useSize';
+import { DragArea, type DragPoint } from '../../../components/kit/DragArea';
+import { nudgeProps } from '../../../components/kit/keys';
+import { Text } from '../../../components/kit/Text';
+import { FIXED, SIZES, TYPE } from '../../../theme/tokens';
+import { Greys } from './Greys';
+import { cellsAlong, holds, levelsIn, spotOf, type Area, type Sheet, type Spot } from './sheet';
+
+const LARGEST_CELL = 2 * SIZES.target;
+/** Ink reads better than white on any grey above this. */
+const MID_GREY = 0.48;
+
+const Percent = memo(function Percent({ level, col, row, side }: Spot & { level: number; side: number }) {
+  return (
+    <Text
+      variant="tag"
+      tone={level > MID_GREY ? 'ink' : 'white'}
+      maxFontSizeMultiplier={1}
+      className="absolute text-center"
+      style={{ left: col * side, top: (row + 0.5) * side - TYPE.caption[1] / 2, width: side }}
+    >
+      {Math.round(100 * level)}
+    </Text>
+  );
+});
+
+interface Props {
+  dimmers: number[];
+  sheet: Sheet;
+  area: Area;
+  room: Size;
+  cursor: number;
+  onPaint(cells: number[], step: object): void;
+  onMoveCursor(cell: number): void;
+}
+
+/** The cells under the finger take the brush's level. */
+export function PaintPad({ dimmers, sheet, area, room, cursor, onPaint, onMoveCursor }: Props) {
+  const last = useRef<Spot>(null);
+  const side = Math.min(LARGEST_CELL, room.width / area.cols, room.height / area.rows);
+  const size = { width: side * area.cols, height: side * area.rows };
+  const levels = levelsIn(dimmers, sheet, area);
+  const marked = spotOf(sheet, cursor);
+
+  function onDrag({ x, y, first, step }: DragPoint) {
+    const spot = { col: area.col + Math.floor(x / side), row: area.row + Math.floor(y / side) };
+    const cells = cellsAlong(sheet, area, (!first && last.current) || spot, spot);
+    last.current = spot;
+    if (cells.length > 0) onPaint(cells, step);
+  }
+
+  return (
+    <DragArea
+      role="slider"
+      aria-label="Cell dimmers"
+      aria-valuemin={1}
+      aria-valuemax={sheet.cells}
+      aria-valuenow={cursor + 1}
+      aria-valuetext={`Cell ${cursor + 1}: ${Math.round(100 * (dimmers[cursor] ?? 1))}%`}
+      {...nudgeProps((right, up) => onMoveCursor(cursor + right - up * sheet.cols))}
+      onDrag={onDrag}
+      style={size}
+    >
+      <View aria-hidden className="pointer-events-none absolute inset-0">
+        <Greys levels={levels} cols={area.cols} />
+        <GridLines columns={area.cols} rows={area.rows} colour={FIXED.off} {...size} />
+        {side >= SIZES.target &&
+          levels.map(
+            (level, at) =>
+              level !== null && (
+                <Percent key={at} level={level} col={at % area.cols} row={Math.floor(at / area.cols)} side={side} />
+              ),
+          )}
+        <View className="absolute -inset-0.5 z-10 rounded border-2 border-edge" />
+        {holds(area, marked) && (
+          <View
+            className="absolute border-3 border-accent"
+            style={{
+              left: (marked.col - area.col) * side,
+              top: (marked.row - area.row) * side,
+              width: side,
+              height: side,
+            }}
+          />
+        )}
+      </View>
+    </DragArea>
+  );
+}
