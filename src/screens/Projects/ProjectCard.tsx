@@ -6,18 +6,11 @@ import { Icon } from '../../components/kit/Icon';
 import { Text } from '../../components/kit/Text';
 import { Touch } from '../../components/kit/Touch';
 import { useOutputOn } from '../../components/shell/OutputSwitch';
-import { count } from '../../model/words';
+import { count, formatMoment } from '../../model/words';
 import type { ProjectSummary } from '../../show/api';
+import { useShow } from '../../stores/show';
 import { FIXED } from '../../theme/tokens';
-import { useOpenId } from './useProjectList';
-
-const DATE = new Intl.DateTimeFormat('en-GB', {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-  hour: '2-digit',
-  minute: '2-digit',
-});
+import { useOpenId } from './useOpenId';
 
 interface Props {
   project: ProjectSummary;
@@ -29,6 +22,7 @@ interface Props {
 export function ProjectCard({ project: { id, name, updatedAt, fixtureCount, fault }, busy, onOpen, onOptions }: Props) {
   const isOpen = useOpenId() === id;
   const outputOn = useOutputOn();
+  const savedTo = useShow((show) => show.savedTo);
   const border = isOpen ? 'border-accent' : 'border-outline';
   return (
     <View
@@ -55,8 +49,13 @@ export function ProjectCard({ project: { id, name, updatedAt, fixtureCount, faul
             {name}
           </Text>
           <Text variant="caption" tone={fault ? 'alarm' : 'muted'}>
-            {fault ?? `${count(fixtureCount, 'fixture')} · ${DATE.format(new Date(updatedAt))}`}
+            {fault ?? `${count(fixtureCount, 'fixture')} · ${formatMoment(updatedAt)}`}
           </Text>
+          {isOpen && savedTo && (
+            <Text variant="caption" tone="muted">
+              {`Also saved to ${savedTo.name}`}
+            </Text>
+          )}
           {isOpen && (
             <Text variant="tag" tone="link">
               {outputOn ? 'Running · Output on' : 'Running'}

@@ -5,20 +5,22 @@ import { MenuSheet } from '../../components/kit/MenuSheet';
 import { useOutputOn } from '../../components/shell/OutputSwitch';
 import type { ProjectSummary } from '../../show/api';
 import { adoptProject, edit } from '../../stores/project';
-import { show } from '../../stores/show';
+import { show, useShow } from '../../stores/show';
 import { toastFailure } from '../../stores/toast';
-import { useOpenId } from './useProjectList';
+import { useOpenId } from './useOpenId';
 
 interface Props {
   /** The project whose menu is showing. */
   project: ProjectSummary | null;
   onClose(): void;
   onChanged(): void;
+  onSaveToFolder(id: string): Promise<void>;
 }
 
-export function ProjectOptions({ project, onClose, onChanged }: Props) {
+export function ProjectOptions({ project, onClose, onChanged, onSaveToFolder }: Props) {
   const openId = useOpenId();
   const outputOn = useOutputOn();
+  const savedTo = useShow((state) => state.savedTo);
   const [renaming, setRenaming] = useState<ProjectSummary | null>(null);
   const [deleting, setDeleting] = useState<ProjectSummary | null>(null);
   const finish = (request: Promise<void>) => void request.catch(toastFailure).then(onChanged);
@@ -47,6 +49,19 @@ export function ProjectOptions({ project, onClose, onChanged }: Props) {
               disabled: !!project.fault,
               onPress: () => finish(show().duplicateProject(project.id)),
             },
+            project.id === openId && savedTo
+              ? {
+                  label: 'Stop saving there',
+                  detail: savedTo.name,
+                  icon: 'unlink-outline',
+                  onPress: () => finish(show().stopSavingToFolder()),
+                }
+              : {
+                  label: 'Save to a folder…',
+                  icon: 'save-outline',
+                  disabled: !!project.fault,
+                  onPress: () => finish(onSaveToFolder(project.id)),
+                },
             { label: 'Delete', icon: 'trash-outline', tone: 'alarm', onPress: () => setDeleting(project) },
           ]}
         />

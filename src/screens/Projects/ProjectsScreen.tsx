@@ -5,22 +5,24 @@ import { FlatList, View } from 'react-native';
 import { useFilePicker } from '../../components/files/useFilePicker';
 import { Button, IconButton } from '../../components/kit/Button';
 import { Busy, Empty } from '../../components/kit/Placeholder';
+import { useAnswer } from '../../components/kit/useAnswer';
 import { Screen } from '../../components/shell/Screen';
 import { platform } from '../../services/platform';
 import type { Picked, ProjectSummary } from '../../show/api';
 import { show } from '../../stores/show';
-import { toastFailure } from '../../stores/toast';
+import { toast, toastFailure } from '../../stores/toast';
 import { useIsTablet } from '../../theme/useTheme';
 import { ProjectCard } from './ProjectCard';
 import { ProjectOptions } from './ProjectOptions';
 import { useOpener } from './useOpener';
-import { useProjectList } from './useProjectList';
+
+const listProjects = () => show().listProjects();
 
 export function ProjectsScreen() {
   const navigation = useNavigation();
   const columns = useIsTablet() ? 3 : 1;
-  const { projects, error, reload } = useProjectList();
-  const { busy, open, openNew, question } = useOpener(reload);
+  const { answer: projects, fault, refresh } = useAnswer(listProjects);
+  const { busy, open, openNew, question } = useOpener(refresh);
   const { pick, sheet } = useFilePicker();
   const [chosen, setChosen] = useState<ProjectSummary | null>(null);
 
@@ -29,6 +31,16 @@ export function ProjectsScreen() {
   const openFile = (file: Picked | null) => file && openNew('file', () => show().importProject(file));
   const onOpenFile = useEffectEvent(openFile);
   useEffect(() => platform().onOpenFile?.((file) => onOpenFile(file)), []);
+  useEffect(() => navigation.addListener('focus', refresh));
+
+  async function saveToFolder(id: string) {
+    const folder = await pick('folder');
+    if (!folder) return;
+    open(id, async () => {
+      await show().saveToFolder(folder);
+      toast(`Saved in ${folder.name}. Every change is saved there too.`);
+    });
+  }
 
   const createButton = {
     kind: 'primary',
@@ -40,10 +52,10 @@ export function ProjectsScreen() {
   const sampleButton = { label: 'Try the sample show', busy: busy === 'sample', onPress: makeSample };
 
   function content() {
-    if (error) {
+    if (fault) {
       return (
-        <Empty icon="alert-circle-outline" title="Projects can’t be listed" message={error}>
-          <Button label="Try again" onPress={reload} />
+        <Empty icon="alert-circle-outline" title="Projects can’t be listed" message={fault}>
+          <Button label="Try again" onPress={refresh} />
         </Empty>
       );
     }
@@ -102,7 +114,12 @@ export function ProjectsScreen() {
       }
     >
       {content()}
-      <ProjectOptions project={chosen} onClose={() => setChosen(null)} onChanged={reload} />
+      <ProjectOptions
+        project={chosen}
+        onClose={() => setChosen(null)}
+        onChanged={refresh}
+        onSaveToFolder={saveToFolder}
+      />
       {sheet}
       {question}
     </Screen>

@@ -5,13 +5,14 @@ import { Dialog } from '../../components/kit/Dialog';
 import { adoptProject, currentProject } from '../../stores/project';
 import { show, useShow } from '../../stores/show';
 import { toastFailure } from '../../stores/toast';
-import { useOpenId } from './useProjectList';
+import { useOpenId } from './useOpenId';
 
 interface Opening {
   /** Names the button or card that shows as busy. */
   control: string;
   /** Resolves to the id of the project to open. */
   store(): Promise<string>;
+  onOpen(): Promise<void>;
 }
 
 /** Opens projects on the Stage, asking first where that would stop live output. */
@@ -21,14 +22,15 @@ export function useOpener(onFailure: () => void) {
   const [busy, setBusy] = useState<string | null>(null);
   const [asked, setAsked] = useState<Opening | null>(null);
   const isRunning = useRef(false);
+  const showStage = async () => navigation.navigate('Stage');
 
-  async function run({ control, store }: Opening) {
+  async function run({ control, store, onOpen }: Opening) {
     if (isRunning.current) return;
     isRunning.current = true;
     setBusy(control);
     try {
       adoptProject(await show().openProject(await store()));
-      navigation.navigate('Stage');
+      await onOpen();
     } catch (error) {
       toastFailure(error);
       onFailure();
@@ -37,18 +39,21 @@ export function useOpener(onFailure: () => void) {
     setBusy(null);
   }
 
-  function openNew(control: string, store: Opening['store']) {
+  function openNew(control: string, store: Opening['store'], onOpen = showStage) {
     // The system can hand over a file while any screen is showing.
     navigation.navigate('Projects', undefined, { pop: true });
     const { status } = useShow.getState();
-    if (status?.output && !status.idle) setAsked({ control, store });
-    else void run({ control, store });
+    if (status?.output && !status.idle) setAsked({ control, store, onOpen });
+    else void run({ control, store, onOpen });
   }
 
   return {
     busy,
     openNew,
-    open: (id: string) => (id === openId ? navigation.navigate('Stage') : openNew(id, async () => id)),
+    open(id: string, onOpen = showStage) {
+      if (id === openId) onOpen().catch(toastFailure);
+      else openNew(id, async () => id, onOpen);
+    },
     question: asked && (
       <Dialog
         title="Stop live output?"
