@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
-import { PRIMARIES, PRIMARIES_NAMES } from '../../colour/colour';
+import { PRIMARIES } from '../../colour/colour';
+import { PRIMARIES_NAMES } from '../../colour/format';
 import { FixtureSwatch } from '../../components/ColourPicker/FixtureSwatch';
 import { editFixture, useFixtureField } from '../../components/fixture/editFixture';
 import { FixtureChannels } from '../../components/fixture/FixtureChannels';
