@@ -15,7 +15,10 @@ import { edit, useProject } from '../../../stores/project';
 import { select } from '../../../stores/selection';
 import { useShow } from '../../../stores/show';
 
-export const ROW_HEIGHT = 60;
+export const ROW_HEIGHT = 68;
+
+/** Rows are all one height, so that the list can scroll to any of 2,560. The properties show the same in large text. */
+const FIXED_SIZE = { maxFontSizeMultiplier: 1 };
 
 export interface RowActions {
   /** After a tap has selected the row. */
@@ -76,7 +79,7 @@ export const FixtureRow = memo(function FixtureRow(props: Props) {
   const { id, overlaps, withheld } = patched;
   const name = useProject(({ fixtures }) => fixtures.at(place)?.name ?? '');
   const tier = useShow((show) => show.tier);
-  const troubles = troublesOf(patched, tier).map((trouble) => TROUBLES[trouble]);
+  const trouble = troublesOf(patched, tier).at(0);
   const border = selected ? 'border-accent' : 'border-outline';
 
   return (
@@ -99,15 +102,20 @@ export const FixtureRow = memo(function FixtureRow(props: Props) {
             onChoose();
           }}
         >
-          <Text variant="label" tone={withheld ? 'muted' : 'plain'} numberOfLines={1}>
+          <Text variant="label" tone={withheld ? 'muted' : 'plain'} numberOfLines={trouble ? 1 : 2} {...FIXED_SIZE}>
             {name}
           </Text>
-          <View className="flex-row items-center gap-1">
-            {troubles.length > 0 && <Icon name={troubles[0].icon} tone={overlaps ? 'alarm' : 'muted'} size={14} />}
-            <Text variant="caption" tone={overlaps ? 'alarm' : 'muted'} numberOfLines={1} className="flex-1">
-              {[...troubles.map(({ title }) => title), formatSpan(patched)].join(' · ')}
-            </Text>
-          </View>
+          <Text variant="caption" tone="muted" numberOfLines={1} {...FIXED_SIZE}>
+            {formatSpan(patched)}
+          </Text>
+          {trouble && (
+            <View className="flex-row items-center gap-1">
+              <Icon name={TROUBLES[trouble].icon} tone={overlaps ? 'alarm' : 'muted'} size={14} />
+              <Text variant="tag" tone={overlaps ? 'alarm' : 'muted'} numberOfLines={1} {...FIXED_SIZE}>
+                {TROUBLES[trouble].title}
+              </Text>
+            </View>
+          )}
         </Touch>
         <Grip patched={patched} place={place} name={name} onMove={onMove} />
       </View>

@@ -21,23 +21,28 @@ export function Properties({ id, onOptions }: { id: string; onOptions(id: string
   if (!patched) return null;
   return (
     <Card role="region" aria-label="Properties">
-      <View className="-mr-2 flex-row items-center">
-        <FixtureSwatch fixtureId={id} />
-        <View className="flex-1 px-2">
-          <Text variant="label" numberOfLines={1}>
+      <View className="-my-2 -mr-2 flex-row items-center">
+        <View className="flex-1">
+          <Text variant="heading" numberOfLines={2}>
             {name}
           </Text>
           <Text variant="caption" tone="muted">
-            {formatUniverses(patched)}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {formatSpan(patched)}
+            {`${formatUniverses(patched)} · ${formatSpan(patched)}`}
           </Text>
         </View>
-        <Button kind="primary" label="Edit" onPress={() => navigation.navigate('FixtureEditor', { fixtureId: id })} />
         <IconButton label="Fixture options" icon="ellipsis-vertical" onPress={() => onOptions(id)} />
       </View>
       <PatchNotices patched={patched} />
+      <View className="flex-row gap-1.5">
+        <FixtureSwatch fixtureId={id} className="flex-1" />
+        <Button
+          kind="primary"
+          label="Edit"
+          icon="create-outline"
+          className="flex-1"
+          onPress={() => navigation.navigate('FixtureEditor', { fixtureId: id })}
+        />
+      </View>
       <View className="flex-row gap-1.5">
         <AddressFields id={id} />
         <GridFields id={id} />

@@ -3,7 +3,7 @@ import { useImperativeHandle, useState } from 'react';
 import { useSharedValue } from 'react-native-reanimated';
 
 import { FILL } from '../../../components/picture/fill';
-import { skiaImage } from '../../../components/picture/skiaImage';
+import { imageOf } from '../../../components/picture/useSkiaImage';
 import type { CellCanvasProps } from './cellRows';
 
 export function CellCanvas({ ref }: CellCanvasProps) {
@@ -14,7 +14,7 @@ export function CellCanvas({ ref }: CellCanvasProps) {
     ref,
     () => ({
       draw({ pixels, rows }) {
-        const image = skiaImage(pixels, pixels.length / 4, 1);
+        const image = imageOf(pixels, pixels.length / 4, 1);
         if (!image) return;
         picture.set(
           createPicture((canvas) => {
