@@ -36,7 +36,7 @@ function PicturePicker({ label, colour, onChange, onClose }: Props & { onClose()
       <FollowNote />
     </>
   );
-  return <ColourPicker title={label} pick={pick} reach={PICTURE} status={status} onClose={onClose} />;
+  return <ColourPicker title={label} pick={pick} reach={PICTURE} ofPicture status={status} onClose={onClose} />;
 }
 
 /** A generator's colour, as a row whose swatch opens the picker. */

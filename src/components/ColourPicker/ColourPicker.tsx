@@ -2,23 +2,28 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Reach } from '../../colour/reach';
+import { useProject } from '../../stores/project';
 import { toast } from '../../stores/toast';
 import { Button, IconButton } from '../kit/Button';
 import { MenuSheet, type MenuItem } from '../kit/MenuSheet';
 import { Sheet } from '../kit/Sheet';
 import { copyColour } from './clipboard';
+import { Eyedropper } from './Eyedropper';
 import { PickContext, useDraft, usePick, type ColourPick } from './pick';
 import { Readouts } from './Readouts';
 import { rememberColour } from './swatchLists';
 import { Tabs } from './Tabs';
 import { Tool } from './Tool';
 import { TypeSheet } from './TypeSheet';
+import { useClipboardKeys } from './useClipboardKeys';
 
 interface Props {
   title: string;
   pick: ColourPick;
   /** The whites that can be made; the pad shades the rest. */
   reach: Reach;
+  /** The colour is part of the picture, so the grade is still to come. */
+  ofPicture?: boolean;
   /** Above and under the readouts. */
   strip?: ReactNode;
   status: ReactNode;
@@ -42,9 +47,11 @@ function BlindTool() {
   );
 }
 
-export function ColourPicker({ title, pick, reach, strip, status, tools, onClose }: Props) {
+export function ColourPicker({ title, pick, reach, ofPicture, strip, status, tools, onClose }: Props) {
   const [over, setOver] = useState<'menu' | 'type' | 'eyedropper'>();
   const closeOver = () => setOver(undefined);
+  const hasSource = useProject(({ source }) => !!source);
+  useClipboardKeys(pick);
 
   function keep() {
     const { colour, isSet, isChanged } = pick.store.getState();
@@ -69,6 +76,13 @@ export function ColourPicker({ title, pick, reach, strip, status, tools, onClose
   }
 
   const menu: MenuItem[] = [
+    {
+      icon: 'eyedrop-outline',
+      label: 'Eyedropper',
+      detail: hasSource ? 'Take a colour from the video' : 'The project has no source yet',
+      disabled: !hasSource,
+      onPress: () => setOver('eyedropper'),
+    },
     {
       icon: 'create-outline',
       label: 'Paste or type',
@@ -106,6 +120,7 @@ export function ColourPicker({ title, pick, reach, strip, status, tools, onClose
         </Tabs>
         {over === 'menu' && <MenuSheet title="Other ways in" items={menu} onClose={closeOver} />}
         {over === 'type' && <TypeSheet onClose={closeOver} />}
+        {over === 'eyedropper' && <Eyedropper graded={!ofPicture} onClose={closeOver} />}
       </Sheet>
     </PickContext>
   );

@@ -13,17 +13,20 @@ interface Lamp {
 }
 
 /** Why the lamp cannot follow the picker, most decisive first. */
-function obstacleOf({ status, tier, licence }: ShowStore, lamp?: Lamp): string | undefined {
+function obstacleOf(show: ShowStore, lamp?: Lamp): string | undefined {
+  const { status, tier } = show;
   if (tier === 'none') return 'No licence: nothing is sent to the lamp.';
   if (!status?.output) return 'Output off: the lamp can’t follow.';
   if (lamp?.withheld === 'off') return 'This fixture’s Send is off.';
   if (lamp?.withheld === 'tier') return `Not sent. ${tierLimitMessage(tier)}.`;
   if (lamp?.withheld) return 'Not sent: its universe is out of range.';
-  const [alert] = alertsOf({ status, licence, media: null, saveFault: null });
-  if (alert)
-    return `${alert.title}: ${status.blackout || status.idle ? 'the lamp can’t follow' : 'the lamp may differ'}.`;
+  const { idle, network, blackout, input, test } = status;
+  const [alert] = alertsOf(show);
+  if (idle || network.sendFault || blackout) return `${alert.title}: the lamp can’t follow.`;
+  if (input.master < 1) return `The console’s master is at ${Math.floor(100 * input.master)}%.`;
   if (lamp?.dimmer === 0) return 'This fixture’s dimmer is at 0%.';
   if (lamp?.overlaps) return 'Another fixture shares these channels.';
+  if (test.chase || test.set.length > 0) return 'Test values may lie over this colour.';
 }
 
 export function FollowNote({ lamp }: { lamp?: Lamp }) {

@@ -67,7 +67,9 @@ export function Slider({
     const place = clamp(dragged.current, 0, 1);
     const detent = detents.find((at) => Math.abs(toPlace(at) - place) * length * fineness < DETENT_REACH);
     if (detent !== undefined && detent !== value) hapticTick();
-    set(detent ?? toValue(place), step);
+    const exact = toValue(place);
+    // Only a fine drag lands between the steps of − and +.
+    set(detent ?? (fineness > 1 ? exact : Math.round(exact / increment) * increment), step);
   }
 
   const place = `${clamp(toPlace(value), 0, 1) * 100}%` as const;

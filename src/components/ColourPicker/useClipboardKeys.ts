@@ -1,0 +1,28 @@
+import { useEffect } from 'react';
+import { Platform } from 'react-native';
+
+import { toast } from '../../stores/toast';
+import { useHardwareKeys } from '../kit/useHardwareKeys';
+import { copyColour, takeText } from './clipboard';
+import type { ColourPick } from './pick';
+
+const isInField = ({ target }: Event) => target instanceof HTMLInputElement;
+
+/** A computer's copy and paste keys act on the colour, unless a text field has them. */
+export function useClipboardKeys(pick: ColourPick): void {
+  useHardwareKeys((event) => {
+    const isCopy = event.key === 'c' && (event.ctrlKey || event.metaKey) && !isInField(event);
+    if (isCopy) void copyColour(pick);
+    return isCopy;
+  });
+  useEffect(() => {
+    if (Platform.OS !== 'web') return;
+    // The event carries the text, so the browser need not ask for leave to read the clipboard.
+    function paste(event: ClipboardEvent) {
+      const problem = !isInField(event) && takeText(pick, event.clipboardData?.getData('text') ?? '');
+      if (problem) toast(problem);
+    }
+    window.addEventListener('paste', paste);
+    return () => window.removeEventListener('paste', paste);
+  }, [pick]);
+}
