@@ -69,6 +69,8 @@ export interface ShowState {
 export type ShowEvent =
   | EngineEvent
   | { type: 'state'; state: Partial<ShowState> }
+  /** The show refused an edit, and the screens go back to its copy of the project. */
+  | { type: 'project'; project: Project }
   /** Something that happened once, such as an interruption of output. */
   | { type: 'notice'; message: string };
 
@@ -77,6 +79,7 @@ export interface ShowRequests {
   /** Everything that a page needs to take over a running show. The engine's status follows as an event. */
   attach(): Promise<{ state: ShowState; project: Project | null }>;
 
+  /** Newest first. */
   listProjects(): Promise<ProjectSummary[]>;
   /** These three store a new project and return its id. */
   createProject(): Promise<string>;

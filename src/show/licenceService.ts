@@ -1,5 +1,12 @@
 import type { Licence, LicenceKind, PaidTier } from '../model/licence';
 
+export const NO_LICENCE: Licence = {
+  tier: 'none',
+  kind: 'lifetime',
+  expiresAt: null,
+  verifiedAt: new Date(0).toISOString(),
+};
+
 export interface Product {
   tier: PaidTier;
   kind: LicenceKind;

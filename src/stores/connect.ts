@@ -10,6 +10,7 @@ function onEvent(event: ShowEvent): void {
   if (event.type === 'state') useShow.setState(event.state);
   else if (event.type === 'status') useShow.setState({ status: event.status });
   else if (event.type === 'notice') toast(event.message);
+  else if (event.type === 'project') adoptProject(event.project);
   else publishLive(event);
 }
 

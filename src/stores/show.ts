@@ -1,9 +1,10 @@
 import { create } from 'zustand';
 
 import type { EngineStatus, LiveCommand } from '../engine/messages';
-import { settingsSchema, type Settings } from '../model/schema/settings';
+import type { Settings } from '../model/schema/settings';
 import { platform, type Connection } from '../services/platform';
 import type { ShowRequests, ShowState } from '../show/api';
+import { INITIAL_STATE } from '../show/reporter';
 import { toastFailure } from './toast';
 
 export interface ShowStore extends ShowState {
@@ -15,18 +16,9 @@ export interface ShowStore extends ShowState {
 
 /** The screens' copy of what the show and the engine report. */
 export const useShow = create<ShowStore>(() => ({
+  ...INITIAL_STATE,
   connection: { state: 'connecting' },
   status: null,
-  licence: { tier: 'none', kind: 'lifetime', expiresAt: null, verifiedAt: new Date(0).toISOString() },
-  tier: 'none',
-  settings: settingsSchema.parse({}),
-  customProfiles: [],
-  network: { interfaces: [], blocked: false },
-  media: null,
-  optimizing: null,
-  saveFault: null,
-  savedTo: null,
-  displayConnected: false,
 }));
 
 export const show = (): ShowRequests => platform().link.requests;

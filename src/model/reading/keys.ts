@@ -1,0 +1,69 @@
+import { closest, distance } from 'fastest-levenshtein';
+
+import { isObject } from './json';
+
+/** The part of a JSON Schema that says which keys belong where. */
+export interface Shape {
+  properties?: Record<string, Shape>;
+  additionalProperties?: Shape;
+  items?: Shape;
+  anyOf?: Shape[];
+  oneOf?: Shape[];
+  default?: unknown;
+}
+
+export type Path = readonly PropertyKey[];
+
+/** The data model's links between records, which one file has no need of, and people's notes. */
+const IGNORED = /^(id|projectId|sourceId|outputConfigId|inputConfigId|comment|notes?|[$_/#].*)$/;
+
+/** A name without its letter case and separators. */
+export const looseName = (text: string): string => text.toLowerCase().replace(/[\s_-]/g, '');
+
+const choicesOf = (shape: Shape): Shape[] => (shape.anyOf ?? shape.oneOf)?.flatMap(choicesOf) ?? [shape];
+
+function suggestion(key: string, known: string[]): string {
+  const near = closest(key, known);
+  const likely =
+    distance(key, near) <= key.length / 3 ? near : known.find((name) => looseName(name).includes(looseName(key)));
+  return likely ? `Did you mean ${likely}?` : `The fields here are ${known.join(', ')}.`;
+}
+
+/** A null stands for a field that is left out, except in place of a number, name or switch that has a default. */
+const isLeftOut = (value: unknown, shape: Shape) =>
+  value === null && (shape.default === undefined || typeof shape.default === 'object');
+
+/** Spells every key as the schema does, and refuses one that it does not have: a typing slip is never ignored. */
+export function respell(value: unknown, shape: Shape, refuse: (path: Path, why: string) => never, path: Path = []) {
+  if (typeof value !== 'object') return value;
+  const choices = choicesOf(shape);
+  const within = (key: PropertyKey, part: unknown, partShape: Shape): unknown =>
+    typeof part === 'object' ? respell(part, partShape, refuse, [...path, key]) : part;
+
+  if (Array.isArray(value)) {
+    const items = choices.find((choice) => choice.items)?.items;
+    return items ? value.map((item, at) => within(at, item, items)) : value;
+  }
+  if (!isObject(value)) return value;
+
+  const properties: Record<string, Shape> =
+    shape.properties ?? Object.assign({}, ...choices.map((choice) => choice.properties));
+  const known = Object.keys(properties);
+  if (known.length === 0) {
+    const each = shape.additionalProperties;
+    return each
+      ? Object.fromEntries(Object.entries(value).map(([key, part]) => [key, within(key, part, each)]))
+      : value;
+  }
+
+  const fields: Record<string, unknown> = {};
+  for (const [written, part] of Object.entries(value)) {
+    const isExact = known.includes(written);
+    if (!isExact && IGNORED.test(written)) continue;
+    const key = isExact ? written : known.find((name) => looseName(name) === looseName(written));
+    if (key === undefined) refuse([...path, written], `is not a field. ${suggestion(written, known)}`);
+    if (key in fields) refuse([...path, key], 'is given twice.');
+    if (!isLeftOut(part, properties[key])) fields[key] = within(key, part, properties[key]);
+  }
+  return fields;
+}

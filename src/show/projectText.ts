@@ -1,0 +1,51 @@
+import { checkGeneratorParams } from '../engine/generators';
+import { MAX_SHEET_BYTES } from '../fixtures/csv/limits';
+import { findProfile } from '../fixtures/library';
+import { Fault, messageOf } from '../model/fault';
+import { MAX_PROJECT_BYTES } from '../model/limits';
+import { formatProject, parseProject } from '../model/projectFile';
+import type { Project } from '../model/types';
+import type { Picked } from './api';
+import type { Places } from './ports';
+
+export const withDetails = (project: Project, details: Partial<Project['project']>): Project => ({
+  ...project,
+  project: { ...project.project, ...details },
+});
+
+/** Reads a project and resolves its library ids. */
+export function readProject(text: string): Project {
+  const project = parseProject(text, findProfile);
+  checkGeneratorParams(project.source);
+  return project;
+}
+
+function withClips(project: Project, rename: (uri: string) => string): Project {
+  if (!project.source) return project;
+  const { videoUri, optimizedUri } = project.source;
+  const clips = { videoUri: videoUri && rename(videoUri), optimizedUri: optimizedUri && rename(optimizedUri) };
+  return { ...project, source: { ...project.source, ...clips } };
+}
+
+export async function readOutside(places: Places, file: Picked, maxBytes: number): Promise<string> {
+  const text = await places.read(file, maxBytes);
+  if (text === null) throw new Fault(`${file.name} was not found. Check its name and that its drive is connected.`);
+  return text;
+}
+
+export const readSheet = (places: Places, file: Picked): Promise<string> => readOutside(places, file, MAX_SHEET_BYTES);
+
+/** A project from outside Dapple's storage. Its `fileUri` is dropped: a file never chooses where Dapple writes. */
+export async function readOutsideProject(places: Places, file: Picked): Promise<{ project: Project; text: string }> {
+  const text = await readOutside(places, file, MAX_PROJECT_BYTES);
+  try {
+    const project = withClips(readProject(text), (written) => places.resolveClip(file, written));
+    return { project: withDetails(project, { fileUri: null }), text };
+  } catch (error) {
+    throw new Fault(`${file.name} can't be opened. ${messageOf(error)}`);
+  }
+}
+
+export function outsideText(places: Places, file: Picked, project: Project): string {
+  return formatProject(withClips(withDetails(project, { fileUri: null }), (uri) => places.referToClip(file, uri)));
+}

@@ -1,0 +1,63 @@
+import { settingsSchema } from '../model/schema/settings';
+import type { ShowEvent, ShowState } from './api';
+import { NO_LICENCE } from './licenceService';
+
+export const INITIAL_STATE: ShowState = {
+  licence: NO_LICENCE,
+  tier: 'none',
+  settings: settingsSchema.parse({}),
+  customProfiles: [],
+  network: { interfaces: [], blocked: false },
+  media: null,
+  optimizing: null,
+  displayConnected: false,
+  savedTo: null,
+  saveFault: null,
+};
+
+/** The show's state, and its way to the screens. */
+export interface Reporter {
+  state(): ShowState;
+  setState(state: Partial<ShowState>): void;
+  notice(message: string): void;
+  emit(event: ShowEvent): void;
+  subscribe(listener: (event: ShowEvent) => void): () => void;
+  /** Notices wait while no screen is there to show them. */
+  setAttended(attended: boolean): void;
+}
+
+export function createReporter(): Reporter {
+  const listeners = new Set<(event: ShowEvent) => void>();
+  const unseen = new Set<string>();
+  let state = INITIAL_STATE;
+  let isAttended = false;
+
+  const emit = (event: ShowEvent) => listeners.forEach((listener) => listener(event));
+
+  function showNotices() {
+    if (!isAttended || unseen.size === 0) return;
+    emit({ type: 'notice', message: [...unseen].join(' ') });
+    unseen.clear();
+  }
+
+  return {
+    emit,
+    state: () => state,
+    setState(changed) {
+      state = { ...state, ...changed };
+      emit({ type: 'state', state: changed });
+    },
+    notice(message) {
+      unseen.add(message);
+      showNotices();
+    },
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => listeners.delete(listener);
+    },
+    setAttended(attended) {
+      isAttended = attended;
+      showNotices();
+    },
+  };
+}

@@ -1,0 +1,97 @@
+import { Fault, messageOf } from '../model/fault';
+import { MAX_PROJECT_BYTES } from '../model/limits';
+import { formatProject, PROJECT_EXTENSION } from '../model/projectFile';
+import { newId } from '../model/schema/fields';
+import type { Project } from '../model/types';
+import type { ProjectSummary } from './api';
+import { FOLDERS, type Storage, type StoredFile } from './ports';
+import { readProject, withDetails } from './projectText';
+import { tooBig } from './tooBig';
+
+/** The projects in Dapple's storage. A project's id is its file's name, so a file that is copied in is one more. */
+export interface Shelf {
+  list(): Promise<ProjectSummary[]>;
+  read(id: string): Promise<Project>;
+  write(project: Project): Promise<void>;
+  /** Stores the project under a new id, and returns it as stored. */
+  add(project: Project): Promise<Project>;
+  remove(id: string): Promise<void>;
+  /** `name`, or `name 2` and so on if a project already has it. */
+  freeName(name: string): Promise<string>;
+}
+
+const GONE = 'That project is no longer there.';
+
+const pathOf = (id: string) => `${FOLDERS.projects}/${id}${PROJECT_EXTENSION}`;
+const idOf = ({ name }: StoredFile) => name.slice(0, -PROJECT_EXTENSION.length);
+const isProject = ({ name }: StoredFile) => name.endsWith(PROJECT_EXTENSION) && !name.startsWith('.');
+
+export function summaryOf({ project: { id, name, updatedAt }, fixtures }: Project): ProjectSummary {
+  return { id, name, updatedAt, fixtureCount: fixtures.length, fault: null };
+}
+
+export function createShelf(storage: Storage): Shelf {
+  const summaries = new Map<string, { stamp: string; summary: ProjectSummary }>();
+  const files = async () => (await storage.list(FOLDERS.projects)).filter(isProject);
+
+  async function readFile(file: StoredFile): Promise<Project> {
+    if (file.bytes > MAX_PROJECT_BYTES) throw tooBig('The file', file.bytes, MAX_PROJECT_BYTES);
+    const text = await storage.read(pathOf(idOf(file)));
+    if (text === null) throw new Fault(GONE);
+    return withDetails(readProject(text), { id: idOf(file) });
+  }
+
+  /** Dapple writes the name near the top, so most damaged files still have it. */
+  async function salvageName(file: StoredFile): Promise<string> {
+    const text = file.bytes > MAX_PROJECT_BYTES ? null : await storage.read(pathOf(idOf(file))).catch(() => null);
+    return /"name":\s*"([^"\\]{1,80})"/.exec(text ?? '')?.[1] ?? file.name;
+  }
+
+  async function summarise(file: StoredFile): Promise<ProjectSummary> {
+    const id = idOf(file);
+    const stamp = `${file.bytes} ${file.modifiedAt}`;
+    const known = summaries.get(id);
+    if (known?.stamp === stamp) return known.summary;
+    try {
+      const summary = summaryOf(await readFile(file));
+      summaries.set(id, { stamp, summary });
+      return summary;
+    } catch (error) {
+      const updatedAt = new Date(file.modifiedAt).toISOString();
+      return { id, name: await salvageName(file), updatedAt, fixtureCount: 0, fault: messageOf(error) };
+    }
+  }
+
+  const shelf: Shelf = {
+    async list() {
+      const list: ProjectSummary[] = [];
+      for (const file of await files()) list.push(await summarise(file));
+      return list;
+    },
+    async read(id) {
+      const file = (await files()).find((each) => idOf(each) === id);
+      if (!file) throw new Fault(GONE);
+      return readFile(file);
+    },
+    async write(project) {
+      await storage.write(pathOf(project.project.id), formatProject(project));
+      summaries.delete(project.project.id);
+    },
+    async add(project) {
+      const stored = withDetails(project, { id: newId(), updatedAt: new Date().toISOString() });
+      await shelf.write(stored);
+      return stored;
+    },
+    async remove(id) {
+      await storage.remove(pathOf(id));
+      summaries.delete(id);
+    },
+    async freeName(name) {
+      const taken = new Set((await shelf.list()).map((summary) => summary.name));
+      let free = name;
+      for (let number = 2; taken.has(free); number++) free = `${name} ${number}`;
+      return free;
+    },
+  };
+  return shelf;
+}

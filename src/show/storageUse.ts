@@ -1,0 +1,58 @@
+import { MAX_PROJECT_BYTES } from '../model/limits';
+import type { ShowRequests } from './api';
+import { FOLDERS, type Storage, type StoredFile } from './ports';
+
+const ABANDONED_MS = 60_000;
+
+const isBeingWritten = ({ name, modifiedAt }: StoredFile) =>
+  name.includes('.partial') && Date.now() - modifiedAt < ABANDONED_MS;
+
+const sizeOf = (files: StoredFile[]) => files.reduce((sum, { bytes }) => sum + bytes, 0);
+
+/** The ways in which a file's name can stand in a project's text. */
+const spellingsOf = (name: string) => [
+  name,
+  JSON.stringify(name).slice(1, -1),
+  encodeURI(name),
+  encodeURIComponent(name),
+];
+
+/** `openClips` are those that the open project uses or can get back by Undo. */
+export function storageRequests(
+  storage: Storage,
+  openClips: () => Iterable<string>,
+): Pick<ShowRequests, 'measureStorage' | 'freeStorage'> {
+  const list = async (folder: string) =>
+    (await storage.list(folder)).map((file) => ({ ...file, path: `${folder}/${file.name}` }));
+
+  /** Projects are searched as text, so that a damaged or newer one keeps its clips too. */
+  async function unusedCopies() {
+    const copies = [...(await list(FOLDERS.clips)), ...(await list(FOLDERS.optimized))];
+    let unused = copies.filter((file) => !isBeingWritten(file));
+    const keepNamedIn = (text: string) => {
+      unused = unused.filter(({ name }) => !spellingsOf(name).some((spelling) => text.includes(spelling)));
+    };
+    for (const { path, bytes } of await list(FOLDERS.projects)) {
+      const text = bytes > MAX_PROJECT_BYTES ? undefined : await storage.read(path).catch(() => undefined);
+      // A project that cannot be read at all might use any of them.
+      if (text === undefined) return [];
+      keepNamedIn(text ?? '');
+    }
+    keepNamedIn([...openClips()].join('\n'));
+    return unused;
+  }
+
+  return {
+    async measureStorage() {
+      const [projects, links, clips, optimized] = await Promise.all(
+        [FOLDERS.projects, FOLDERS.links, FOLDERS.clips, FOLDERS.optimized].map(async (folder) =>
+          sizeOf(await list(folder)),
+        ),
+      );
+      return { projects: projects + links, clips, optimized, unused: sizeOf(await unusedCopies()) };
+    },
+    async freeStorage() {
+      for (const { path } of await unusedCopies()) await storage.remove(path);
+    },
+  };
+}

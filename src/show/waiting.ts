@@ -1,0 +1,21 @@
+import { Fault } from '../model/fault';
+
+export type Queue = <T>(job: () => Promise<T>) => Promise<T>;
+
+/** Runs jobs one after another, whether or not the earlier ones fail. */
+export function createQueue(): Queue {
+  let last: Promise<unknown> = Promise.resolve();
+  return (job) => {
+    const result = last.then(job, job);
+    last = result;
+    return result;
+  };
+}
+
+/** Rejects with the message if the work takes longer than `ms`. The work itself goes on. */
+export function withinTime<T>(work: Promise<T>, ms: number, message: string): Promise<T> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => reject(new Fault(message)), ms);
+    work.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
