@@ -1,0 +1,28 @@
+import { join } from 'node:path';
+
+import { startApp, type StartOptions } from '../host/commands/start';
+import { dataFolder } from '../host/disk/storage';
+import { LOOPBACK } from '../host/server/guards';
+import { say } from '../host/terminal';
+import type { Project } from '../src/model/types';
+import type { Show } from '../src/show';
+import { SAMPLE_NAME } from '../src/show/sample';
+
+/** The demo switches Output on by itself, so it plays nothing that has since been pointed at a real rig. */
+const staysOnThisComputer = ({ output }: Project) => output.protocol === 'sacn' && output.targets.join() === LOOPBACK;
+
+async function openSample({ requests, change }: Show): Promise<void> {
+  const earlier = (await requests.listProjects()).find(({ name, fault }) => name.startsWith(SAMPLE_NAME) && !fault);
+  if (earlier && staysOnThisComputer(await requests.openProject(earlier.id))) return;
+  say('Making the sample show…');
+  const { output } = await requests.openProject(await requests.createSample());
+  change({ output: { ...output, targets: [LOOPBACK] } });
+}
+
+export const run = (options: StartOptions): Promise<void> =>
+  startApp(join(dataFolder(), 'demo'), options, async (show) => {
+    await show.requests.purchase('pro', 'lifetime');
+    await openSample(show);
+    show.command({ type: 'output', on: true });
+    say(`The sample show is sending sACN to ${LOOPBACK}.`);
+  });

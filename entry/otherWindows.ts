@@ -1,0 +1,8 @@
+import { isFeedWindow, startCleanFeed } from '../src/components/picture/cleanFeed';
+import { socketUrlsOf } from '../src/services/hostLink';
+
+/** Starts the clean feed, if this page was opened for that and not for the app. */
+export function startOtherWindow(): boolean {
+  if (isFeedWindow()) startCleanFeed(socketUrlsOf(location.href));
+  return isFeedWindow();
+}

@@ -1,0 +1,3 @@
+import { createProgram, runProgram } from './program';
+
+void runProgram(createProgram());

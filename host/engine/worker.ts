@@ -1,0 +1,25 @@
+// The engine's thread. Whatever is thrown here ends it, with its sockets, and the show starts another.
+import { parentPort, workerData } from 'node:worker_threads';
+
+import { createNodeTransport } from '../../modules/dmx-transport/node';
+import { openFrames } from '../../modules/video/node/openFrames';
+import { createEngine } from '../../src/engine';
+import { startClock } from './clock';
+import type { FromWorker, ToWorker } from './messages';
+
+const post = (message: FromWorker) => parentPort?.postMessage(message);
+const engine = createEngine({ transport: createNodeTransport(workerData.cid), openFrames, emit: post });
+const clock = startClock(engine.tick);
+
+function handle(message: ToWorker): void {
+  if (message.type !== 'settle' && message.type !== 'close') return engine.command(message);
+  if (message.type === 'close') {
+    clock.stop();
+    engine.close();
+  }
+  post({ type: 'done' });
+}
+
+parentPort?.on('message', (message: ToWorker) =>
+  clock.between(() => handle(message), message.type === 'output' || message.type === 'blackout'),
+);

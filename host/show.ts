@@ -1,0 +1,52 @@
+import { createLicenceService } from '@dapple/licence';
+import { randomUUID } from 'node:crypto';
+import { join } from 'node:path';
+
+import { watchNetwork } from '../modules/dmx-transport/node/watchNetwork';
+import { createNodeMedia } from '../modules/video/node';
+import type { SharedFrames } from '../modules/video/node/sharedFrames';
+import { messageOf } from '../src/model/fault';
+import { createShow, type Show } from '../src/show';
+import type { MediaService } from '../src/show/media/service';
+import { FOLDERS } from '../src/show/ports';
+import { withinTime } from '../src/show/waiting';
+import { claim } from './claim';
+import { places } from './disk/places';
+import { createStorage } from './disk/storage';
+import { startWorker } from './engine/startWorker';
+import { say } from './terminal';
+
+const QUIT_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP', 'SIGBREAK'];
+const QUIT_WAIT_MS = 20_000;
+
+export const createMedia = (home: string) =>
+  createNodeMedia({ clipsFolder: join(home, FOLDERS.clips), optimizedFolder: join(home, FOLDERS.optimized) });
+
+/** Runs a show until `use` ends or a signal comes. Either way, its streams are ended and its edits saved. */
+export async function runShow(
+  home: string,
+  media: MediaService<SharedFrames>,
+  use: (show: Show) => Promise<void>,
+): Promise<void> {
+  // A receiver takes two senders with one CID for one, and strobes between them.
+  const isFirstSender = await claim(home, 'sender');
+  const spareCid = randomUUID();
+  const storage = createStorage(home);
+  const show = createShow({
+    storage,
+    places,
+    media,
+    watchNetwork,
+    licences: createLicenceService(storage),
+    randomUuid: randomUUID,
+    startEngine: (cid, listener) => startWorker(isFirstSender ? cid : spareCid, listener),
+  });
+
+  const quit = new Promise((resolve) => QUIT_SIGNALS.forEach((signal) => process.on(signal, resolve)));
+  process.on('uncaughtException', (error) => say(`The show goes on after a fault in Dapple: ${messageOf(error)}`));
+  try {
+    await Promise.race([use(show), quit]);
+  } finally {
+    await withinTime(show.close(), QUIT_WAIT_MS, 'Dapple quit before it had finished closing.');
+  }
+}

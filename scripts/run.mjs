@@ -1,0 +1,75 @@
+// What package.json's scripts run. Each task first installs and builds what it lacks, so this imports no library.
+import { spawn, spawnSync } from 'node:child_process';
+import { readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+import { build } from './buildParts.mjs';
+import { findProgram, installPrograms, TEST_PROGRAMS } from './programs.mjs';
+import { EXPO, installLibraries, root, step } from './runProgram.mjs';
+
+const node = process.execPath;
+
+/** Runs the task's own program, passes signals on to it, and takes its exit status. @param {string[]} command */
+function handOver([program, ...args]) {
+  const child = spawn(program, args, { cwd: root, stdio: 'inherit' });
+  for (const signal of /** @type {const} */ (['SIGINT', 'SIGTERM', 'SIGHUP'])) {
+    // Windows gives Ctrl-C to the child as well, and a signal sent there would end it with no goodbye packets.
+    process.on(signal, () => process.platform === 'win32' || child.kill(signal));
+  }
+  child.on('exit', (status) => process.exit(status ?? 1));
+}
+
+/** The words that run a command where its packets cannot leave the machine, if this system allows that. */
+function closedNetwork() {
+  const inside = ['sh', '-c', '"$0" link set lo up && exec "$@"', findProgram('ip') ?? 'ip'];
+  const works = (/** @type {string[]} */ flags) => spawnSync('unshare', [...flags, ...inside, 'true']).status === 0;
+  const flags = process.platform === 'linux' && [['--net'], ['--net', '--map-root-user']].find(works);
+  return flags ? ['unshare', ...flags, ...inside] : [];
+}
+
+const packWorklet = () => step(node, ['scripts/packWorklet.mjs']);
+
+/** @param {string[]} args */
+async function dapple(...args) {
+  installPrograms(['ffmpeg']);
+  await build();
+  handOver([node, 'dist/cli.cjs', ...args]);
+}
+
+/** @param {string[]} args */
+async function check(...args) {
+  installPrograms(TEST_PROGRAMS);
+  packWorklet();
+  await build(['web', 'host', 'test-host']);
+  handOver([...closedNetwork(), node, ...args]);
+}
+
+/** @param {string} platform @param {string[]} args */
+function phone(platform, args) {
+  process.env.EXPO_NO_TELEMETRY = '1';
+  packWorklet();
+  // Prebuild moves libraries into `dependencies`, which the installed command would then pull in.
+  const manifest = path.join(root, 'package.json');
+  const original = readFileSync(manifest);
+  const restore = () => writeFileSync(manifest, original);
+  process.once('exit', restore);
+  step(node, [EXPO, 'prebuild', '--clean', '--no-install', '--platform', platform]);
+  process.off('exit', restore);
+  restore();
+  handOver([node, EXPO, `run:${platform}`, ...args]);
+}
+
+/** @type {Record<string, (args: string[]) => void | Promise<void>>} */
+const TASKS = {
+  start: (args) => dapple('start', ...args),
+  demo: (args) => dapple('demo', ...args),
+  build: (parts) => (parts.length > 0 ? build(parts) : build()),
+  test: (args) => check('node_modules/vitest/vitest.mjs', 'run', ...args),
+  bench: (args) => check('--import', 'tsx', 'bench/index.ts', ...args),
+  ios: (args) => phone('ios', args),
+  android: (args) => phone('android', args),
+};
+
+const [task, ...args] = process.argv.slice(2);
+installLibraries();
+await TASKS[task](args);
