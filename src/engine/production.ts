@@ -72,6 +72,7 @@ export class Production {
     this.patchPending = this.unsettled = false;
     this.patchedTier = tier;
     this.input.configure(project.input, project.mergeRules);
+    this.configure(project, this.outputOn && tier !== 'none' && project.output.protocol !== 'off');
 
     const routes = this.routes(project, TIERS[shownTier].universes);
     this.idle = this.whyIdle(project, routes);
@@ -81,7 +82,6 @@ export class Production {
     this.sending ||= wasSending && this.outputOn && this.idle === 'noUniverses';
     if (wasSending && !this.sending) this.output.stop();
     this.output.route(routes, sameTier);
-    this.configure(project, this.outputOn && tier !== 'none' && project.output.protocol !== 'off');
   }
 
   /** Makes the picture and the cells' means for the tick at `time`. */
@@ -118,9 +118,9 @@ export class Production {
   end(): void {
     const { project } = this;
     if (!project) return;
-    this.output.stop();
     this.input.configure({ ...project.input, enabled: false }, []);
     this.configure(project, false);
+    this.output.stop();
   }
 
   /** The fixtures' universes count against the tier first, then those of merges, then those of tests. */
