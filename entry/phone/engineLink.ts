@@ -1,0 +1,78 @@
+import { Platform } from 'react-native';
+import { createWorkletRuntime, scheduleOnRN, scheduleOnRuntime } from 'react-native-worklets';
+
+import { createClock, createUdp } from '../../modules/dmx-transport/phone/natives';
+import type { Link } from '../../modules/dmx-transport/specs/network.nitro';
+import type { PhoneMedia } from '../../modules/video/phone/openFrames';
+import type { EngineEvent } from '../../src/engine/messages';
+import type { EngineLink, EngineListener } from '../../src/show/ports';
+import type { EngineNatives, FromEngine, ToEngine } from './engineThread';
+import { loadEngine } from './generated/engineWorklet';
+
+declare global {
+  /** Exists only in the engine's runtime, where worklets share nothing but globals. */
+  var engineInbox: (message: ToEngine) => void;
+}
+
+export type PhoneEngineLink = EngineLink<PhoneMedia> & { renewSockets(): void };
+
+function boot(natives: EngineNatives, cid: string, receive: (message: FromEngine) => void): void {
+  'worklet';
+  globalThis.engineInbox = loadEngine().startEngineThread(natives, cid, (message) => scheduleOnRN(receive, message));
+}
+
+function deliver(message: ToEngine): void {
+  'worklet';
+  globalThis.engineInbox(message);
+}
+
+/** Starts an engine in a worklet runtime of its own. */
+export function startEngine(link: Link, cid: string, listener: EngineListener): PhoneEngineLink {
+  const runtime = createWorkletRuntime({ name: 'dapple-engine' });
+  const waiting: (() => void)[] = [];
+  const unread = new Map<EngineEvent['type'], EngineEvent>();
+  let running = true;
+
+  function flush(): void {
+    const events = [...unread.values()];
+    unread.clear();
+    for (const event of events) listener.onEvent(event);
+  }
+
+  function receive(message: FromEngine): void {
+    if (message.type === 'done') {
+      flush();
+      waiting.shift()?.();
+    } else if (message.type === 'failed') {
+      running = false;
+      unread.clear();
+      for (const resolve of waiting.splice(0)) resolve();
+      listener.onFailure(message.message);
+    } else {
+      // Of the events that piled up behind a busy screen, only the newest of each kind is drawn.
+      if (unread.size === 0) setTimeout(flush, 0);
+      if (message.type === 'cellLayout') unread.delete('cells');
+      unread.set(message.type, message);
+    }
+  }
+
+  function send(message: ToEngine): void {
+    if (running) scheduleOnRuntime(runtime, deliver, message);
+  }
+
+  async function ask(type: 'settle' | 'close'): Promise<void> {
+    if (!running) return;
+    send({ type });
+    running = type !== 'close';
+    await new Promise<void>((resolve) => waiting.push(resolve));
+  }
+
+  const natives = { clock: createClock(), udp: createUdp(), link, sharesGroups: Platform.OS === 'android' };
+  scheduleOnRuntime(runtime, boot, natives, cid, receive);
+  return {
+    command: send,
+    renewSockets: () => send({ type: 'renewSockets' }),
+    settled: () => ask('settle'),
+    close: () => ask('close'),
+  };
+}
