@@ -1,0 +1,67 @@
+import kotlin from '@ast-grep/lang-kotlin';
+import swift from '@ast-grep/lang-swift';
+import { parse, registerDynamicLanguage } from '@ast-grep/napi';
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+import { describe, expect, it } from 'vitest';
+
+import { root, scratchFolder, tool } from './run';
+
+registerDynamicLanguage({ swift, kt: kotlin });
+
+const scratch = scratchFolder();
+const modules = path.join(root, 'modules');
+
+function filesUnder(folder: string): Record<string, string> {
+  const files = readdirSync(folder, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
+  const paths = files.map((file) => path.join(file.parentPath, file.name));
+  return Object.fromEntries(paths.map((file) => [path.relative(folder, file), readFileSync(file, 'utf8')]));
+}
+
+/** The parser mends a fault by skipping text as an ERROR, or by adding a token that has no text. */
+function syntaxFaults(language: string, text: string): string[] {
+  const faultsIn = (node) =>
+    node.kind() === 'ERROR' || (node.isLeaf() && node.text() === '')
+      ? [`line ${node.range().start.line + 1}: ${node.text() || `no ${node.kind()}`}`]
+      : node.children().flatMap(faultsIn);
+  return faultsIn(parse(language, text).root());
+}
+
+it.each(['dmx-transport', 'video'])("nitrogen's output for %s is current", async (name) => {
+  await tool('nitrogen/lib/index.js', ['specs', '--out', path.join(scratch, name)], { cwd: path.join(modules, name) });
+  expect(filesUnder(path.join(modules, name, 'nitrogen/generated'))).toEqual(filesUnder(path.join(scratch, name)));
+});
+
+describe.each([
+  {
+    language: 'swift',
+    broken: ['func a() { b(1 }', 'class A { func a() {}', 'let = 3'],
+    member: /^ {2}(func \w+\(|var \w+)/gm,
+  },
+  {
+    language: 'kt',
+    broken: ['fun a() { b(1 }', 'class A { fun a() {}', 'val = 3'],
+    member: /abstract (fun \w+\(|va[lr] \w+)/g,
+  },
+])('.$language files', ({ language, broken, member }) => {
+  const all = Object.entries(filesUnder(modules)).filter(([file]) => file.endsWith(`.${language}`));
+  const own = all.filter(([file]) => !file.includes('generated'));
+
+  it('parse', () => {
+    for (const text of broken) expect(syntaxFaults(language, text), text).not.toEqual([]);
+    expect(own.length).toBeGreaterThan(10);
+    expect(own.flatMap(([file, text]) => syntaxFaults(language, text).map((fault) => `${file} ${fault}`))).toEqual([]);
+  });
+
+  it('have every member of their generated specs', () => {
+    const specs = all.filter(([file]) => /Hybrid\w+Spec\.\w+$/.test(file));
+    expect(specs.length).toBeGreaterThan(4);
+    for (const [file, spec] of specs) {
+      const [, text] = own.find(([name]) => path.basename(name) === path.basename(file).replace('Spec', ''))!;
+      const members = [...spec.matchAll(member)].map(([, name]) => name).filter((name) => !name.includes('toString'));
+      expect(members.length).toBeGreaterThan(2);
+      const missing = members.filter((name) => !text.includes(name) && !text.includes(name.replace('val ', 'var ')));
+      expect(missing, file).toEqual([]);
+    }
+  });
+});
