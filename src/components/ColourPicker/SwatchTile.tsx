@@ -23,12 +23,11 @@ interface Props extends Omit<PressableProps, 'children'> {
 /** A colour with its Kelvin, tint and RGB. */
 export function SwatchTile({ label, colour, white, name, badge, className, ...props }: Props) {
   const readout = readoutOf(colour);
-  const shown = white ?? readout.white;
-  const [kelvin, rgb] = [formatWhite(shown), readout.rgb.join(' ')];
+  const [kelvin, rgb] = [formatWhite(white ?? readout.white), readout.rgb.join(' ')];
   const inRow = name === undefined;
   return (
     <Touch
-      aria-label={`${label}: ${shown ? `${kelvin}, ` : ''}RGB ${rgb}`}
+      aria-label={`${label}: ${kelvin}, ${rgb}`}
       className={clsx(
         'overflow-hidden rounded-field border-edge bg-well',
         inRow ? 'flex-row border-2' : 'border',
