@@ -1,5 +1,3 @@
-import { existsSync } from 'node:fs';
-
 import { optimizeClip } from '../../modules/video/node/optimize';
 import { Fault } from '../../src/model/fault';
 
@@ -26,7 +24,6 @@ function progressBar() {
 
 export async function run(video: string, out: string): Promise<void> {
   if (!/\.(mov|mp4|m4v)$/i.test(out)) throw new Fault('The copy’s name must end in .mov, .mp4 or .m4v.');
-  if (existsSync(out)) throw new Fault(`${out} already exists. Give the copy another name.`);
 
   const cancel = new AbortController();
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => cancel.abort());

@@ -16,6 +16,8 @@ export const asYuv = (format: string, matrix = 'bt709', range = 'tv') =>
 
 export const tagged = (matrix = 'bt709', range = 'tv') => `setparams=colorspace=${matrix}:range=${range}`;
 
+export const REC709_420 = [asYuv('yuv420p'), tagged()];
+
 /** Runs ffmpeg, feeding it `input`, and returns what it wrote to standard output. */
 export async function ffmpeg(args: string[], input?: Uint8Array): Promise<Buffer> {
   const running = run('ffmpeg', ['-v', 'error', '-y', ...args], { encoding: 'buffer', maxBuffer: 2 ** 30 });

@@ -41,7 +41,12 @@ function linkProgram(gl: WebGL2RenderingContext): WebGLProgram | null {
 
 /** Null where the browser has no graphics card to draw with. */
 export function paintWithWebGl(canvas: HTMLCanvasElement) {
-  const options: WebGLContextAttributes = { alpha: false, antialias: false, depth: false, failIfMajorPerformanceCaveat: true };
+  const options: WebGLContextAttributes = {
+    alpha: false,
+    antialias: false,
+    depth: false,
+    failIfMajorPerformanceCaveat: true,
+  };
   const gl = canvas.getContext('webgl2', options);
   const program = gl && linkProgram(gl);
   if (!program) return null;

@@ -5,7 +5,7 @@ import { useSharedValue } from 'react-native-reanimated';
 
 import type { PixelImageHandle } from './pixelImageProps';
 
-function imageOf(pixels: Uint8Array, width: number, height: number): SkImage | null {
+export function imageOf(pixels: Uint8Array, width: number, height: number): SkImage | null {
   const data = Skia.Data.fromBytes(pixels);
   const info = { width, height, colorType: ColorType.RGBA_8888, alphaType: AlphaType.Opaque };
   const image = Skia.Image.MakeImage(info, data, width * 4);

@@ -1,5 +1,74 @@
+import { useState } from 'react';
+
+import { DotTabs } from '../../components/kit/DotTabs';
+import { Notice } from '../../components/kit/Notice';
+import { Empty } from '../../components/kit/Placeholder';
+import { LiveCard } from '../../components/picture/LiveCard';
+import { Panes } from '../../components/shell/Panes';
 import { Screen } from '../../components/shell/Screen';
+import type { Source } from '../../model/types';
+import { useProject } from '../../stores/project';
+import { useShow } from '../../stores/show';
+import { useIsTablet } from '../../theme/useTheme';
+import { CameraTab } from './CameraTab';
+import { GeneratorParams } from './GeneratorParams';
+import { GeneratorTiles } from './GeneratorTiles';
+import { MediaSection } from './MediaSection';
+import { OptimizeProgress } from './OptimizeProgress';
+import { VideoTab } from './VideoTab';
+
+const TABS = [
+  { value: 'video', label: 'Video', Choices: VideoTab },
+  { value: 'camera', label: 'Camera', Choices: CameraTab },
+  { value: 'generator', label: 'Generators', Choices: GeneratorTiles },
+] as const;
+
+const tabOf = (kind: Source['kind'] = 'video') => (kind === 'uvc' ? 'camera' : kind);
+
+function SourceTrouble() {
+  const media = useShow((state) => state.media);
+  if (!media?.message) return null;
+  return (
+    <Notice
+      kind={media.phase === 'slow' || media.phase === 'interrupted' ? 'warning' : 'error'}
+      message={media.message}
+    />
+  );
+}
+
+function SourceControls() {
+  const source = useProject((project) => project.source);
+  if (!source) {
+    return (
+      <Empty
+        icon="film-outline"
+        title="No source yet"
+        message="Choose a clip, a camera or a generator. Until then the picture is black."
+      />
+    );
+  }
+  return source.kind === 'generator' ? <GeneratorParams /> : <MediaSection source={source} />;
+}
 
 export function SourceScreen() {
-  return <Screen title="Source" />;
+  const playingTab = useProject(({ source }) => tabOf(source?.kind));
+  const [tab, setTab] = useState(playingTab);
+  const isTablet = useIsTablet();
+  return (
+    <Screen title="Source">
+      <Panes
+        pinned={
+          <>
+            <LiveCard />
+            <DotTabs label="Kind of source" options={TABS} value={tab} onChange={setTab} />
+          </>
+        }
+        side={(isTablet || tab === playingTab) && <SourceControls />}
+      >
+        <OptimizeProgress />
+        <SourceTrouble />
+        {TABS.map(({ value, Choices }) => value === tab && <Choices key={value} />)}
+      </Panes>
+    </Screen>
+  );
 }

@@ -3,11 +3,12 @@ import type { Size } from './service';
 const ANALYSIS_PIXELS = 256 * 144;
 const PREVIEW_PIXELS = 768 * 432;
 const PREVIEW_MIN_WIDTH = 640;
+const COPY_PIXELS = 1920 * 1080;
 
 const scaleFor = ({ width, height }: Size, pixels: number) => Math.sqrt(pixels / (width * height));
 
-function shrink({ width, height }: Size, scale: number): Size {
-  const side = (length: number) => Math.max(1, Math.round(length * Math.min(1, scale)));
+function shrink({ width, height }: Size, scale: number, step = 1): Size {
+  const side = (length: number) => step * Math.max(1, Math.round((length * Math.min(1, scale)) / step));
   return { width: side(width), height: side(height) };
 }
 
@@ -19,6 +20,9 @@ export const analysisSize = (size: Size): Size => shrink(size, scaleFor(size, AN
 /** The size of the frames that the screens show. Nothing is enlarged. */
 export const previewSize = (size: Size): Size =>
   shrink(size, Math.max(scaleFor(size, PREVIEW_PIXELS), PREVIEW_MIN_WIDTH / size.width));
+
+/** The size of an optimised copy: even on both sides, as 4:2:0 needs. */
+export const copySize = (size: Size): Size => shrink(size, scaleFor(size, COPY_PIXELS), 2);
 
 /** Of generators, and of a Stage with no picture. */
 export const DEFAULT_ASPECT = 16 / 9;

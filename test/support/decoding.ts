@@ -1,0 +1,67 @@
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { afterAll, onTestFinished } from 'vitest';
+
+import { createNodeMedia } from '../../modules/video/node';
+import type { Image } from '../../modules/video/node/nodeDecoder';
+import { openFrames } from '../../modules/video/node/openFrames';
+import type { DecoderHealth, MediaInput } from '../../src/show/media/service';
+import { frameNumber } from './clips';
+
+/** A folder that lasts for one test file. */
+export function scratchFolder(): string {
+  const folder = mkdtempSync(join(tmpdir(), 'dapple-video-'));
+  afterAll(() => rmSync(folder, { recursive: true, force: true }));
+  return folder;
+}
+
+export const pixelAt = ({ width, pixels }: Image, x: number, y: number): number[] => [
+  ...pixels.subarray((y * width + x) * 4, (y * width + x) * 4 + 3),
+];
+
+/** The largest difference between two lists of values. */
+export const distance = (a: ArrayLike<number>, b: ArrayLike<number>): number =>
+  Array.from(b).reduce((most, value, at) => Math.max(most, Math.abs(value - a[at])), 0);
+
+/** `count` frame numbers in a row, on a loop of `lap` frames. */
+export const counting = (from: number, count: number, lap: number): number[] =>
+  Array.from({ length: count }, (_, at) => (from + at) % lap);
+
+/** The ids of the ffmpeg processes with `text` in their arguments. */
+export function ffmpegsWith(text: string): number[] {
+  const lines = execFileSync('ps', ['-e', '-ww', '-o', 'pid=,args='], { encoding: 'utf8' }).split('\n');
+  return lines.filter((line) => /^ *\d+ \S*ffmpeg /.test(line) && line.includes(text)).map((line) => parseInt(line));
+}
+
+/** Opens a clip or camera for one test, and plays it as the engine would, on a clock that the test moves. */
+export async function openMedia(from: string | MediaInput) {
+  const service = createNodeMedia({ optimizedFolder: tmpdir(), clipsFolder: tmpdir() });
+  const health: DecoderHealth[] = [];
+  const input: MediaInput = typeof from === 'string' ? { kind: 'video', uri: from } : from;
+  const decoder = await service.open(input, (now) => health.push(now));
+  onTestFinished(() => decoder.close());
+  decoder.present();
+  const source = openFrames(decoder.media);
+  source.setPlayback('play', true);
+  let time = 0;
+  const frameAfter = (milliseconds: number) => source.frameAt((time += milliseconds));
+
+  /** The numbers of a numbered clip's next frames. The clock's steps are shorter than any frame, so it skips none. */
+  async function nextNumbers(count: number): Promise<number[]> {
+    const numbers: number[] = [];
+    for (let seen = frameAfter(0).serial, idle = 0; numbers.length < count; idle++) {
+      const { serial, pixels } = frameAfter(4);
+      if (serial !== seen) {
+        numbers.push(frameNumber(pixels));
+        [seen, idle] = [serial, 0];
+      }
+      if (idle > 50) await sleep(5);
+    }
+    return numbers;
+  }
+
+  return { service, decoder, source, health, frameAfter, nextNumbers };
+}
