@@ -38,7 +38,7 @@ export const formatXy = (xy: Xy | null): string => xy?.map((part) => part.toFixe
 export function explainWhite({ white, xy }: Readout): string {
   if (!white) return xy ? 'Too far from white for a Kelvin' : 'Black has no Kelvin';
   const duv = round(white.duv, 4);
-  return `Duv ${signOf(duv)}${Math.abs(duv).toFixed(4)} · ${nearestGel(tintOf(white.duv))}`;
+  return `Duv ${signOf(duv)}${Math.abs(duv).toFixed(4)} ≈ ${nearestGel(tintOf(white.duv))}`;
 }
 
 const COPY_DECIMALS = 6;

@@ -105,9 +105,9 @@ describe('readouts', () => {
     }));
 
   test.each([
-    [white(4300, -0.0025), '4300 K −12.5', 'Duv −0.0025 · ≈ ⅛ minus green'],
-    [white(3200, -0.00001), '3200 K', 'Duv 0.0000 · no gel'],
-    [rgbColour([255, 255, 255]), '6504 K +16', 'Duv +0.0032 · ≈ ⅛ plus green'],
+    [white(4300, -0.0025), '4300 K −12.5', 'Duv −0.0025 ≈ ⅛ minus green'],
+    [white(3200, -0.00001), '3200 K', 'Duv 0.0000 ≈ no gel'],
+    [rgbColour([255, 255, 255]), '6504 K +16', 'Duv +0.0032 ≈ ⅛ plus green'],
     [rgbColour([0, 0, 255]), '–', 'Too far from white for a Kelvin'],
     [rgbColour([0, 0, 0]), '–', 'Black has no Kelvin'],
   ])('%o reads %s', (colour, figures, explanation) => {

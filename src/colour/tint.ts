@@ -14,12 +14,12 @@ export const GELS = [
   { tint: 100, sign: 'full', typed: 'full' },
 ] as const;
 
-/** "≈ ⅛ minus green". */
+/** "⅛ minus green". */
 export function nearestGel(tint: number): string {
   const strength = Math.abs(tint);
   if (strength < GELS[0].tint / 2) return 'no gel';
   const direction = tint > 0 ? 'plus green' : 'minus green';
   if (strength > 1.25 * TINT_RANGE.max) return `over full ${direction}`;
   const miss = (gel: { tint: number }) => Math.abs(gel.tint - strength);
-  return `≈ ${GELS.reduce((best, gel) => (miss(gel) < miss(best) ? gel : best)).sign} ${direction}`;
+  return `${GELS.reduce((best, gel) => (miss(gel) < miss(best) ? gel : best)).sign} ${direction}`;
 }

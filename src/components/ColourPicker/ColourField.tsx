@@ -30,13 +30,13 @@ function GamutNote() {
 
 function PicturePicker({ label, colour, onChange, onClose }: Props & { onClose(): void }) {
   const pick = useNewPick({ colour }, (draft, step) => onChange(draft.colour, step));
-  const status = (
+  const notes = (
     <>
       <GamutNote />
       <FollowNote />
     </>
   );
-  return <ColourPicker title={label} pick={pick} reach={PICTURE} ofPicture status={status} onClose={onClose} />;
+  return <ColourPicker title={label} pick={pick} reach={PICTURE} ofPicture notes={notes} onClose={onClose} />;
 }
 
 /** A generator's colour, as a row whose swatch opens the picker. */

@@ -24,9 +24,10 @@ interface Props {
   reach: Reach;
   /** The colour is part of the picture, so the grade is still to come. */
   ofPicture?: boolean;
-  /** Above and under the readouts. */
+  /** A fixture's live cells and bytes, above and under the readouts. */
   strip?: ReactNode;
-  status: ReactNode;
+  channels?: ReactNode;
+  notes: ReactNode;
   /** In the footer, before Blind. */
   tools?: ReactNode;
   onClose(): void;
@@ -47,7 +48,7 @@ function BlindTool() {
   );
 }
 
-export function ColourPicker({ title, pick, reach, ofPicture, strip, status, tools, onClose }: Props) {
+export function ColourPicker({ title, pick, reach, ofPicture, strip, channels, notes, tools, onClose }: Props) {
   const [over, setOver] = useState<'menu' | 'type' | 'eyedropper'>();
   const closeOver = () => setOver(undefined);
   const hasSource = useProject(({ source }) => !!source);
@@ -113,7 +114,8 @@ export function ColourPicker({ title, pick, reach, ofPicture, strip, status, too
         <View className="px-3 pt-2">
           {strip}
           <Readouts onType={() => setOver('type')} />
-          <View className="gap-0.5">{status}</View>
+          {channels}
+          <View className="mt-1.5 gap-0.5">{notes}</View>
         </View>
         <Tabs reach={reach}>
           <IconButton label="Eyedropper, paste and copy" icon="eyedrop-outline" onPress={() => setOver('menu')} />

@@ -3,12 +3,11 @@ import { useStore } from 'zustand';
 import { useShallow } from 'zustand/shallow';
 
 import { DAYLIGHT } from '../../colour/adjust';
-import type { Primaries } from '../../colour/colour';
-import { shortfallOf, type Reach } from '../../colour/reach';
-import { abilitiesOf, usesOwnWhite } from '../../model/drive';
+import { shortfallOf } from '../../colour/reach';
+import { usesOwnWhite } from '../../model/drive';
 import { updateFixtures } from '../../model/edits';
 import type { PatchedFixture } from '../../model/patch';
-import type { Fixture, FixtureColour, Mode } from '../../model/types';
+import type { Fixture } from '../../model/types';
 import { currentProject, edit } from '../../stores/project';
 import { FixtureChannels } from '../fixture/FixtureChannels';
 import { LiveCells } from '../fixture/LiveCells';
@@ -17,21 +16,12 @@ import { FixtureTools } from './FixtureTools';
 import { FollowNote } from './FollowNote';
 import { Note, type NoteProps } from './Note';
 import { useDraft, useNewPick, type Draft } from './pick';
+import { reachOf, type Lamp } from './reachOf';
 import { USES } from './uses';
-
-interface Lamp {
-  mode: Mode;
-  primaries: Primaries;
-}
-
-function reachOf({ mode, primaries }: Lamp, colour: FixtureColour): Reach {
-  const { hasColour, ...whites } = abilitiesOf(mode);
-  return hasColour && !usesOwnWhite(mode, colour) ? { primaries } : whites;
-}
 
 function noteOn(lamp: Lamp, { colour: value, isSet, use }: Draft): NoteProps {
   const { label, detail, icon } = USES[use];
-  if (!isSet) return { icon: USES.none.icon, text: `No colour yet. A pick is used as ${label}.` };
+  if (!isSet) return { icon: USES.none.icon, text: `No colour yet. Pick one to use as ${label}.` };
   const shortfall = shortfallOf(value, reachOf(lamp, { use, value }));
   if (shortfall) return { text: shortfall };
   const how = usesOwnWhite(lamp.mode, { use, value }) ? 'through the lamp’s own white' : detail.toLowerCase();
@@ -66,9 +56,8 @@ export function FixturePicker({ fixture, patched: { mode, withheld, overlaps }, 
   const use = useStore(pick.store, (draft) => draft.use);
   const reach = useMemo(() => reachOf({ mode, primaries }, { use, value: DAYLIGHT }), [mode, primaries, use]);
 
-  const status = (
+  const notes = (
     <>
-      <FixtureChannels fixtureId={id} compact />
       <ColourNote mode={mode} primaries={primaries} />
       <FollowNote lamp={{ withheld, overlaps: !!overlaps, dimmer }} />
     </>
@@ -79,7 +68,8 @@ export function FixturePicker({ fixture, patched: { mode, withheld, overlaps }, 
       pick={pick}
       reach={reach}
       strip={<LiveCells fixtureId={id} className="mb-1.5 h-4" />}
-      status={status}
+      channels={<FixtureChannels fixtureId={id} compact />}
+      notes={notes}
       tools={<FixtureTools fixtureId={id} />}
       onClose={onClose}
     />

@@ -56,10 +56,10 @@ export const PadGuides = memo(function PadGuides({ reach, width, height }: Props
       <Svg width={width} height={height}>
         <Defs>
           <Pattern id="hatch" width={6} height={6} patternUnits="userSpaceOnUse" patternTransform="rotate(45)">
-            <Line x1={3} x2={3} y1={0} y2={6} stroke={FIXED.ink} strokeOpacity={0.4} strokeWidth={1.5} />
+            <Line x1={3} x2={3} y1={0} y2={6} stroke={FIXED.ink} strokeOpacity={0.35} strokeWidth={1.5} />
           </Pattern>
         </Defs>
-        <Path d={shaded} fillRule="evenodd" fill={FIXED.ink} fillOpacity={0.18} />
+        <Path d={shaded} fillRule="evenodd" fill={FIXED.ink} fillOpacity={0.12} />
         <Path d={shaded} fillRule="evenodd" fill="url(#hatch)" />
         <Path d={`M0 ${height / 2}H${width}${marks.join('')}`} stroke={FIXED.ink} strokeOpacity={0.6} />
       </Svg>

@@ -16,6 +16,7 @@ export function PartSlider({ part }: { part: Part }) {
   return (
     <Slider
       {...part}
+      compact
       value={value ?? part.rest ?? 0}
       display={value === null ? DASH : undefined}
       track={<Track part={part} />}

@@ -22,7 +22,11 @@ function Patch({ name, colour, isSet }: Pick<Draft, 'colour' | 'isSet'> & { name
 const OldColour = memo(function OldColour() {
   const { opened, compare } = usePick();
   return (
-    <Touch aria-label="Old colour: hold to compare" onPressIn={() => compare(true)} onPressOut={() => compare(false)}>
+    <Touch
+      aria-label={`Old colour${opened.isSet ? '' : ', none'}: hold to compare`}
+      onPressIn={() => compare(true)}
+      onPressOut={() => compare(false)}
+    >
       <Patch name="Old" {...opened} />
     </Touch>
   );
@@ -46,10 +50,11 @@ export function Readouts({ onType }: { onType(): void }) {
   const isSet = useDraft((draft) => draft.isSet);
   const readout = readoutOf(colour);
   const { white, rgb, xy } = readout;
+  const tone = isSet ? 'plain' : 'muted';
   return (
     <View role="group" aria-label="Readouts">
       <View className="flex-row items-center gap-2">
-        <View className="flex-row overflow-hidden rounded-field border-2 border-edge">
+        <View className="flex-row gap-px overflow-hidden rounded-field border-2 border-edge bg-edge">
           <OldColour />
           <View>
             <Patch name="New" colour={colour} isSet={isSet} />
@@ -57,9 +62,14 @@ export function Readouts({ onType }: { onType(): void }) {
         </View>
         <View className="flex-1">
           <View className="flex-row flex-wrap items-baseline justify-between">
-            <Text variant="readout">{white ? formatKelvin(white.kelvin) : `${DASH} K`}</Text>
+            <Text variant="readout" tone={tone}>
+              {white ? formatKelvin(white.kelvin) : `${DASH} K`}
+            </Text>
             <Text variant="caption" tone="muted">
-              Tint <Text variant="readout">{white ? formatTint(white.duv) : DASH}</Text>
+              Tint{' '}
+              <Text variant="readout" tone={tone}>
+                {white ? formatTint(white.duv) : DASH}
+              </Text>
             </Text>
           </View>
           <Text variant="caption" tone="muted" numberOfLines={1}>

@@ -35,7 +35,7 @@ export function SwatchTile({ label, colour, white, name, badge, className, ...pr
       )}
       {...props}
     >
-      <View className={clsx('grow justify-end', inRow ? 'w-8' : 'min-h-target pb-0.5')} style={fillOf(colour)}>
+      <View className={clsx('grow justify-end', inRow ? 'w-8' : 'min-h-target pb-0.5 pt-5')} style={fillOf(colour)}>
         {!!name && (
           <Text variant="tag" numberOfLines={2} className="text-center tracking-tight" style={textOn(colour)}>
             {name}
@@ -51,7 +51,7 @@ export function SwatchTile({ label, colour, white, name, badge, className, ...pr
         <Text variant="tag" className="text-center tracking-tighter">
           {kelvin}
         </Text>
-        <Text variant="caption" tone="muted" className="text-center tracking-tighter">
+        <Text variant="caption" tone="muted" className="text-center tracking-tight">
           {rgb}
         </Text>
       </View>

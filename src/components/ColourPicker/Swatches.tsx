@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import type { Colour } from '../../colour/colour';
 import { bytesOf } from '../../colour/convert';
-import { copyText, formatHex, formatWhite } from '../../colour/format';
+import { copyText, formatHex } from '../../colour/format';
 import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
 import { Button } from '../kit/Button';
@@ -13,8 +13,6 @@ import { useDraft, usePick } from './pick';
 import { LIGHT_SOURCES, PURE_COLOURS, saveSwatch } from './swatchLists';
 import { SwatchOptions } from './SwatchOptions';
 import { SwatchTile } from './SwatchTile';
-
-const nameOf = (colour: Colour) => (colour.model === 'cct' ? formatWhite(colour) : formatHex(bytesOf(colour)));
 
 function Group({ title, actions, children }: PropsWithChildren<{ title: string; actions?: ReactNode }>) {
   return (
@@ -84,7 +82,7 @@ function OwnSwatches() {
       {saving && (
         <NameDialog
           title="Save swatch"
-          name={nameOf(saving)}
+          name={`Swatch ${swatches.length + 1}`}
           onSave={(name) => saveSwatch(name, saving)}
           onClose={() => setSaving(undefined)}
         />
@@ -97,7 +95,7 @@ function OwnSwatches() {
 export function Swatches() {
   const recent = useShow(({ settings }) => settings.recentColours);
   const groups = {
-    Recent: recent.map((colour) => ({ name: nameOf(colour), colour })),
+    Recent: recent.map((colour) => ({ name: formatHex(bytesOf(colour)), colour })),
     'Light sources': LIGHT_SOURCES,
     Colours: PURE_COLOURS,
   };

@@ -25,13 +25,13 @@ const TABS: { id: Colour['model'] | 'swatches'; label: string; parts: Part[] }[]
 
 /** The heights, with their gaps, of what lies under the pad and the wheel. These two take the rest of the room. */
 const KEYS_HEIGHT = 148;
-const SLIDERS_HEIGHT = 208;
+const SLIDERS_HEIGHT = 172;
 
 /** The ways in. It opens on the one through which the colour was entered. Its children end the row of tabs. */
 export function Tabs({ reach, children }: PropsWithChildren<{ reach: Reach }>) {
   const [open, setOpen] = useState<(typeof TABS)[number]['id']>(usePick().opened.colour.model);
   const [room, setRoom] = useState(0);
-  const leastPad = clamp(room - KEYS_HEIGHT - 32, 96, 140);
+  const leastPad = clamp(room - KEYS_HEIGHT - 32, 96, 120);
   return (
     <>
       <View className="flex-row border-b border-outline pl-3 pr-1">
@@ -58,15 +58,15 @@ export function Tabs({ reach, children }: PropsWithChildren<{ reach: Reach }>) {
       <ScrollView
         key={open}
         className="flex-1"
-        contentContainerClassName="gap-1 px-3 py-2"
+        contentContainerClassName="gap-2 px-3 py-2"
         keyboardShouldPersistTaps="handled"
         onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
       >
         {open === 'cct' && (
-          <View className="gap-2">
+          <>
             <WhitePad reach={reach} height={clamp(room - KEYS_HEIGHT - SLIDERS_HEIGHT, leastPad, 280)} />
             <WhiteKeys />
-          </View>
+          </>
         )}
         {open === 'hsi' && <HueWheel size={clamp(room - SLIDERS_HEIGHT - 6, 170, 280)} />}
         {open === 'rgb' && <HexField />}

@@ -39,7 +39,7 @@ function Key({ text, label, stripe, matches, recipe }: KeyProps) {
       <Text variant={chosen ? 'label' : 'body'} tone={chosen ? 'white' : 'plain'} className="text-center">
         {text}
       </Text>
-      {stripe && <View className="h-1 w-8 rounded-full" style={fillOf(stripe)} />}
+      {stripe && <View className="h-1.5 w-9 rounded-full border border-outline" style={fillOf(stripe)} />}
     </Touch>
   );
 }

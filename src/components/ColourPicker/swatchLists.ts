@@ -26,7 +26,7 @@ export const LIGHT_SOURCES = [
   white('Daylight', 5600),
   white('Shade', 7500),
   // As films light it. Real moonlight is near 4,100 K.
-  white('Moonlight', 10000, 25),
+  white('Moonlight', 9500, 25),
 ];
 
 export const PURE_COLOURS = [

@@ -4,12 +4,14 @@ import { View } from 'react-native';
 import { clamp, round } from '../../colour/maths';
 import { FIXED } from '../../theme/tokens';
 import { formatNumber, type NumberSpec } from '../keypad/entry';
+import { useKeypad } from '../keypad/KeypadScope';
 import { NumberField } from '../keypad/NumberField';
 import { IconButton } from './Button';
 import { DragArea, type DragPoint } from './DragArea';
 import { hapticTick } from './haptics';
 import { nudgeProps } from './keys';
 import { Text } from './Text';
+import { Touch } from './Touch';
 
 /** Between a value and its place along the track, 0–1. */
 export interface Scale {
@@ -27,6 +29,8 @@ export interface SliderProps extends Omit<NumberSpec, 'onChange'> {
   detents?: readonly number[];
   /** Paints the track, in place of the plain fill. */
   track?: ReactNode;
+  /** Saves a line by writing the label inside the value's field. */
+  compact?: boolean;
   /** The plain fill's colour. */
   fill?: string;
   /** Where a title above already names it. */
@@ -37,6 +41,22 @@ const THUMB = 20;
 const DETENT_REACH = 3;
 /** Each time this far from the track, a drag moves the value by one more part less. */
 const FINE_DISTANCE = 44;
+
+function CompactField(spec: NumberSpec) {
+  const text = formatNumber(spec);
+  return (
+    <Touch
+      aria-label={`${spec.label}: ${text}`}
+      onPress={useKeypad(spec)}
+      className="w-20 items-center justify-center rounded-field border-2 border-edge bg-well"
+    >
+      <Text variant="caption" tone="muted">
+        {spec.label}
+      </Text>
+      <Text variant="label">{text}</Text>
+    </Touch>
+  );
+}
 
 export function Slider({
   increment,
@@ -72,6 +92,7 @@ export function Slider({
     set(detent ?? (fineness > 1 ? exact : Math.round(exact / increment) * increment), step);
   }
 
+  const field = { ...spec, onChange: (typed: number) => onChange(typed) };
   const place = `${clamp(toPlace(value), 0, 1) * 100}%` as const;
   return (
     <View>
@@ -110,7 +131,7 @@ export function Slider({
           </View>
         </DragArea>
         <IconButton label={`Increase ${label}`} icon="add" onPress={() => set(value + increment)} />
-        <NumberField {...spec} onChange={(typed) => onChange(typed)} hideLabel className="min-w-20" />
+        {compact ? <CompactField {...field} /> : <NumberField {...field} hideLabel className="min-w-20" />}
       </View>
     </View>
   );

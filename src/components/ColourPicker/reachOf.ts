@@ -1,0 +1,15 @@
+import type { Primaries } from '../../colour/colour';
+import type { Reach } from '../../colour/reach';
+import { abilitiesOf, usesOwnWhite } from '../../model/drive';
+import type { FixtureColour, Mode } from '../../model/types';
+
+export interface Lamp {
+  mode: Mode;
+  primaries: Primaries;
+}
+
+/** What a lamp can make by the route that this colour takes: its emitters, or its own white. */
+export function reachOf({ mode, primaries }: Lamp, colour: FixtureColour): Reach {
+  const { hasColour, ...whites } = abilitiesOf(mode);
+  return hasColour && !usesOwnWhite(mode, colour) ? { primaries } : whites;
+}
