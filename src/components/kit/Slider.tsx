@@ -65,7 +65,8 @@ export function Slider({
   detents = [],
   track,
   fill = FIXED.accent,
-  hideLabel,
+  compact,
+  hideLabel = compact,
   ...spec
 }: SliderProps) {
   const { label, value, range, decimals } = spec;
@@ -77,7 +78,7 @@ export function Slider({
 
   function set(next: number, step?: object) {
     const taken = clamp(round(next, decimals), range.min, range.max);
-    if (taken !== value) onChange(taken, step);
+    if (taken !== value || spec.display) onChange(taken, step);
   }
 
   function onDrag({ x, y, dx, width, height, first, step }: DragPoint) {
