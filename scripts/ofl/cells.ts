@@ -106,6 +106,15 @@ function liftMasters(parts: Part[]): Part[] {
   );
 }
 
+/** A lamp of one cell shares all its channels, unless only a cell can show which of them work together. */
+function shareOneCell(parts: Part[]): Part[] {
+  const counted = (purpose: Purpose) => parts.filter((part) => part.purpose === purpose).length;
+  if (counted('dimmer') > 1 && counted('red') === 0) return parts;
+  // RGB on a lamp with CMY filters is decoration: the dimmer belongs with the filters.
+  const beam: Purpose[] = counted('red') > 0 && counted('cyan') > 0 ? ['dimmer', 'cyan', 'magenta', 'yellow'] : [];
+  return parts.map((part) => ({ ...part, cell: beam.includes(part.purpose) ? 0 : undefined }));
+}
+
 /** Gives each part its cell, counted in reading order across the lamp's face. */
 export function arrangeCells(loose: Part[]): { parts: Part[]; cellCount: number; cellCols?: number } {
   const cells = cellHeads(loose);
@@ -113,7 +122,5 @@ export function arrangeCells(loose: Part[]): { parts: Part[]; cellCount: number;
   const parts = liftMasters(loose.map((part) => place(part, cells, loose)));
   if (cells.length > 1) return { parts, cellCount: cells.length, cellCols: columnsOf(cells) };
 
-  const dimmers = parts.filter(({ purpose }) => purpose === 'dimmer');
-  const needsRank = dimmers.length > 1 && !parts.some(({ purpose }) => purpose === 'red');
-  return { parts: needsRank ? parts : parts.map((part) => ({ ...part, cell: undefined })), cellCount: 1 };
+  return { parts: shareOneCell(parts), cellCount: 1 };
 }

@@ -1,5 +1,76 @@
-import { Screen } from '../../components/shell/Screen';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import { useState } from 'react';
+import { View } from 'react-native';
 
-export function LibraryScreen() {
-  return <Screen title="Fixture library" />;
+import { Button } from '../../components/kit/Button';
+import { Card } from '../../components/kit/Card';
+import { Empty } from '../../components/kit/Placeholder';
+import { Sheet } from '../../components/kit/Sheet';
+import { Text } from '../../components/kit/Text';
+import type { Routes } from '../../components/shell/routes';
+import { Screen } from '../../components/shell/Screen';
+import { fullName } from '../../fixtures/catalogue';
+import { useProject } from '../../stores/project';
+import { useIsTablet } from '../../theme/useTheme';
+import { AddLamp } from './AddLamp';
+import { LampList } from './LampList';
+import { useCatalogue } from './useCatalogue';
+
+/** A project marks a second version of a profile as `ID~2`. */
+const VERSION_MARK = /~\d+$/;
+
+export function LibraryScreen({ route, navigation }: NativeStackScreenProps<Routes, 'Library'>) {
+  const isTablet = useIsTablet();
+  const lamps = useCatalogue();
+  const replacing = useProject(({ fixtures }) => fixtures.find(({ id }) => id === route.params?.replaceFor));
+  const [lampId, setLampId] = useState(replacing?.profileId.replace(VERSION_MARK, ''));
+
+  const lamp = lamps.find(({ id }) => id === lampId);
+  const close = () => setLampId(undefined);
+  const modes = lamp && <AddLamp key={lamp.id} lamp={lamp} replacing={replacing} onLeave={close} />;
+  const footer = (
+    <>
+      <Button
+        label="New profile"
+        icon="construct-outline"
+        onPress={() => navigation.navigate('ProfileBuilder')}
+        className="flex-1"
+      />
+      {!replacing && (
+        <Button
+          label="Import CSV"
+          icon="document-text-outline"
+          onPress={() => navigation.navigate('CsvImport')}
+          className="flex-1"
+        />
+      )}
+    </>
+  );
+
+  return (
+    <Screen title={replacing ? `Profile for ${replacing.name}` : 'Fixture library'} footer={footer}>
+      <View className="flex-1 flex-row gap-4 px-4">
+        <LampList lamps={lamps} chosenId={lampId} onPick={setLampId} />
+        {isTablet && (
+          <View className="w-pane">
+            {lamp ? (
+              <Card className="shrink">
+                <Text role="heading" aria-level={2} variant="heading" numberOfLines={2}>
+                  {fullName(lamp)}
+                </Text>
+                {modes}
+              </Card>
+            ) : (
+              <Empty icon="bulb-outline" title="Choose a lamp" message="Its modes and channels show here." />
+            )}
+          </View>
+        )}
+      </View>
+      {lamp && !isTablet && (
+        <Sheet scroll={false} title={lamp.name} onClose={close}>
+          <View className="shrink p-3">{modes}</View>
+        </Sheet>
+      )}
+    </Screen>
+  );
 }

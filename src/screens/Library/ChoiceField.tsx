@@ -1,0 +1,53 @@
+import clsx from 'clsx';
+import { useState } from 'react';
+import { View } from 'react-native';
+
+import { Icon } from '../../components/kit/Icon';
+import { MenuSheet } from '../../components/kit/MenuSheet';
+import { Text } from '../../components/kit/Text';
+import { Touch } from '../../components/kit/Touch';
+
+interface Props<T> {
+  label: string;
+  hideLabel?: boolean;
+  options: readonly { value: T; label: string; detail?: string }[];
+  value: T;
+  onChange(value: T): void;
+  className?: string;
+}
+
+/** One of many choices, which open in a sheet. */
+export function ChoiceField<T>({ label, hideLabel, options, value, onChange, className }: Props<T>) {
+  const [isOpen, setOpen] = useState(false);
+  const shown = (options.find((option) => option.value === value) ?? options[0]).label;
+  return (
+    <View className={clsx('gap-1', className)}>
+      {!hideLabel && (
+        <Text variant="caption" tone="muted">
+          {label}
+        </Text>
+      )}
+      <Touch
+        aria-label={`${label}: ${shown}`}
+        onPress={() => setOpen(true)}
+        className="flex-row items-center gap-1 rounded-field border-2 border-edge bg-well pl-3 pr-2"
+      >
+        <Text variant="label" numberOfLines={1} className="flex-1">
+          {shown}
+        </Text>
+        <Icon name="chevron-down" tone="muted" />
+      </Touch>
+      {isOpen && (
+        <MenuSheet
+          title={label}
+          onClose={() => setOpen(false)}
+          items={options.map(({ value: each, ...item }) => ({
+            ...item,
+            chosen: each === value,
+            onPress: () => onChange(each),
+          }))}
+        />
+      )}
+    </View>
+  );
+}

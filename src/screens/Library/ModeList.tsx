@@ -1,0 +1,82 @@
+import { useRef } from 'react';
+import { FlatList, ScrollView, View } from 'react-native';
+
+import { ChannelChip } from '../../components/kit/ChannelChip';
+import { Row } from '../../components/kit/Row';
+import { Text } from '../../components/kit/Text';
+import { isUnchecked, UNCHECKED_NOTE, type Lamp } from '../../fixtures/catalogue';
+import { channelNumbers, describeDrive, describeSize, isDrivable } from '../../fixtures/describe';
+import type { Mode } from '../../model/types';
+
+/** The named mode, or else the first that video can drive. */
+export function modeOrFirst(lamp: Lamp, name: string | undefined): Mode {
+  const { modes } = lamp.profile();
+  return modes.find((mode) => mode.name === name) ?? modes.find(isDrivable) ?? modes[0];
+}
+
+function describeGroup({ pixelChannels: group }: Mode): string {
+  if (group.length === 0) return '';
+  const first = group[0] + 1;
+  return `${group.length === 1 ? `Channel ${first} repeats` : `Channels ${first}–${group[0] + group.length} repeat`} for each pixel.`;
+}
+
+function ModeChips({ mode }: { mode: Mode }) {
+  const numbers = channelNumbers(mode);
+  return (
+    <FlatList
+      horizontal
+      role="group"
+      aria-label="Channels"
+      tabIndex={0}
+      data={mode.channels}
+      renderItem={({ item, index }) => (
+        <View className="mr-1 min-w-target max-w-40 gap-1">
+          <ChannelChip type={item.type} caption={numbers[index]} name={`Channel ${numbers[index]}, ${item.name}`} />
+          <Text aria-hidden variant="caption" tone="muted" numberOfLines={1} className="px-1 text-center">
+            {item.name}
+          </Text>
+        </View>
+      )}
+    />
+  );
+}
+
+interface Props {
+  lamp: Lamp;
+  mode: Mode;
+  onChange(modeName: string): void;
+}
+
+/** A lamp's modes, above the chosen one's channels. */
+export function ModeList({ lamp, mode, onChange }: Props) {
+  const list = useRef<ScrollView>(null);
+  const opensAt = useRef(mode.name);
+  const notes = [describeDrive(mode), describeGroup(mode), isUnchecked(lamp) && `${UNCHECKED_NOTE}.`];
+  return (
+    <View className="shrink gap-2">
+      <ScrollView ref={list} role="radiogroup" aria-label="Mode" className="min-h-target grow-0">
+        {lamp.modes.map((each) => (
+          <Row
+            key={each.name}
+            role="radio"
+            aria-checked={each.name === mode.name}
+            icon={each.name === mode.name ? 'radio-button-on' : 'radio-button-off'}
+            tone={each.name === mode.name ? 'link' : 'plain'}
+            label={each.name}
+            detail={describeSize(each)}
+            onPress={() => onChange(each.name)}
+            onLayout={({ nativeEvent: { layout } }) => {
+              if (each.name === opensAt.current) list.current?.scrollTo({ y: layout.y, animated: false });
+            }}
+          />
+        ))}
+      </ScrollView>
+      <View className="gap-2 border-t border-outline pt-3">
+        <ModeChips key={mode.name} mode={mode} />
+        <Text variant="caption" tone={isDrivable(mode) ? 'muted' : 'alarm'}>
+          {notes.filter(Boolean).join(' ')}
+        </Text>
+      </View>
+    </View>
+  );
+}
