@@ -40,7 +40,9 @@ export async function readOutsideProject(places: Places, file: Picked): Promise<
   const text = await readOutside(places, file, MAX_PROJECT_BYTES);
   try {
     const project = withClips(readProject(text), (written) => places.resolveClip(file, written));
-    return { project: withDetails(project, { fileUri: null }), text };
+    const isNamed = !/^\s*(Untitled)?$/.test(project.project.name);
+    const name = isNamed ? project.project.name : file.name.replace(/\.\w+$/, '');
+    return { project: withDetails(project, { name, fileUri: null }), text };
   } catch (error) {
     throw new Fault(`${file.name} can't be opened. ${messageOf(error)}`);
   }

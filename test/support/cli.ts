@@ -15,6 +15,8 @@ export interface RunOptions {
   cwd?: string;
   /** Runs the build whose LicenceService is scripted. */
   scripted?: boolean;
+  /** A program and its arguments, which then run the command. */
+  launcher?: string[];
 }
 
 const leftovers: (() => void)[] = [];
@@ -51,12 +53,11 @@ export function homeWith(tier: Tier): string {
 }
 
 /** Starts the built `dapple` command. `output` grows as it prints. */
-export function spawnDapple(args: string[], { home = tempFolder(), env, input, cwd, scripted }: RunOptions = {}) {
+export function spawnDapple(args: string[], options: RunOptions = {}) {
+  const { home = tempFolder(), env, input, cwd, scripted, launcher = [] } = options;
   const command = join(ROOT, scripted ? 'build/test-host' : 'dist', 'cli.cjs');
-  const child = spawn(process.execPath, [command, ...args], {
-    cwd,
-    env: { ...process.env, DAPPLE_HOME: home, ...env },
-  });
+  const [program, ...words] = [...launcher, process.execPath, command, ...args];
+  const child = spawn(program, words, { cwd, env: { ...process.env, DAPPLE_HOME: home, ...env } });
   leftovers.push(() => child.kill('SIGKILL'));
   const output = { stdout: '', stderr: '' };
   child.stdout.setEncoding('utf8').on('data', (text) => (output.stdout += text));

@@ -4,6 +4,7 @@ import { isObject } from './json';
 
 /** The part of a JSON Schema that says which keys belong where. */
 export interface Shape {
+  type?: string;
   properties?: Record<string, Shape>;
   additionalProperties?: Shape;
   items?: Shape;
@@ -33,12 +34,21 @@ function suggestion(key: string, known: string[]): string {
 const isLeftOut = (value: unknown, shape: Shape) =>
   value === null && (shape.default === undefined || typeof shape.default === 'object');
 
-/** Spells every key as the schema does, and refuses one that it does not have: a typing slip is never ignored. */
-export function respell(value: unknown, shape: Shape, refuse: (path: Path, why: string) => never, path: Path = []) {
-  if (typeof value !== 'object') return value;
+/** A number in quotes. "1.000" is left to be refused as a whole number, since it may mean a thousand. */
+const isQuotedNumber = (text: string, { type }: Shape) =>
+  (type === 'integer' && /^-?\d+$/.test(text)) || (type === 'number' && /^-?\d*\.?\d+$/.test(text));
+
+/** Spells every key and number as the schema does, and refuses a key that it lacks: a typing slip is never ignored. */
+export function respell(
+  value: unknown,
+  shape: Shape,
+  refuse: (path: Path, why: string) => never,
+  path: Path = [],
+): unknown {
   const choices = choicesOf(shape);
-  const within = (key: PropertyKey, part: unknown, partShape: Shape): unknown =>
-    typeof part === 'object' ? respell(part, partShape, refuse, [...path, key]) : part;
+  if (typeof value === 'string') return choices.some((choice) => isQuotedNumber(value, choice)) ? Number(value) : value;
+  const within = (key: PropertyKey, part: unknown, partShape: Shape) =>
+    typeof part === 'number' ? part : respell(part, partShape, refuse, [...path, key]);
 
   if (Array.isArray(value)) {
     const items = choices.find((choice) => choice.items)?.items;

@@ -1,0 +1,31 @@
+import { afterEach, beforeEach, expect, it, vi } from 'vitest';
+
+import { startClock } from './clock';
+
+const PERIOD = 1000 / 44;
+
+beforeEach(() => void vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout', 'performance'] }));
+afterEach(() => vi.useRealTimers());
+
+it('ticks at each deadline, though its timer fires early', () => {
+  const ticks = [];
+  const clock = startClock((now) => ticks.push(now) * PERIOD);
+  vi.advanceTimersByTime(100);
+  clock.stop();
+  vi.advanceTimersByTime(100);
+  expect(ticks).toEqual([0, 1, 2, 3, 4].map((count) => count * PERIOD));
+});
+
+it('holds a job that comes just before a deadline until after it, unless an urgent one follows', () => {
+  const log = [];
+  const clock = startClock((now) => log.push('tick') && now + PERIOD);
+  const job = (name, isUrgent = false) => clock.between(() => log.push(name), isUrgent);
+  vi.advanceTimersByTime(2);
+  job('early');
+  vi.advanceTimersByTime(16);
+  job('load');
+  job('off', true);
+  job('late');
+  vi.advanceTimersByTime(6);
+  expect(log).toEqual(['tick', 'early', 'load', 'off', 'tick', 'late']);
+});
