@@ -1,5 +1,5 @@
 import { useState, type PropsWithChildren } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { Layer } from '../shell/Layer';
 import { OutputSwitch } from '../shell/OutputSwitch';
@@ -20,7 +20,11 @@ interface DialogProps extends PropsWithChildren {
 export function Dialog({ title, message, confirm, cancelLabel = 'Cancel', onClose, children }: DialogProps) {
   return (
     <Layer label={title} dim onClose={onClose} className="items-center justify-center p-4">
-      <View className="w-full max-w-dialog gap-3 rounded-dialog border-2 border-outline bg-card p-4">
+      <ScrollView
+        className="w-full max-w-dialog grow-0 rounded-dialog border-2 border-outline bg-card"
+        contentContainerClassName="gap-3 p-4"
+        keyboardShouldPersistTaps="handled"
+      >
         <View className="flex-row items-center gap-2">
           <Text role="heading" aria-level={2} variant="title" className="flex-1" numberOfLines={3}>
             {title}
@@ -41,7 +45,7 @@ export function Dialog({ title, message, confirm, cancelLabel = 'Cancel', onClos
             }}
           />
         </View>
-      </View>
+      </ScrollView>
     </Layer>
   );
 }

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
-import type { PropsWithChildren } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
+import { useEffect, useState, type PropsWithChildren } from 'react';
+import { KeyboardAvoidingView, Modal, Platform, StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,12 +17,21 @@ interface Props extends PropsWithChildren {
   className: string;
 }
 
+/** iOS refuses to present a modal while another is being dismissed, as when a menu opens a dialog. */
+const IOS_DISMISSAL_MS = 50;
+
 /** The window-filling base of a sheet or dialog. */
 export function Layer({ label, dim, onClose, onPressOutside, className, children }: Props) {
   const { variables } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
+  const [visible, setVisible] = useState(Platform.OS !== 'ios');
+  useEffect(() => {
+    const timer = setTimeout(() => setVisible(true), IOS_DISMISSAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
   return (
     <Modal
+      visible={visible}
       aria-label={label}
       transparent
       statusBarTranslucent

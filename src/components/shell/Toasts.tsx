@@ -1,5 +1,5 @@
-import { useId, useLayoutEffect } from 'react';
-import { View } from 'react-native';
+import { useEffect, useId, useLayoutEffect } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { create } from 'zustand';
 
 import { dismissToast, useToast } from '../../stores/toast';
@@ -17,6 +17,9 @@ export function Toasts({ className }: { className: string }) {
   }, [id]);
   const isNewest = useHosts(({ ids }) => ids.at(-1) === id);
   const { toast } = useToast();
+  useEffect(() => {
+    if (toast && isNewest) AccessibilityInfo.announceForAccessibility(toast.message);
+  }, [toast, isNewest]);
   if (!toast || !isNewest) return null;
 
   const { message, action } = toast;

@@ -5,8 +5,8 @@ export type Routes = {
   /** With `replaceFor`, the chosen mode becomes that fixture's, and nothing is added. */
   Library: { replaceFor: string } | undefined;
   FixtureEditor: { fixtureId: string };
-  /** `profileId` edits a custom profile. `lampType` builds one for a patch sheet's unknown lamp. */
-  ProfileBuilder: { profileId?: string; lampType?: string } | undefined;
+  /** `profileId` edits a custom profile. `lampType` and `modeName` build one for a patch sheet's unknown lamp. */
+  ProfileBuilder: { profileId?: string; lampType?: string; modeName?: string } | undefined;
   CsvImport: undefined;
   Output: undefined;
   Input: undefined;

@@ -34,6 +34,7 @@ export function AboutSection() {
           Computed from “Colour-matching functions of CIE 1931 standard colorimetric observer”, International Commission
           on Illumination (CIE), 2019, DOI 10.25039/CIE.DS.xvudnb9b, licensed CC BY-SA 4.0.
         </Paragraph>
+        <Paragraph title="ProRes on Android">Mediabunny and its ProRes decoder (MPL 2.0).</Paragraph>
         <Paragraph title="Look">
           Montserrat (SIL Open Font Licence 1.1) and Ionicons (MIT), in a style that follows Kolori (MIT).
         </Paragraph>
