@@ -47,7 +47,7 @@ export function FileSheet({ kind, list, onDone }: Props) {
   }
 
   function enter(folder: Picked) {
-    setTyped(null);
+    setTyped(folder.uri);
     setError(null);
     showListing(list(folder.uri));
   }

@@ -22,28 +22,8 @@ const WHITE_MIXES = [
 export function ColourTab({ patched: { id, mode } }: { patched: PatchedFixture }) {
   const primaries = useFixtureField(id, 'primaries');
   const whiteMix = useFixtureField(id, 'whiteMix');
-  const lamp = (
-    <Section title="Lamp" icon="bulb-outline">
-      <Segments
-        captioned
-        label="Output primaries"
-        options={GAMUTS}
-        value={primaries}
-        onChange={(chosen) => editFixture(id, { primaries: chosen })}
-      />
-      {drivesOf(mode).includes('white') && (
-        <Segments
-          captioned
-          label="White channel"
-          options={WHITE_MIXES}
-          value={whiteMix}
-          onChange={(chosen) => editFixture(id, { whiteMix: chosen })}
-        />
-      )}
-    </Section>
-  );
-  return (
-    <Panes side={lamp}>
+  const fields = (
+    <>
       <Section title="Picked colour" icon="color-palette-outline">
         <View className="flex-row items-center gap-3">
           <FixtureSwatch fixtureId={id} />
@@ -51,7 +31,31 @@ export function ColourTab({ patched: { id, mode } }: { patched: PatchedFixture }
             Tap the swatch to pick a colour by Kelvin and tint, HSI or RGB.
           </Text>
         </View>
-        <FixtureChannels compact fixtureId={id} />
+      </Section>
+      <Section title="Lamp" icon="bulb-outline">
+        <Segments
+          captioned
+          label="Output primaries"
+          options={GAMUTS}
+          value={primaries}
+          onChange={(chosen) => editFixture(id, { primaries: chosen })}
+        />
+        {drivesOf(mode).includes('white') && (
+          <Segments
+            captioned
+            label="White channel"
+            options={WHITE_MIXES}
+            value={whiteMix}
+            onChange={(chosen) => editFixture(id, { whiteMix: chosen })}
+          />
+        )}
+      </Section>
+    </>
+  );
+  return (
+    <Panes sideFirst side={fields}>
+      <Section title="Channels" icon="apps-outline">
+        <FixtureChannels fixtureId={id} />
       </Section>
     </Panes>
   );

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import { useState } from 'react';
 
 import { IconButton } from '../../components/kit/Button';
+import { Icon } from '../../components/kit/Icon';
 import { Sheet } from '../../components/kit/Sheet';
 import { Text } from '../../components/kit/Text';
 import { Touch } from '../../components/kit/Touch';
@@ -36,17 +37,17 @@ function Health() {
   const ok = universes.filter(({ result }) => result === 'ok').length;
   const isWell = ok === universes.length;
   const reading = isSending ? `${ok}/${universes.length} OK` : 'Idle';
+  const fill = isWell ? 'bg-on' : 'bg-warning';
+  const tone = isSending ? 'ink' : 'muted';
   return (
     <>
       <Touch
         aria-label={`Universe health: ${reading}`}
         onPress={() => setOpen(true)}
-        className={clsx(
-          'mr-2 items-center justify-center rounded-pill border-2 px-2',
-          isSending ? (isWell ? 'border-on' : 'border-warning bg-warning') : 'border-edge',
-        )}
+        className={clsx('mr-2 items-center justify-center rounded-field px-1.5', isSending ? fill : 'bg-page')}
       >
-        <Text variant="tag" tone={isSending && !isWell ? 'ink' : 'plain'}>
+        <Icon name={isSending && !isWell ? 'warning' : 'pulse'} tone={tone} size={16} />
+        <Text variant="tag" tone={tone} maxFontSizeMultiplier={1}>
           {reading}
         </Text>
       </Touch>

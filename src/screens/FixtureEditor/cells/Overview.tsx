@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 
 import { DragArea } from '../../../components/kit/DragArea';
-import { Greys } from './Greys';
+import { Shades } from './Shades';
 import { levelsIn, nearestCell, type Area, type Sheet } from './sheet';
 
 interface Props {
@@ -25,9 +25,9 @@ export function Overview({ dimmers, sheet, area, onCentre }: Props) {
         onCentre(nearestCell(sheet, { col: Math.floor((cols * x) / width), row: Math.floor((rows * y) / height) }))
       }
     >
-      <Greys levels={levelsIn(dimmers, sheet, { col: 0, row: 0, cols, rows })} cols={cols} />
+      <Shades levels={levelsIn(dimmers, sheet, { col: 0, row: 0, cols, rows })} cols={cols} />
       <View
-        className="pointer-events-none absolute z-10 border-2 border-action bg-accent/30"
+        className="pointer-events-none absolute z-10 border-2 border-white"
         style={{
           left: share(area.col, cols),
           top: share(area.row, rows),

@@ -7,18 +7,16 @@ import { DragArea, type DragPoint } from '../../../components/kit/DragArea';
 import { nudgeProps } from '../../../components/kit/keys';
 import { Text } from '../../../components/kit/Text';
 import { FIXED, SIZES, TYPE } from '../../../theme/tokens';
-import { Greys } from './Greys';
+import { Shades } from './Shades';
 import { cellsAlong, holds, levelsIn, spotOf, type Area, type Sheet, type Spot } from './sheet';
 
 const LARGEST_CELL = 2 * SIZES.target;
-/** Ink reads better than white on any grey above this. */
-const MID_GREY = 0.48;
 
 const Percent = memo(function Percent({ level, col, row, side }: Spot & { level: number; side: number }) {
   return (
     <Text
       variant="tag"
-      tone={level > MID_GREY ? 'ink' : 'white'}
+      tone="white"
       maxFontSizeMultiplier={1}
       className="absolute text-center"
       style={{ left: col * side, top: (row + 0.5) * side - TYPE.caption[1] / 2, width: side }}
@@ -66,8 +64,8 @@ export function PaintPad({ dimmers, sheet, area, room, cursor, onPaint, onMoveCu
       style={size}
     >
       <View aria-hidden className="pointer-events-none absolute inset-0">
-        <Greys levels={levels} cols={area.cols} />
-        <GridLines columns={area.cols} rows={area.rows} colour={FIXED.off} {...size} />
+        <Shades levels={levels} cols={area.cols} />
+        <GridLines columns={area.cols} rows={area.rows} colour={FIXED.ink} {...size} />
         {side >= SIZES.target &&
           levels.map(
             (level, at) =>
@@ -78,7 +76,7 @@ export function PaintPad({ dimmers, sheet, area, room, cursor, onPaint, onMoveCu
         <View className="absolute -inset-0.5 z-10 rounded border-2 border-edge" />
         {holds(area, marked) && (
           <View
-            className="absolute border-3 border-accent"
+            className="absolute border-2 border-white"
             style={{
               left: (marked.col - area.col) * side,
               top: (marked.row - area.row) * side,

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, useState } from 'react';
-import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { memo, useEffect, useState, type PropsWithChildren } from 'react';
+import { ScrollView, View } from 'react-native';
 
 import { UndoButtons } from '../../../components/fixture/UndoButtons';
 import { Button } from '../../../components/kit/Button';
@@ -19,28 +19,24 @@ const TABS = [
   { value: true, label: 'Properties' },
 ];
 
-/** From this height, a landscape window shows the list and the properties together. */
-const STACKING_HEIGHT = 700;
-
-function Notices() {
+function SourcePrompt() {
   const navigation = useNavigation();
   const hasSource = useProject(({ source }) => source !== null);
+  if (hasSource) return null;
   return (
-    <>
-      <Alerts />
-      {!hasSource && (
-        <Notice message="No source yet" action={{ label: 'Source', onPress: () => navigation.navigate('Source') }} />
-      )}
-    </>
+    <Notice
+      message="The picture is black until you choose a source."
+      action={{ label: 'Source', onPress: () => navigation.navigate('Source') }}
+    />
   );
 }
 
-function EmptyStage() {
+function EmptyStage({ children }: PropsWithChildren) {
   const navigation = useNavigation();
   return (
     <ScrollView contentContainerClassName="grow gap-2">
-      <Alerts />
-      <Empty icon="bulb-outline" title="No fixtures yet" message="Add your lamps, then lay them over a picture.">
+      {children}
+      <Empty icon="bulb-outline" title="No fixtures yet" message="Add lamps and lay them over a picture.">
         <Button kind="primary" label="Add fixture" icon="add" onPress={() => navigation.navigate('Library')} />
         <Button label="Source" icon="film-outline" onPress={() => navigation.navigate('Source')} />
       </Empty>
@@ -48,20 +44,25 @@ function EmptyStage() {
   );
 }
 
+interface Props {
+  /** Whether the list and the properties show together, with the alerts elsewhere. */
+  isRoomy: boolean;
+  onOptions(id: string): void;
+}
+
 /** The fixture list and the selection's properties. Where they take turns, selecting turns to the properties. */
-export const Panel = memo(function Panel({ onOptions }: { onOptions(id: string): void }) {
-  const { width, height } = useWindowDimensions();
+export const Panel = memo(function Panel({ isRoomy, onOptions }: Props) {
   const { id } = useSelection();
   const isEmpty = useProject(({ fixtures }) => fixtures.length === 0);
   const [onProperties, setOnProperties] = useState(false);
   useEffect(() => useSelection.subscribe((selection) => setOnProperties(selection.id !== null)), []);
-  const showsBoth = width > height && height >= STACKING_HEIGHT;
+  const alerts = !isRoomy && <Alerts />;
 
   return (
     <>
       <View className="flex-row items-center">
         <View className="flex-1 items-start">
-          {showsBoth || isEmpty ? (
+          {isRoomy || isEmpty ? (
             <Text role="heading" aria-level={2} variant="heading">
               Fixtures
             </Text>
@@ -72,15 +73,24 @@ export const Panel = memo(function Panel({ onOptions }: { onOptions(id: string):
         <UndoButtons />
       </View>
       {isEmpty ? (
-        <EmptyStage />
+        <EmptyStage>{alerts}</EmptyStage>
       ) : (
         <View className="flex-1 gap-3">
-          {(showsBoth || !onProperties) && (
-            <FixtureList header={<Notices />} onChoose={() => setOnProperties(true)} onOptions={onOptions} />
+          {(isRoomy || !onProperties) && (
+            <FixtureList
+              header={
+                <>
+                  {alerts}
+                  <SourcePrompt />
+                </>
+              }
+              onChoose={() => setOnProperties(true)}
+              onOptions={onOptions}
+            />
           )}
-          {(showsBoth ? id !== null : onProperties) && (
-            <ScrollView className={showsBoth ? 'max-h-[68%] grow-0' : 'flex-1'} contentContainerClassName="grow gap-2">
-              {!showsBoth && <Notices />}
+          {(isRoomy ? id !== null : onProperties) && (
+            <ScrollView className={isRoomy ? 'max-h-[68%] grow-0' : 'flex-1'} contentContainerClassName="grow gap-2">
+              {alerts}
               {id ? (
                 <Properties id={id} onOptions={onOptions} />
               ) : (

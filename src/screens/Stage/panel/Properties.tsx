@@ -32,17 +32,16 @@ export function Properties({ id, onOptions }: { id: string; onOptions(id: string
         </View>
         <IconButton label="Fixture options" icon="ellipsis-vertical" onPress={() => onOptions(id)} />
       </View>
-      <PatchNotices patched={patched} />
       <View className="flex-row gap-1.5">
-        <FixtureSwatch fixtureId={id} className="flex-1" />
+        <FixtureSwatch fixtureId={id} className="grow" />
         <Button
           kind="primary"
           label="Edit"
           icon="create-outline"
-          className="flex-1"
           onPress={() => navigation.navigate('FixtureEditor', { fixtureId: id })}
         />
       </View>
+      <PatchNotices patched={patched} />
       <View className="flex-row gap-1.5">
         <AddressFields id={id} />
         <GridFields id={id} />

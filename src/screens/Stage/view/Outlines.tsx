@@ -23,7 +23,7 @@ function Paths({ fixtures, picture, size, selected }: Props & { fixtures: Fixtur
   const paths = outlinePaths(fixtures, usePatch(), picture);
   // Without a licence nothing is sent, and the preview is all that there is to see.
   const veil = useShow(({ tier }) => (tier === 'none' ? 0 : 0.7));
-  const weight = selected ? 3 : 1.5;
+  const weight = selected ? 3 : 1;
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 web:will-change-transform">
       <Svg {...size}>

@@ -14,7 +14,7 @@ import { FITTED, MARGIN, panned, pictureBox, zoomed } from './viewport';
 interface Props {
   /** With it, the view is as high as the picture needs, up to this. Without, it fills its parent. */
   maxHeight?: number;
-  onOptions(id: string): void;
+  onOptions(id: string | null): void;
 }
 
 function Layers({ size, aspect, onOptions }: Pick<Props, 'onOptions'> & { size: Size; aspect: number }) {
@@ -41,7 +41,7 @@ function Layers({ size, aspect, onOptions }: Pick<Props, 'onOptions'> & { size: 
         picture={picture}
         panBy={(distance) => setZoom((now) => (now.scale > 1 ? panned(viewport, now, distance) : now))}
         zoomBy={(factor, about) => setZoom((now) => zoomed(viewport, now, factor, about))}
-        openOptions={onOptions}
+        showOptions={onOptions}
       />
       {zoom.scale !== 1 && (
         <Button label="Fit" icon="contract" className="absolute right-1 top-1" onPress={() => setZoom(FITTED)} />

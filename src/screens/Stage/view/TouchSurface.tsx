@@ -39,7 +39,7 @@ function gestureFor(touches: Touches) {
     .averageTouches(true)
     .onStart(() => touches.abandon())
     .onChange(({ changeX, changeY }) => touches.surface.panBy({ x: changeX, y: changeY }));
-  return Gesture.Race(Gesture.Simultaneous(drag, pinch, slide), hold, tap);
+  return Gesture.Race(Gesture.Simultaneous(drag, pinch, slide, hold), tap);
 }
 
 /** Lies over the Stage and takes its touches, mouse and arrow keys. */

@@ -12,11 +12,13 @@ const LOCK = 'm-5.5-1.5h1.5v-2a4 4 0 0 1 8 0v2h1.5v8.5h-11zm3.3 0h4.4v-2a2.2 2.2
 const DOT = 'm-2.5 0a2.5 2.5 0 1 0 5 0a2.5 2.5 0 1 0-5 0';
 /** A fixture shorter than this, in points, would vanish under a sign. */
 const SHORTEST_SIGNED = 16;
+/** An outline lies just outside its fixture, or it would cover a thin one's cells. */
+const OUTSET = 1;
 
 const at = ({ x, y }: Point) => `${x.toFixed(1)} ${y.toFixed(1)}`;
 
 const edgeOf = (box: Box) =>
-  `M${CORNERS.map(({ x, y }) => at(pointOn(box, x * box.halfWidth, y * box.halfHeight))).join('L')}Z`;
+  `M${CORNERS.map(({ x, y }) => at(pointOn(box, x * (box.halfWidth + OUTSET), y * (box.halfHeight + OUTSET)))).join('L')}Z`;
 
 function cellLinesOf({ pixelCols, pixelRows }: Fixture, box: Box): string {
   const { halfWidth: right, halfHeight: bottom } = box;
@@ -57,7 +59,7 @@ export function outlinePaths(fixtures: readonly Fixture[], patch: Patch, picture
 
     if (cellCount(fixture) === 1) continue;
     paths.cellLines += cellLinesOf(fixture, box);
-    paths.marks += `M${at(firstCellOf(fixture, box))}${DOT}`;
+    if (hasSign) paths.marks += `M${at(firstCellOf(fixture, box))}${DOT}`;
   }
   return paths;
 }

@@ -9,7 +9,8 @@ export interface Surface {
   picture: PictureBox;
   panBy(distance: Point): void;
   zoomBy(factor: number, about: Point): void;
-  openOptions(id: string): void;
+  /** Null closes them. */
+  showOptions(id: string | null): void;
 }
 
 interface Drag {
@@ -17,7 +18,12 @@ interface Drag {
   /** As it was when the drag began. Without one, the drag slides the picture. */
   fixture?: Fixture;
   corner?: Point;
+  /** While the finger has rested long enough to open the fixture's options. */
+  held?: boolean;
 }
+
+/** A finger that goes on this far after resting meant to drag, and the options close again. */
+const HELD_SLOP = 20;
 
 const selectedFixture = () => findFixture(currentProject(), useSelection.getState().id);
 
@@ -49,7 +55,8 @@ export class Touches {
     const fixture = this.hit(at, selectedFixture());
     if (!fixture) return;
     select(fixture.id);
-    this.surface.openOptions(fixture.id);
+    if (this.drag) this.drag.held = true;
+    this.surface.showOptions(fixture.id);
   }
 
   press({ x, y }: Point): void {
@@ -64,6 +71,11 @@ export class Touches {
     const { from, fixture, corner } = drag;
     if (!fixture) return surface.panBy(change);
     const by = { x: to.x - from.x, y: to.y - from.y };
+    if (drag.held) {
+      if (Math.hypot(by.x, by.y) < HELD_SLOP) return;
+      drag.held = false;
+      surface.showOptions(null);
+    }
     const rect = corner ? resized(fixture, surface.picture, corner, by) : moved(fixture, surface.picture, by);
     select(fixture.id);
     editFixture(fixture.id, { rect }, drag);
