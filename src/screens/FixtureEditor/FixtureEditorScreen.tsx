@@ -1,6 +1,7 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 
+import { FixturePickerHost } from '../../components/ColourPicker/FixturePickerHost';
 import { useFixtureField } from '../../components/fixture/editFixture';
 import { UndoButtons } from '../../components/fixture/UndoButtons';
 import { Button } from '../../components/kit/Button';
@@ -38,6 +39,7 @@ export function FixtureEditorScreen({ route, navigation }: NativeStackScreenProp
           <Button label="Back to the Stage" onPress={() => navigation.goBack()} />
         </Empty>
       )}
+      <FixturePickerHost />
     </Screen>
   );
 }

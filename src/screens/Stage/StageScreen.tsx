@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
+import { FixturePickerHost } from '../../components/ColourPicker/FixturePickerHost';
 import { Alerts } from '../../components/shell/Alerts';
 import { Screen } from '../../components/shell/Screen';
 import { useAlerts } from '../../stores/alerts';
@@ -45,6 +46,7 @@ export function StageScreen() {
         </View>
       </View>
       {optionsFor && <FixtureOptions id={optionsFor} onClose={() => setOptionsFor(null)} />}
+      <FixturePickerHost />
     </Screen>
   );
 }
