@@ -1,0 +1,156 @@
+// A stand-in for the Swift, Kotlin and C++, written from the specs. It shows how the app treats their answers, and
+// nothing about whether a real device gives them.
+import { jest } from '@jest/globals';
+import { File } from 'expo-file-system';
+
+import { decodeLevels } from '../../support/packets';
+
+export const WIFI = { name: 'en0', kind: 'wifi', address: '10.0.0.254', broadcast: '10.0.0.255' };
+const HD = { width: 1920, height: 1080 };
+
+const newDevice = () => ({
+  nics: [WIFI],
+  sendResult: 'ok',
+  refusesNetwork: false,
+  probes: [],
+  socketsOpened: 0,
+  frames: [],
+  wifiHeld: false,
+  awake: false,
+  cameraAllowed: true,
+  cameras: [
+    { id: 'f', name: '', side: 'front' },
+    { id: 'b', name: '', side: 'back' },
+  ],
+  /** Frames a second from each running player and camera. */
+  decodeRate: 25,
+  transcodeError: null,
+  picked: null,
+  /** An external folder's files, or null once it is lost. */
+  folder: {},
+  appStateListeners: [],
+  /** The Nitro objects made so far, by name. */
+  made: {},
+});
+
+export const device = newDevice();
+export const resetDevice = () => Object.assign(device, newDevice());
+export const lastLevels = (count = 3) => [...(device.frames.at(-1)?.levels.subarray(0, count) ?? [])];
+
+/** A "clip" is a file that holds its facts and its one colour. */
+export function putClip(uri: string, facts = {}) {
+  const clip = { size: HD, quarterTurns: 0, seconds: 4, frameRate: 25, playable: true, rgb: [200, 100, 50], ...facts };
+  new File(uri).write(JSON.stringify(clip));
+  return { uri, name: decodeURIComponent(uri.split('/').at(-1)) };
+}
+
+export function cloneDeep(value) {
+  if (value instanceof Uint8Array) return value.slice();
+  if (Array.isArray(value)) return value.map(cloneDeep);
+  if (typeof value !== 'object' || !value) return value;
+  return Object.fromEntries(Object.entries(value).map(([key, inner]) => [key, cloneDeep(inner)]));
+}
+
+const clipAt = (uri: string) => JSON.parse(new File(uri).textSync());
+
+function submit(sink: number, rgb: number[], count = device.decodeRate / 5) {
+  const frames = device.made.Frames[sink - 1];
+  if (frames) Object.assign(frames, { rgb, count: frames.count + count });
+}
+
+function transcoder(canRead) {
+  return {
+    progress: 0,
+    inspect: async (uri) => clipAt(uri),
+    async convert(source, target, size = HD) {
+      new File(target).write('half');
+      this.progress = 0.5;
+      await new Promise((resolve) => setTimeout(resolve, 1000));
+      if (this.cancelled || device.transcodeError || !canRead(clipAt(source))) throw new Error(device.transcodeError);
+      putClip(target, { rgb: clipAt(source).rgb, size });
+    },
+    cancel() {
+      this.cancelled = true;
+    },
+  };
+}
+
+const OBJECTS = {
+  Clock: () => ({ nowMs: () => jest.now() % 1e9, sleepUntil() {}, raisePriority() {} }),
+  Udp: () => ({
+    interfaces: () => device.nics,
+    open: () => ({ descriptor: ++device.socketsOpened, portInUse: false }),
+    join: () => true,
+    setSendBuffer() {},
+    send(_descriptor, _address, _port, packet) {
+      const frame = decodeLevels(Buffer.from(packet));
+      if (frame && device.sendResult === 'ok') device.frames.push(frame);
+      return device.sendResult;
+    },
+    receive() {},
+    close() {},
+  }),
+  Link: () => ({
+    watch: jest.fn(),
+    pin() {},
+    hold: (held) => (device.wifiHeld = held),
+    isRefused: async (address) => device.probes.push(address) && device.refusesNetwork,
+  }),
+  Frames() {
+    function read(into, known) {
+      if (known !== this.count) new Uint32Array(into).fill(Buffer.from([...this.rgb, 255]).readUInt32LE());
+      return this.count;
+    }
+    return { count: 0, open: () => device.made.Frames.length, readAnalysis: read, readPreview: read };
+  },
+  Player: () => ({
+    state: 'held',
+    async load(uri, sink) {
+      const { rgb, damaged } = clipAt(uri);
+      clearInterval(this.timer);
+      this.state = damaged ? 'failed' : this.playing ? 'playing' : 'held';
+      if (!damaged) submit(sink, rgb, 1);
+      this.timer = setInterval(() => this.state === 'playing' && submit(sink, rgb), 200);
+    },
+    setPlayback(playing) {
+      this.playing = playing;
+      if (this.state !== 'failed') this.state = playing ? 'playing' : 'held';
+    },
+    rewind() {},
+    close() {
+      clearInterval(this.timer);
+      this.closed = true;
+    },
+  }),
+  Capture: () => ({
+    sink: 0,
+    list: async () => device.cameras,
+    async start(id) {
+      this.camera = device.cameras.find((camera) => camera.id === id);
+      this.timer ??= setInterval(() => device.cameras.includes(this.camera) && submit(this.sink, [7, 8, 9]), 200);
+      return HD;
+    },
+    close() {
+      clearInterval(this.timer);
+      this.camera = null;
+    },
+  }),
+  Transcoder: () => transcoder(({ proRes }) => !proRes),
+  WebTranscoder: () => transcoder(() => true),
+  Hdmi: () => ({ watch: jest.fn(), configure: jest.fn(), look: jest.fn(), show: jest.fn() }),
+};
+
+export const nitro = {
+  createHybridObject(name: string) {
+    const object = OBJECTS[name]();
+    (device.made[name] ??= []).push(object);
+    return object;
+  },
+};
+
+export const folders = {
+  pick: async () => ({ token: 'content://drive/tree/Shows%2F1', name: 'Shows' }),
+  size: async (_token, name) => device.folder[name]?.length ?? null,
+  read: async (_token, name) => device.folder[name],
+  write: async (_token, name, text) => void (device.folder[name] = text),
+};

@@ -1,0 +1,201 @@
+import { afterEach, describe, expect, it, jest } from '@jest/globals';
+import { File, Paths } from 'expo-file-system';
+import { Dimensions, Platform } from 'react-native';
+
+import { device, lastLevels, putClip } from './device';
+import { answer, namesIn, pass, startShow } from './startShow';
+
+const UNPLAYABLE = "This file can't be played; try pre-optimizing";
+const DONGLE = { id: 'u', name: 'Cam Link', side: 'usb' };
+const setScreen = (width: number, height: number) =>
+  Dimensions.set({ window: { width, height }, screen: { width, height } });
+
+describe('clips', () => {
+  it('reach the lamps and the preview upright, and replace each other with no black frame', async () => {
+    const { playClip, platform, seen } = await startShow();
+    await playClip({ quarterTurns: -1 });
+    expect(seen.state.media).toMatchObject({ phase: 'ready', size: { width: 1080, height: 1920 } });
+    const previews = [];
+    const stop = platform.onPreview(({ width, pixels }) => previews.push([width, ...pixels.subarray(0, 3)].join()));
+    expect(previews).toEqual(['640,200,100,50']);
+
+    device.frames = [];
+    await playClip({ rgb: [1, 2, 3] });
+    expect(new Set(device.frames.map(({ levels }) => levels[0]))).toEqual(new Set([200, 1]));
+    expect(previews.at(-1)).toBe('768,1,2,3');
+    expect(device.made.Player.map(({ closed }) => !!closed)).toEqual([true, false]);
+
+    stop();
+    previews.length = 0;
+    await pass(1000);
+    expect(previews).toEqual([]);
+  });
+
+  it.each([{ playable: false }, { damaged: true }, { size: null }])(
+    'that are %j are refused, and the old one plays on',
+    async (facts) => {
+      const { playClip } = await startShow();
+      await playClip();
+      await expect(playClip({ ...facts, rgb: [1, 2, 3] })).rejects.toThrow(UNPLAYABLE);
+      await pass(100);
+      expect(lastLevels()).toEqual([200, 100, 50]);
+      expect(device.made.Player[1].closed).toBe(true);
+    },
+  );
+
+  it.each(['C:\\Clips\\Sky.mov', 'clips/../Sky.mov', 'clips/Sky.mov'])('named %s are missing', async (videoUri) => {
+    const { setSource } = await startShow();
+    putClip(`${Paths.document.uri}Sky.mov`);
+    await expect(setSource({ videoUri })).rejects.toThrow('Sky.mov is not on this device');
+  });
+
+  it('say when they are slow or fail, hold the frame, and restart', async () => {
+    const { playClip, seen } = await startShow();
+    await playClip();
+    device.decodeRate = 5;
+    await pass(3500);
+    expect(seen.state.media.phase).toBe('slow');
+
+    device.decodeRate = 25;
+    const { uri } = putClip(`${Paths.document.uri}clips/Drive.mov`, { damaged: true });
+    device.made.Player[0].state = 'failed';
+    await pass(5000);
+    expect(seen.state.media.phase).toBe('interrupted');
+    expect(lastLevels()).toEqual([200, 100, 50]);
+
+    putClip(uri, { rgb: [4, 5, 6] });
+    await pass(5000);
+    expect(seen.state.media.phase).toBe('ready');
+    expect(lastLevels()).toEqual([4, 5, 6]);
+  });
+});
+
+describe('cameras', () => {
+  it('point to Settings when refused, and keep the source', async () => {
+    const { playClip, setSource } = await startShow();
+    await playClip();
+    device.cameraAllowed = false;
+    await expect(setSource({ kind: 'camera' })).rejects.toThrow('Enable camera in Settings');
+    expect(lastLevels()).toEqual([200, 100, 50]);
+  });
+
+  it('list the back camera first, and UVC only on a tablet', async () => {
+    const { requests } = await startShow();
+    const names = async () => (await requests.listCaptureDevices()).map(({ name }) => name);
+    device.cameras.push(DONGLE);
+    setScreen(844, 390);
+    expect(await names()).toEqual(['Back camera', 'Front camera']);
+    setScreen(820, 1180);
+    expect(await names()).toEqual(['Back camera', 'Front camera', 'Cam Link']);
+  });
+
+  it('hold the last frame while unplugged and return by themselves, but take a pause for no fault', async () => {
+    const { setSource, seen, link } = await startShow();
+    setScreen(820, 1180);
+    device.cameras = [DONGLE];
+    await setSource({ kind: 'uvc' });
+    device.cameras = [];
+    await pass(4000);
+    expect(seen.state.media.message).toMatch(/^No signal from Cam Link/);
+    expect(lastLevels()).toEqual([7, 8, 9]);
+
+    device.cameras = [{ ...DONGLE, id: 'replugged' }];
+    await pass(4000);
+    expect(seen.state.media.phase).toBe('ready');
+
+    link.command({ type: 'play', on: false });
+    await pass(500);
+    const { count } = device.made.Frames[0];
+    await pass(4000);
+    expect([seen.state.media.phase, device.made.Frames[0].count]).toEqual(['ready', count]);
+  });
+});
+
+describe('pre-optimise', () => {
+  afterEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
+  const leftovers = () => [...namesIn('optimized'), ...namesIn('unfinished', Paths.cache)];
+
+  it('makes an upright copy of at most 1080p, with progress', async () => {
+    const { importClip, requests, seen } = await startShow();
+    const optimizing = requests.optimizeClip(
+      await importClip({ size: { width: 3840, height: 2160 }, quarterTurns: 1 }),
+    );
+    await pass(500);
+    expect(seen.state.optimizing).toBe(0.5);
+    const copy = new File(Paths.document, await answer(optimizing));
+    expect(JSON.parse(copy.textSync()).size).toEqual({ width: 1080, height: 1920 });
+    expect([...namesIn('clips'), ...leftovers()]).toEqual(['Drive.mov', 'Drive.mp4']);
+  });
+
+  it('is how ProRes comes to play on Android', async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    const { importClip, setSource, requests } = await startShow();
+    const videoUri = await importClip({ playable: false, proRes: true });
+    await expect(setSource({ videoUri })).rejects.toThrow(UNPLAYABLE);
+    await setSource({ videoUri, optimizedUri: await answer(requests.optimizeClip(videoUri)) });
+    expect(lastLevels()).toEqual([200, 100, 50]);
+  });
+
+  it('leaves no file when cancelled, failed, out of room or killed', async () => {
+    const { importClip, requests } = await startShow();
+    const videoUri = await importClip();
+    const optimizing = requests.optimizeClip(videoUri);
+    await pass(500);
+    await answer(requests.cancelOptimize());
+    expect([await optimizing, device.made.Transcoder[0].cancelled]).toEqual([null, true]);
+
+    device.transcodeError = 'Cannot Decode';
+    await expect(answer(requests.optimizeClip(videoUri))).rejects.toThrow('can’t be converted');
+    device.transcodeError = 'Disk Full';
+    await expect(answer(requests.optimizeClip(videoUri))).rejects.toThrow('no room');
+    expect(leftovers()).toEqual([]);
+
+    void requests.optimizeClip(videoUri);
+    await pass(500);
+    jest.clearAllTimers();
+    expect(leftovers()).toHaveLength(1);
+    await startShow();
+    expect(leftovers()).toEqual([]);
+  });
+});
+
+describe('HDMI', () => {
+  function plugIn() {
+    const [hdmi] = device.made.Hdmi;
+    hdmi.watch.mock.lastCall[0](true);
+    return hdmi;
+  }
+  const mode =
+    (hdmiMode: string) =>
+    ({ output }) => ({ output: { ...output, hdmiMode } });
+
+  it('carries the watermarked feed without a licence, whatever the mode', async () => {
+    const { playClip, edit } = await startShow({ licensed: false });
+    await playClip();
+    await edit(mode('mirror'));
+    expect(plugIn().configure).toHaveBeenLastCalledWith({ covers: true, sink: 1, watermark: 'Dapple · No licence' });
+  });
+
+  it('follows the mode, the source and the grade', async () => {
+    const { playClip, setSource, edit } = await startShow();
+    const { configure, look, show } = plugIn();
+    await playClip();
+    expect(configure).toHaveBeenLastCalledWith({ covers: true, sink: -1, watermark: '' });
+    await edit(mode('mirror'));
+    expect(configure.mock.lastCall[0].covers).toBe(false);
+    await edit(mode('clean'));
+    await playClip();
+    expect(configure).toHaveBeenLastCalledWith({ covers: true, sink: 2, watermark: '' });
+
+    await edit(({ project }) => ({
+      project: { ...project, grade: { ...project.grade, gain: [1, 0.2, 0], pan: -90, tilt: 45 } },
+    }));
+    const [table, ...rest] = look.mock.lastCall;
+    expect([...new Uint8Array(table).subarray(-4)]).toEqual([255, 51, 0, 255]);
+    expect(rest).toEqual([33, 0.75, 0.25]);
+
+    await setSource({ generatorType: 'colourBars' });
+    const [rgba, { width, height }] = show.mock.lastCall;
+    expect([configure.mock.lastCall[0].sink, rgba.byteLength]).toEqual([0, width * height * 4]);
+  });
+});

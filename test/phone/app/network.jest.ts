@@ -1,0 +1,77 @@
+import { expect, it } from '@jest/globals';
+
+import { useToast } from '../../../src/stores/toast';
+import { device, WIFI } from './device';
+import { pass, startShow } from './startShow';
+
+const goTo = (...states: string[]) =>
+  states.forEach((state) => device.appStateListeners.forEach((listener) => listener(state)));
+
+it('keeps the screen and Wi-Fi awake only while output is on', async () => {
+  const { link } = await startShow();
+  expect(device).toMatchObject({ awake: true, wifiHeld: true });
+  link.command({ type: 'output', on: false });
+  await pass(500);
+  expect(device).toMatchObject({ awake: false, wifiHeld: false });
+});
+
+it('says that output was interrupted after a spell in the background, and opens its sockets again', async () => {
+  const { link } = await startShow();
+  const { socketsOpened } = device;
+  goTo('inactive', 'active');
+  expect(useToast.getState().toast).toBeNull();
+
+  goTo('inactive', 'background', 'active');
+  expect(useToast.getState().toast.message).toMatch(/^Output was interrupted/);
+  await pass(100);
+  expect(device.socketsOpened).toBeGreaterThan(socketsOpened);
+
+  link.command({ type: 'output', on: false });
+  await pass(10_000);
+  goTo('background', 'active');
+  expect(useToast.getState().toast).toBeNull();
+});
+
+it('opens its sockets again on a link change', async () => {
+  await startShow();
+  const { socketsOpened } = device;
+  device.made.Link[0].watch.mock.lastCall[0]();
+  await pass(100);
+  expect(device.socketsOpened).toBeGreaterThan(socketsOpened);
+});
+
+it('names a vanished interface, and sends again when it returns', async () => {
+  const { seen } = await startShow();
+  device.nics = [];
+  await pass(2500);
+  expect(seen.status.network.sendFault).toMatch(/no network/);
+  Object.assign(device, { nics: [WIFI], frames: [] });
+  await pass(2500);
+  expect(seen.status.network.sendFault).toBeNull();
+  expect(device.frames).not.toEqual([]);
+});
+
+it('gives guidance while local network access is refused, and recovers once it is allowed', async () => {
+  const { seen } = await startShow();
+  expect(device.probes).toEqual([]);
+  Object.assign(device, { sendResult: 'unreachable', refusesNetwork: true });
+  await pass(4000);
+  expect(seen.status.network.sendFault).toMatch(/Allow Local Network for Dapple in Settings/);
+  expect(device.probes[0]).toBe('10.0.0.253');
+
+  Object.assign(device, { sendResult: 'ok', refusesNetwork: false, frames: [] });
+  await pass(4000);
+  expect(seen.status.network.sendFault).toBeNull();
+  expect(device.frames).not.toEqual([]);
+});
+
+it('never probes the network with Output off', async () => {
+  const { link } = await startShow();
+  Object.assign(device, { sendResult: 'unreachable', refusesNetwork: true });
+  await pass(4000);
+  link.command({ type: 'output', on: false });
+  await pass(200);
+  device.probes = [];
+  await pass(5000);
+  expect(device.probes).toEqual([]);
+});
