@@ -62,6 +62,19 @@ export function createProgram(): Command {
     );
 
   program
+    .command('fixtures [words...]')
+    .description('search the fixture library, or list it all')
+    .option('--json', 'print JSON')
+    .action(async (words, options) => (await import('./commands/fixtures')).run(words, options));
+
+  program
+    .command('import <csv>')
+    .description("preview a patch sheet's rows")
+    .option('--into <project>', 'add the valid rows to this project file')
+    .option('--json', 'print JSON')
+    .action(async (csv, options) => (await import('./commands/import')).run(csv, options));
+
+  program
     .command('optimize <video> <out>')
     .alias('optimise')
     .description('pre-optimise a clip')

@@ -61,7 +61,7 @@ function reportStatus(show: Show, { project, output }: Project, state: ShowState
   return new Promise((_, reject) =>
     show.subscribe((event) => {
       if (event.type === 'state') state = { ...state, ...event.state };
-      if (event.type !== 'status' || !event.status.output) return;
+      if (event.type !== 'status' || !event.status.output || (!status && event.status.idle)) return;
       const { network, universes } = event.status;
       if (!status && network.sendFault) return reject(new Fault(network.sendFault));
       if (!status)
@@ -81,7 +81,6 @@ export async function run(path: string, { seconds }: { seconds?: number }): Prom
     const project = await readProjectFile(path);
     checkPlayable(project, state.tier);
     await show.play(project);
-    show.command({ type: 'output', on: true });
     const failure = reportStatus(show, project, state);
     await (seconds ? Promise.race([failure, show.settled().then(() => sleep(seconds * 1000))]) : failure);
   });

@@ -14,7 +14,7 @@ import { storageRequests } from './storageUse';
 
 /** The show as its platform sees it. */
 export interface Show extends ShowLink {
-  /** Runs a project that is not stored and is never saved. Resolves at its first frame, with Output off. */
+  /** Runs a project that is never saved, with Output on. Resolves at its first frame, before which nothing is sent. */
   play(project: Project): Promise<void>;
   /** Resolves once the engine has handled every command so far. */
   settled(): Promise<void>;
@@ -62,7 +62,9 @@ export function createShow<Media>(ports: ShowPorts<Media>): Show {
     settled: player.settled,
     async play(project) {
       await started;
-      await player.load(project);
+      const firstFrame = player.load(project);
+      player.command({ type: 'output', on: true });
+      await firstFrame;
     },
     detach() {
       reporter.setAttended(false);

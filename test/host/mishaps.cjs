@@ -1,0 +1,18 @@
+// Loaded into each of a host's threads through NODE_OPTIONS. Files in the data folder set off its mishaps.
+const { existsSync, readFileSync, rmSync } = require('node:fs');
+const { join } = require('node:path');
+const { isMainThread } = require('node:worker_threads');
+
+const [throwFile, jumpFile] = ['engine-throws', 'clock-jump'].map((name) => join(process.env.DAPPLE_HOME, name));
+const realNow = Date.now;
+let jump = 0;
+
+Date.now = () => realNow() + jump;
+globalThis.Date = new Proxy(Date, { construct: (Real, args) => new Real(...(args.length > 0 ? args : [Date.now()])) });
+
+setInterval(() => {
+  if (existsSync(jumpFile)) jump = Number(readFileSync(jumpFile, 'utf8'));
+  if (isMainThread || !existsSync(throwFile)) return;
+  rmSync(throwFile);
+  throw new Error('boom');
+}, 20).unref();

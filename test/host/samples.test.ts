@@ -1,0 +1,39 @@
+// The files in test/samples are what released versions saved. They are never edited: a new field gets a new sample.
+import { cpSync, readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { expect, it } from 'vitest';
+import * as z from 'zod';
+
+import { projectSchema } from '../../src/model/schema/project';
+import { settingsSchema } from '../../src/model/schema/settings';
+import { tempFolder } from '../support/cli';
+import { startShow } from '../support/show';
+
+const SAMPLES = join(__dirname, '../samples');
+
+it('opens everything in a data folder of format 1, whole', async () => {
+  const home = tempFolder();
+  cpSync(join(SAMPLES, 'format-1'), home, { recursive: true });
+  const stored = (path) => JSON.parse(readFileSync(join(home, path), 'utf8'));
+  const versioned = (fields) => ({ formatVersion: 1, ...fields });
+
+  const show = await startShow(home);
+  expect(await show.openProject('everyfield')).toMatchObject(stored('projects/everyfield.dapple'));
+  expect(show.state.savedTo).toEqual(stored('links/everyfield.json').file);
+  expect(versioned({ profiles: show.state.customProfiles })).toMatchObject(stored('profiles.json'));
+  expect(versioned(show.state.settings)).toMatchObject(stored('settings.json'));
+  expect(versioned(show.state.licence)).toMatchObject(stored('licence.json'));
+  expect(show.engines[0].cid).toBe(stored('installation.json').cid);
+  expect(show.notices()).toEqual([]);
+});
+
+it('has a sample of every field of a project and of the settings', () => {
+  const files = readdirSync(SAMPLES, { recursive: true }).filter((name) => /\.(dapple|json)$/.test(name));
+  const samples = files.map((name) => readFileSync(join(SAMPLES, name), 'utf8')).join('');
+  const fields = [];
+  const override = ({ jsonSchema }) => fields.push(...Object.keys(jsonSchema.properties ?? {}));
+  for (const schema of [projectSchema, settingsSchema])
+    z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any', override });
+  expect(fields).toContain('kelvinRange');
+  expect(fields.filter((field) => !samples.includes(`"${field}":`))).toEqual([]);
+});
