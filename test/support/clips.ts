@@ -59,6 +59,14 @@ export async function generatedClip(path: string, source: string, encode = H264)
   return path;
 }
 
+/** Ten seconds of `source`, stored 360 times over. */
+export async function hourLongClip(folder: string, source = 'smptebars=s=640x360'): Promise<string> {
+  const path = join(folder, 'hour.mp4');
+  const piece = await generatedClip(join(folder, 'piece.mp4'), `${source}:d=10`);
+  await ffmpeg(['-stream_loop', '359', '-i', piece, '-c', 'copy', path]);
+  return path;
+}
+
 const DIGITS = 16;
 const DARKEST = 40;
 const STEP = 12;

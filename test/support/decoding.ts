@@ -1,22 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { afterAll, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 
 import { createNodeMedia } from '../../modules/video/node';
 import type { Image } from '../../modules/video/node/nodeDecoder';
 import { openFrames } from '../../modules/video/node/openFrames';
 import type { DecoderHealth, MediaInput } from '../../src/show/media/service';
 import { frameNumber } from './clips';
-
-/** A folder that lasts for one test file. */
-export function scratchFolder(): string {
-  const folder = mkdtempSync(join(tmpdir(), 'dapple-video-'));
-  afterAll(() => rmSync(folder, { recursive: true, force: true }));
-  return folder;
-}
 
 export const pixelAt = ({ width, pixels }: Image, x: number, y: number): number[] => [
   ...pixels.subarray((y * width + x) * 4, (y * width + x) * 4 + 3),

@@ -6,7 +6,7 @@ import { PictureView } from './PictureView';
 import { usePictureAspect } from './usePictureAspect';
 
 /** The most of the window's height that the picture takes, unless told. */
-const SHARE = { phone: 0.26, tablet: 0.42 };
+const SHARE = { phone: 0.29, tablet: 0.42 };
 
 /** The live picture at its own aspect, on black. Children lie over the picture. */
 export function LiveCard({ maxHeight, children }: PropsWithChildren<{ maxHeight?: number }>) {

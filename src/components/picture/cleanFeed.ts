@@ -2,7 +2,7 @@
 // the app's page is reloaded, hidden or closed.
 import { receivePictures } from '../../services/preview';
 import { FEED_PATH } from '../../services/previewWire';
-import type { DisplaySetup } from '../../show/media/service';
+import { WATERMARK, type DisplaySetup } from '../../show/media/service';
 import { FIXED, RADII, SIZES } from '../../theme/tokens';
 import { mountPictureCanvas } from './pictureCanvas';
 
@@ -61,7 +61,7 @@ export function startCleanFeed(socketUrl: (path: string) => string): void {
       textShadow: `0 0 1vw ${FIXED.black}`,
       opacity: '0.6',
     },
-    'Dapple · No licence',
+    WATERMARK,
   );
   frame.hidden = watermark.hidden = true;
   addFullScreenButton();

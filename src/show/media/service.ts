@@ -6,6 +6,7 @@ import type { CaptureDevice, Picked } from '../api';
 
 export const UNPLAYABLE = "This file can't be played; try pre-optimizing";
 export const CAMERA_DENIED = 'Enable camera in Settings';
+export const WATERMARK = 'Dapple · No licence';
 
 /** The file is not there, as against there but unplayable. */
 export class MissingClip extends Fault {}

@@ -1,0 +1,103 @@
+import loadSkia from 'canvaskit-wasm';
+import { buildSync } from 'esbuild';
+import { chromium } from 'playwright-core';
+import { afterAll, beforeAll, describe, expect, test } from 'vitest';
+
+import { findChromium } from '../../../scripts/programs.mjs';
+import { distance } from '../../../test/support/decoding';
+import { gradeColour } from '../../colour/grade';
+import { clamp } from '../../colour/maths';
+import { gradeSchema } from '../../model/schema/colour';
+import { lookOf, TONE_STEPS } from './look';
+import { PICTURE_SHADER } from './pictureShader';
+
+const [width, height] = [64, 16];
+const colourAt = (x, y) => [(x + y * 64) % 256, (x * 5 + y * 3) % 256, (x * y) % 256];
+const rgba = (paint) =>
+  Array.from({ length: width * height }, (_, at) => [...paint(at % width, Math.floor(at / width)), 255]).flat();
+const pixels = Uint8Array.from(rgba(colourAt));
+
+let browser, page, skia;
+beforeAll(async () => {
+  skia = await loadSkia();
+  browser = await chromium.launch({
+    executablePath: findChromium(),
+    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
+  });
+  page = await browser.newPage();
+  const contents = "export * from './paintWithWebGl'; export * from './paintWithCanvas';";
+  const bundle = buildSync({
+    stdin: { contents, resolveDir: __dirname },
+    bundle: true,
+    globalName: 'painters',
+    write: false,
+  });
+  await page.addScriptTag({ content: bundle.outputFiles[0].text });
+});
+afterAll(() => browser?.close());
+
+const inChromium = (painter) => (look) =>
+  page.evaluate(
+    ({ painter, frame, look }) => {
+      const { width, height } = frame;
+      const canvas = new OffscreenCanvas(width, height);
+      // Software WebGL stands in for a graphics card.
+      const getContext = (kind, options) =>
+        canvas.getContext(kind, { ...options, failIfMajorPerformanceCaveat: false });
+      window.painters[painter]({ getContext }).paint(frame, look);
+      const copy = new OffscreenCanvas(width, height).getContext('2d');
+      copy.drawImage(canvas, 0, 0);
+      return [...copy.getImageData(0, 0, width, height).data];
+    },
+    { painter, frame: { width, height, pixels }, look },
+  );
+
+function inSkia({ tones, shift, saturation }) {
+  const { AlphaType, ColorSpace, ColorType, FilterMode, MipmapMode, TileMode } = skia;
+  const info = {
+    width,
+    height,
+    alphaType: AlphaType.Opaque,
+    colorType: ColorType.RGBA_8888,
+    colorSpace: ColorSpace.SRGB,
+  };
+  const smooth = [TileMode.Clamp, FilterMode.Linear, MipmapMode.None];
+  const children = [
+    skia.MakeImage(info, pixels, width * 4).makeShaderOptions(TileMode.Repeat, ...smooth),
+    skia
+      .MakeImage({ ...info, width: TONE_STEPS, height: 1 }, tones, tones.length)
+      .makeShaderOptions(TileMode.Clamp, ...smooth),
+  ];
+  const paint = new skia.Paint();
+  paint.setShader(
+    skia.RuntimeEffect.Make(PICTURE_SHADER).makeShaderWithChildren([width, height, ...shift, saturation], children),
+  );
+  const canvas = skia.MakeSurface(width, height).getCanvas();
+  canvas.drawPaint(paint);
+  return canvas.readPixels(0, 0, info);
+}
+
+describe.each([
+  ['WebGL', inChromium('paintWithWebGl')],
+  ['a plain canvas', inChromium('paintWithCanvas')],
+  ['the phone’s Skia shader', inSkia],
+])('%s', (_, draw) => {
+  test.each([
+    {},
+    { gamma: [4, 2, 0.5], exposure: 2, pan: 90, tilt: 45 },
+    { saturation: 1.7, lift: [0.1, -0.1, 0], gain: [0.6, 1.5, 1], pan: -135, tilt: -22.5 },
+  ])('draws the grade %j as the lamps get it', async (settings) => {
+    const grade = gradeSchema.parse(settings);
+    const expected = rgba((x, y) => {
+      const from = colourAt(
+        (x - (grade.pan / 360) * width + width) % width,
+        clamp(y + (grade.tilt / 180) * height, 0, height - 1),
+      );
+      return gradeColour(
+        grade,
+        from.map((code) => code / 255),
+      ).map((code) => code * 255);
+    });
+    expect(distance(await draw(lookOf(grade)), expected)).toBeLessThan(2);
+  });
+});
