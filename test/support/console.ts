@@ -10,6 +10,10 @@ export interface ConsoleOptions {
   protocol?: WireProtocol;
   name?: string;
   priority?: number;
+  /** The console's own address. Any but loopback belongs inside the lab. */
+  from?: string;
+  /** An address, or `multicast`. */
+  to?: string;
 }
 
 /** Universes are numbered as Dapple does by default: universe 1 is Art-Net's port-address 0. */
@@ -23,11 +27,13 @@ export interface LightingConsole {
   close(): void;
 }
 
-/** A scripted console that sends unicast to this computer's loopback address. */
+/** A scripted console that, by default, sends unicast to this computer's loopback address. */
 export async function startConsole(options: ConsoleOptions = {}): Promise<LightingConsole> {
-  const { protocol = 'sacn', name: sourceName, priority } = options;
+  const { protocol = 'sacn', name: sourceName, priority, from = '127.0.0.1', to = '127.0.0.1' } = options;
   const socket = createSocket('udp4');
-  await once(socket.bind(0, '127.0.0.1'), 'listening');
+  await once(socket.bind(0, from), 'listening');
+  socket.setBroadcast(true);
+  socket.setMulticastInterface(from);
   socket.unref();
   const cid = randomBytes(16).toString('hex');
   const counts = new Map<number, number>();
@@ -40,7 +46,7 @@ export async function startConsole(options: ConsoleOptions = {}): Promise<Lighti
       protocol === 'sacn'
         ? sacnPacket({ wireUniverse: universe, levels, sequence: count % 256, cid, sourceName, priority, ...fields })
         : artDmxPacket({ wireUniverse: universe - 1, levels, sequence: (count % 255) + 1, ...fields });
-    socket.send(packet, PORTS[protocol], '127.0.0.1');
+    socket.send(packet, PORTS[protocol], to === 'multicast' ? `239.255.${universe >> 8}.${universe & 0xff}` : to);
   };
   const timer = setInterval(() => held.forEach((levels, universe) => send(universe, levels)), FRAME_MS).unref();
 
