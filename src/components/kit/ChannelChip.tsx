@@ -8,7 +8,8 @@ import { Text } from './Text';
 import { Touch } from './Touch';
 
 interface Props {
-  type: ChannelType;
+  /** Null for a channel that no fixture uses. */
+  type: ChannelType | null;
   /** Above the label, such as the address. */
   caption?: string | number;
   /** Under the label, such as the level. */
@@ -22,29 +23,41 @@ interface Props {
   className?: string;
 }
 
-export function ChannelChip({ type, caption, value, children = value, name, selected, onPress, className }: Props) {
-  const chip = CHIPS[type];
+const UNPATCHED = { name: 'Unpatched', tone: 'muted' } as const;
+
+export function ChannelChip({ type, caption, value, children, name, selected, onPress, className }: Props) {
+  const chip = type ? CHIPS[type] : UNPATCHED;
+  const spoken = [name ?? chip.name, value].filter((part) => part !== undefined).join(', ');
+  const level = children ?? value;
   const props = {
-    'aria-label': [name ?? chip.name, value].filter((part) => part !== undefined).join(', '),
+    // A label would hide a live level from screen readers, so such a chip is read from its text.
+    'aria-label': children ? undefined : spoken,
     className: clsx(
-      'min-h-target min-w-target items-center justify-center rounded-field px-1',
+      'min-h-target min-w-target items-center justify-center rounded-field bg-card px-1',
       selected ? 'border-3 border-plain' : 'border-2 border-edge',
       className,
     ),
-    style: { backgroundColor: chip.fill },
+    style: type && { backgroundColor: CHIPS[type].fill },
     children: (
       <>
+        {!!children && (
+          <Text className="absolute h-px w-px overflow-hidden opacity-0" numberOfLines={1}>
+            {spoken}
+          </Text>
+        )}
         {caption !== undefined && (
           <Text variant="caption" tone={chip.tone}>
             {caption}
           </Text>
         )}
-        <Text variant="tag" tone={chip.tone}>
-          {chip.label}
-        </Text>
-        {children !== undefined && (
+        {type && (
+          <Text variant="tag" tone={chip.tone}>
+            {CHIPS[type].label}
+          </Text>
+        )}
+        {level !== undefined && (
           <Text variant="caption" tone={chip.tone}>
-            {children}
+            {level}
           </Text>
         )}
       </>

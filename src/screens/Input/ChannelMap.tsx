@@ -24,7 +24,7 @@ const sixteenBit = (name: string) => [
 ];
 
 const CHANNELS: ControlChannel[] = [
-  { name: 'Playback', standard: 0, hint: '0–63 App · 64–127 Cue · 128–191 Stop · 192–255 Play' },
+  { name: 'Playback', standard: 0, hint: '0–63 App · 64–127 Cue\n128–191 Stop · 192–255 Play' },
   { name: 'Master', standard: 255 },
   ...['Lift', 'Gamma', 'Gain'].flatMap(perColour),
   { name: 'Saturation', standard: 128 },

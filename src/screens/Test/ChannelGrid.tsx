@@ -4,7 +4,6 @@ import { FlatList, useWindowDimensions, View } from 'react-native';
 
 import { ChannelChip } from '../../components/kit/ChannelChip';
 import { Text } from '../../components/kit/Text';
-import { Touch } from '../../components/kit/Touch';
 import type { Address } from '../../model/address';
 import { useShow } from '../../stores/show';
 import { TYPE } from '../../theme/tokens';
@@ -28,35 +27,18 @@ function Chip({ universe, channel, onPress }: Shared & { channel: GridChannel })
   const isHere = (other: Address | null) => other?.universe === universe && other.address === address;
   const tested = useShow(({ status }) => !!status && (isHere(status.test.chase) || status.test.set.some(isHere)));
   const name = `Channel ${address}, ${describeOwner(channel)}${tested ? ', test value' : ''}`;
-  const level = <LiveLevel address={address} />;
   return (
     <View className={clsx('flex-1 rounded-card p-0.5', tested ? 'bg-warning' : 'bg-transparent')}>
-      {owner ? (
-        <ChannelChip
-          type={owner.type}
-          caption={address}
-          name={name}
-          selected={tested}
-          onPress={() => onPress(address)}
-          className="flex-1"
-        >
-          {level}
-        </ChannelChip>
-      ) : (
-        <Touch
-          aria-label={name}
-          onPress={() => onPress(address)}
-          className={clsx(
-            'flex-1 items-center justify-center rounded-field bg-card',
-            tested ? 'border-3 border-plain' : 'border border-edge',
-          )}
-        >
-          <Text variant="caption" tone="muted">
-            {address}
-          </Text>
-          <Text variant="tag">{level}</Text>
-        </Touch>
-      )}
+      <ChannelChip
+        type={owner?.type ?? null}
+        caption={address}
+        name={name}
+        selected={tested}
+        onPress={() => onPress(address)}
+        className="flex-1"
+      >
+        <LiveLevel address={address} />
+      </ChannelChip>
     </View>
   );
 }

@@ -33,7 +33,7 @@ export function ChannelSheet({ universe, channel, onMove }: Props) {
     </>
   );
   return (
-    <Sheet title={`Channel ${universe}/${address}`} onClose={close} footer={footer}>
+    <Sheet title={`Channel ${address}`} onClose={close} footer={footer}>
       <Text tone="muted" numberOfLines={2} className="text-center">
         At <LiveLevel address={address} /> · {describeOwner(channel)}
       </Text>

@@ -4,7 +4,7 @@ import { NumberField } from '../../components/keypad/NumberField';
 import { Button, IconButton } from '../../components/kit/Button';
 import { Text } from '../../components/kit/Text';
 import { command, useShow } from '../../stores/show';
-import { describeOwner, type GridChannel } from './channels';
+import type { GridChannel } from './channels';
 
 const SPEEDS = { min: 0, max: 20 };
 const FIRST_SPEED = 2;
@@ -37,6 +37,7 @@ export function TestButtons({ universe }: { universe: number }) {
 export function ChaseBar({ universe, channels }: { universe: number; channels: GridChannel[] }) {
   const chase = useShow(({ status }) => status?.test.chase);
   if (chase?.universe !== universe) return null;
+  const { owner } = channels[chase.address - 1];
   const setSpeed = (stepsPerSecond: number) => command({ type: 'testChase', chase: { universe, stepsPerSecond } });
   function step(by: 1 | -1) {
     setSpeed(0);
@@ -47,10 +48,10 @@ export function ChaseBar({ universe, channels }: { universe: number; channels: G
       <IconButton label="Previous channel" icon="play-skip-back" onPress={() => step(-1)} />
       <View className="flex-1">
         <Text variant="label" numberOfLines={1} className="text-center">
-          Channel {chase.address}
+          {chase.address} · {owner?.channelName ?? 'Free'}
         </Text>
         <Text variant="caption" tone="muted" numberOfLines={1} className="text-center">
-          {describeOwner(channels[chase.address - 1])}
+          {owner?.fixtureName ?? 'No fixture'}
         </Text>
       </View>
       <IconButton label="Next channel" icon="play-skip-forward" onPress={() => step(1)} />

@@ -48,7 +48,7 @@ export function TestScreen({ route }: NativeStackScreenProps<Routes, 'Test'>) {
   useShownUniverse(universe);
 
   const choices = (
-    <View className="flex-row items-end gap-2">
+    <View className="flex-row gap-2">
       <View className="flex-1">
         <UniversePicker universe={universe} used={used} onChange={setUniverse} />
       </View>
