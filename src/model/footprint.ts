@@ -56,16 +56,17 @@ function expand(mode: Mode, cells: number): PlacedChannel[] {
 
 export function footprintOf(placement: Placement, mode: Mode): Footprint {
   const channels = expand(mode, cellCount(placement));
-  const unplacedCellEnds = new Map<number, number>();
-  channels.forEach(({ cell }, at) => cell !== SHARED && unplacedCellEnds.set(cell, at));
+  /** For each cell, the place after its last channel, or 0 once its first is laid. */
+  const cellEnds = new Int32Array(Math.max(cellCount(placement), mode.cellCount));
+  channels.forEach(({ cell }, at) => cell !== SHARED && (cellEnds[cell] = at + 1));
 
   let slot = slotOf(placement.startUniverse, placement.startAddress);
   let firstSlot = slot;
   let splitsPixel = false;
   channels.forEach((placed, at) => {
-    const span = (unplacedCellEnds.get(placed.cell) ?? at) - at + 1;
+    const span = placed.cell === SHARED ? 1 : cellEnds[placed.cell] - at;
     const room = UNIVERSE_SIZE - (slot % UNIVERSE_SIZE);
-    unplacedCellEnds.delete(placed.cell);
+    if (placed.cell !== SHARED) cellEnds[placed.cell] = 0;
     if (span > room) {
       if (placement.wholePixels && span <= UNIVERSE_SIZE) slot += room;
       else splitsPixel = true;

@@ -47,10 +47,24 @@ export function profileAndMode(
   return { profile, mode };
 }
 
+/** The fixtures whose span of addresses meets another's. Only they can overlap. */
+function crowded(fixtures: PatchedFixture[]): Set<PatchedFixture> {
+  const found = new Set<PatchedFixture>();
+  let furthest: PatchedFixture | undefined;
+  for (const fixture of fixtures
+    .filter(({ withheld }) => withheld !== 'off')
+    .sort((a, b) => a.firstSlot - b.firstSlot)) {
+    if (furthest && fixture.firstSlot <= furthest.lastSlot) found.add(furthest).add(fixture);
+    if (!furthest || fixture.lastSlot > furthest.lastSlot) furthest = fixture;
+  }
+  return found;
+}
+
 function markOverlaps(fixtures: PatchedFixture[]): void {
+  const suspects = crowded(fixtures);
   const writers = new Map<number, PatchedFixture>();
   for (const fixture of fixtures) {
-    if (fixture.withheld === 'off') continue;
+    if (!suspects.has(fixture)) continue;
     for (const { slot } of fixture.channels) {
       const earlier = writers.get(slot);
       if (earlier) {
@@ -60,6 +74,17 @@ function markOverlaps(fixtures: PatchedFixture[]): void {
       writers.set(slot, fixture);
     }
   }
+}
+
+const footprints = new WeakMap<Fixture, { mode: Mode; footprint: Footprint }>();
+
+/** An edit keeps the identity of the fixtures that it leaves alone, so only the others are laid out again. */
+function rememberedFootprint(fixture: Fixture, mode: Mode): Footprint {
+  const known = footprints.get(fixture);
+  if (known?.mode === mode) return known.footprint;
+  const footprint = footprintOf(fixture, mode);
+  footprints.set(fixture, { mode, footprint });
+  return footprint;
 }
 
 export function patchOf(project: Patchable, tier: Tier): Patch {
@@ -75,7 +100,7 @@ export function patchOf(project: Patchable, tier: Tier): Patch {
 
   const fixtures = project.fixtures.map((fixture): PatchedFixture => {
     const { profile, mode } = profileAndMode(project.profiles, fixture);
-    const footprint = footprintOf(fixture, mode);
+    const footprint = rememberedFootprint(fixture, mode);
     return { ...footprint, id: fixture.id, profile, mode, withheld: claim(fixture, footprint), overlaps: null };
   });
   markOverlaps(fixtures);
