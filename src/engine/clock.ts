@@ -7,38 +7,40 @@ const RESTING_TICK_MS = 100;
 const SLACK_MS = 0.001;
 
 /** Deadlines are whole numbers of ticks from an origin, so they never drift. */
-export class Clock {
-  deadline = -Infinity;
+export function createClock() {
+  let deadline = -Infinity;
+  let origin = NaN;
+  let tickMs = RESTING_TICK_MS;
+  let frameMs = RESTING_TICK_MS;
+  let lastFrame = -Infinity;
 
-  private origin = NaN;
-  private tickMs = RESTING_TICK_MS;
-  private frameMs = RESTING_TICK_MS;
-  private lastFrame = -Infinity;
+  return {
+    deadline: () => deadline,
 
-  /** With no rate the clock rests. */
-  setRate(fps: number | null): void {
-    const frameMs = fps === null ? RESTING_TICK_MS : Math.min(1000 / fps, LONGEST_FRAME_MS);
-    const tickMs = fps === null ? RESTING_TICK_MS : frameMs / Math.ceil(frameMs / LONGEST_TICK_MS);
-    this.frameMs = frameMs;
-    if (tickMs === this.tickMs) return;
-    if (this.tickMs === RESTING_TICK_MS) this.deadline = -Infinity;
-    this.tickMs = tickMs;
-    this.origin = NaN;
-  }
+    /** With no rate the clock rests. */
+    setRate(fps: number | null): void {
+      frameMs = fps === null ? RESTING_TICK_MS : Math.min(1000 / fps, LONGEST_FRAME_MS);
+      const nextTickMs = fps === null ? RESTING_TICK_MS : frameMs / Math.ceil(frameMs / LONGEST_TICK_MS);
+      if (nextTickMs === tickMs) return;
+      if (tickMs === RESTING_TICK_MS) deadline = -Infinity;
+      tickMs = nextTickMs;
+      origin = NaN;
+    },
 
-  /** Returns whether a tick is due, and if so moves on to the first deadline that is at least half a tick away. */
-  startTick(now: number): boolean {
-    if (now + SLACK_MS < this.deadline) return false;
-    if (Number.isNaN(this.origin)) this.origin = now;
-    this.deadline = this.origin + Math.ceil((now - this.origin) / this.tickMs + 0.5) * this.tickMs;
-    return true;
-  }
+    /** Returns whether a tick is due, and if so moves on to the first deadline that is at least half a tick away. */
+    startTick(now: number): boolean {
+      if (now + SLACK_MS < deadline) return false;
+      if (Number.isNaN(origin)) origin = now;
+      deadline = origin + Math.ceil((now - origin) / tickMs + 0.5) * tickMs;
+      return true;
+    },
 
-  /** Returns whether this tick is one that sends. */
-  startFrame(): boolean {
-    const tickTime = this.deadline - this.tickMs;
-    if (tickTime - this.lastFrame < this.frameMs - this.tickMs / 2) return false;
-    this.lastFrame = tickTime;
-    return true;
-  }
+    /** Returns whether this tick is one that sends. */
+    startFrame(): boolean {
+      const tickTime = deadline - tickMs;
+      if (tickTime - lastFrame < frameMs - tickMs / 2) return false;
+      lastFrame = tickTime;
+      return true;
+    },
+  };
 }

@@ -1,4 +1,4 @@
-import { Clock } from './clock';
+import { createClock } from './clock';
 import { LiveEvents } from './liveEvents';
 import type { EngineCommand } from './messages';
 import type { Engine, EnginePorts } from './ports';
@@ -8,7 +8,7 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
   const { transport } = ports;
   const emit: typeof ports.emit = (event) => ports.emit(event);
   const around: Surroundings = { transport, tier: 'none', network: { interfaces: [], blocked: false } };
-  const clock = new Clock();
+  const clock = createClock();
   let production = new Production(null, around);
   let live = new LiveEvents({ cells: false, picture: false, control: false, universes: [] }, production, emit);
   /** Whether the last tick left the cells' means ready for this one. */
@@ -80,7 +80,7 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
     },
 
     tick(now) {
-      if (!clock.startTick(now)) return clock.deadline;
+      if (!clock.startTick(now)) return clock.deadline();
       const { input, picture, rig, sending } = production;
       const lit = sending || live.needsPicture();
       const { playing } = picture;
@@ -99,13 +99,13 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
       live.publish(now);
 
       // A clip plays on unseen by the engine, because its preview follows it.
-      if (lit) production.prepare(clock.deadline);
-      else if (picture.isMedia()) picture.advance(clock.deadline, input.control.playback());
+      if (lit) production.prepare(clock.deadline());
+      else if (picture.isMedia()) picture.advance(clock.deadline(), input.control.playback());
       prepared = lit;
       // The next frame's levels are made now, unless a fade is under way and would only make them again.
       if (lit && master === masterBefore) rig.render(master);
       if (picture.playing !== playing) live.touchStatus();
-      return clock.deadline;
+      return clock.deadline();
     },
 
     close() {

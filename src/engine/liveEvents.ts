@@ -55,9 +55,10 @@ export class LiveEvents {
     this.publishStatus(now);
     if (watch.cells) this.publishCells();
     if (watch.picture) this.publishPicture();
-    if (now - this.readoutsAt < READOUT_GAP_MS) return;
+    const showsLevels = watch.universes.length > 0;
+    if (!(showsLevels || watch.control) || now - this.readoutsAt < READOUT_GAP_MS) return;
     this.readoutsAt = now;
-    if (watch.universes.length > 0) this.publishLevels();
+    if (showsLevels) this.publishLevels();
     if (watch.control) this.publishControl();
   }
 

@@ -1,10 +1,10 @@
-import type { Triple } from '../../colour/colour';
+import type { Primaries, Triple } from '../../colour/colour';
 import { luminanceOf } from '../../colour/grade';
 import { FROM_709, map3 } from '../../colour/primaries';
 import { cellCount } from '../../model/cells';
 import type { Fixture } from '../../model/types';
 import type { Planes } from '../sampling/planes';
-import { CURVE_STEPS, curveTable, LINEAR_STEPS, lookUp, TO_CODE } from './tables';
+import { CURVE_STEPS, curveTable, LINEAR_STEPS, TO_CODE } from './tables';
 
 /** A fixture's picked colour, dimmers, curves and primaries, ready to apply to its cells. */
 export interface Look {
@@ -22,8 +22,15 @@ export interface Look {
   redCurve: Float64Array | null;
   greenCurve: Float64Array | null;
   blueCurve: Float64Array | null;
-  /** From Rec.709 to the fixture's primaries, row by row. */
-  matrix: Float64Array | null;
+  matrix: ReturnType<typeof matrixTo> | null;
+}
+
+/** From linear Rec.709 to the fixture's primaries, as places in `TO_CODE`. `rg` is what red takes from green. */
+function matrixTo(primaries: Primaries, signs: Triple) {
+  const [rr, rg, rb, gr, gg, gb, br, bg, bb] = FROM_709[primaries]
+    .flat()
+    .map((part, at) => part * signs[at % 3] * LINEAR_STEPS);
+  return { rr, rg, rb, gr, gg, gb, br, bg, bb };
 }
 
 function cellDimmersOf({ cellDimmers }: Fixture, cells: number): Float64Array | null {
@@ -43,12 +50,11 @@ export function lookOf(fixture: Fixture, codes: Triple, ownWhite: boolean, prima
 
   // A white outside Rec.709 has a negative part that wider primaries can make. Its size goes through the curve, and its
   // sign into the matrix. A curve that lifts black leaves nothing below 0.
-  const signs = map3([0, 1, 2], (at) => (picked[at] >= 0 ? 1 : wide && points[at][0].y === 0 ? -1 : 0));
-  const [redGain, greenGain, blueGain] = map3([0, 1, 2], (at) => picked[at] * signs[at] * dimmer);
+  const parts = map3([0, 1, 2], (at) => (wide && points[at][0].y === 0 ? picked[at] : Math.max(picked[at], 0)));
+  const [redGain, greenGain, blueGain] = map3(parts, (part) => Math.abs(part) * dimmer);
   const [redCurve, greenCurve, blueCurve] = map3(points, (curve) => curveTable(curve, wide));
-  const matrix = wide
-    ? new Float64Array(FROM_709[primaries].flat().map((part, at) => part * (signs[at % 3] || 1)))
-    : null;
+  const signs = map3(parts, (part) => (part < 0 ? -1 : 1));
+  const matrix = wide ? matrixTo(primaries, signs) : null;
   const fixed = colour?.use === 'fixed';
   const level = colour?.use === 'level';
   const cellDimmers = cellDimmersOf(fixture, cells);
@@ -68,50 +74,57 @@ export function lookOf(fixture: Fixture, codes: Triple, ownWhite: boolean, prima
   };
 }
 
-/** Turns the cells' means into the colours that they send. */
+/**
+ * Turns the cells' means into the colours that they send. `lookUp` is written out, because on Hermes six calls for each
+ * cell would cost as much as all the rest.
+ */
 export function shade(look: Look, means: Planes, master: number, colours: Planes): void {
   const { cells, fixed, level, redGain, greenGain, blueGain, cellDimmers, redCurve, greenCurve, blueCurve } = look;
   const { red: redMeans, green: greenMeans, blue: blueMeans } = means;
   const { red, green, blue } = colours;
+  const { matrix } = look;
   const shared = look.dimmer > 0 ? master : 0;
 
-  for (let cell = 0; cell < cells; cell++) {
+  for (let cell = 0, step = 0; cell < cells; cell++) {
     const dimmer = cellDimmers === null ? shared : shared * cellDimmers[cell];
     if (dimmer === 0) {
       red[cell] = green[cell] = blue[cell] = 0;
       continue;
     }
-    let r = 1;
-    let g = 1;
-    let b = 1;
-    if (!fixed) {
-      r = redMeans[cell];
-      g = greenMeans[cell];
-      b = blueMeans[cell];
-      if (level) r = g = b = luminanceOf(r, g, b);
-    }
+    let r = fixed ? 1 : redMeans[cell];
+    let g = fixed ? 1 : greenMeans[cell];
+    let b = fixed ? 1 : blueMeans[cell];
+    if (level) r = g = b = luminanceOf(r, g, b);
     r *= redGain * dimmer;
     g *= greenGain * dimmer;
     b *= blueGain * dimmer;
-    red[cell] = redCurve === null ? r : lookUp(redCurve, r * CURVE_STEPS);
-    green[cell] = greenCurve === null ? g : lookUp(greenCurve, g * CURVE_STEPS);
-    blue[cell] = blueCurve === null ? b : lookUp(blueCurve, b * CURVE_STEPS);
-  }
-  if (look.matrix !== null) convertPrimaries(look.matrix, cells, colours);
-}
 
-/** From linear Rec.709 to code values in the fixture's primaries, in place. */
-function convertPrimaries(matrix: Float64Array, cells: number, { red, green, blue }: Planes): void {
-  const { 0: rr, 1: rg, 2: rb, 3: gr, 4: gg, 5: gb, 6: br, 7: bg, 8: bb } = matrix;
-  for (let cell = 0; cell < cells; cell++) {
-    const fromRed = red[cell];
-    const fromGreen = green[cell];
-    const fromBlue = blue[cell];
-    const r = rr * fromRed + rg * fromGreen + rb * fromBlue;
-    const g = gr * fromRed + gg * fromGreen + gb * fromBlue;
-    const b = br * fromRed + bg * fromGreen + bb * fromBlue;
-    red[cell] = r >= 1 ? 1 : r > 0 ? lookUp(TO_CODE, r * LINEAR_STEPS) : 0;
-    green[cell] = g >= 1 ? 1 : g > 0 ? lookUp(TO_CODE, g * LINEAR_STEPS) : 0;
-    blue[cell] = b >= 1 ? 1 : b > 0 ? lookUp(TO_CODE, b * LINEAR_STEPS) : 0;
+    if (redCurve !== null) {
+      step = (r *= CURVE_STEPS) | 0;
+      r = redCurve[step] * (step + 1 - r) + redCurve[step + 1] * (r - step);
+    }
+    if (greenCurve !== null) {
+      step = (g *= CURVE_STEPS) | 0;
+      g = greenCurve[step] * (step + 1 - g) + greenCurve[step + 1] * (g - step);
+    }
+    if (blueCurve !== null) {
+      step = (b *= CURVE_STEPS) | 0;
+      b = blueCurve[step] * (step + 1 - b) + blueCurve[step + 1] * (b - step);
+    }
+
+    if (matrix !== null) {
+      const x = matrix.rr * r + matrix.rg * g + matrix.rb * b;
+      const y = matrix.gr * r + matrix.gg * g + matrix.gb * b;
+      const z = matrix.br * r + matrix.bg * g + matrix.bb * b;
+      step = x | 0;
+      r = x > LINEAR_STEPS ? 1 : x < 0 ? 0 : TO_CODE[step] * (step + 1 - x) + TO_CODE[step + 1] * (x - step);
+      step = y | 0;
+      g = y > LINEAR_STEPS ? 1 : y < 0 ? 0 : TO_CODE[step] * (step + 1 - y) + TO_CODE[step + 1] * (y - step);
+      step = z | 0;
+      b = z > LINEAR_STEPS ? 1 : z < 0 ? 0 : TO_CODE[step] * (step + 1 - z) + TO_CODE[step + 1] * (z - step);
+    }
+    red[cell] = r;
+    green[cell] = g;
+    blue[cell] = b;
   }
 }

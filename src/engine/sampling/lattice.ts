@@ -1,7 +1,7 @@
 import type { Fixture } from '../../model/types';
 
-/** In pixels. A fixture squeezed to nothing still reads the picture under it. */
-const SMALLEST_CELL = 1 / 64;
+/** In pixels. A fixture squeezed to nothing still reads the picture under it, with cells large enough to sum well. */
+const SMALLEST_SIDE = 1 / 64;
 
 /** A fixture's grid on the Stage, in the analysis frame's pixels. */
 export interface Lattice {
@@ -37,8 +37,8 @@ export function latticeOf(fixture: Fixture, { width, height, aspect }: StageSize
   const sin = upright ? Math.round(Math.sin(angle)) : Math.sin(angle);
   const pixelAspect = (aspect * height) / width;
 
-  const cellWidth = Math.max((rect.w * width) / cols, SMALLEST_CELL / Math.sqrt(cols));
-  const cellHeight = Math.max((rect.h * height) / rows, SMALLEST_CELL / Math.sqrt(rows));
+  const cellWidth = Math.max((rect.w * width) / cols, SMALLEST_SIDE / Math.sqrt(cols));
+  const cellHeight = Math.max((rect.h * height) / rows, SMALLEST_SIDE / Math.sqrt(rows));
   const colX = cellWidth * cos;
   const colY = cellWidth * sin * pixelAspect;
   const rowX = (-cellHeight * sin) / pixelAspect;

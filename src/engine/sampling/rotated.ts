@@ -87,21 +87,21 @@ function addSides(table: SummedTable, lattice: Lattice, betweenRows: boolean, st
         const weight = ((to - from) * rise) / depth;
         const right = weight * (x - column);
         const left = weight - right;
-        let a = top * stride + column;
+        let nw = top * stride + column;
         const drop = depth * stride;
         if (column >= width) {
           const end = top * stride + width;
           redSum += (red[end + drop] - red[end]) * weight;
           greenSum += (green[end + drop] - green[end]) * weight;
           blueSum += (blue[end + drop] - blue[end]) * weight;
-          a -= width;
+          nw -= width;
         }
-        const b = a + 1;
-        const c = a + drop;
-        const d = c + 1;
-        redSum += (red[c] - red[a]) * left + (red[d] - red[b]) * right;
-        greenSum += (green[c] - green[a]) * left + (green[d] - green[b]) * right;
-        blueSum += (blue[c] - blue[a]) * left + (blue[d] - blue[b]) * right;
+        const ne = nw + 1;
+        const sw = nw + drop;
+        const se = sw + 1;
+        redSum += (red[sw] - red[nw]) * left + (red[se] - red[ne]) * right;
+        greenSum += (green[sw] - green[nw]) * left + (green[se] - green[ne]) * right;
+        blueSum += (blue[sw] - blue[nw]) * left + (blue[se] - blue[ne]) * right;
       }
 
       const after = down * cols + across;

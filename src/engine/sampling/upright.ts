@@ -38,13 +38,13 @@ export function sampleUpright(table: SummedTable, lattice: Lattice, means: Plane
       const lowerLeft = lower - lowerRight;
 
       const wraps = column >= width;
-      const a = row * stride + (wraps ? column - width : column);
-      const b = a + 1;
-      const c = a + stride;
-      const d = c + 1;
-      let redSum = red[a] * upperLeft + red[b] * upperRight + red[c] * lowerLeft + red[d] * lowerRight;
-      let greenSum = green[a] * upperLeft + green[b] * upperRight + green[c] * lowerLeft + green[d] * lowerRight;
-      let blueSum = blue[a] * upperLeft + blue[b] * upperRight + blue[c] * lowerLeft + blue[d] * lowerRight;
+      const nw = row * stride + (wraps ? column - width : column);
+      const ne = nw + 1;
+      const sw = nw + stride;
+      const se = sw + 1;
+      let redSum = red[nw] * upperLeft + red[ne] * upperRight + red[sw] * lowerLeft + red[se] * lowerRight;
+      let greenSum = green[nw] * upperLeft + green[ne] * upperRight + green[sw] * lowerLeft + green[se] * lowerRight;
+      let blueSum = blue[nw] * upperLeft + blue[ne] * upperRight + blue[sw] * lowerLeft + blue[se] * lowerRight;
       if (wraps) {
         const end = row * stride + width;
         redSum += red[end] * upper + red[end + stride] * lower;
@@ -54,9 +54,13 @@ export function sampleUpright(table: SummedTable, lattice: Lattice, means: Plane
 
       if (across > 0) {
         if (down > 0) {
-          redMeans[cell] = (redSum - lastRed - redColumns[across]) * toMean;
-          greenMeans[cell] = (greenSum - lastGreen - greenColumns[across]) * toMean;
-          blueMeans[cell] = (blueSum - lastBlue - blueColumns[across]) * toMean;
+          const r = (redSum - lastRed - redColumns[across]) * toMean;
+          const g = (greenSum - lastGreen - greenColumns[across]) * toMean;
+          const b = (blueSum - lastBlue - blueColumns[across]) * toMean;
+          // A tiny cell magnifies the sums' rounding error, and a level past full would wrap to 0.
+          redMeans[cell] = r > 1 ? 1 : r > 0 ? r : 0;
+          greenMeans[cell] = g > 1 ? 1 : g > 0 ? g : 0;
+          blueMeans[cell] = b > 1 ? 1 : b > 0 ? b : 0;
           cell++;
         }
         if (down < rows) {
