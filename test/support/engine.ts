@@ -8,16 +8,16 @@ import type { EngineEvent } from '../../src/engine/messages';
 import { findProfile } from '../../src/fixtures/library';
 import { defaultGrid } from '../../src/model/cells';
 import type { ProjectChange } from '../../src/model/change';
+import { CHANNEL_ROLES, type ChannelRole, type ChannelType } from '../../src/model/channel';
 import type { Tier } from '../../src/model/licence';
 import type { writtenFixtureSchema } from '../../src/model/schema/fixture';
-import { profileSchema } from '../../src/model/schema/profile';
+import { profileSchema, type channelSchema, type modeSchema } from '../../src/model/schema/profile';
 import { projectSchema } from '../../src/model/schema/project';
 import type { Project } from '../../src/model/types';
 import { createRecordingTransport } from '../recordingTransport';
 
-type Draft = Omit<z.input<typeof projectSchema>, 'fixtures'> & {
-  fixtures?: Partial<z.input<typeof writtenFixtureSchema>>[];
-};
+export type FixtureDraft = Partial<z.input<typeof writtenFixtureSchema>>;
+export type Draft = Omit<z.input<typeof projectSchema>, 'fixtures'> & { fixtures?: FixtureDraft[] };
 
 /** A whole picture, or one colour (0–255) that fills it. */
 type Picture = Frame | Triple;
@@ -39,11 +39,31 @@ export function makeProject(draft: Draft): Project {
   return projectSchema.parse({ source: { videoUri: 'clip.mov' }, ...draft, profiles, fixtures });
 }
 
+const isRole = (word: string): word is ChannelRole => CHANNEL_ROLES.some((role) => role === word);
+
+/** A project with one fixture of a made-up mode. A channel may be given by its type or its role alone. */
+export function lampOf(
+  channels: (ChannelType | ChannelRole | z.input<typeof channelSchema>)[],
+  fixture: FixtureDraft = {},
+  mode: Partial<z.input<typeof modeSchema>> = {},
+): Draft {
+  const written = channels.map((channel) => {
+    if (typeof channel !== 'string') return channel;
+    return isRole(channel) ? { type: 'generic' as const, role: channel } : { type: channel };
+  });
+  return {
+    profiles: [{ id: 'custom:lamp', name: 'Lamp', modes: [{ ...mode, channels: written }] }],
+    fixtures: [fixture],
+  };
+}
+
 export function paintFrame(width: number, height: number, colourAt: (x: number, y: number) => Triple): Frame {
   const pixels = new Uint8Array(4 * width * height).fill(255);
   for (let at = 0; at < width * height; at++) pixels.set(colourAt(at % width, Math.floor(at / width)), 4 * at);
   return { width, height, pixels, serial: 0 };
 }
+
+export const rowOf = (...colours: Triple[]): Frame => paintFrame(colours.length, 1, (x) => colours[x]);
 
 const frameOf = (picture: Picture) => (Array.isArray(picture) ? paintFrame(16, 9, () => picture) : picture);
 

@@ -31,11 +31,18 @@ function withFile<T>(text: string, work: (file: string) => T): T {
 export const runOnHermes = (script: string): string =>
   withFile(script, (file) => execFileSync(hermes, ['-w', file], { encoding: 'utf8', maxBuffer: 2 ** 28 }));
 
-/** Calls a function that a TypeScript file exports. Its argument and its result cross as JSON. */
-export function callOnHermes<Result>(entry: string, name: string, argument: unknown = null): Result {
-  const call = `packed.${name}(JSON.parse(${JSON.stringify(JSON.stringify(argument))}))`;
-  return JSON.parse(runOnHermes(`${packScript(entry)}\nprint(JSON.stringify(${call}));`));
+function callExport<Result>(exports: string, name: string, argument: unknown): Result {
+  const call = `${exports}.${name}(JSON.parse(${JSON.stringify(JSON.stringify(argument))}))`;
+  return JSON.parse(runOnHermes(`print(JSON.stringify(${call}));`));
 }
+
+/** Calls a function that a TypeScript file exports. Its argument and its result cross as JSON. */
+export const callOnHermes = <Result>(entry: string, name: string, argument: unknown = null): Result =>
+  callExport(`(function () {\n${packScript(entry)}\nreturn packed;\n})()`, name, argument);
+
+/** The same for `workletOf`'s code, loaded as a worklet runtime loads it: by `eval`, which Hermes does not optimise. */
+export const callWorklet = <Result>(code: string, name: string, argument: unknown): Result =>
+  callExport(`(0, eval)(${JSON.stringify(`(${code})`)})()`, name, argument);
 
 /** An entry's worklet as the app's own Babel step leaves it. `(code)()` gives the entry's exports. */
 export function workletOf(entry: string): { code: string; closure: object } {
