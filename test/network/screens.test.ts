@@ -1,25 +1,15 @@
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 
-import { openApp } from '../support/app';
 import { controlLevels, startConsole } from '../support/console';
 import { startReceiver } from '../support/receiver';
+import { goTo, openRig } from '../support/rig';
 import { closing, COLOUR, showOn } from './setup';
 
 let app, receiver;
 
-beforeEach(async () => {
-  receiver = await startReceiver();
-  app = await openApp({ project: showOn([1], { output: { ifaceName: '127.0.0.1', targets: [receiver.target] } }) });
-});
-
-afterEach(async () => {
-  receiver.close();
-  await app.close();
-});
-
-async function goTo(screen) {
-  await app.press('Menu');
-  await app.press(app.page.getByRole('button', { name: screen, exact: true }).last());
+async function open(screen) {
+  ({ app, wire: receiver } = await openRig(showOn([1])));
+  await goTo(app, screen);
 }
 
 const switchOutput = () => app.press(app.page.getByRole('switch', { name: 'Output' }).last());
@@ -30,7 +20,7 @@ const chipShows = (address, ...lines) =>
 const wireShows = (universe, levels) => expect.poll(() => receiver.levels(universe, levels.length)).toEqual(levels);
 
 test('Output settings change what leaves, and health says where it goes', async () => {
-  await goTo('Output');
+  await open('Output');
   await sees('Nothing is being sent');
   await switchOutput();
   await wireShows(1, COLOUR);
@@ -63,7 +53,7 @@ test('Output settings change what leaves, and health says where it goes', async 
 });
 
 test('Input Control shows the console’s channels, and gives control back', async () => {
-  await goTo('Input Control');
+  await open('Input Control');
   await app.press('Input Control');
   await sees('Waiting for a console');
   await sees(/^127\.0\.0\.1 on /);
@@ -97,7 +87,7 @@ test('Input Control shows the console’s channels, and gives control back', asy
 });
 
 test('Test sets, chases, blacks out and releases channels, also where there is no fixture', async () => {
-  await goTo('Test');
+  await open('Test');
   await chipShows(2, 'G', 100);
   await app.control('Channel 2, Lamp, Green 2 G 100').waitFor();
   await switchOutput();
@@ -136,7 +126,7 @@ test('Test sets, chases, blacks out and releases channels, also where there is n
 });
 
 test('Merge takes the higher or the latest value', async () => {
-  await goTo('Test');
+  await open('Test');
   await sees(/merge it and set Dapple’s priority above the console’s/);
   await switchOutput();
   const desk = closing(await startConsole());
