@@ -48,7 +48,8 @@ function isWhiteBalance(control: SizedControl): boolean {
 
 function levelPurpose(control: SizedControl): Purpose {
   const { plainName, ranges } = control;
-  if (ranges[0].switchChannels || !levelBands(control).some(({ value }) => Math.max(...value) > 0)) return null;
+  const levels = new Set(levelBands(control).flatMap(({ value }) => value));
+  if (ranges[0].switchChannels || levels.size < 2) return null;
   const colour = ranges.find(({ type }) => type === 'ColorIntensity')?.color;
   if (!colour) return /saturation|balanc/i.test(plainName) ? null : 'dimmer';
   if (colour === 'White' && /warm/i.test(plainName)) return 'warm';
