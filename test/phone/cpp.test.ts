@@ -17,7 +17,8 @@ function compile(program: string, module: string, sources: string[]) {
   const files = [`test/phone/cpp/${path.basename(program)}.cpp`, ...sources.map((name) => `${cpp}/${name}.cpp`)];
   const sanitizers = ['-fsanitize=address,undefined', '-fno-sanitize-recover=all'];
   // A position-independent program can land on the sanitizer's own memory, and then never starts.
-  return run('g++', [...STRICT, ...sanitizers, '-no-pie', '-pthread', '-I', cpp, ...files, '-o', program]);
+  if (process.platform === 'linux') sanitizers.push('-no-pie');
+  return run('g++', [...STRICT, ...sanitizers, '-pthread', '-I', cpp, ...files, '-o', program]);
 }
 
 beforeAll(() =>

@@ -12,9 +12,9 @@ registerDynamicLanguage({ swift, kt: kotlin });
 const scratch = scratchFolder();
 const modules = path.join(root, 'modules');
 
-function filesUnder(folder: string): Record<string, string> {
+function filesUnder(folder: string, ending = ''): Record<string, string> {
   const files = readdirSync(folder, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
-  const paths = files.map((file) => path.join(file.parentPath, file.name));
+  const paths = files.map((file) => path.join(file.parentPath, file.name)).filter((file) => file.endsWith(ending));
   return Object.fromEntries(paths.map((file) => [path.relative(folder, file), readFileSync(file, 'utf8')]));
 }
 
@@ -44,7 +44,7 @@ describe.each([
     member: /abstract (fun \w+\(|va[lr] \w+)/g,
   },
 ])('.$language files', ({ language, broken, member }) => {
-  const all = Object.entries(filesUnder(modules)).filter(([file]) => file.endsWith(`.${language}`));
+  const all = Object.entries(filesUnder(modules, `.${language}`));
   const own = all.filter(([file]) => !file.includes('generated'));
 
   it('parse', () => {

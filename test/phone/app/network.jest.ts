@@ -1,4 +1,4 @@
-import { expect, it } from '@jest/globals';
+import { expect, it, jest } from '@jest/globals';
 
 import { useToast } from '../../../src/stores/toast';
 import { device, WIFI } from './device';
@@ -74,4 +74,17 @@ it('never probes the network with Output off', async () => {
   device.probes = [];
   await pass(5000);
   expect(device.probes).toEqual([]);
+});
+
+it('replaces an engine that failed, and the stream goes on with no goodbye or black frame', async () => {
+  const { playClip } = await startShow();
+  await playClip();
+  device.frames = [];
+  jest.spyOn(device.made.Frames[0], 'readAnalysis').mockImplementationOnce(() => {
+    throw new Error('Broken.');
+  });
+  await pass(3000);
+  expect(device.made.Clock).toHaveLength(2);
+  expect(device.frames.length).toBeGreaterThan(44);
+  expect(device.frames.filter(({ terminated, levels }) => terminated || levels[0] !== 200)).toEqual([]);
 });

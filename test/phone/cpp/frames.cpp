@@ -40,12 +40,14 @@ void handOver() {
       for (size_t at = 0; at < rgba.size(); at += 4) CHECK(rgba[at] == serial % 256);
     }
   };
-  const std::jthread engine([&] { follow(store->analysis); });
-  const std::jthread preview([&] { follow(store->preview); });
+  std::thread engine([&] { follow(store->analysis); });
+  std::thread preview([&] { follow(store->preview); });
   for (uint32_t serial = 1; serial <= kFrames; serial++) {
     const std::vector<uint8_t> grey(16 * 16 * 4, serial % 256);
     dappleSubmitBgra(store->sink, grey.data(), 16, 16, 64, 0);
   }
+  engine.join();
+  preview.join();
   CHECK(store->count() == kFrames);
 }
 
