@@ -1,18 +1,17 @@
 // Stands in for a worklet runtime and the native objects, inside Hermes. Time passes only when the engine sleeps.
-/* exported play */
-function play(loadEngine, { steps, until }) {
-  var now = 0;
-  var jobs = [];
-  var sockets = {};
-  var lastDescriptor = 2;
-  var picture = { serial: 1, rgb: [0, 0, 0] };
-  var log = { sent: [], posted: [], calls: [] };
-  var note =
+globalThis.play = (loadEngine, { steps, until }) => {
+  let now = 0;
+  const jobs = [];
+  const sockets = {};
+  let lastDescriptor = 2;
+  let picture = { serial: 1, rgb: [0, 0, 0] };
+  const log = { sent: [], posted: [], calls: [] };
+  const note =
     (name) =>
     (...args) =>
       void log.calls.push([name].concat(args).join(' '));
 
-  var udp = {
+  const udp = {
     open(address, port) {
       sockets[++lastDescriptor] = { port, waiting: [], dead: false };
       return { descriptor: lastDescriptor, portInUse: false };
@@ -25,31 +24,35 @@ function play(loadEngine, { steps, until }) {
       return 'ok';
     },
     receive(descriptor, into) {
-      var bytes = sockets[descriptor].waiting.shift();
+      const bytes = sockets[descriptor].waiting.shift();
       if (!bytes) return undefined;
       new Uint8Array(into).set(bytes);
       return { length: bytes.length, sender: '10.0.0.9' };
     },
     close: (descriptor) => delete sockets[descriptor],
   };
-  var clock = { nowMs: () => now, sleepUntil: (ms) => (now = Math.max(now, ms)), raisePriority: note('raisePriority') };
-  var frames = {
+  const clock = {
+    nowMs: () => now,
+    sleepUntil: (ms) => (now = Math.max(now, ms)),
+    raisePriority: note('raisePriority'),
+  };
+  const frames = {
     readAnalysis(into) {
       if (!picture) throw new Error('The decoder broke.');
       new Uint8Array(into).set(picture.rgb);
       return picture.serial;
     },
   };
-  var player = { state: 'held', setPlayback: note('setPlayback'), rewind: note('rewind') };
-  var media = { frames, player, sink: 1, analysis: { width: 1, height: 1 } };
+  const player = { state: 'held', setPlayback: note('setPlayback'), rewind: note('rewind') };
+  const media = { frames, player, sink: 1, analysis: { width: 1, height: 1 } };
 
   globalThis.setTimeout = (job) => jobs.push(job);
-  var natives = { clock, udp, link: { pin: (descriptor, name) => note('pin')(name) }, sharesGroups: false };
-  var send = loadEngine().startEngineThread(natives, '00112233-4455-4677-8899-aabbccddeeff', (message) =>
+  const natives = { clock, udp, link: { pin: (descriptor, name) => note('pin')(name) }, sharesGroups: false };
+  const send = loadEngine().startEngineThread(natives, '00112233-4455-4677-8899-aabbccddeeff', (message) =>
     log.posted.push(JSON.parse(JSON.stringify(message))),
   );
 
-  var actions = {
+  const actions = {
     send,
     showClip(rgb) {
       picture = { serial: picture.serial + 1, rgb };
@@ -67,10 +70,10 @@ function play(loadEngine, { steps, until }) {
   };
   while (now < until && jobs.length > 0) {
     while (steps.length > 0 && steps[0][0] <= now) {
-      var step = steps.shift();
+      const step = steps.shift();
       actions[step[1]](step[2]);
     }
     jobs.shift()();
   }
   return Object.assign(log, { openSockets: Object.keys(sockets).length, running: jobs.length > 0 });
-}
+};
