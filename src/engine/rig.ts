@@ -1,7 +1,7 @@
 import { cellCount } from '../model/cells';
 import { UNIVERSE_SIZE } from '../model/limits';
 import type { Patch } from '../model/patch';
-import type { Fixture, Mode } from '../model/types';
+import type { Fixture } from '../model/types';
 import { lightLevelsOf } from './lamps/channels';
 import { Lamp } from './lamps/lamp';
 import { createChannels, EMPTY_UNIVERSE, LIGHT, OTHER, universeWithin, type PatchedChannels } from './patchedChannels';
@@ -115,11 +115,9 @@ export class Rig {
 
   private markChannels(): void {
     const { kinds, dark, full } = this.channels;
-    const byMode = new Map<Mode, ReturnType<typeof lightLevelsOf>>();
     for (const { mode, wires, origin } of this.lamps) {
       if (origin < 0) continue;
-      const lights = byMode.get(mode) ?? lightLevelsOf(mode);
-      byMode.set(mode, lights);
+      const lights = lightLevelsOf(mode);
       for (let index = 0; index < wires.length; index++) {
         const { slots } = wires[index];
         const light = lights[index];

@@ -1,6 +1,7 @@
 import type { ChannelRole, ChannelType } from './channel';
 import { SHARED } from './footprint';
 import type { Range } from './limits';
+import { perMode } from './perMode';
 import type { Channel, FixtureColour, Mode } from './types';
 
 type Kind = ChannelType | ChannelRole;
@@ -125,13 +126,12 @@ function drivesBy(mode: Mode, driveOf: (part: Part, around: Around) => Drive | n
   });
 }
 
-const known = new WeakMap<Mode, Record<'video' | 'ownWhite', (Drive | null)[]>>();
+const videoDrives = perMode((mode) => drivesBy(mode, videoDrive));
+const ownWhiteDrives = perMode((mode) => drivesBy(mode, ownWhiteDrive));
 
 /** What drives each of the mode's channels, or null where it keeps its set value. A fine half follows its coarse one. */
 export function drivesOf(mode: Mode, colour: FixtureColour | null = null): (Drive | null)[] {
-  const drives = known.get(mode) ?? { video: drivesBy(mode, videoDrive), ownWhite: drivesBy(mode, ownWhiteDrive) };
-  known.set(mode, drives);
-  return usesOwnWhite(mode, colour) ? drives.ownWhite : drives.video;
+  return usesOwnWhite(mode, colour) ? ownWhiteDrives(mode) : videoDrives(mode);
 }
 
 /** Emitters, dimmers and an HSI intensity: the channels that go dark in Blackout. */
@@ -170,11 +170,11 @@ export function warmCoolRange(mode: Mode): Range | null {
 
 const spanOf = (values: number[]): Range => ({ min: Math.min(...values), max: Math.max(...values) });
 
-export function abilitiesOf(mode: Mode): Abilities {
+export const abilitiesOf = perMode((mode): Abilities => {
   const cct = find(mode, ['cct']);
   return {
     hasColour: Boolean(find(mode, COLOURS)),
     kelvin: cct ? spanOf(cct.bands?.flatMap(({ value }) => value) ?? kelvinEnds(cct)) : warmCoolRange(mode),
     hasTint: Boolean(find(mode, ['tint'])),
   };
-}
+});

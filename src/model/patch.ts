@@ -101,7 +101,21 @@ export function patchOf(project: Patchable, tier: Tier): Patch {
   const fixtures = project.fixtures.map((fixture): PatchedFixture => {
     const { profile, mode } = profileAndMode(project.profiles, fixture);
     const footprint = rememberedFootprint(fixture, mode);
-    return { ...footprint, id: fixture.id, profile, mode, withheld: claim(fixture, footprint), overlaps: null };
+    // Spelt out: spreading thousands of these takes longer than a frame.
+    const { channels, firstSlot, lastSlot, universes, splitsPixel } = footprint;
+    const withheld = claim(fixture, footprint);
+    return {
+      channels,
+      firstSlot,
+      lastSlot,
+      universes,
+      splitsPixel,
+      id: fixture.id,
+      profile,
+      mode,
+      withheld,
+      overlaps: null,
+    };
   });
   markOverlaps(fixtures);
   return {

@@ -36,9 +36,14 @@ function callExport<Result>(exports: string, name: string, argument: unknown): R
   return JSON.parse(runOnHermes(`print(JSON.stringify(${call}));`));
 }
 
+const scripts = new Map<string, string>();
+
 /** Calls a function that a TypeScript file exports. Its argument and its result cross as JSON. */
-export const callOnHermes = <Result>(entry: string, name: string, argument: unknown = null): Result =>
-  callExport(`(function () {\n${packScript(entry)}\nreturn packed;\n})()`, name, argument);
+export function callOnHermes<Result>(entry: string, name: string, argument: unknown = null): Result {
+  const script = scripts.get(entry) ?? packScript(entry);
+  scripts.set(entry, script);
+  return callExport(`(function () {\n${script}\nreturn packed;\n})()`, name, argument);
+}
 
 /** The same for `workletOf`'s code, loaded as a worklet runtime loads it: by `eval`, which Hermes does not optimise. */
 export const callWorklet = <Result>(code: string, name: string, argument: unknown): Result =>

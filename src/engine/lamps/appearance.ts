@@ -4,7 +4,6 @@ import { luminanceOf } from '../../colour/grade';
 import { clamp } from '../../colour/maths';
 import { abilitiesOf, type Abilities } from '../../model/drive';
 import { MAX_CELLS } from '../../model/limits';
-import type { Mode } from '../../model/types';
 import { createPlanes, type Planes } from '../sampling/planes';
 import { roundingFor } from './encoding';
 import type { Lamp } from './lamp';
@@ -17,7 +16,6 @@ const KELVIN_STEP = 10;
 const MOST_WHITES_KEPT = 8192;
 
 const shown = createPlanes(MAX_CELLS);
-const abilities = new WeakMap<Mode, Abilities>();
 const whites = new Map<number, Triple>();
 
 /** A white in linear light, as nearly as eight bits can show it. */
@@ -57,8 +55,7 @@ function shadeWhite({ cells, colours, ownWhite, signals }: Lamp, { kelvin: range
 }
 
 function appearanceOf(lamp: Lamp): Planes {
-  let able = abilities.get(lamp.mode);
-  if (!able) abilities.set(lamp.mode, (able = abilitiesOf(lamp.mode)));
+  const able = abilitiesOf(lamp.mode);
   if (lamp.ownWhite || !able.hasColour) shadeWhite(lamp, able);
   else if (lamp.screenLook) shade(lamp.screenLook, lamp.means, lamp.master, shown);
   else return lamp.colours;

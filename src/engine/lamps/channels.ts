@@ -1,6 +1,7 @@
 import { TINT_PER_DUV, type White } from '../../colour/colour';
 import { clamp } from '../../colour/maths';
 import { drivesOf, isLightChannel, warmCoolRange } from '../../model/drive';
+import { perMode } from '../../model/perMode';
 import type { Band, Channel, Fixture, Mode } from '../../model/types';
 import { bandsOf, encode, roundingFor, topOf } from './encoding';
 import type { Signal } from './signals';
@@ -41,7 +42,8 @@ function shareOf({ role }: Channel, mode: Mode, { kelvin }: White): number {
   return role === 'cool' ? cool : 1 - cool;
 }
 
-const hasFine = (mode: Mode, index: number) => mode.channels.some(({ fineOf }) => fineOf === index);
+const coarseHalves = perMode((mode) => new Set(mode.channels.map(({ fineOf }) => fineOf)));
+const hasFine = (mode: Mode, index: number) => coarseHalves(mode).has(index);
 
 /** The byte that a channel sends for a value: the whole level, or its half of a 16-bit one. */
 function byteFor(mode: Mode, index: number, value: number): number {
@@ -52,20 +54,20 @@ function byteFor(mode: Mode, index: number, value: number): number {
 }
 
 /** For each of a mode's channels, its bytes for no light and full light, or null if it is no light channel. */
-export function lightLevelsOf(mode: Mode): ({ dark: number; full: number } | null)[] {
-  return mode.channels.map(({ fineOf }, index) => {
+export const lightLevelsOf = perMode((mode) =>
+  mode.channels.map(({ fineOf }, index) => {
     if (!isLightChannel(mode, index)) return null;
     const dark = isSubtractive(mode.channels[fineOf ?? index]) ? 1 : 0;
     return { dark: byteFor(mode, index, dark), full: byteFor(mode, index, 1 - dark) };
-  });
-}
+  }),
+);
 
 /** `follow` gives the array in which a signal's values will be kept for a wire's cells. */
 export function programOf(subject: Subject, follow: (signal: Signal, wire: Wire) => Float64Array): Program {
   const { fixture, mode, wires, ownWhite } = subject;
   const drives = drivesOf(mode, fixture.colour);
   const steady = ownWhite && { zero: 0, kelvin: ownWhite.kelvin, tint: ownWhite.duv * TINT_PER_DUV };
-  const whites = fixture.whiteMix === 'replace' ? mode.channels.filter((_, index) => drives[index] === 'white') : [];
+  const whiteCells = new Set(mode.channels.filter((_, index) => drives[index] === 'white').map(({ cell }) => cell));
   const program: Program = { runs: [], settings: [] };
 
   mode.channels.forEach(({ fineOf, defaultValue }, index) => {
@@ -81,7 +83,7 @@ export function programOf(subject: Subject, follow: (signal: Signal, wire: Wire)
     const channel = mode.channels[fineOf ?? index];
     const wire = wires[fineOf ?? index];
     const isPrimary = drive === 'red' || drive === 'green' || drive === 'blue';
-    const replaced = whites.some(({ cell }) => cell === undefined || cell === channel.cell);
+    const replaced = fixture.whiteMix === 'replace' && (whiteCells.has(undefined) || whiteCells.has(channel.cell));
     const values = follow(isPrimary && replaced ? `${drive}Left` : drive, wire);
     const toFine = wires[index].slots[0] - wire.slots[0];
 
