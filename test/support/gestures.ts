@@ -9,6 +9,8 @@ export interface Point {
 export type Place = Point | Locator;
 
 const LONG_PRESS_MS = 900;
+/** A finger that lifts while moving makes a fling, and Chromium spends the next tap on stopping it. */
+const REST_MS = 150;
 
 /** The point that lies these fractions across and down an element. */
 export async function pointIn(element: Locator, across = 0.5, down = 0.5): Promise<Point> {
@@ -26,14 +28,22 @@ export async function createGestures(page: Page, isTouch: boolean) {
   const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...points: Point[]) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints: points.map((point, id) => ({ ...point, id })) });
 
+  let hasMoved = false;
   const pointer = {
     async down(at: Point) {
       if (isTouch) return void (await touch('touchStart', at));
       await page.mouse.move(at.x, at.y);
       await page.mouse.down();
     },
-    move: async (to: Point) => void (await (isTouch ? touch('touchMove', to) : page.mouse.move(to.x, to.y))),
-    up: async () => void (await (isTouch ? touch('touchEnd') : page.mouse.up())),
+    async move(to: Point) {
+      hasMoved = true;
+      await (isTouch ? touch('touchMove', to) : page.mouse.move(to.x, to.y));
+    },
+    async up() {
+      if (isTouch && hasMoved) await page.waitForTimeout(REST_MS);
+      hasMoved = false;
+      await (isTouch ? touch('touchEnd') : page.mouse.up());
+    },
   };
 
   return {
