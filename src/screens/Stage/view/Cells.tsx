@@ -1,43 +1,51 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useLayoutEffect, useRef } from 'react';
+import { memo, useEffect, useLayoutEffect, useRef } from 'react';
 
-import type { Size } from '../../../components/fixture/useSize';
 import { watchCells, type CellsOf } from '../../../stores/live';
-import { currentProject, useProjectStore } from '../../../stores/project';
 import { CellCanvas } from './CellCanvas';
 import { cellRows, type CellCanvasHandle } from './cellRows';
-import type { PictureBox } from './viewport';
+import type { LayerProps } from './viewport';
 
-/** Every fixture's cells in live colour. New colours and edits repaint it, once a frame, without a render. */
-export function Cells({ picture, size }: { picture: PictureBox; size: Size }) {
+/** The more rows there are to paint, the less often, so that a crowd of fixtures never holds up a finger. */
+const REST_MS_PER_ROW = 0.08;
+
+/** Fixtures' cells in live colour. New colours repaint them without a render. */
+export const Cells = memo(function Cells({ fixtures, picture, size }: LayerProps) {
   const canvas = useRef<CellCanvasHandle>(null);
   const cellsOf = useRef<CellsOf>(null);
+  const paint = useRef<() => void>(null);
+  const last = useRef({ time: 0, rows: 0 });
   const isFocused = useIsFocused();
-  const paint = useEffectEvent(() => {
-    if (cellsOf.current) canvas.current?.draw(cellRows(currentProject().fixtures, picture, cellsOf.current));
+
+  useLayoutEffect(() => {
+    paint.current = () => {
+      if (!cellsOf.current) return;
+      const drawing = cellRows(fixtures, picture, cellsOf.current);
+      if (drawing.rows.length + last.current.rows > 0) canvas.current?.draw(drawing);
+      last.current = { time: performance.now(), rows: drawing.rows.length };
+    };
+    paint.current();
   });
 
-  useLayoutEffect(() => paint(), [picture, size]);
   useEffect(() => {
     if (!isFocused) return;
-    let frame = 0;
-    const repaint = () => {
-      frame ||= requestAnimationFrame(() => {
-        frame = 0;
-        paint();
-      });
-    };
-    const stopEdits = useProjectStore.subscribe(repaint);
-    const stopCells = watchCells((latest) => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const stop = watchCells((latest) => {
       cellsOf.current = latest;
-      repaint();
+      const rest = last.current.time + REST_MS_PER_ROW * last.current.rows - performance.now();
+      timer ??= setTimeout(
+        () => {
+          timer = undefined;
+          paint.current?.();
+        },
+        Math.max(0, rest),
+      );
     });
     return () => {
-      stopEdits();
-      stopCells();
-      cancelAnimationFrame(frame);
+      stop();
+      clearTimeout(timer);
     };
   }, [isFocused]);
 
   return <CellCanvas ref={canvas} {...size} />;
-}
+});

@@ -6,8 +6,7 @@ import { useSize, type Size } from '../../../components/fixture/useSize';
 import { Button } from '../../../components/kit/Button';
 import { PictureView } from '../../../components/picture/PictureView';
 import { usePictureAspect } from '../../../components/picture/usePictureAspect';
-import { Cells } from './Cells';
-import { OtherOutlines, SelectedOutline } from './Outlines';
+import { Fixtures } from './Fixtures';
 import { TouchSurface } from './TouchSurface';
 import { FITTED, MARGIN, panned, pictureBox, zoomed } from './viewport';
 
@@ -34,9 +33,7 @@ function Layers({ size, aspect, onOptions }: Pick<Props, 'onOptions'> & { size: 
       <View className="absolute bg-black" style={{ left, top, width, height, transform }}>
         <PictureView />
       </View>
-      <Cells picture={picture} size={size} />
-      <OtherOutlines picture={picture} size={size} />
-      <SelectedOutline picture={picture} size={size} />
+      <Fixtures picture={picture} size={size} />
       <TouchSurface
         picture={picture}
         panBy={(distance) => setZoom((now) => (now.scale > 1 ? panned(viewport, now, distance) : now))}

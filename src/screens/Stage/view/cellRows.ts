@@ -5,7 +5,7 @@ import type { Size } from '../../../components/fixture/useSize';
 import { cellCount, totalCells } from '../../../model/cells';
 import type { Fixture } from '../../../model/types';
 import type { CellsOf } from '../../../stores/live';
-import { boxOf, pointOn, stacked } from './geometry';
+import { areaOf, boxOf, pointOn, stacked } from './geometry';
 import type { PictureBox, Point } from './viewport';
 
 /** A row of cells in the view: its top left corner, its size, and its turn about that corner. */
@@ -33,13 +33,18 @@ export interface CellCanvasProps extends Size {
 /** A row reaches this far under the next, or the picture would show through their softened edges. */
 const SEAM = 1;
 
+/** Behind fixtures that could cover the picture this many times over, nothing is worth painting. */
+const MOST_LAYERS = 4;
+
 export function cellRows(fixtures: readonly Fixture[], picture: PictureBox, cellsOf: CellsOf): CellDrawing {
   const pixels = new Uint8Array(4 * Math.max(1, totalCells(fixtures)));
   const rows: CellRow[] = [];
   let first = 0;
+  let layersInFront = fixtures.reduce((sum, fixture) => sum + areaOf(fixture), 0);
   for (const fixture of stacked(fixtures)) {
+    layersInFront -= areaOf(fixture);
     const cells = cellsOf(fixture.id);
-    if (cells?.length !== 4 * cellCount(fixture)) continue;
+    if (layersInFront >= MOST_LAYERS || cells?.length !== 4 * cellCount(fixture)) continue;
     pixels.set(cells, 4 * first);
 
     const box = boxOf(fixture, picture);

@@ -40,3 +40,11 @@ it('gives each row its own cells, and leaves out a fixture whose colours are of 
     { first: 2, count: 2, x: 0, y: 50, width: 200, height: 50 },
   ]);
 });
+
+it('paints only the front few of 500 fixtures that each cover the picture', () => {
+  const { fixtures } = projectOf(...Array(500).fill({}));
+  const { pixels, rows } = cellRows(fixtures, PICTURE, (id) =>
+    Uint8Array.of(id === fixtures[499].id ? 9 : 0, 0, 0, 255),
+  );
+  expect(rows.map(({ first }) => pixels[4 * first])).toEqual([0, 0, 0, 9]);
+});

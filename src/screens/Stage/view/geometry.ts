@@ -58,9 +58,17 @@ function missOf(box: Box, touch: Point): number {
   return Math.max(0, Math.abs(x) - box.halfWidth, Math.abs(y) - box.halfHeight);
 }
 
+export const areaOf = ({ rect }: Placed): number => rect.w * rect.h;
+
 /** From the back to the front: small fixtures lie on large ones, so that none is hidden. */
 export const stacked = <T extends Placed>(fixtures: readonly T[]): T[] =>
-  [...fixtures].sort((a, b) => b.rect.w * b.rect.h - a.rect.w * a.rect.h);
+  [...fixtures].sort((a, b) => areaOf(b) - areaOf(a));
+
+/** The smaller fixtures whose centres are on `base`. */
+export function lyingOn<T extends Placed>(base: T, fixtures: readonly T[], picture: PictureBox): T[] {
+  const box = boxOf(base, picture);
+  return fixtures.filter((other) => areaOf(other) < areaOf(base) && missOf(box, boxOf(other, picture)) === 0);
+}
 
 /** The nearest fixture within reach. Of equally near ones it is `preferred`, or else the one in front. */
 export function fixtureAt<T extends Placed>(fixtures: readonly T[], picture: PictureBox, touch: Point, preferred?: T) {

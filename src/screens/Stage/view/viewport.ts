@@ -1,5 +1,6 @@
 import { clamp } from '../../../colour/maths';
 import type { Size } from '../../../components/fixture/useSize';
+import type { Fixture } from '../../../model/types';
 
 export interface Point {
   x: number;
@@ -8,6 +9,13 @@ export interface Point {
 
 /** Where the picture lies in the view, in points. */
 export type PictureBox = Point & Size;
+
+/** What each drawing over the picture is given. */
+export interface LayerProps {
+  fixtures: Fixture[];
+  picture: PictureBox;
+  size: Size;
+}
 
 /** `x` and `y` are the place in the picture, 0–1, that lies at the view's centre. */
 export interface Zoom extends Point {
