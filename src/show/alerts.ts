@@ -72,6 +72,7 @@ export function* alertsOf({ status, media, saveFault, licence }: Watched): Gener
       remedy: 'Output',
     };
   }
+  if (status.output && network.warning) yield { title: 'Network warning', detail: network.warning, remedy: 'Output' };
   if (licence.expiresAt && endsSoon(licence, Date.now())) {
     const detail = `Sending stops on ${formatMoment(licence.expiresAt)} unless it is renewed.`;
     yield { title: 'Licence ends soon', detail, remedy: 'Licence' };

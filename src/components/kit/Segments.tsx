@@ -33,7 +33,7 @@ export function Segments<T>({ label, options, value, onChange, captioned }: Choi
               role="radio"
               aria-checked={chosen}
               onPress={() => onChange(option.value)}
-              className={clsx('flex-auto items-center justify-center px-1', chosen ? 'bg-action' : 'bg-well')}
+              className={clsx('shrink grow items-center justify-center px-1', chosen ? 'bg-action' : 'bg-well')}
             >
               <Text variant={chosen ? 'label' : 'body'} tone={chosen ? 'white' : 'plain'} className="text-center">
                 {option.label}

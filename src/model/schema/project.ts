@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { MAX_CELLS, MAX_UNIVERSES, RANGES } from '../limits';
+import { MAX_CELLS, MAX_TARGETS, MAX_UNIVERSES, RANGES } from '../limits';
 import { parseTarget, TARGET_HINT } from '../target';
 import { colourSchema, gradeSchema, swatchSchema } from './colour';
 import { date, id, oneOf, wholeWithin } from './fields';
@@ -43,7 +43,10 @@ export const outputSchema = z.object({
   protocol: oneOf(['sacn', 'artnet', 'off']).default('sacn'),
   iface: oneOf(['wifi', 'ethernet']).nullable().default(null),
   ifaceName: optionalText,
-  targets: z.array(z.string().refine(parseTarget, TARGET_HINT)).default([]),
+  targets: z
+    .array(z.string().refine(parseTarget, TARGET_HINT))
+    .max(MAX_TARGETS, `can list at most ${MAX_TARGETS} addresses`)
+    .default([]),
   priority: wholeWithin(RANGES.priority).default(100),
   fps: wholeWithin(RANGES.fps).default(RANGES.fps.max),
   artnetFirstUniverse: z.literal([0, 1], { error: 'must be 0 or 1' }).default(0),
