@@ -11,12 +11,6 @@ const NEW_NETWORK = ['unshare', '--net', ...(IS_ROOT ? [] : ['--map-root-user'])
 /** So that nothing outlives a test run that is killed. */
 const DIE_WITH_PARENT = ['setpriv', '--pdeathsig', 'KILL'];
 
-/** Goes before a command that refuses to run as root. */
-export const AS_NOBODY = [
-  ...(IS_ROOT ? ['setpriv', '--reuid=65534', '--regid=65534', '--clear-groups'] : ['unshare', '--user']),
-  ...DIE_WITH_PARENT,
-];
-
 export const APP = '10.77.0.1';
 export const RIG = '10.77.0.2';
 export const BROADCAST = '10.77.0.255';
@@ -26,6 +20,13 @@ export const NO_LAB = 'Skipped: this needs Linux network namespaces, which canno
 export function canMakeLab(): boolean {
   const [command, ...options] = NEW_NETWORK;
   return spawnSync(command, [...options, 'ip', 'link', 'add', 'type', 'veth']).status === 0;
+}
+
+/** For a command that refuses to run as root. The root of a user namespace has no other user to become. */
+export function asNobody(command: string[]): string[] {
+  const nobody = ['--reuid=65534', '--regid=65534', '--clear-groups'];
+  const canChangeUser = IS_ROOT && spawnSync('setpriv', [...nobody, 'true']).status === 0;
+  return [...(canChangeUser ? ['setpriv', ...nobody] : ['unshare', '--user']), ...DIE_WITH_PARENT, ...command];
 }
 
 export interface Program {

@@ -5,7 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 
-import { AS_NOBODY, type Side } from './lab';
+import { asNobody, type Side } from './lab';
 import type { WireProtocol } from './packets';
 
 /** Several of these would open the computer's real USB and serial devices. */
@@ -25,7 +25,7 @@ export async function startOla(side: Side, { broadcast = false } = {}) {
   chmodSync(folder, 0o755);
 
   const options = ['--config-dir', folder, '--no-http', '--no-register-with-dns-sd', '--log-level', '3'];
-  const daemon = side.start([...AS_NOBODY, 'olad', ...options]);
+  const daemon = side.start(asNobody(['olad', ...options]));
   daemon.child.on('close', () => rmSync(folder, { recursive: true }));
   await daemon.said('Started E1.31');
 

@@ -28,8 +28,8 @@ export function TargetsSection() {
     <Section title="Targets" icon="locate-outline">
       <Text tone="muted">
         {targets.length === 0
-          ? `Sending by ${toEveryone}. Add a node’s address to send by unicast instead.`
-          : `Sending by unicast to these alone. With no targets, Dapple sends by ${toEveryone}.`}
+          ? `Levels go by ${toEveryone}. Add a node’s address to send by unicast instead.`
+          : `Levels go by unicast to these alone. With no targets, they go by ${toEveryone}.`}
       </Text>
       {targets.length === 0 && onWifi && (
         <Notice message={`Wi-Fi loses ${toEveryone} packets. Add targets, or use Ethernet.`} />

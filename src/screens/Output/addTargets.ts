@@ -1,3 +1,4 @@
+import { outputSchema } from '../../model/schema/project';
 import { parseTarget, TARGET_HINT } from '../../model/target';
 
 /** Adds the typed or pasted addresses, all or none. */
@@ -8,5 +9,7 @@ export function addTargets(targets: string[], text: string): { targets: string[]
     if (!target) return { error: `A target ${TARGET_HINT}.` };
     all.add(target.port === null ? target.address : `${target.address}:${target.port}`);
   }
-  return all.size > new Set(targets).size ? { targets: [...all] } : { error: 'This is already a target.' };
+  if (all.size === new Set(targets).size) return { error: 'This is already a target.' };
+  const { data, error } = outputSchema.shape.targets.safeParse([...all]);
+  return error ? { error: `Targets ${error.issues[0].message}.` } : { targets: data };
 }
