@@ -20,7 +20,7 @@ function within(name: string, text: string, min: number, max: number): number {
 
 const percent = (name: string, text: string) => round(within(name, text, 0, 100) / 100, 12);
 
-const NUMBER = String.raw`([+-]?(?:\d+(?:\.\d+)?|\.\d+))`;
+const NUMBER = String.raw`([+-]?(?:\d+(?:\.\d+)?|\.\d+)(?:e[+-]?\d+)?)`;
 const GEL = `([+-])(${GELS.map(({ typed }) => typed).join('|')})`;
 /** A signed percentage is a tint, as lamps show it, so an intensity has no sign. */
 const INTENSITY = String.raw`(?: (?:at )?(\d+(?:\.\d+)?)%)?`;

@@ -65,7 +65,8 @@ test('as Level, a fire clip flickers a lamp at 2000 K', async () => {
   const videoUri = await paintedClip(tempFolder(), flame, { frames: 6 });
   const app = await openShow({ fixtures: [KEY], source: { videoUri } });
   await app.pick();
-  await app.setNumber('Kelvin', 2000);
+  await app.press(/^Colour temperature/);
+  await app.keypad(2000);
   await app.press('Use: Filter');
   await app.press(/^Level/);
 

@@ -1,14 +1,10 @@
-import { useState } from 'react';
-
 import { rgbColour } from '../../colour/adjust';
 import type { Colour, Triple } from '../../colour/colour';
 import { bytesOf } from '../../colour/convert';
 import { shortfallOf } from '../../colour/reach';
-import type { Fixture } from '../../model/types';
 import { usePatch } from '../../stores/patch';
-import { currentProject } from '../../stores/project';
-import { findFixture, useFixtureField } from '../fixture/editFixture';
-import { FixturePicker } from './FixturePicker';
+import { useFixtureField } from '../fixture/editFixture';
+import { openFixturePicker } from './FixturePickerHost';
 import { reachOf } from './reachOf';
 import { SwatchTile } from './SwatchTile';
 import { useLiveColour } from './useLiveColour';
@@ -28,7 +24,8 @@ interface Props {
   className?: string;
 }
 
-function LiveTile({ fixtureId, ...tile }: Props & { onPress(): void }) {
+/** A fixture's live colour. One tap opens its picker in the screen's FixturePickerHost. */
+export function FixtureSwatch({ fixtureId, className }: Props) {
   const name = useFixtureField(fixtureId, 'name');
   const live = useLiveColour(fixtureId);
   const picked = useFixtureField(fixtureId, 'colour');
@@ -42,19 +39,8 @@ function LiveTile({ fixtureId, ...tile }: Props & { onPress(): void }) {
       // Read back from bytes, a picked 5600 K would show as 5589 K.
       white={isMade && picked.value.model === 'cct' && isShowing(live, picked.value) ? picked.value : undefined}
       badge={picked ? USES[picked.use].icon : undefined}
-      {...tile}
+      className={className}
+      onPress={() => openFixturePicker(fixtureId)}
     />
-  );
-}
-
-/** A fixture's live colour. One tap opens its picker. */
-export function FixtureSwatch(props: Props) {
-  const [opened, setOpened] = useState<Fixture>();
-  const patched = usePatch(({ byId }) => byId.get(props.fixtureId));
-  return (
-    <>
-      <LiveTile {...props} onPress={() => setOpened(findFixture(currentProject(), props.fixtureId))} />
-      {opened && patched && <FixturePicker fixture={opened} patched={patched} onClose={() => setOpened(undefined)} />}
-    </>
   );
 }

@@ -1,8 +1,8 @@
-import { DASH } from '../../colour/format';
 import { Slider } from '../kit/Slider';
 import { Painting } from './Painting';
 import type { Part } from './parts';
-import { useDraft, useDraftColour, usePick } from './pick';
+import { useDraftColour } from './pick';
+import { usePartNumber } from './usePartNumber';
 
 /** Shows where the slider leads from the present colour. */
 function Track({ part: { range, scale, write, paint = write } }: { part: Part }) {
@@ -11,16 +11,5 @@ function Track({ part: { range, scale, write, paint = write } }: { part: Part })
 }
 
 export function PartSlider({ part }: { part: Part }) {
-  const { adjust } = usePick();
-  const value = useDraft(({ colour }) => part.read(colour));
-  return (
-    <Slider
-      {...part}
-      compact
-      value={value ?? part.rest ?? 0}
-      display={value === null ? DASH : undefined}
-      track={<Track part={part} />}
-      onChange={(next) => adjust((colour) => part.write(colour, next))}
-    />
-  );
+  return <Slider {...usePartNumber(part)} compact track={<Track part={part} />} />;
 }

@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { View, type PressableProps } from 'react-native';
+import { View, type PressableProps, type TextProps } from 'react-native';
 
 import type { Colour, White } from '../../colour/colour';
 import { formatWhite } from '../../colour/format';
@@ -20,11 +20,15 @@ interface Props extends Omit<PressableProps, 'children'> {
   badge?: IconName;
 }
 
+/** A quarter of a small phone's width is too little for nine tabular digits. */
+const NARROW_FIGURES: TextProps = { className: 'text-center', style: { fontVariant: ['proportional-nums'] } };
+
 /** A colour with its Kelvin, tint and RGB. */
 export function SwatchTile({ label, colour, white, name, badge, className, ...props }: Props) {
   const readout = readoutOf(colour);
   const [kelvin, rgb] = [formatWhite(white ?? readout.white), readout.rgb.join(' ')];
   const inRow = name === undefined;
+  const figures = inRow ? {} : NARROW_FIGURES;
   return (
     <Touch
       aria-label={`${label}: ${kelvin}, ${rgb}`}
@@ -48,10 +52,10 @@ export function SwatchTile({ label, colour, white, name, badge, className, ...pr
         )}
       </View>
       <View className={clsx('items-center justify-center py-0.5', inRow && 'min-w-24')}>
-        <Text variant="tag" className="text-center tracking-tighter">
+        <Text variant="tag" {...figures}>
           {kelvin}
         </Text>
-        <Text variant="caption" tone="muted" className="text-center tracking-tight">
+        <Text variant="caption" tone="muted" {...figures}>
           {rgb}
         </Text>
       </View>

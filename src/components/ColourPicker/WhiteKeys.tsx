@@ -36,7 +36,11 @@ function Key({ text, label, stripe, matches, recipe }: KeyProps) {
         chosen ? 'border-plain bg-action' : 'border-edge bg-well',
       )}
     >
-      <Text variant={chosen ? 'label' : 'body'} tone={chosen ? 'white' : 'plain'} className="text-center">
+      <Text
+        variant={chosen ? 'label' : 'body'}
+        tone={chosen ? 'white' : 'plain'}
+        className="text-center tracking-tight"
+      >
         {text}
       </Text>
       {stripe && <View className="h-1.5 w-9 rounded-full border border-outline" style={fillOf(stripe)} />}

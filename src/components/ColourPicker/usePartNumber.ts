@@ -1,0 +1,16 @@
+import { DASH } from '../../colour/format';
+import type { NumberSpec } from '../keypad/entry';
+import type { Part } from './parts';
+import { useDraft, usePick } from './pick';
+
+/** A part of the picker's colour, as a number for a slider or the keypad. */
+export function usePartNumber(part: Part): Part & NumberSpec {
+  const { adjust } = usePick();
+  const value = useDraft(({ colour }) => part.read(colour));
+  return {
+    ...part,
+    value: value ?? part.rest ?? 0,
+    display: value === null ? DASH : undefined,
+    onChange: (next) => adjust((colour) => part.write(colour, next)),
+  };
+}
