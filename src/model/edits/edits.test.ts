@@ -13,6 +13,7 @@ import {
   changeMode,
   duplicateFixture,
   importFixtures,
+  libraryIdOf,
   removeFixture,
   reorderFixture,
   updateFixtures,
@@ -120,7 +121,7 @@ describe('profiles', () => {
     const reopened = projectSchema.parse(JSON.parse(JSON.stringify(addFixtures(EMPTY, OWN))));
     const project = [OWN_EDITED, OWN_EDITED, OWN].reduce((so, kind) => addFixtures(so, kind), reopened);
     expect(patchOf(project, 'pro').fixtures.map(({ channels }) => channels.length)).toEqual([1, 2, 2, 1]);
-    expect(project.profiles).toHaveLength(2);
+    expect(project.profiles.map(({ id }) => libraryIdOf(id))).toEqual(['Own', 'Own']);
   });
 });
 

@@ -2,4 +2,5 @@
 // made throws a Fault. An id that the project does not hold changes nothing.
 export { addFixtures, duplicateFixture, importFixtures, type ImportedFixture } from './add';
 export { changeGrid, changeMode } from './grid';
+export { libraryIdOf } from './profiles';
 export { removeFixture, reorderFixture, updateFixtures, type FixtureFields } from './update';

@@ -45,6 +45,9 @@ export function carry(profiles: Profile[], choice: ModeChoice): { profiles: Prof
   }
 }
 
+/** The id that a carried profile has in the library or among the user's own. */
+export const libraryIdOf = (profileId: string): string => profileId.replace(/~\d+$/, '');
+
 /** The project with these fixtures, and just the profiles that they use. */
 export function withFixtures(project: Project, fixtures: Fixture[], profiles = project.profiles): Project {
   const usedIds = new Set(fixtures.map(({ profileId }) => profileId));
