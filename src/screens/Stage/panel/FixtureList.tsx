@@ -37,6 +37,10 @@ export function FixtureList({ header, ...actions }: RowActions & { header: React
   const [headerHeight, setHeaderHeight] = useState(0);
   const [move, setMove] = useState<{ from: number; to: number } | null>(null);
   const target = move && clamp(move.to, 0, fixtures.length - 1);
+  // The dragged row holds the gesture, so it must stay mounted however far the list scrolls.
+  const screensDragged = move
+    ? Math.ceil((Math.abs(move.to - move.from) * ROW_HEIGHT) / Math.max(height, ROW_HEIGHT))
+    : 0;
 
   const reveal = useEffectEvent((place = fixtures.findIndex(({ id }) => id === selectedId)) => {
     const top = headerHeight + place * ROW_HEIGHT;
@@ -58,7 +62,7 @@ export function FixtureList({ header, ...actions }: RowActions & { header: React
       data={fixtures}
       getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: headerHeight + index * ROW_HEIGHT })}
       initialNumToRender={6}
-      windowSize={3}
+      windowSize={3 + 2 * screensDragged}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.y)}
       ListHeaderComponent={

@@ -21,7 +21,7 @@ export function Properties({ id, onOptions }: { id: string; onOptions(id: string
   if (!patched) return null;
   return (
     <Card role="region" aria-label="Properties">
-      <View className="-my-2 -mr-2 flex-row items-center">
+      <View className="-my-1 -mr-2 flex-row items-center">
         <View className="flex-1">
           <Text variant="heading" numberOfLines={2}>
             {name}

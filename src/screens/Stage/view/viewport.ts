@@ -18,11 +18,11 @@ export interface LayerProps {
 }
 
 /** `x` and `y` are the place in the picture, 0–1, that lies at the view's centre. */
-export interface Zoom extends Point {
+interface Zoom extends Point {
   scale: number;
 }
 
-export interface Viewport extends Size {
+interface Viewport extends Size {
   /** The picture's width over its height. */
   aspect: number;
 }
