@@ -1,7 +1,12 @@
 import { afterEach, describe, expect, it, jest } from '@jest/globals';
 import { File, Paths } from 'expo-file-system';
+import { execFileSync } from 'node:child_process';
+import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { Dimensions, Platform } from 'react-native';
 
+import { isCutShort } from '../../../modules/video/phone/cutShort';
 import { device, lastLevels, putClip } from './device';
 import { answer, namesIn, pass, startShow } from './startShow';
 
@@ -47,6 +52,35 @@ describe('clips', () => {
     const { setSource } = await startShow();
     putClip(`${Paths.document.uri}Sky.mov`);
     await expect(setSource({ videoUri })).rejects.toThrow('Sky.mov is not on this device');
+  });
+
+  it.each(['+faststart', '-faststart'])('that are cut short are neither played nor converted (%s)', async (layout) => {
+    const folder = mkdtempSync(join(tmpdir(), 'dapple-'));
+    execFileSync('ffmpeg', [
+      '-v',
+      'error',
+      '-f',
+      'lavfi',
+      '-i',
+      'testsrc2=s=64x36:d=1',
+      '-movflags',
+      layout,
+      join(folder, 'a.mov'),
+    ]);
+    const whole = new Uint8Array(readFileSync(join(folder, 'a.mov')));
+    rmSync(folder, { recursive: true });
+
+    const { importClip, setSource, requests } = await startShow();
+    const videoUri = await importClip();
+    const file = new File(Paths.document, videoUri);
+    file.write(whole);
+    expect(isCutShort(file)).toBe(false);
+    for (const length of [whole.length - 1, whole.length >> 1]) {
+      file.write(whole.slice(0, length));
+      await expect(setSource({ videoUri })).rejects.toThrow(UNPLAYABLE);
+      await expect(answer(requests.optimizeClip(videoUri))).rejects.toThrow('Drive.mov is cut short');
+    }
+    expect(device.made.Player).toBeUndefined();
   });
 
   it('say when they are slow or fail, hold the frame, and restart', async () => {
