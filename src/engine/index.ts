@@ -4,9 +4,7 @@ import type { EngineCommand } from './messages';
 import type { Engine, EnginePorts } from './ports';
 import { Production, type Surroundings } from './production';
 
-export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
-  const { transport } = ports;
-  const emit: typeof ports.emit = (event) => ports.emit(event);
+export function createEngine<Media>({ transport, openFrames, emit }: EnginePorts<Media>): Engine<Media> {
   const around: Surroundings = { transport, tier: 'none', network: { interfaces: [], blocked: false } };
   const clock = createClock();
   let production = new Production(null, around);
@@ -48,7 +46,7 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
         around.network = command.network;
         break;
       case 'media':
-        production.picture.show(ports.openFrames(command.media), command.aspect);
+        production.picture.show(openFrames(command.media), command.aspect);
         break;
       case 'output':
         production.outputOn = command.on;
@@ -82,7 +80,8 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
     tick(now) {
       if (!clock.startTick(now)) return clock.deadline();
       const { input, picture, rig, sending } = production;
-      const lit = sending || live.needsPicture();
+      // Levels are made only while the wire or a screen wants them.
+      const wanted = sending || live.needsPicture();
       const { playing } = picture;
       const masterBefore = input.control.master();
 
@@ -90,8 +89,8 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
       transport.receive(now);
       const master = input.control.master();
       if (production.test.advance(now)) live.touchStatus();
-      if (lit && !prepared) production.prepare(now);
-      if (lit) rig.render(master);
+      if (wanted && !prepared) production.prepare(now);
+      if (wanted) rig.render(master);
       if (sending && clock.startFrame()) production.output.send(now);
 
       transport.maintain(now);
@@ -99,11 +98,11 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
       live.publish(now);
 
       // A clip plays on unseen by the engine, because its preview follows it.
-      if (lit) production.prepare(clock.deadline());
+      if (wanted) production.prepare(clock.deadline());
       else if (picture.isMedia()) picture.advance(clock.deadline(), input.control.playback());
-      prepared = lit;
+      prepared = wanted;
       // The next frame's levels are made now, unless a fade is under way and would only make them again.
-      if (lit && master === masterBefore) rig.render(master);
+      if (wanted && master === masterBefore) rig.render(master);
       if (picture.playing !== playing) live.touchStatus();
       return clock.deadline();
     },

@@ -87,6 +87,17 @@ test('Pause and the end of a clip hold the frame and keep sending, and Play star
   expect(reds(run)).toEqual(Array(7).fill(9));
 });
 
+test('a new source plays after a clip that ended, and stays paused after a Pause', () => {
+  const run = startEngine({}, null);
+  const playsNext = () => (run.tick(2), handInClip(run), run.tick(2), run.status().playing);
+  const clip = handInClip(run);
+  run.tick();
+  clip.over = true;
+  expect(playsNext()).toBe(true);
+  run.command({ type: 'play', on: false });
+  expect(playsNext()).toBe(false);
+});
+
 test("a console's playback channel overrides the app's Play", () => {
   const run = startEngine({ input: { enabled: true } }, null);
   const clip = handInClip(run);

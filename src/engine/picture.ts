@@ -58,6 +58,9 @@ export class Picture {
   }
 
   show(frames: FrameSource, aspect: number): void {
+    // Only a Pause carries over to a new source. The end of the last clip does not.
+    this.playing ||= this.ended;
+    this.ended = false;
     this.frames = frames;
     this.aspect = aspect;
     this.generator = null;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { anyFrame, anyGrade, anyPlace } from '../../../test/support/arbitraries';
-import { lampOf, levelsFor, paintFrame, rowOf, startEngine } from '../../../test/support/engine';
+import { lampOf, levelsFor, paintFrame, startEngine } from '../../../test/support/engine';
 import { cellMeans } from '../../../test/support/reference';
 
 const greys = (...rows: number[][]) => paintFrame(rows[0].length, rows.length, (x, y) => Array(3).fill(rows[y][x]));
