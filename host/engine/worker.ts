@@ -7,9 +7,15 @@ import { createEngine } from '../../src/engine';
 import { startClock } from './clock';
 import type { FromWorker, ToWorker } from './messages';
 
-const post = (message: FromWorker) => parentPort?.postMessage(message);
+let isListening = false;
+
+function post(message: FromWorker): void {
+  if (message.type === 'status') isListening = message.status.input.state !== 'off' || message.status.merges.length > 0;
+  parentPort?.postMessage(message);
+}
+
 const engine = createEngine({ transport: createNodeTransport(workerData.cid), openFrames, emit: post });
-const clock = startClock(engine.tick);
+const clock = startClock(engine.tick, () => isListening);
 
 function handle(message: ToWorker): void {
   if (message.type !== 'settle' && message.type !== 'close') return engine.command(message);
