@@ -66,6 +66,7 @@ const TASKS = {
   build: (parts) => (parts.length > 0 ? build(parts) : build()),
   test: (args) => check('node_modules/vitest/vitest.mjs', 'run', ...args),
   bench: (args) => check('--import', 'tsx', 'bench/index.ts', ...args),
+  endurance: (args) => check('--import', 'tsx', 'bench/endurance.ts', ...args),
   ios: (args) => phone('ios', args),
   android: (args) => phone('android', args),
 };

@@ -1,7 +1,8 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { mkdirSync, mkdtempSync, realpathSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { dirname, join } from 'node:path';
+import { promisify } from 'node:util';
 
 import type { Licence, Tier } from '../../src/model/licence';
 
@@ -70,6 +71,11 @@ export function spawnDapple(args: string[], options: RunOptions = {}) {
     child,
     output,
     ended,
+    /** Its resident memory. */
+    async megabytes() {
+      const { stdout } = await promisify(execFile)('ps', ['-o', 'rss=', '-p', `${child.pid}`]);
+      return (Number(stdout) * 1024) / 1e6;
+    },
     stop(signal: NodeJS.Signals = 'SIGINT') {
       child.kill(signal);
       return ended;
