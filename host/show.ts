@@ -22,11 +22,11 @@ const QUIT_WAIT_MS = 20_000;
 export const createMedia = (home: string) =>
   createNodeMedia({ clipsFolder: join(home, FOLDERS.clips), optimizedFolder: join(home, FOLDERS.optimized) });
 
-/** Runs a show until `use` ends or a signal comes. Either way, its streams are ended and its edits saved. */
+/** Runs a show until `work` ends or a signal comes. Either way, its streams are ended and its edits saved. */
 export async function runShow(
   home: string,
   media: MediaService<SharedFrames>,
-  use: (show: Show) => Promise<void>,
+  work: (show: Show) => Promise<void>,
 ): Promise<void> {
   // A receiver takes two senders with one CID for one, and strobes between them.
   const isFirstSender = await claim(home, 'sender');
@@ -45,7 +45,7 @@ export async function runShow(
   const quit = new Promise((resolve) => QUIT_SIGNALS.forEach((signal) => process.on(signal, resolve)));
   process.on('uncaughtException', (error) => say(`The show goes on after a fault in Dapple: ${messageOf(error)}`));
   try {
-    await Promise.race([use(show), quit]);
+    await Promise.race([work(show), quit]);
   } finally {
     await withinTime(show.close(), QUIT_WAIT_MS, 'Dapple quit before it had finished closing.');
   }

@@ -17,6 +17,12 @@ export function step(program, args, options = {}) {
   process.exit(status ?? 1);
 }
 
+/** On Windows, npm is a batch file, which only a shell runs. @param {string[]} args */
+export function npm(...args) {
+  if (process.platform === 'win32') step(`npm "${args.join('" "')}"`, [], { shell: true });
+  else step('npm', args);
+}
+
 /** @param {string} file */
 const readJson = (file) => JSON.parse(readFileSync(path.join(root, file), 'utf8'));
 
@@ -32,6 +38,5 @@ export function installLibraries() {
   if (isCurrent) return;
   console.error('Installing libraries…');
   // The flags undo what a global install or a dry run passes down through the environment.
-  const args = ['ci', '--ignore-scripts', '--include=dev', '--global=false', '--dry-run=false', '--prefix', '.'];
-  step('npm', args, { shell: process.platform === 'win32' });
+  npm('ci', '--ignore-scripts', '--include=dev', '--global=false', '--dry-run=false', '--prefix', '.');
 }

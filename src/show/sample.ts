@@ -22,7 +22,7 @@ const panel = {
   name: 'Panel grid',
   profileId: 'bundled:generic/rgb',
   startUniverse: 2,
-  rect: { x: 0.32, y: 0.08, w: 0.36, h: 0.32 },
+  rect: { x: 0.32, y: 0.22, w: 0.36, h: 0.32 },
   pixelCols: 12,
   pixelRows: 6,
   wiring: { snake: true },

@@ -9,6 +9,7 @@ import { frameNumber, numberedClip } from '../support/clips';
 import { connect } from '../support/link';
 import { dimLamp, oneLamp } from '../support/oneLamp';
 import { startReceiver } from '../support/receiver';
+import { MISHAPS, moreFramesAt } from './watching';
 
 const HOUR_MS = 3_600_000;
 const HAS_SIGNALS = process.platform !== 'win32';
@@ -25,8 +26,7 @@ const hasSmallDisk = spawnSync(SMALL_DISK[0], [...SMALL_DISK.slice(1), tempFolde
 async function sending({ fields = {}, onSmallDisk = false } = {}) {
   const receiver = await startReceiver();
   let home = tempFolder();
-  const env = { NODE_OPTIONS: `--require ${JSON.stringify(join(__dirname, 'mishaps.cjs'))}` };
-  const host = await startHost({ home, env, launcher: onSmallDisk ? [...SMALL_DISK, home] : [] });
+  const host = await startHost({ home, env: MISHAPS, launcher: onSmallDisk ? [...SMALL_DISK, home] : [] });
   onTestFinished(() => host.stop().then(receiver.close));
   if (onSmallDisk) home = `/proc/${host.child.pid}/root${home}`;
 
@@ -37,8 +37,7 @@ async function sending({ fields = {}, onSmallDisk = false } = {}) {
   const startedAt = performance.now();
   link.command({ type: 'output', on: true });
 
-  const moreFrames = (wanted = receiver.frames.length + 20) =>
-    expect.poll(() => receiver.frames.length).toBeGreaterThan(wanted);
+  const moreFrames = () => moreFramesAt(receiver);
   await moreFrames();
   /** A busy machine can only send fewer than this. */
   const framesDue = (stoppedMs = 0) => ((performance.now() - startedAt - stoppedMs) / 1000) * 44 + 2;
