@@ -1,0 +1,121 @@
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { beforeAll, expect, test } from 'vitest';
+
+import { DONGLE_COLOUR, fakeCamera } from './support/camera';
+import { putFile, runDapple, spawnDapple, tempFolder } from './support/cli';
+import { hourLongClip, paintedClip } from './support/clips';
+import { distance, ffmpegsWith } from './support/decoding';
+import { goTo, openRig } from './support/rig';
+
+const AMBER = [230, 140, 30];
+const folder = tempFolder();
+let amber, hourLong;
+
+beforeAll(async () => {
+  amber = await paintedClip(folder, () => AMBER, { name: 'amber.mov', width: 1280, height: 720 });
+  hourLong = await hourLongClip(folder);
+});
+
+async function openSource(source, env) {
+  const project = { source, fixtures: [{ profileId: 'bundled:generic/rgb' }] };
+  const { app, wire } = await openRig(project, { env });
+  await app.press(app.page.getByRole('switch', { name: 'Output' }).last());
+  await goTo(app, 'Source');
+  return {
+    app,
+    wire,
+    lampShows: (rgb) => expect.poll(() => distance(wire.levels(1, 3), rgb)).toBeLessThanOrEqual(2),
+    async pick(button, path) {
+      await app.press(button);
+      await app.page.getByRole('textbox', { name: 'Path' }).fill(path);
+      await app.page.keyboard.press('Enter');
+    },
+  };
+}
+
+test('a missing clip is asked for and relinked, and an unplayable one changes nothing', async () => {
+  const { app, wire, pick, lampShows } = await openSource({ videoUri: join(folder, 'card', 'amber.mov') });
+  await app.text('The clip amber.mov is missing').waitFor();
+  expect(wire.frames).toEqual([]);
+
+  await pick('Find the clip', amber);
+  await app.press('Not now');
+  await lampShows(AMBER);
+  const preview = app.page.getByRole('img', { name: 'Live picture' }).last().locator('canvas');
+  const shown = () =>
+    preview.evaluate((canvas) => [canvas.width, ...canvas.getContext('2d').getImageData(9, 9, 1, 1).data]);
+  await expect.poll(async () => distance(await shown(), [768, ...AMBER])).toBeLessThanOrEqual(1);
+
+  await pick('Choose from Files', putFile(join(folder, 'notes.mp4'), 'Not a clip'));
+  await app.text("This file can't be played; try pre-optimizing").waitFor();
+  await expect.poll(() => app.saved().source.videoUri).toBe(amber);
+  expect(wire.frames.filter(({ levels }) => distance(levels, AMBER) > 1)).toHaveLength(0);
+  expect([...(await app.axe()), ...app.errors]).toEqual([]);
+});
+
+test('pre-optimising shows its progress, can be cancelled, and ends on the copy', async () => {
+  const { app, pick, lampShows } = await openSource(null);
+  const copies = () => readdirSync(app.home, { recursive: true }).filter((name) => /\.(mov|partial)$/.test(name));
+  const accept = () =>
+    app.press(app.page.getByRole('dialog').getByRole('button', { name: 'Pre-optimize', exact: true }));
+
+  await pick('Choose from Files', hourLong);
+  await accept();
+  await app.page.getByRole('progressbar', { name: 'Pre-optimizing' }).waitFor();
+  await app.press('Cancel');
+  await app.text(/^Pre-optimizing/).waitFor({ state: 'hidden' });
+  expect(copies()).toEqual([]);
+
+  await pick('Choose from Files', amber);
+  await accept();
+  await app.text('Optimised clip').waitFor();
+  await expect
+    .poll(() => app.saved().source)
+    .toMatchObject({ videoUri: amber, optimizedUri: join(app.home, ...copies()) });
+  await lampShows(AMBER);
+});
+
+test('the preview’s decoders run only while a page watches', async () => {
+  const { app } = await openSource({ videoUri: hourLong });
+  await expect.poll(() => ffmpegsWith(hourLong).length).toBeGreaterThan(1);
+  await app.page.close();
+  await expect.poll(() => ffmpegsWith(hourLong)).toHaveLength(1);
+  await app.host().stop();
+  await expect.poll(() => ffmpegsWith(hourLong)).toEqual([]);
+});
+
+test.runIf(process.platform === 'linux')(
+  'a dongle appears, lights the lamps, and survives being unplugged',
+  async () => {
+    const camera = fakeCamera(folder);
+    const { app, wire, lampShows } = await openSource(null, camera.env);
+    await app.press('Camera');
+    await app.control('Test camera').waitFor();
+    expect(await app.control(/USB Video/).count()).toBe(0);
+    camera.plugDongle();
+    await app.press(/USB Video/);
+    await lampShows(DONGLE_COLOUR);
+
+    camera.unplugDongle();
+    await app.text('No signal from USB Video').waitFor();
+    wire.clear();
+    await lampShows(DONGLE_COLOUR);
+    camera.plugDongle();
+    await app.text('No signal from USB Video').waitFor({ state: 'hidden' });
+    expect([...(await app.axe()), ...app.errors]).toEqual([]);
+  },
+);
+
+test('dapple optimize writes a copy, replaces no file, and leaves nothing after Ctrl-C', async () => {
+  const cwd = tempFolder();
+  const made = await runDapple(['optimize', amber, 'copy.mp4'], { cwd });
+  expect(made).toMatchObject({ status: 0, stdout: 'copy.mp4\n', stderr: expect.stringContaining('#] 100%') });
+  const again = await runDapple(['optimize', amber, 'copy.mp4'], { cwd });
+  expect(again).toMatchObject({ status: 1, stderr: expect.stringContaining('already exists') });
+
+  const running = spawnDapple(['optimize', hourLong, 'long.mov'], { cwd });
+  await expect.poll(() => readdirSync(cwd)).toHaveLength(2);
+  expect(await running.stop()).toMatchObject({ status: 1, stderr: expect.stringContaining('Nothing was written') });
+  expect(readdirSync(cwd)).toEqual(['copy.mp4']);
+});
