@@ -3,13 +3,12 @@ import type { Duplex } from 'node:stream';
 import { WebSocketServer, type WebSocket } from 'ws';
 
 import type { NodeMedia } from '../modules/video/node';
-import type { Image } from '../modules/video/node/nodeDecoder';
 import type { Grade } from '../src/colour/colour';
-import { FEED_PATH, frameHeader, type FeedMessage } from '../src/services/previewWire';
+import { FEED_PATH, imageHeader, type FeedMessage, type Image } from '../src/services/previewWire';
 import type { DisplaySetup, ExternalDisplay } from '../src/show/media/service';
 import { DEFAULT_ASPECT } from '../src/show/media/sizes';
 
-const FRAMES_IN_FLIGHT = 2;
+const FRAMES_IN_FLIGHT = 3;
 
 /** Sends frames no faster than the page takes them. The newest wins, so a frozen page costs one waiting frame. */
 function frameSender(socket: WebSocket) {
@@ -18,8 +17,8 @@ function frameSender(socket: WebSocket) {
 
   function flush(): void {
     if (!waiting || inFlight >= FRAMES_IN_FLIGHT) return;
-    socket.send(frameHeader(waiting.image, waiting.aspect), { fin: false });
-    socket.send(waiting.image.pixels);
+    socket.send(imageHeader(waiting.image, waiting.aspect), { fin: false });
+    socket.send(waiting.image.bytes);
     inFlight++;
     waiting = null;
   }
@@ -89,9 +88,9 @@ export function createPictureServer(media: Pick<NodeMedia, 'watch'>) {
       latest.grade = grade;
       for (const feed of feeds) feed.tell({ grade });
     },
-    show(frame) {
-      latest.generated = frame;
-      for (const feed of feeds) feed.send(frame, DEFAULT_ASPECT);
+    show({ width, height, pixels }) {
+      latest.generated = { width, height, isJpeg: false, bytes: pixels };
+      for (const feed of feeds) feed.send(latest.generated, DEFAULT_ASPECT);
     },
   };
 

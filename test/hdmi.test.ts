@@ -62,7 +62,7 @@ async function cellsShown(feed) {
 
 test('the clean feed shows what the lamps get, at the clip’s resolution, and never disturbs them', async () => {
   const { app, wire, openWindow } = await openFeed({ source: { videoUri: clip }, grade: GRADE });
-  await app.press(app.page.getByRole('switch', { name: 'Output' }).last());
+  await app.press('Output');
   await expect.poll(() => wire.frames.length).toBeGreaterThan(0);
   const lamps = wire.levels(1, CHANNELS);
   expect(new Set(lamps).size).toBeGreaterThan(100);

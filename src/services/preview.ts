@@ -1,6 +1,6 @@
 import type { Frame } from '../engine/frameSource';
 import type { Platform } from './platform';
-import { PREVIEW_PATH, readFrame, type FeedMessage } from './previewWire';
+import { PREVIEW_PATH, readImage, type FeedMessage } from './previewWire';
 
 const RECONNECT_MS = 1000;
 /** Going from one screen to the next does not restart the host's decoder. */
@@ -12,11 +12,35 @@ interface PictureListener {
 }
 
 let serial = 0;
+let scratch: OffscreenCanvasRenderingContext2D | null = null;
+
+async function decode({ width, height, isJpeg, bytes }: ReturnType<typeof readImage>): Promise<Frame> {
+  const frame = { width, height, pixels: bytes, serial: ++serial };
+  if (!isJpeg) return frame;
+  // The bytes are code values already, whatever colour profile the clip has passed on.
+  const bitmap = await createImageBitmap(new Blob([bytes]), { colorSpaceConversion: 'none' });
+  if (scratch?.canvas.width !== width || scratch.canvas.height !== height) {
+    scratch = new OffscreenCanvas(width, height).getContext('2d', { alpha: false, willReadFrequently: true });
+  }
+  if (!scratch) throw new Error('The browser has no canvas to spare.');
+  scratch.drawImage(bitmap, 0, 0);
+  bitmap.close();
+  return { ...frame, pixels: new Uint8Array(scratch.getImageData(0, 0, width, height).data.buffer) };
+}
 
 /** Receives the host's pictures, reconnecting as needed, until the returned function is called. */
 export function receivePictures(url: string, { onFrame, onMessage }: PictureListener): () => void {
   let socket: WebSocket;
   let retry: ReturnType<typeof setTimeout> | undefined;
+  let delivered: Promise<void> | undefined;
+
+  /** Images decode side by side, and are handed over in order. */
+  async function deliver(from: WebSocket, image: ReturnType<typeof readImage>): Promise<void> {
+    const [decoded] = await Promise.allSettled([decode(image), delivered]);
+    if (from.readyState !== WebSocket.OPEN) return;
+    from.send('');
+    if (decoded.status === 'fulfilled') onFrame(decoded.value, image.aspect);
+  }
 
   function connect(): void {
     socket = new WebSocket(url);
@@ -24,9 +48,7 @@ export function receivePictures(url: string, { onFrame, onMessage }: PictureList
     socket.onclose = () => (retry = setTimeout(connect, RECONNECT_MS));
     socket.onmessage = ({ data }: MessageEvent<ArrayBuffer | string>) => {
       if (typeof data === 'string') return onMessage?.(JSON.parse(data));
-      socket.send('');
-      const { aspect, ...image } = readFrame(data);
-      onFrame({ ...image, serial: ++serial }, aspect);
+      delivered = deliver(socket, readImage(data));
     };
   }
 

@@ -1,5 +1,5 @@
 // Pictures cross from the host to a page on WebSockets of their own, so they never queue ahead of a command. A binary
-// message is a frame, which the page answers with an empty message once it has had it. Text is a FeedMessage.
+// message is an image, which the page answers with an empty message once it has had it. Text is a FeedMessage.
 import type { Grade } from '../colour/colour';
 import type { DisplaySetup, Size } from '../show/media/service';
 
@@ -8,13 +8,20 @@ export const FEED_PATH = '/feed';
 
 export type FeedMessage = { setup: DisplaySetup } | { grade: Grade };
 
-const HEADER_VALUES = 3;
+export interface Image extends Size {
+  /** Otherwise the bytes are RGBA. */
+  isJpeg: boolean;
+  bytes: Uint8Array;
+}
 
-/** What precedes a frame's RGBA pixels. */
-export const frameHeader = ({ width, height }: Size, aspect: number) => Float64Array.of(width, height, aspect);
+const HEADER_VALUES = 4;
 
-export function readFrame(message: ArrayBuffer) {
+/** What precedes an image's bytes. */
+export const imageHeader = ({ width, height, isJpeg }: Image, aspect: number) =>
+  Float64Array.of(width, height, Number(isJpeg), aspect);
+
+export function readImage(message: ArrayBuffer) {
   const header = new Float64Array(message, 0, HEADER_VALUES);
-  const [width, height, aspect] = header;
-  return { width, height, aspect, pixels: new Uint8Array(message, header.byteLength) };
+  const [width, height, isJpeg, aspect] = header;
+  return { width, height, isJpeg: !!isJpeg, aspect, bytes: new Uint8Array(message, header.byteLength) };
 }

@@ -4,14 +4,24 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { onTestFinished } from 'vitest';
 
 import { createNodeMedia } from '../../modules/video/node';
-import type { Image } from '../../modules/video/node/nodeDecoder';
 import { openFrames } from '../../modules/video/node/openFrames';
+import type { Frame } from '../../src/engine/frameSource';
+import type { Image } from '../../src/services/previewWire';
 import type { DecoderHealth, MediaInput } from '../../src/show/media/service';
-import { frameNumber } from './clips';
+import { ffmpeg, frameNumber } from './clips';
 
-export const pixelAt = ({ width, pixels }: Image, x: number, y: number): number[] => [
+export const pixelAt = ({ width, pixels }: Frame, x: number, y: number): number[] => [
   ...pixels.subarray((y * width + x) * 4, (y * width + x) * 4 + 3),
 ];
+
+/** The RGB of an image's first pixel. */
+export async function cornerOf({ isJpeg, bytes }: Image): Promise<Uint8Array> {
+  const filters = 'crop=2:2:0:0,scale=flags=accurate_rnd,format=rgb24';
+  return (isJpeg ? await ffmpeg(['-i', 'pipe:0', '-vf', filters, '-f', 'rawvideo', 'pipe:1'], bytes) : bytes).subarray(
+    0,
+    3,
+  );
+}
 
 /** The largest difference between two lists of values. */
 export const distance = (a: ArrayLike<number>, b: ArrayLike<number>): number =>

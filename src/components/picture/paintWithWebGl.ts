@@ -39,15 +39,23 @@ function linkProgram(gl: WebGL2RenderingContext): WebGLProgram | null {
   return program;
 }
 
-/** Null where the browser has no graphics card to draw with. */
+let onGraphicsCard: boolean | undefined;
+
+/** WebGL that a browser emulates is slower than a plain canvas. */
+export function hasFastWebGl(): boolean {
+  if (onGraphicsCard === undefined) {
+    const gl = document.createElement('canvas').getContext('webgl2', { failIfMajorPerformanceCaveat: true });
+    const renderer = gl?.getParameter(
+      gl.getExtension('WEBGL_debug_renderer_info')?.UNMASKED_RENDERER_WEBGL ?? gl.RENDERER,
+    );
+    onGraphicsCard = !!gl && !/swiftshader|llvmpipe|basic render/i.test(renderer);
+  }
+  return onGraphicsCard;
+}
+
+/** Null where the browser refuses WebGL. */
 export function paintWithWebGl(canvas: HTMLCanvasElement) {
-  const options: WebGLContextAttributes = {
-    alpha: false,
-    antialias: false,
-    depth: false,
-    failIfMajorPerformanceCaveat: true,
-  };
-  const gl = canvas.getContext('webgl2', options);
+  const gl = canvas.getContext('webgl2', { alpha: false, antialias: false, depth: false });
   const program = gl && linkProgram(gl);
   if (!program) return null;
 

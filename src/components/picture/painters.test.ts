@@ -41,10 +41,7 @@ const inChromium = (painter) => (look) =>
     ({ painter, frame, look }) => {
       const { width, height } = frame;
       const canvas = new OffscreenCanvas(width, height);
-      // Software WebGL stands in for a graphics card.
-      const getContext = (kind, options) =>
-        canvas.getContext(kind, { ...options, failIfMajorPerformanceCaveat: false });
-      window.painters[painter]({ getContext }).paint(frame, look);
+      window.painters[painter](canvas).paint(frame, look);
       const copy = new OffscreenCanvas(width, height).getContext('2d');
       copy.drawImage(canvas, 0, 0);
       return [...copy.getImageData(0, 0, width, height).data];

@@ -3,7 +3,7 @@ import type { Frame } from '../../engine/frameSource';
 import { FILL } from './fill';
 import { lookOf, type Look } from './look';
 import { paintWithCanvas } from './paintWithCanvas';
-import { paintWithWebGl } from './paintWithWebGl';
+import { hasFastWebGl, paintWithWebGl } from './paintWithWebGl';
 
 /** Fills `parent` with a canvas at the frames' own resolution, which shows the latest frame under the latest grade. */
 export function mountPictureCanvas(parent: HTMLElement) {
@@ -21,7 +21,7 @@ export function mountPictureCanvas(parent: HTMLElement) {
       schedule();
     });
     parent.replaceChildren(canvas);
-    return { canvas, ...(paintWithWebGl(canvas) ?? paintWithCanvas(canvas)) };
+    return { canvas, ...((hasFastWebGl() && paintWithWebGl(canvas)) || paintWithCanvas(canvas)) };
   }
 
   function paint(): void {
