@@ -30,7 +30,7 @@ export function formatWhite(white: White | null): string {
 }
 
 export const formatHsi = ({ hue, saturation, intensity }: HsiColour): string =>
-  `${round(hue)}° ${round(100 * saturation)} ${round(100 * intensity)}`;
+  `${round(hue)} ${round(100 * saturation)} ${round(100 * intensity)}`;
 
 export const formatXy = (xy: Xy | null): string => xy?.map((part) => part.toFixed(4)).join(' ') ?? DASH;
 

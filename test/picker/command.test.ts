@@ -15,7 +15,7 @@ test('prints the picker’s readouts', async () => {
     'Tint    −12.5 (Duv −0.0025 ≈ ⅛ minus green)',
     'RGB     255 215 182',
     'Hex     #FFD7B6',
-    'HSI     27° 29 100',
+    'HSI     27 29 100',
     'CIE xy  0.3668 0.3627',
     'Gamut   Inside Rec.709.',
     '',

@@ -83,7 +83,7 @@ test('every control has a value and works from the keyboard', async () => {
   await presses('Hue', 'Shift+ArrowLeft', '349°');
   await app.setNumber('Saturation', 0);
   await presses('Saturation', 'Shift+ArrowRight', '10%');
-  await app.expectReadout('HSI 349° 10 100');
+  await app.expectReadout('HSI 349 10 100');
   expect(await app.axe()).toEqual([]);
 });
 

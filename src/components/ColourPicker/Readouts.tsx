@@ -68,7 +68,7 @@ function Headline({ readout }: { readout: Readout }) {
       <Touch onPress={typeTint} className="pb-4">
         <Text variant="readout" tone={tone} className="tracking-tight">
           <Text variant="caption" tone="muted">
-            {'Tint '}
+            {'Tint  '}
           </Text>
           {white ? formatTint(white.duv) : DASH}
         </Text>
@@ -105,9 +105,9 @@ export function Readouts({ onType }: { onType(): void }) {
       </View>
       <Touch accessibilityHint="Type a colour" onPress={onType} className="flex-row items-center">
         <Figure name="RGB" value={rgb.join(' ')} share={86} />
-        <Figure name="Hex" value={formatHex(rgb)} share={70} />
-        <Figure name="HSI" value={formatHsi(hsiOf(colour))} share={84} />
-        <Figure name="CIE xy" value={formatXy(xy)} share={92} />
+        <Figure name="Hex" value={formatHex(rgb)} share={69} />
+        <Figure name="HSI" value={formatHsi(hsiOf(colour))} share={86} />
+        <Figure name="CIE xy" value={formatXy(xy)} share={91} />
       </Touch>
     </View>
   );

@@ -43,7 +43,7 @@ export function Tabs({ reach, children }: PropsWithChildren<{ reach: Reach }>) {
               aria-selected={id === open}
               onPress={() => setOpen(id)}
               className={clsx(
-                'flex-auto items-center justify-center border-b-3 pt-1',
+                'shrink grow items-center justify-center border-b-3 pt-1',
                 id === open ? 'border-accent' : 'border-transparent',
               )}
             >

@@ -17,7 +17,7 @@ export function Tool({ icon, label, lit, ...props }: Props) {
   return (
     <Touch
       aria-label={label}
-      className={clsx('max-w-20 flex-auto items-center justify-center rounded-field', lit && 'bg-warning')}
+      className={clsx('max-w-20 shrink grow items-center justify-center rounded-field', lit && 'bg-warning')}
       {...props}
     >
       <Icon name={icon} tone={tone} />
