@@ -19,7 +19,7 @@ export const ETHERNET = adapter('eth0', '10.0.0.5', '10.255.255.255');
 
 export const CID = '01234567-89ab-4def-8123-456789abcdef';
 
-type FakeSocket = Binding & { groups: string[]; listener: DatagramListener };
+type FakeSocket = Binding & { groups: string[]; listener: DatagramListener; sendBuffer?: number };
 type Sent = Partial<DecodedLevels> & { to: string; port: number; bytes: Buffer; from: FakeSocket };
 type Change = Partial<Omit<TransportSettings, 'output'>> & { output?: Partial<OutputConfig> };
 
@@ -41,6 +41,7 @@ export function fakeNetwork(first: Change = {}, { sharesGroups = true } = {}) {
           return result;
         },
         join: (group) => from.groups.length < net.groupLimit && from.groups.push(group) > 0,
+        setSendBuffer: (bytes) => (from.sendBuffer = bytes),
         close: () => net.sockets.splice(net.sockets.indexOf(from), 1),
       };
     },
