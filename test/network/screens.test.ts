@@ -89,7 +89,7 @@ test('Input Control shows the console’s channels, and gives control back', asy
 test('Test sets, chases, blacks out and releases channels, also where there is no fixture', async () => {
   await open('Test');
   await chipShows(2, 'G', 100);
-  await app.control('Channel 2, Lamp, Green 2 G 100').waitFor();
+  await app.control('Channel 2, Lamp, Green 100').waitFor();
   await switchOutput();
 
   await app.press(chip(3));

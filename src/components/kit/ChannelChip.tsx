@@ -29,9 +29,10 @@ export function ChannelChip({ type, caption, value, children, name, selected, on
   const chip = type ? CHIPS[type] : UNPATCHED;
   const spoken = [name ?? chip.name, value].filter((part) => part !== undefined).join(', ');
   const level = children ?? value;
+  // A label would hide a live level from screen readers, and a button's would have to repeat its short text.
+  const readsText = !!children || !!onPress;
   const props = {
-    // A label would hide a live level from screen readers, so such a chip is read from its text.
-    'aria-label': children ? undefined : spoken,
+    'aria-label': readsText ? undefined : spoken,
     className: clsx(
       'min-h-target min-w-target items-center justify-center rounded-field bg-card px-1',
       selected ? 'border-3 border-plain' : 'border-2 border-edge',
@@ -40,23 +41,23 @@ export function ChannelChip({ type, caption, value, children, name, selected, on
     style: type && { backgroundColor: CHIPS[type].fill },
     children: (
       <>
-        {!!children && (
+        {readsText && (
           <Text className="absolute h-px w-px overflow-hidden opacity-0" numberOfLines={1}>
             {spoken}
           </Text>
         )}
         {caption !== undefined && (
-          <Text variant="caption" tone={chip.tone}>
+          <Text aria-hidden variant="caption" tone={chip.tone}>
             {caption}
           </Text>
         )}
         {type && (
-          <Text variant="tag" tone={chip.tone}>
+          <Text aria-hidden variant="tag" tone={chip.tone}>
             {CHIPS[type].label}
           </Text>
         )}
         {level !== undefined && (
-          <Text variant="caption" tone={chip.tone}>
+          <Text aria-hidden={!children} variant="caption" tone={chip.tone}>
             {level}
           </Text>
         )}

@@ -15,3 +15,8 @@ test.each(['', 'node.local', '10.0.0.256', '10.0.0.2 10.0.0'])('refuses "%s"', (
 test('says when nothing is new', () => {
   expect(addTargets(['10.0.0.1'], '010.0.0.1')).toEqual({ error: 'This is already a target.' });
 });
+
+test('refuses a 33rd target', () => {
+  const full = Array.from({ length: 32 }, (_, host) => `10.0.1.${host}`);
+  expect(addTargets(full, '10.0.0.1')).toEqual({ error: 'Targets can list at most 32 addresses.' });
+});
