@@ -4,6 +4,7 @@ import { pointIn } from '../support/app';
 import { tempFolder } from '../support/cli';
 import { paintedClip } from '../support/clips';
 import { controlLevels, startConsole } from '../support/console';
+import { goTo } from '../support/rig';
 import { KEY, openShow, TUNGSTEN, TUNGSTEN_KEY, white } from './open';
 
 const DAYLIGHT = [255, 238, 228];
@@ -108,8 +109,7 @@ test('one colour goes to twelve fixtures, and an unticked one gets its own back'
 
 test('the Solid generator uses the same picker', async () => {
   const app = await openShow({ fixtures: [KEY], source: { generatorType: 'solid', params: { colour: white(3200) } } });
-  await app.press(/menu/i);
-  await app.press(/^Source/);
+  await goTo(app, 'Source');
   await app.press(/^Colour: 3200 K/);
   await app.press('5600 K');
   await app.expectWire(DAYLIGHT);

@@ -1,7 +1,7 @@
-import { expect, onTestFinished } from 'vitest';
+import { expect } from 'vitest';
 
-import { openApp, pointIn } from '../support/app';
-import { startReceiver } from '../support/receiver';
+import { pointIn } from '../support/app';
+import { openRig } from '../support/rig';
 
 export const white = (kelvin, duv = 0, intensity = 1) => ({ model: 'cct', kelvin, duv, intensity });
 
@@ -11,12 +11,7 @@ export const TUNGSTEN_KEY = { ...KEY, colour: { use: 'fixed', value: white(3200)
 
 /** Opens a project's Stage with Output on, sending to a receiver. */
 export async function openShow(project, options = {}) {
-  const receiver = await startReceiver();
-  const app = await openApp({ project: { ...project, output: { targets: [receiver.target] } }, ...options });
-  onTestFinished(async () => {
-    await app.close();
-    receiver.close();
-  });
+  const { app, wire: receiver } = await openRig(project, options);
   const switchOutput = () => app.press(app.page.getByRole('switch', { name: /^Output/ }).last());
   await switchOutput();
 

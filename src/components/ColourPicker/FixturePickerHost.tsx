@@ -14,6 +14,8 @@ const useOpened = create<{ fixture?: Fixture }>(() => ({}));
 export const openFixturePicker = (id: string): void =>
   useOpened.setState({ fixture: findFixture(currentProject(), id) });
 
+export const useIsPickingAnother = (id: string): boolean => useOpened(({ fixture }) => !!fixture && fixture.id !== id);
+
 const close = () => useOpened.setState({ fixture: undefined });
 
 /** Shows the picker for a screen's swatches. It stands apart from them, since a list drops rows and a tablet turns. */

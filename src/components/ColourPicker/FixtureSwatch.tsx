@@ -4,7 +4,7 @@ import { bytesOf } from '../../colour/convert';
 import { shortfallOf } from '../../colour/reach';
 import { usePatch } from '../../stores/patch';
 import { useFixtureField } from '../fixture/editFixture';
-import { openFixturePicker } from './FixturePickerHost';
+import { openFixturePicker, useIsPickingAnother } from './FixturePickerHost';
 import { reachOf } from './reachOf';
 import { SwatchTile } from './SwatchTile';
 import { useLiveColour } from './useLiveColour';
@@ -27,7 +27,8 @@ interface Props {
 /** A fixture's live colour. One tap opens its picker in the screen's FixturePickerHost. */
 export function FixtureSwatch({ fixtureId, className }: Props) {
   const name = useFixtureField(fixtureId, 'name');
-  const live = useLiveColour(fixtureId);
+  // The picker covers the other swatches, and its drag has better use for their time.
+  const live = useLiveColour(fixtureId, useIsPickingAnother(fixtureId));
   const picked = useFixtureField(fixtureId, 'colour');
   const primaries = useFixtureField(fixtureId, 'primaries');
   const mode = usePatch(({ byId }) => byId.get(fixtureId)?.mode);

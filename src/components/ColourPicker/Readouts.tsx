@@ -1,9 +1,10 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 
 import { hsiOf } from '../../colour/adjust';
+import type { Colour } from '../../colour/colour';
+import { bytesOf } from '../../colour/convert';
 import { DASH, explainWhite, formatHex, formatHsi, formatKelvin, formatTint, formatXy } from '../../colour/format';
-import { readoutOf, type Readout } from '../../colour/readout';
+import { readoutOf } from '../../colour/readout';
 import { KeypadScope, useKeypad } from '../keypad/KeypadScope';
 import { Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
@@ -25,34 +26,29 @@ function Patch({ name, colour, isSet }: Pick<Draft, 'colour' | 'isSet'> & { name
   );
 }
 
-const OldColour = memo(function OldColour() {
-  const { opened, compare } = usePick();
-  return (
-    <Touch
-      aria-label={`Old colour${opened.isSet ? '' : ', none'}: hold to compare`}
-      onPressIn={() => compare(true)}
-      onPressOut={() => compare(false)}
-    >
-      <Patch name="Old" {...opened} />
-    </Touch>
-  );
-});
+function NewColour() {
+  return <Patch name="New" colour={useDraftColour()} isSet={useDraft(({ isSet }) => isSet)} />;
+}
 
-const Figure = memo(function Figure({ name, value, share }: { name: string; value: string; share: number }) {
+/** `share` is the width that the longest value needs. */
+const FIGURES: { name: string; share: number; write(colour: Colour): string }[] = [
+  { name: 'RGB', share: 86, write: (colour) => bytesOf(colour).join(' ') },
+  { name: 'Hex', share: 69, write: (colour) => formatHex(bytesOf(colour)) },
+  { name: 'HSI', share: 86, write: (colour) => formatHsi(hsiOf(colour)) },
+  { name: 'CIE xy', share: 91, write: (colour) => formatXy(readoutOf(colour).xy) },
+];
+
+function Figure({ write }: { write(colour: Colour): string }) {
   return (
-    <View style={{ flex: share }}>
-      <Text variant="caption" tone="muted">
-        {name}
-      </Text>
-      <Text variant="tag" className="tracking-tight">
-        {value}
-      </Text>
-    </View>
+    <Text variant="tag" className="tracking-tight">
+      {useDraft(({ colour }) => write(colour))}
+    </Text>
   );
-});
+}
 
 /** Kelvin and tint, which open the keypad: on a small phone their sliders lie below the fold. */
-function Headline({ readout }: { readout: Readout }) {
+function Headline() {
+  const readout = readoutOf(useDraftColour());
   const { white } = readout;
   const kelvin = white ? formatKelvin(white.kelvin) : `${DASH} K`;
   const tone = useDraft(({ isSet }) => (isSet ? 'plain' : 'muted'));
@@ -86,28 +82,35 @@ function Headline({ readout }: { readout: Readout }) {
 }
 
 export function Readouts({ onType }: { onType(): void }) {
-  const colour = useDraftColour();
-  const isSet = useDraft((draft) => draft.isSet);
-  const readout = readoutOf(colour);
-  const { rgb, xy } = readout;
+  const { opened, compare } = usePick();
   return (
     <View role="group" aria-label="Readouts">
       <View className="flex-row items-center gap-2">
         <View className="flex-row gap-px overflow-hidden rounded-field border-2 border-edge bg-edge">
-          <OldColour />
+          <Touch
+            aria-label={`Old colour${opened.isSet ? '' : ', none'}: hold to compare`}
+            onPressIn={() => compare(true)}
+            onPressOut={() => compare(false)}
+          >
+            <Patch name="Old" {...opened} />
+          </Touch>
           <View>
-            <Patch name="New" colour={colour} isSet={isSet} />
+            <NewColour />
           </View>
         </View>
         <KeypadScope>
-          <Headline readout={readout} />
+          <Headline />
         </KeypadScope>
       </View>
       <Touch accessibilityHint="Type a colour" onPress={onType} className="flex-row items-center">
-        <Figure name="RGB" value={rgb.join(' ')} share={86} />
-        <Figure name="Hex" value={formatHex(rgb)} share={69} />
-        <Figure name="HSI" value={formatHsi(hsiOf(colour))} share={86} />
-        <Figure name="CIE xy" value={formatXy(xy)} share={91} />
+        {FIGURES.map(({ name, share, write }) => (
+          <View key={name} style={{ flex: share }}>
+            <Text variant="caption" tone="muted">
+              {name}
+            </Text>
+            <Figure write={write} />
+          </View>
+        ))}
       </Touch>
     </View>
   );

@@ -17,10 +17,11 @@ const meanOf = (rgba: Uint8Array): Triple =>
   });
 
 /** The mean of what a fixture's cells show, as Rec.709 bytes. */
-export function useLiveColour(fixtureId: string): Triple {
+export function useLiveColour(fixtureId: string, paused: boolean): Triple {
   const [rgb, setRgb] = useState<Triple>([0, 0, 0]);
   useFocusEffect(
     useCallback(() => {
+      if (paused) return;
       let cellsOf: CellsOf;
       let timer: ReturnType<typeof setTimeout> | undefined;
 
@@ -41,7 +42,7 @@ export function useLiveColour(fixtureId: string): Triple {
         stop();
         clearTimeout(timer);
       };
-    }, [fixtureId]),
+    }, [fixtureId, paused]),
   );
   return rgb;
 }
