@@ -59,13 +59,14 @@ export async function generatedClip(path: string, source: string, encode = H264)
   return path;
 }
 
-/** Ten seconds of `source`, stored 360 times over. */
-export async function hourLongClip(folder: string, source = 'smptebars=s=640x360'): Promise<string> {
-  const path = join(folder, 'hour.mp4');
-  const piece = await generatedClip(join(folder, 'piece.mp4'), `${source}:d=10`);
-  await ffmpeg(['-stream_loop', '359', '-i', piece, '-c', 'copy', path]);
+/** A generated clip, stored several times over without being encoded again. */
+export async function repeatedClip(path: string, source: string, times: number, encode = H264): Promise<string> {
+  const piece = await generatedClip(`${path}.piece.mov`, source, encode);
+  await ffmpeg(['-stream_loop', `${Math.round(times) - 1}`, '-i', piece, '-c', 'copy', path]);
   return path;
 }
+
+export const hourLongClip = (folder: string) => repeatedClip(join(folder, 'hour.mp4'), 'smptebars=s=640x360:d=10', 360);
 
 const DIGITS = 16;
 const DARKEST = 40;

@@ -76,6 +76,12 @@ test('an unplayable clip, an unused preparation and a change of Loop leave the s
   expect(seen.state.media).toMatchObject({ phase: 'ready', name: 'a' });
 });
 
+test('choosing the playing clip again reads its file afresh', async () => {
+  const { runner, seen } = await playing(withClip('a'));
+  await Promise.all([runner.requests.prepareSource(withClip('a').source), wait()]);
+  expect(seen.log).toEqual(['open a', 'play a', 'close a']);
+});
+
 test('a missing clip is asked for, and plays by itself when its drive returns', async () => {
   const { runner, seen } = start();
   seen.absent.add('a');

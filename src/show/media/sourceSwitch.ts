@@ -103,9 +103,8 @@ export function createSourceSwitch<Media>(ports: SwitchPorts<Media>, report: (st
     },
     async prepare(source: Source): Promise<void> {
       const key = mediaKey(source);
-      if (!key) return;
-      // No edit follows when the project's own source is chosen again, as after a permission is granted.
-      if (key === wanted.key) return wanted.waiting && switchTo(source);
+      const isOpenDevice = key === wanted.key && !wanted.waiting && source.kind !== 'video';
+      if (!key || isOpenDevice) return;
       void dropPrepared();
       const own = { key, opening: open(source) };
       prepared = own;
@@ -115,7 +114,10 @@ export function createSourceSwitch<Media>(ports: SwitchPorts<Media>, report: (st
         if (prepared === own) prepared = null;
         throw error;
       }
-      if (prepared === own) expiry = setTimeout(dropPrepared, PREPARED_MS);
+      if (prepared !== own) return;
+      // Choosing the project's own source again, as after exporting the clip anew, is no change for `follow` to see.
+      if (key === wanted.key) await switchTo(source);
+      else expiry = setTimeout(dropPrepared, PREPARED_MS);
     },
     /** For after the engine has closed. */
     async close(): Promise<void> {
