@@ -37,10 +37,10 @@ import { ChannelStrip } from './ChannelStrip';
 import { Palette } from './Palette';
 import { useLeaving } from './useLeaving';
 
-function startingPoint({ profileId: id = newProfileId(), lampType }: Routes['ProfileBuilder'] = {}) {
+function startingPoint({ profileId: id = newProfileId(), lampType, modeName = '' }: Routes['ProfileBuilder'] = {}) {
   const saved = useShow.getState().customProfiles.find((profile) => profile.id === id);
   const source = saved?.source ?? (lampType === undefined ? 'custom' : 'csv');
-  const first = saved ? draftFrom(saved, saved.modes[0]) : { ...EMPTY_DRAFT, name: lampType ?? '' };
+  const first = saved ? draftFrom(saved, saved.modes[0]) : { ...EMPTY_DRAFT, name: lampType ?? '', modeName };
   return { identity: { id, source }, isSaved: Boolean(saved), first };
 }
 

@@ -1,0 +1,58 @@
+import { readFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, it } from 'vitest';
+
+import { putFile, runDapple, tempFolder } from './support/cli';
+
+const SHEET = 'Name;Universe;Address;Profile;Mode\nKey\x1b[2J;1;1;SkyPanel S60-C;P01\nFill;1;600;RGB;\n';
+const fileOf = (name, content) => putFile(join(tempFolder(), name), content);
+
+describe('dapple fixtures', () => {
+  it('lists the whole library, or the lamps that match', async () => {
+    const all = JSON.parse((await runDapple(['fixtures', '--json'])).stdout);
+    expect(all.filter(({ id }) => id.startsWith('ofl:')).flatMap(({ modes }) => modes)).toHaveLength(2798);
+
+    const [lamp] = JSON.parse((await runDapple(['fixtures', 'skypanel', 's60-c', '--json'])).stdout);
+    expect(lamp).toMatchObject({ id: 'ofl:arri/skypanel-s60c', manufacturer: 'ARRI' });
+    expect(lamp.modes[0]).toEqual({ name: 'P01: CCT & RGBW 8bit', channelCount: 12, cellCount: 1 });
+    expect((await runDapple(['fixtures', 'vortex'])).stdout).toContain('not yet checked against a lamp');
+  });
+});
+
+describe('dapple import', () => {
+  it('previews every row, and prints the sheet’s text only as text', async () => {
+    const sheet = fileOf('patch.csv', SHEET);
+    const { status, stdout } = await runDapple(['import', sheet, '--json']);
+    expect(status).toBe(0);
+    expect(JSON.parse(stdout).rows[1]).toEqual({
+      line: 3,
+      name: 'Fill',
+      universe: 1,
+      address: 600,
+      profileId: 'bundled:generic/rgb',
+      modeName: '8-bit',
+      errors: [{ field: 'address', message: 'Address 600 is outside 1–512.' }],
+    });
+    expect((await runDapple(['import', sheet])).stdout).toContain('Line 2: Key [2J · 1/1 · ARRI');
+  });
+
+  it('adds the valid rows to a project, with only the modes that they use', async () => {
+    const project = fileOf('show.dapple', { fixtures: [{ name: 'Old', profileId: 'bundled:generic/dimmer' }] });
+    expect((await runDapple(['import', fileOf('patch.csv', SHEET), '--into', project])).status).toBe(0);
+    const { fixtures, profiles } = JSON.parse(readFileSync(project, 'utf8'));
+    expect(fixtures).toMatchObject([{ name: 'Old' }, { profileId: 'ofl:arri/skypanel-s60c' }]);
+    expect(profiles[1].modes).toHaveLength(1);
+  });
+
+  it.each([
+    ['Dear crew\nThe call is at six.', 'not a patch sheet'],
+    ['Channel,Type\n1,Dimmer', 'No column'],
+    [`Address,Type\n${'1,Pixel strip\n'.repeat(9)}`, 'at most 2,560 cells'],
+  ])('leaves the project alone when it cannot import: %#', async (text, message) => {
+    const project = fileOf('show.dapple', '{"formatVersion": 1}');
+    const { status, stdout, stderr } = await runDapple(['import', fileOf('patch.csv', text), '--into', project]);
+    expect([status, stdout]).toEqual([1, '']);
+    expect(stderr.trim().split('\n')).toEqual([expect.stringContaining(message)]);
+    expect(readFileSync(project, 'utf8')).toBe('{"formatVersion": 1}');
+  });
+});

@@ -1,0 +1,162 @@
+import { join } from 'node:path';
+import { describe, expect, it } from 'vitest';
+
+import { putFile, tempFolder } from './support/cli';
+import { goTo, openRig } from './support/rig';
+
+const ORANGE = { generatorType: 'solid', params: { colour: { model: 'rgb', r: 200, g: 100, b: 50 } } };
+
+const type = (app, name, text) => app.page.getByRole('textbox', { name, exact: true }).last().fill(text);
+const savedFixtures = (app) => expect.poll(() => app.saved().fixtures);
+const switchOutputOn = (app) => app.press(app.page.getByRole('switch', { name: /^Output/ }).last());
+
+async function chooseSheet(app, rows) {
+  await app.press('Choose file');
+  await type(app, 'Path', putFile(join(tempFolder(), 'patch.csv'), rows.join('\n')));
+  await app.page.keyboard.press('Enter');
+}
+
+describe('the fixture library', () => {
+  it('adds real lamps that light at once, and changes a fixture’s mode', async () => {
+    const { app, wire } = await openRig({ source: ORANGE }, { size: 'small' });
+    await goTo(app, 'Add fixture');
+    await app.press('Category: All categories');
+    await app.press('Hazer');
+    await type(app, 'Search lamps', 'sky s60');
+    await app.press('Show all lamps');
+    await app.press('Manufacturer: All makers');
+    await app.press('ARRI');
+    await type(app, 'Search lamps', 's60');
+    expect(await app.axe()).toEqual([]);
+
+    await app.press(/^Skypanel S60C/);
+    await app.press(/^P04: RGBW 8bit 9 channels, 1 pixel/);
+    await app.page.getByRole('img', { name: /^Channel 6.*Fan Control/ }).waitFor({ state: 'attached' });
+    expect(await app.axe()).toEqual([]);
+    await app.press('Add');
+    await switchOutputOn(app);
+    await expect.poll(() => wire.levels(1, 6)).toEqual([255, 200, 100, 50, 50, 0]);
+
+    await app.press('Edit');
+    await app.press(/P04: RGBW 8bit/);
+    await app.press(/^P01/);
+    await app.press('Use this mode');
+    await expect.poll(() => wire.levels(1, 8)).toEqual([255, 0, 133, 255, 200, 100, 50, 50]);
+    expect(app.errors).toEqual([]);
+  });
+
+  it('adds several grids at once, and stays open when they pass the cell cap', async () => {
+    const { app } = await openRig({}, { size: 'tablet', theme: 'light' });
+    await goTo(app, 'Add fixture');
+    await app.press(/^RGB Generic/);
+    await app.setNumber('Columns', 40);
+    await app.setNumber('Rows', 30);
+    await app.setNumber('Quantity', 3);
+    await app.press('Add');
+    await app.text('at most 2,560 cells').waitFor();
+    await app.setNumber('Rows', 2);
+    expect(await app.axe()).toEqual([]);
+    await app.press('Add');
+    await savedFixtures(app).toMatchObject(
+      [1, 241, 481].map((startAddress) => ({ startAddress, pixelCols: 40, pixelRows: 2 })),
+    );
+  });
+});
+
+describe('the profile builder', () => {
+  it('saves only a whole profile, and a project keeps its copy through edits and deletion', async () => {
+    const { app, wire } = await openRig({ source: ORANGE }, { size: 'tablet' });
+    await goTo(app, 'Add fixture');
+    await app.press('New profile');
+    await type(app, 'Name', 'Wand');
+    await app.press('Save');
+    await app.text('Add at least one channel.').waitFor();
+    for (const chip of ['Dimmer Fine', 'Red', 'Green', 'Blue', 'Fan']) await app.press(new RegExp(`^Add ${chip}`));
+    await app.press('Save');
+    await app.text('Dimmer Fine has no coarse channel.').waitFor();
+    await app.press('Back');
+    await app.press('Keep editing');
+
+    await app.press(/^Channel 1\b/);
+    await app.press('Remove');
+    await app.press(/^Channel 2\b/);
+    await app.press('Move earlier');
+    await app.press('Done');
+    await app.press(/^Channel 4\b/);
+    await app.setNumber('Default value', 40);
+    await app.press('Done');
+    await app.setNumber('Cells', 2);
+    await app.text('Footprint: 7 channels').waitFor();
+    expect(await app.axe()).toEqual([]);
+    await app.press('Save');
+    await app.press(/^Wand My profile/);
+    await app.press('Add');
+    await savedFixtures(app).toHaveLength(1);
+
+    await app.restart();
+    await goTo(app, 'Add fixture');
+    await app.press(/^Wand My profile/);
+    await app.press('Edit profile');
+    await app.setNumber('Cells', 5);
+    await app.press('Save');
+    await app.press(/^Wand My profile/);
+    await app.text('16 channels, 5 pixels').waitFor();
+    await app.press('Edit profile');
+    await app.press('Delete profile');
+    await app.press('Delete');
+    await type(app, 'Search lamps', 'wand');
+    await app.text('No lamp matches').waitFor();
+
+    await switchOutputOn(app);
+    await expect.poll(() => wire.levels(1, 8)).toEqual([100, 200, 50, 100, 200, 50, 40, 0]);
+    expect(app.errors).toEqual([]);
+  });
+});
+
+describe('CSV import', () => {
+  it('takes corrected columns, picked and built lamps and ticks, as one undo step with Send off', async () => {
+    const { app } = await openRig({ source: ORANGE });
+    await switchOutputOn(app);
+    await goTo(app, 'Add fixture');
+    await app.press('Import CSV');
+    await chooseSheet(app, ['Dear crew', 'The call is at six.']);
+    await app.text('This file is not a patch sheet').waitFor();
+
+    await chooseSheet(app, [
+      'Name,Slot,Type',
+      'Key,1,Dimmer',
+      'Left,11,Firefly',
+      'Right,21,Firefly',
+      'Neon,31,Glowworm',
+    ]);
+    await app.press('Address: No column');
+    await app.press(/^Slot/);
+    expect(await app.axe()).toEqual([]);
+    await app.press('Preview');
+    await app.text('1 row ready, 3 rows with errors').waitFor();
+    expect(await app.axe()).toEqual([]);
+
+    await app.press('Choose lamp');
+    await app.press('Build a profile');
+    await app.press('Start from a library mode');
+    await app.press(/^GRB Generic/);
+    await app.press('Use this mode');
+    await app.press('Save');
+    await app.text('2 rows ready').waitFor();
+    await app.press('Choose lamp');
+    await app.press(/^RGBW Generic/);
+    await app.press('Use this mode');
+    await app.press(/^Key/);
+    await app.press('Import 3 rows');
+
+    await savedFixtures(app).toMatchObject([
+      { name: 'Left', startAddress: 11, profileId: 'bundled:generic/rgbw', send: false },
+      { name: 'Right', startAddress: 21, profileId: 'bundled:generic/rgbw', send: false },
+      { name: 'Neon', startAddress: 31, send: false },
+    ]);
+    expect(app.saved().profiles[1]).toMatchObject({ source: 'csv', name: 'Glowworm' });
+    await app.press('Undo');
+    await savedFixtures(app).toEqual([]);
+    expect(app.errors).toEqual([]);
+  });
+});
