@@ -27,12 +27,12 @@ describe('the fixture library', () => {
     await app.press('Manufacturer: All makers');
     await app.press('ARRI');
     await type(app, 'Search lamps', 's60');
-    expect(await app.axe()).toEqual([]);
+    await expect.poll(app.axe).toEqual([]);
 
     await app.press(/^Skypanel S60C/);
     await app.press(/^P04: RGBW 8bit 9 channels, 1 pixel/);
     await app.page.getByRole('img', { name: /^Channel 6.*Fan Control/ }).waitFor({ state: 'attached' });
-    expect(await app.axe()).toEqual([]);
+    await expect.poll(app.axe).toEqual([]);
     await app.press('Add');
     await switchOutputOn(app);
     await expect.poll(() => wire.levels(1, 6)).toEqual([255, 200, 100, 50, 50, 0]);
@@ -55,7 +55,7 @@ describe('the fixture library', () => {
     await app.press('Add');
     await app.text('at most 2,560 cells').waitFor();
     await app.setNumber('Rows', 2);
-    expect(await app.axe()).toEqual([]);
+    await expect.poll(app.axe).toEqual([]);
     await app.press('Add');
     await savedFixtures(app).toMatchObject(
       [1, 241, 481].map((startAddress) => ({ startAddress, pixelCols: 40, pixelRows: 2 })),
@@ -87,7 +87,7 @@ describe('the profile builder', () => {
     await app.press('Done');
     await app.setNumber('Cells', 2);
     await app.text('Footprint: 7 channels').waitFor();
-    expect(await app.axe()).toEqual([]);
+    await expect.poll(app.axe).toEqual([]);
     await app.press('Save');
     await app.press(/^Wand My profile/);
     await app.press('Add');
@@ -131,10 +131,10 @@ describe('CSV import', () => {
     ]);
     await app.press('Address: No column');
     await app.press(/^Slot/);
-    expect(await app.axe()).toEqual([]);
+    await expect.poll(app.axe).toEqual([]);
     await app.press('Preview');
     await app.text('1 row ready, 3 rows with errors').waitFor();
-    expect(await app.axe()).toEqual([]);
+    await expect.poll(app.axe).toEqual([]);
 
     await app.press('Choose lamp');
     await app.press('Build a profile');

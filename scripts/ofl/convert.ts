@@ -54,7 +54,7 @@ function convertMode(mode: OflMode, lamp: Lamp): Mode {
   const keys = channelKeys(mode, lamp.fixture.matrix);
   const plain = { wheels: lamp.fixture.wheels, mixesColour: lamp.purposes.has('red') };
   const needsColour = partsOf(slotsOf(keys, lamp.meanings, plain)).every(
-    ({ purpose }) => !purpose || purpose === 'dimmer',
+    ({ purpose }) => !purpose || purpose === 'dimmer' || purpose === 'crossfade',
   );
   const setting = { ...plain, needsColour };
   const slots = slotsOf(keys, lamp.meanings, setting);

@@ -66,7 +66,7 @@ const whitePreset: Rule = (control, { needsColour, mixesColour }) => {
 };
 
 const whiteCoordinate: Rule = (control, { needsColour }) => {
-  const axis = /^(?:cie |colou?rspace )?([xy])(?: position)?$/i.exec(control.plainName)?.[1].toLowerCase();
+  const axis = /^(?:cie |colou?rspace )?([xy])(?:\d| position)?$/i.exec(control.plainName)?.[1].toLowerCase();
   if (!needsColour || (axis !== 'x' && axis !== 'y')) return undefined;
   return nearestValue(coordinateBands(control), VIDEO_WHITE[axis]);
 };

@@ -10,20 +10,18 @@ import { Text } from '../../components/kit/Text';
 import type { Routes } from '../../components/shell/routes';
 import { Screen } from '../../components/shell/Screen';
 import { fullName } from '../../fixtures/catalogue';
+import { libraryIdOf } from '../../model/edits';
 import { useProject } from '../../stores/project';
 import { useIsTablet } from '../../theme/useTheme';
 import { AddLamp } from './AddLamp';
 import { LampList } from './LampList';
 import { useCatalogue } from './useCatalogue';
 
-/** A project marks a second version of a profile as `ID~2`. */
-const VERSION_MARK = /~\d+$/;
-
 export function LibraryScreen({ route, navigation }: NativeStackScreenProps<Routes, 'Library'>) {
   const isTablet = useIsTablet();
   const lamps = useCatalogue();
   const replacing = useProject(({ fixtures }) => fixtures.find(({ id }) => id === route.params?.replaceFor));
-  const [lampId, setLampId] = useState(replacing?.profileId.replace(VERSION_MARK, ''));
+  const [lampId, setLampId] = useState(replacing && libraryIdOf(replacing.profileId));
 
   const lamp = lamps.find(({ id }) => id === lampId);
   const close = () => setLampId(undefined);
