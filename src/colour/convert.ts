@@ -16,7 +16,7 @@ export const linearOfXy = (xy: Xy, intensity: number, primaries: Primaries = '70
   atIntensity(transform(FROM_XYZ[primaries], xyzOf(xy)), intensity);
 
 /** Code values 0–1 at full intensity. A lamp's HSI is what graphics programs call HSV. */
-export const codesOfHue = (hue: number, saturation: number): Triple =>
+const codesOfHue = (hue: number, saturation: number): Triple =>
   map3([5, 3, 1], (offset) => {
     const sector = (offset + hue / 60) % 6;
     return 1 - saturation * clamp(Math.min(sector, 4 - sector), 0, 1);

@@ -5,7 +5,7 @@ import { map3 } from './primaries';
 import type { XyColour } from './readout';
 import { duvOf, GELS, TINT_RANGE } from './tint';
 
-export type Parsed = { colour: Colour | XyColour } | { problem: string };
+type Parsed = { colour: Colour | XyColour } | { problem: string };
 
 const MAX_LENGTH = 200;
 const NO_COLOUR = 'That is not a colour. Try 3200K, 4300K -1/8, #FFB46B, 255 180 107 or xy 0.4369 0.4041.';

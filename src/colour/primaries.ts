@@ -1,7 +1,7 @@
 import type { Primaries, Triple } from './colour';
 
 /** Three rows. Every matrix here acts on linear light, with a D65 white. */
-export type Matrix = readonly [Triple, Triple, Triple];
+type Matrix = readonly [Triple, Triple, Triple];
 
 export type Xy = [x: number, y: number];
 

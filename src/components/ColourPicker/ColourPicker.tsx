@@ -2,8 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Reach } from '../../colour/reach';
-import { useProject } from '../../stores/project';
-import { toast } from '../../stores/toast';
+import { useProject, useProjectStore } from '../../stores/project';
+import { dismissToast, toast, useToast } from '../../stores/toast';
 import { Button, IconButton } from '../kit/Button';
 import { MenuSheet, type MenuItem } from '../kit/MenuSheet';
 import { Sheet } from '../kit/Sheet';
@@ -48,6 +48,15 @@ function BlindTool() {
   );
 }
 
+/** The offer ends with the project's next change, which keeping the colour could overwrite. */
+function offerToKeep(keep: () => void): void {
+  toast('The old colour is back.', { label: 'Keep new', run: keep });
+  const stop = useProjectStore.subscribe(() => {
+    stop();
+    if (useToast.getState().toast?.action?.run === keep) dismissToast();
+  });
+}
+
 export function ColourPicker({ title, pick, reach, ofPicture, strip, channels, notes, tools, onClose }: Props) {
   const [over, setOver] = useState<'menu' | 'type' | 'eyedropper'>();
   const closeOver = () => setOver(undefined);
@@ -73,7 +82,7 @@ export function ColourPicker({ title, pick, reach, ofPicture, strip, channels, n
   // A swipe or Escape cancels too, but may be a slip, so the colour can still be had.
   function dismiss() {
     cancel();
-    if (pick.store.getState().isChanged) toast('The old colour is back.', { label: 'Keep new', run: keep });
+    if (pick.store.getState().isChanged) offerToKeep(keep);
   }
 
   const menu: MenuItem[] = [
