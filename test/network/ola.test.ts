@@ -22,7 +22,7 @@ function dissect(pcap) {
     ' ',
   );
   const output = execFileSync('tshark', ['-r', file, ...options], { encoding: 'utf8', stdio: 'pipe' });
-  return [...new Set(output.match(/[^\t\n]+/g))];
+  return [...new Set(output.match(/[^\t\n]+/g))].sort();
 }
 
 labTest.for([
@@ -46,7 +46,7 @@ labTest.for([
   await expect.poll(() => levelsOf(universes[1])).toEqual([50, 50, ...Array(510).fill(0)]);
 
   await dapple.stop();
-  await expect.poll(() => distinct(capture.frames, 'to')).toEqual(to);
+  await expect.poll(() => distinct(capture.frames, 'to').sort()).toEqual(to);
   await expect
     .poll(() => capture.frames.filter(({ terminated }) => terminated))
     .toHaveLength(protocol === 'sacn' ? 6 : 0);
