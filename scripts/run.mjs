@@ -67,6 +67,7 @@ const TASKS = {
   test: (args) => check('node_modules/vitest/vitest.mjs', 'run', ...args),
   bench: (args) => check('--import', 'tsx', 'bench/index.ts', ...args),
   endurance: (args) => check('--import', 'tsx', 'bench/endurance.ts', ...args),
+  screenshots: (args) => check('--import', 'tsx', 'scripts/screenshots.ts', ...args),
   ios: (args) => phone('ios', args),
   android: (args) => phone('android', args),
 };
