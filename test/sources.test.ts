@@ -5,7 +5,8 @@ import { beforeAll, expect, test } from 'vitest';
 import { DONGLE_COLOUR, fakeCamera } from './support/camera';
 import { putFile, runDapple, spawnDapple, tempFolder } from './support/cli';
 import { hourLongClip, paintedClip } from './support/clips';
-import { distance, ffmpegsWith } from './support/decoding';
+import { distance } from './support/decoding';
+import { ffmpegsWith } from './support/processes';
 import { goTo, openRig } from './support/rig';
 
 const AMBER = [230, 140, 30];

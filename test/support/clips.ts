@@ -25,7 +25,7 @@ export async function ffmpeg(args: string[], input?: Uint8Array): Promise<Buffer
   return (await running).stdout;
 }
 
-export interface ClipOptions {
+interface ClipOptions {
   name?: string;
   width?: number;
   height?: number;

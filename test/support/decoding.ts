@@ -1,4 +1,3 @@
-import { execFileSync } from 'node:child_process';
 import { tmpdir } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { onTestFinished } from 'vitest';
@@ -30,12 +29,6 @@ export const distance = (a: ArrayLike<number>, b: ArrayLike<number>): number =>
 /** `count` frame numbers in a row, on a loop of `lap` frames. */
 export const counting = (from: number, count: number, lap: number): number[] =>
   Array.from({ length: count }, (_, at) => (from + at) % lap);
-
-/** The ids of the ffmpeg processes with `text` in their arguments. */
-export function ffmpegsWith(text: string): number[] {
-  const lines = execFileSync('ps', ['-e', '-ww', '-o', 'pid=,args='], { encoding: 'utf8' }).split('\n');
-  return lines.filter((line) => /^ *\d+ \S*ffmpeg /.test(line) && line.includes(text)).map((line) => parseInt(line));
-}
 
 /** Opens a clip or camera for one test, and plays it as the engine would, on a clock that the test moves. */
 export async function openMedia(from: string | MediaInput) {

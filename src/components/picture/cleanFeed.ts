@@ -1,5 +1,5 @@
-// A computer's HDMI output: a window with nothing but the picture. It has its own link to the host, so it plays on while
-// the app's page is reloaded, hidden or closed.
+// A computer's HDMI output: a window with nothing but the picture. It has its own link to the host, so it plays on
+// while the app's page is reloaded, hidden or closed.
 import { receivePictures } from '../../services/preview';
 import { FEED_PATH } from '../../services/previewWire';
 import { WATERMARK, type DisplaySetup } from '../../show/media/service';

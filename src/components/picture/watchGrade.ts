@@ -2,7 +2,7 @@ import type { Grade } from '../../colour/colour';
 import { watchControl } from '../../stores/live';
 import { currentProject, useProjectStore } from '../../stores/project';
 
-/** Gives the grade in force, the project's or a console's, now and at each change. Returns the function that stops it. */
+/** Gives the grade in force, the project's or a console's, until the returned function is called. */
 export function watchGrade(listener: (grade: Grade) => void): () => void {
   let fromConsole: Grade | null = null;
   let given: Grade | undefined;

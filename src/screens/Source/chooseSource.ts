@@ -4,7 +4,7 @@ import { currentProject, edit } from '../../stores/project';
 import { show } from '../../stores/show';
 import { toast, toastFailure } from '../../stores/toast';
 
-export type MediaChoice = Pick<Source, 'kind'> & Partial<Pick<Source, 'videoUri' | 'optimizedUri' | 'deviceId'>>;
+type MediaChoice = Pick<Source, 'kind'> & Partial<Pick<Source, 'videoUri' | 'optimizedUri' | 'deviceId'>>;
 
 /** Returns a check that the user has not since moved to another source or project. */
 function markChoice(): () => boolean {

@@ -66,7 +66,7 @@ export interface MediaService<Media> {
   listCaptureDevices(): Promise<CaptureDevice[]>;
   /** Returns the picked clip's `videoUri`. */
   importClip(file: Picked): Promise<string>;
-  /** Returns the all-intra copy's `optimizedUri`. Progress runs 0–1. A failure or an abort rejects and leaves no file. */
+  /** Returns the copy's `optimizedUri`. Progress runs 0–1. A failure or an abort rejects and leaves no file. */
   optimize(videoUri: string, onProgress: (progress: number) => void, signal: AbortSignal): Promise<string>;
   /** The sample show's `videoUri`, where the platform can make a clip. */
   sampleClip?(): Promise<string>;
