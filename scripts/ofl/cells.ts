@@ -56,6 +56,7 @@ function cellHeads(parts: Part[]): Head[] {
   const heads = without(plain, isMasterOf);
   const mixes = (head: Head) => parts.some((part) => part.purpose === 'blue' && headOf(part).name === head.name);
   const hasOneColourPixels = lead === 'red' && !heads.some(mixes);
+  // Such a mode is for strobe effects. The lamp's plain HSI and RGB modes map the same pixels one by one.
   const isHsiStrobe = lead === 'hue' && plain.length < distinct.length;
   if (hasOneColourPixels || isHsiStrobe) return [WHOLE_LAMP];
   const isPlaced = heads.every(({ pixels }) => pixels.length > 0);

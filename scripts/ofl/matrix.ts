@@ -5,7 +5,7 @@ type Axis = (typeof AXES)[number];
 
 export type Pixel = { key: string } & Record<Axis, number>;
 
-export const inNaturalOrder = new Intl.Collator('en', { numeric: true }).compare;
+const inNaturalOrder = new Intl.Collator('en', { numeric: true }).compare;
 
 function countedKeys([columns, rows, layers]: [number, number, number]): string[][][] {
   const upTo = (count: number) => Array.from({ length: count }, (_, at) => at + 1);

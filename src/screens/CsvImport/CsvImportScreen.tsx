@@ -57,7 +57,7 @@ export function CsvImportScreen({ navigation }: NativeStackScreenProps<Routes, '
     const profileId = newProfileId();
     pickLamp(written, { lampId: profileId });
     setUnknown(null);
-    navigation.navigate('ProfileBuilder', { profileId, lampType: written.type, modeName: written.mode });
+    navigation.navigate('ProfileBuilder', { profileId, lampType: written.type, modeName: written.mode ?? '' });
   }
 
   const fileStep = <FileStep fileName={opened?.fileName} rowCount={rows.length} fault={fault} onChoose={chooseFile} />;

@@ -29,7 +29,7 @@ import { channelCount } from '../../model/footprint';
 import { RANGES } from '../../model/limits';
 import { count } from '../../model/words';
 import { show, useShow } from '../../stores/show';
-import { toast, toastFailure } from '../../stores/toast';
+import { dismissToast, toast, toastFailure } from '../../stores/toast';
 import { CHIPS } from '../../theme/tokens';
 import { LampPicker } from '../Library/LampPicker';
 import { ChannelSheet } from './ChannelSheet';
@@ -61,6 +61,7 @@ export function ProfileBuilderScreen({ route }: NativeStackScreenProps<Routes, '
   const change = (fields: Partial<Draft>) => setDraft((old) => ({ ...old, ...fields }));
 
   function finish(request: Promise<void>) {
+    dismissToast();
     setBusy(true);
     request.then(leave, toastFailure).finally(() => setBusy(false));
   }
