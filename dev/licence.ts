@@ -3,6 +3,7 @@ import * as z from 'zod';
 import { Fault } from '../src/model/fault';
 import { LICENCE_KINDS, PAID_TIERS, type Licence, type LicenceKind } from '../src/model/licence';
 import { NO_LICENCE, type LicenceService } from '../src/show/licenceService';
+import { createListeners } from '../src/show/listeners';
 import type { Storage } from '../src/show/ports';
 import { storedRecord } from '../src/show/record';
 
@@ -27,7 +28,7 @@ function expiryOf(kind: LicenceKind): string | null {
 /** The local LicenceService: it keeps the licence on the device and takes no payment. */
 export function createLicenceService(storage: Storage): LicenceService {
   const record = storedRecord(storage, 'licence', licenceSchema);
-  const listeners = new Set<(licence: Licence) => void>();
+  const { emit, subscribe } = createListeners<Licence>();
 
   async function getLicence() {
     const { value, damage } = await record.read();
@@ -42,12 +43,9 @@ export function createLicenceService(storage: Storage): LicenceService {
     async purchase(tier, kind) {
       const bought = { tier, kind, expiresAt: expiryOf(kind), verifiedAt: new Date().toISOString() };
       const licence = await record.update(() => bought);
-      listeners.forEach((listener) => listener(licence));
+      emit(licence);
       return licence;
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
   };
 }

@@ -15,6 +15,7 @@ import settings from './buildSettings.cjs';
 import { EXPO, root, step } from './runProgram.mjs';
 
 const SHARED_INPUTS = ['package.json', 'package-lock.json', 'tsconfig.json', 'scripts', 'src'];
+const NEVER_BUILT = /^(phone|ios|android)$|\.(test|native)\.tsx?$/;
 const APP_SETTINGS = ['app.json', 'app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.ts'];
 
 /** @param {string} folder @param {string} licence */
@@ -69,12 +70,13 @@ const PARTS = {
 
 /** @param {string} input @returns {string[]} */
 function filesOf(input) {
+  if (NEVER_BUILT.test(path.basename(input))) return [];
   const stats = statSync(input, { throwIfNoEntry: false });
   if (stats?.isDirectory())
     return readdirSync(input)
       .sort()
       .flatMap((name) => filesOf(path.join(input, name)));
-  return stats && !/\.(test|native)\.tsx?$/.test(input) ? [input] : [];
+  return stats ? [input] : [];
 }
 
 /** @param {string[]} inputs */

@@ -53,7 +53,8 @@ function reportStatus(show: Show, { project, output }: Project, state: ShowState
     const { universes } = status;
     const seconds = Math.floor((performance.now() - startedAt) / 1000);
     const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
-    const sending = `${count(universes.length, 'universe')} at ${Math.round(universes[0]?.rate ?? 0)} Hz`;
+    const rate = Math.round(universes[0]?.rate ?? 0);
+    const sending = `${count(universes.length, 'universe')}${rate > 0 ? ` at ${rate} Hz` : ''}`;
     showStatus([time, sending, ...alerts.map(({ title }) => title)].join(' · '));
   }
 

@@ -6,6 +6,7 @@ import { Fault } from '../../src/model/fault';
 import { PROJECT_EXTENSION } from '../../src/model/projectFile';
 import type { FolderListing, PickKind } from '../../src/services/platform';
 import type { Picked } from '../../src/show/api';
+import { unlessSlow } from '../../src/show/waiting';
 import { failWith } from '../disk/faults';
 import { pickPath } from '../disk/places';
 import { entriesOf } from '../disk/storage';
@@ -20,6 +21,8 @@ const KINDS: Record<PickKind, { noun: string; extensions: string[] }> = {
 };
 
 const HOME_FOLDERS = ['Desktop', 'Documents', 'Downloads', 'Movies', 'Videos'];
+
+const isVisible = (name: string) => !name.startsWith('.');
 
 const isOfKind = (path: string, kind: PickKind) => KINDS[kind].extensions.includes(extname(path).toLowerCase());
 
@@ -49,12 +52,18 @@ async function drives(): Promise<string[]> {
   return mounts.flat();
 }
 
-const isVisible = (name: string) => !name.startsWith('.');
-
-async function shortcuts(): Promise<Picked[]> {
+async function findShortcuts(): Promise<Picked[]> {
   const paths = [...HOME_FOLDERS.map((name) => join(homedir(), name)), ...(await drives())];
   const found = await Promise.all(paths.map(async (path) => ((await isFolder(path)) ? [pickPath(path)] : [])));
-  return [{ uri: homedir(), name: 'Home' }, ...found.flat()];
+  return found.flat();
+}
+
+let search: Promise<Picked[]> | null = null;
+
+/** A dead network drive holds a file thread for each search, and saving needs those threads, so one runs at a time. */
+async function shortcuts(): Promise<Picked[]> {
+  search ??= findShortcuts().finally(() => (search = null));
+  return [{ uri: homedir(), name: 'Home' }, ...((await unlessSlow(search)) ?? [])];
 }
 
 /** A folder's subfolders and its files of one kind. Null is the home folder. */

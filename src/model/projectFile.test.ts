@@ -100,6 +100,7 @@ describe('a fault', () => {
     ['[]', 'not one of Dapple’s'],
     [{ formatVersion: 2, layers: [] }, 'A newer Dapple saved this file'],
     [{ formatVersion: 'one' }, 'formatVersion must be 1.'],
+    [{ output: { protocol: { toString: 1 } } }, 'output.protocol must be one of sacn, artnet, off.'],
     [{ output: { targets: ['10.0.0'] } }, 'output.targets[0] must be an IPv4 address'],
     [{ profiles: [bar('custom'), bar('custom')] }, 'Two profiles have the id "custom"'],
     [{ mergeRules: [{ universe: 3 }, { universe: 3, mode: 'ltp' }] }, 'Two merge rules are for universe 3'],

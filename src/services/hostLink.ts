@@ -1,6 +1,7 @@
 import { Fault } from '../model/fault';
 import { newId } from '../model/schema/fields';
 import type { ShowEvent, ShowLink } from '../show/api';
+import { createListeners } from '../show/listeners';
 import type { Connection, Platform } from './platform';
 import { pack, REPLACED, SHOW_PATH, unpack, type HostMessage, type HostRequests, type PageMessage } from './wire';
 
@@ -19,8 +20,8 @@ export function linkToHost(
   openSocket = (url: string) => new WebSocket(url),
 ): Pick<Platform, 'link' | 'files' | 'onConnection' | 'reconnect'> {
   const page = newId();
-  const eventListeners = new Set<(event: ShowEvent) => void>();
-  const connectionListeners = new Set<(connection: Connection) => void>();
+  const events = createListeners<ShowEvent>();
+  const connections = createListeners<Connection>();
   const unanswered = new Map<number, { resolve(value: unknown): void; reject(error: Error): void }>();
   let connection: Connection;
   let socket: WebSocket;
@@ -28,7 +29,7 @@ export function linkToHost(
 
   function setConnection(next: Connection) {
     connection = next;
-    connectionListeners.forEach((listener) => listener(next));
+    connections.emit(next);
   }
 
   function send(message: PageMessage): boolean {
@@ -40,7 +41,7 @@ export function linkToHost(
   function receive(message: HostMessage) {
     if (message.type === 'events') {
       send({ type: 'seen' });
-      return message.events.forEach((event) => eventListeners.forEach((listener) => listener(event)));
+      return message.events.forEach(events.emit);
     }
     const request = unanswered.get(message.id);
     unanswered.delete(message.id);
@@ -80,10 +81,7 @@ export function linkToHost(
     requests,
     change: (change) => void send({ type: 'change', change }),
     command: (command) => void send({ type: 'command', command }),
-    subscribe(listener) {
-      eventListeners.add(listener);
-      return () => eventListeners.delete(listener);
-    },
+    subscribe: events.subscribe,
   };
 
   connect(false, 0);
@@ -92,9 +90,8 @@ export function linkToHost(
     files: { by: 'listing', list: requests.listFolder },
     reconnect: () => connect(false, 0),
     onConnection(listener) {
-      connectionListeners.add(listener);
       listener(connection);
-      return () => connectionListeners.delete(listener);
+      return connections.subscribe(listener);
     },
   };
 }

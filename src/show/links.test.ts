@@ -88,6 +88,15 @@ it('keeps both when the file was changed from elsewhere', async () => {
   expect(show.notices()).toEqual([expect.stringContaining('changed elsewhere, so both are kept')]);
 });
 
+it('says on opening that the file was changed elsewhere', async () => {
+  const { show, drive } = await savingOutside();
+  await show.close();
+  putFile(join(drive, 'Night.dapple'), 'their version');
+  const again = await startShow(show.home);
+  await again.openProject('a');
+  await expect.poll(again.notices).toEqual([expect.stringContaining('Open it from Files')]);
+});
+
 it('keeps its own version locally where it may not write beside the changed file', async () => {
   const { show, drive, edit } = await savingOutside({ places: { ...places, folderOf: () => null } });
   putFile(join(drive, 'Night.dapple'), 'their version');

@@ -48,15 +48,19 @@ export function createLinks({ storage, places }: Pick<ShowPorts<unknown>, 'stora
     }
   }
 
+  const wasChangedElsewhere = async ({ file, text }: Link) =>
+    (await readOutside(places, file, MAX_PROJECT_BYTES)) !== text;
+
   return {
     saveInto,
+    wasChangedElsewhere,
     /**
      * Saves over the linked file, unless it was changed from elsewhere. Then the project goes into a new file beside it,
      * or, where Dapple may not make one, the result is null.
      */
-    async saveAgain({ file, text }: Link, project: Project): Promise<Link | null> {
-      if ((await readOutside(places, file, MAX_PROJECT_BYTES)) === text) return write(file, project);
-      const folder = places.folderOf(file);
+    async saveAgain(link: Link, project: Project): Promise<Link | null> {
+      if (!(await wasChangedElsewhere(link))) return write(link.file, project);
+      const folder = places.folderOf(link.file);
       return folder && saveInto(folder, project);
     },
     /** A link holds nothing of the user's, so a damaged one counts as none. */

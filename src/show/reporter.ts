@@ -1,6 +1,7 @@
 import { settingsSchema } from '../model/schema/settings';
 import type { ShowEvent, ShowState } from './api';
 import { NO_LICENCE } from './licenceService';
+import { createListeners } from './listeners';
 
 export const INITIAL_STATE: ShowState = {
   licence: NO_LICENCE,
@@ -27,12 +28,10 @@ export interface Reporter {
 }
 
 export function createReporter(): Reporter {
-  const listeners = new Set<(event: ShowEvent) => void>();
+  const { emit, subscribe } = createListeners<ShowEvent>();
   const unseen = new Set<string>();
   let state = INITIAL_STATE;
   let isAttended = false;
-
-  const emit = (event: ShowEvent) => listeners.forEach((listener) => listener(event));
 
   function showNotices() {
     if (!isAttended || unseen.size === 0) return;
@@ -51,10 +50,7 @@ export function createReporter(): Reporter {
       unseen.add(message);
       showNotices();
     },
-    subscribe(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribe,
     setAttended(attended) {
       isAttended = attended;
       showNotices();

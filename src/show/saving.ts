@@ -5,10 +5,7 @@ import type { Link, Links } from './links';
 import { withDetails } from './projectText';
 import type { Reporter } from './reporter';
 import type { Shelf } from './shelf';
-import { withinTime } from './waiting';
-
-/** A network drive that has gone can keep a write waiting for minutes. */
-const OUTSIDE_WAIT_MS = 3000;
+import { unlessSlow } from './waiting';
 
 /** Keeps one open project saved: in Dapple's storage, and in its outside file if it has one. */
 export interface Saving {
@@ -26,8 +23,6 @@ interface Parts {
   links: Links;
   reporter: Reporter;
 }
-
-const briefly = (work: Promise<unknown>) => withinTime(work, OUTSIDE_WAIT_MS, 'No answer.').catch(() => null);
 
 export async function startSaving(opened: Project, { shelf, links, reporter }: Parts): Promise<Saving> {
   const { id } = opened.project;
@@ -78,7 +73,13 @@ export async function startSaving(opened: Project, { shelf, links, reporter }: P
     if (link && link.updatedAt !== project.project.updatedAt) outside.request();
   }
 
+  async function mentionChangeElsewhere(known: Link) {
+    if (!(await links.wasChangedElsewhere(known).catch(() => false)) || link !== known) return;
+    reporter.notice(`${known.file.name} was changed elsewhere. Open it from Files to see that version.`);
+  }
+
   report({});
+  if (link?.updatedAt === project.project.updatedAt) void mentionChangeElsewhere(link);
   catchUp();
 
   return {
@@ -88,7 +89,7 @@ export async function startSaving(opened: Project, { shelf, links, reporter }: P
       if (link) outside.request();
     },
     async flush() {
-      await Promise.all([local.flush(), briefly(outside.flush())]);
+      await Promise.all([local.flush(), unlessSlow(outside.flush())]);
       return local.flush();
     },
     async saveToFolder(folder) {
@@ -98,7 +99,7 @@ export async function startSaving(opened: Project, { shelf, links, reporter }: P
     unlink: () => relink(null),
     async stop() {
       isStopped = true;
-      await Promise.all([local.cancel(), briefly(outside.cancel())]);
+      await Promise.all([local.cancel(), unlessSlow(outside.cancel())]);
     },
   };
 }

@@ -26,6 +26,9 @@ const pathOf = (id: string) => `${FOLDERS.projects}/${id}${PROJECT_EXTENSION}`;
 const idOf = ({ name }: StoredFile) => name.slice(0, -PROJECT_EXTENSION.length);
 const isProject = ({ name }: StoredFile) => name.endsWith(PROJECT_EXTENSION) && !name.startsWith('.');
 
+/** Dapple writes the name near the top, so most damaged files still have it. */
+const salvageName = (text = '') => /"name":\s*"([^"\\]{1,80})"/.exec(text)?.[1];
+
 export function summaryOf({ project: { id, name, updatedAt }, fixtures }: Project): ProjectSummary {
   return { id, name, updatedAt, fixtureCount: fixtures.length, fault: null };
 }
@@ -34,17 +37,11 @@ export function createShelf(storage: Storage): Shelf {
   const summaries = new Map<string, { stamp: string; summary: ProjectSummary }>();
   const files = async () => (await storage.list(FOLDERS.projects)).filter(isProject);
 
-  async function readFile(file: StoredFile): Promise<Project> {
+  async function textOf(file: StoredFile): Promise<string> {
     if (file.bytes > MAX_PROJECT_BYTES) throw tooBig('The file', file.bytes, MAX_PROJECT_BYTES);
     const text = await storage.read(pathOf(idOf(file)));
     if (text === null) throw new Fault(GONE);
-    return withDetails(readProject(text), { id: idOf(file) });
-  }
-
-  /** Dapple writes the name near the top, so most damaged files still have it. */
-  async function salvageName(file: StoredFile): Promise<string> {
-    const text = file.bytes > MAX_PROJECT_BYTES ? null : await storage.read(pathOf(idOf(file))).catch(() => null);
-    return /"name":\s*"([^"\\]{1,80})"/.exec(text ?? '')?.[1] ?? file.name;
+    return text;
   }
 
   async function summarise(file: StoredFile): Promise<ProjectSummary> {
@@ -52,14 +49,19 @@ export function createShelf(storage: Storage): Shelf {
     const stamp = `${file.bytes} ${file.modifiedAt}`;
     const known = summaries.get(id);
     if (known?.stamp === stamp) return known.summary;
+
+    let text: string | undefined;
+    let summary: ProjectSummary;
     try {
-      const summary = summaryOf(await readFile(file));
-      summaries.set(id, { stamp, summary });
-      return summary;
+      text = await textOf(file);
+      summary = { ...summaryOf(readProject(text)), id };
     } catch (error) {
       const updatedAt = new Date(file.modifiedAt).toISOString();
-      return { id, name: await salvageName(file), updatedAt, fixtureCount: 0, fault: messageOf(error) };
+      summary = { id, name: salvageName(text) ?? file.name, updatedAt, fixtureCount: 0, fault: messageOf(error) };
     }
+    // A file that could not be read this time may be readable the next.
+    if (text !== undefined) summaries.set(id, { stamp, summary });
+    return summary;
   }
 
   const shelf: Shelf = {
@@ -71,7 +73,7 @@ export function createShelf(storage: Storage): Shelf {
     async read(id) {
       const file = (await files()).find((each) => idOf(each) === id);
       if (!file) throw new Fault(GONE);
-      return readFile(file);
+      return withDetails(readProject(await textOf(file)), { id });
     },
     async write(project) {
       await storage.write(pathOf(project.project.id), formatProject(project));

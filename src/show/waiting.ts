@@ -1,6 +1,8 @@
 import { Fault } from '../model/fault';
 
-export type Queue = <T>(job: () => Promise<T>) => Promise<T>;
+const DRIVE_WAIT_MS = 3000;
+
+type Queue = <T>(job: () => Promise<T>) => Promise<T>;
 
 /** Runs jobs one after another, whether or not the earlier ones fail. */
 export function createQueue(): Queue {
@@ -19,3 +21,7 @@ export function withinTime<T>(work: Promise<T>, ms: number, message: string): Pr
     work.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
+
+/** Null after a few seconds: a network drive that has gone can keep a call waiting for minutes. */
+export const unlessSlow = <T>(work: Promise<T>): Promise<T | null> =>
+  withinTime(work, DRIVE_WAIT_MS, 'The drive does not answer.').catch(() => null);

@@ -147,6 +147,10 @@ describe('dapple start', () => {
   });
 });
 
+it('installs as one package, since every library is bundled', () => {
+  expect(manifest).not.toHaveProperty('dependencies');
+});
+
 it('dapple demo plays its clip to this computer alone, from a data folder of its own', async () => {
   const home = tempFolder();
   const runDemo = async (edit) => {

@@ -1,5 +1,6 @@
 import { closest, distance } from 'fastest-levenshtein';
 
+import { looseName } from '../schema/fields';
 import { isObject } from './json';
 
 /** The part of a JSON Schema that says which keys belong where. */
@@ -17,9 +18,6 @@ export type Path = readonly PropertyKey[];
 
 /** The data model's links between records, which one file has no need of, and people's notes. */
 const IGNORED = /^(id|projectId|sourceId|outputConfigId|inputConfigId|comment|notes?|[$_/#].*)$/;
-
-/** A name without its letter case and separators. */
-export const looseName = (text: string): string => text.toLowerCase().replace(/[\s_-]/g, '');
 
 const choicesOf = (shape: Shape): Shape[] => (shape.anyOf ?? shape.oneOf)?.flatMap(choicesOf) ?? [shape];
 

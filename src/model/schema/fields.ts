@@ -23,13 +23,14 @@ export function wholeWithin({ min, max }: Range) {
   return z.int({ error }).min(min, { error }).max(max, { error });
 }
 
-const bare = (text: string) => text.toLowerCase().replace(/[\s_-]/g, '');
+/** A name without its letter case and separators. */
+export const looseName = (text: string): string => text.toLowerCase().replace(/[\s_-]/g, '');
 
 /** One of `values` as a person would type it: "Art-Net" is `artnet`, and the number 709 is `"709"`. */
 export function oneOf<const T extends readonly [string, ...string[]]>(values: T) {
-  const spellings = new Map(values.map((value) => [bare(value), value]));
+  const spellings = new Map(values.map((value) => [looseName(value), value]));
   return z.preprocess(
-    (input: T[number]) => spellings.get(bare(String(input))) ?? input,
+    (input: T[number]) => (typeof input === 'object' ? input : (spellings.get(looseName(String(input))) ?? input)),
     z.enum(values, { error: `must be one of ${values.join(', ')}` }),
   );
 }

@@ -1,0 +1,30 @@
+import { spawnSync } from 'node:child_process';
+import { chmodSync } from 'node:fs';
+import { join } from 'node:path';
+import { describe, expect, it } from 'vitest';
+
+import { putFile, tempFolder } from '../test/support/cli';
+
+/** What asking for ffmpeg prints on a system that has only these shell scripts as its programs. */
+function installWith(programs) {
+  const PATH = tempFolder();
+  for (const [name, script] of Object.entries({ sudo: 'shift 2; exec /bin/sh "$@"', ...programs })) {
+    chmodSync(putFile(join(PATH, name), `#!/bin/sh\n${script}`), 0o755);
+  }
+  const code = `import('./programs.mjs').then(({ installPrograms }) => installPrograms(['ffmpeg']))`;
+  return spawnSync(process.execPath, ['-e', code], { cwd: __dirname, env: { PATH }, encoding: 'utf8' }).stderr;
+}
+
+describe.runIf(process.platform !== 'win32')('a system program', () => {
+  it('is left alone where it is there', () => {
+    expect(installWith({ ffmpeg: '', dnf: 'echo "dnf $*"' })).toBe('');
+  });
+
+  it("is installed by the system's package manager", () => {
+    expect(installWith({ dnf: 'echo "dnf $*"' })).toBe('Installing ffmpeg…\ndnf install -y ffmpeg\n');
+  });
+
+  it('is otherwise named with the line that installs it', () => {
+    expect(installWith({ brew: 'exit 1' })).toContain('To install, run:\n  brew install ffmpeg\n');
+  });
+});
