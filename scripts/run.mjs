@@ -5,7 +5,7 @@ import path from 'node:path';
 
 import { build } from './buildParts.mjs';
 import { findProgram, installPrograms, TEST_PROGRAMS } from './programs.mjs';
-import { EXPO, installLibraries, root, step } from './runProgram.mjs';
+import { EXPO, installLibraries, npm, root, step } from './runProgram.mjs';
 
 const node = process.execPath;
 
@@ -48,6 +48,8 @@ async function check(...args) {
 function phone(platform, args) {
   process.env.EXPO_NO_TELEMETRY = '1';
   packWorklet();
+  // Libraries are installed without their scripts, and Skia's puts its binaries where the native build looks.
+  npm('rebuild', '@shopify/react-native-skia', '--ignore-scripts=false');
   // Prebuild moves libraries into `dependencies`, which the installed command would then pull in.
   const manifest = path.join(root, 'package.json');
   const original = readFileSync(manifest);
