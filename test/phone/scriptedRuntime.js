@@ -12,21 +12,28 @@ globalThis.play = (loadEngine, { steps, until }) => {
       void log.calls.push([name].concat(args).join(' '));
 
   const udp = {
+    outgoing: new ArrayBuffer(1500),
+    incoming: new ArrayBuffer(1500),
     open(address, port) {
       sockets[++lastDescriptor] = { port, waiting: [], dead: false };
       return { descriptor: lastDescriptor, portInUse: false };
     },
     join: (descriptor, group) => !note('join')(group),
     setSendBuffer() {},
-    send(descriptor, address, port, packet) {
+    send(descriptor, address, port, length) {
       if (sockets[descriptor].dead) return 'dead';
-      log.sent.push({ time: now, descriptor, to: address + ':' + port, bytes: Array.from(new Uint8Array(packet)) });
+      log.sent.push({
+        time: now,
+        descriptor,
+        to: address + ':' + port,
+        bytes: Array.from(new Uint8Array(udp.outgoing, 0, length)),
+      });
       return 'ok';
     },
-    receive(descriptor, into) {
+    receive(descriptor) {
       const bytes = sockets[descriptor].waiting.shift();
       if (!bytes) return undefined;
-      new Uint8Array(into).set(bytes);
+      new Uint8Array(udp.incoming).set(bytes);
       return { length: bytes.length, sender: '10.0.0.9' };
     },
     close: (descriptor) => delete sockets[descriptor],
@@ -37,9 +44,10 @@ globalThis.play = (loadEngine, { steps, until }) => {
     raisePriority: note('raisePriority'),
   };
   const frames = {
-    readAnalysis(into) {
+    analysisPixels: new ArrayBuffer(4),
+    readAnalysis() {
       if (!picture) throw new Error('The decoder broke.');
-      new Uint8Array(into).set(picture.rgb);
+      new Uint8Array(frames.analysisPixels).set(picture.rgb);
       return picture.serial;
     },
   };

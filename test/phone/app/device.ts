@@ -1,12 +1,16 @@
 // A stand-in for the Swift, Kotlin and C++, written from the specs. It shows how the app treats their answers, and
 // nothing about whether a real device gives them.
-import { jest } from '@jest/globals';
+import { expect, jest } from '@jest/globals';
 import { File } from 'expo-file-system';
 
 import { decodeLevels } from '../../support/packets';
 
 export const WIFI = { name: 'en0', kind: 'wifi', address: '10.0.0.254', broadcast: '10.0.0.255' };
 const HD = { width: 1920, height: 1080 };
+
+const natives = new WeakSet();
+/** Nitro leaks a little for each JavaScript buffer. */
+const expectNative = (buffer) => expect(natives.has(buffer)).toBe(true);
 
 const newDevice = () => ({
   nics: [WIFI],
@@ -51,6 +55,14 @@ export function cloneDeep(value) {
   return Object.fromEntries(Object.entries(value).map(([key, inner]) => [key, cloneDeep(inner)]));
 }
 
+/** Worklets take only plain data and native objects, and send an object that they have seen before as it was then. */
+export function freezeAsSent(value) {
+  if (typeof value !== 'object' || !value || natives.has(value)) return value;
+  if (!Array.isArray(value) && Object.getPrototypeOf(value) !== Object.prototype) throw new Error('Cannot copy it.');
+  Object.values(value).forEach(freezeAsSent);
+  return Object.freeze(value);
+}
+
 const clipAt = (uri: string) => JSON.parse(new File(uri).textSync());
 
 function submit(sink: number, rgb: number[], count = device.decodeRate / 5) {
@@ -78,12 +90,14 @@ function transcoder(canRead) {
 const OBJECTS = {
   Clock: () => ({ nowMs: () => jest.now() % 1e9, sleepUntil() {}, raisePriority() {} }),
   Udp: () => ({
+    outgoing: new ArrayBuffer(1500),
+    incoming: new ArrayBuffer(1500),
     interfaces: () => device.nics,
     open: () => ({ descriptor: ++device.socketsOpened, portInUse: false }),
     join: () => true,
     setSendBuffer() {},
-    send(_descriptor, _address, _port, packet) {
-      const frame = decodeLevels(Buffer.from(packet));
+    send(_descriptor, _address, _port, length) {
+      const frame = decodeLevels(Buffer.from(this.outgoing.slice(0, length)));
       if (frame && device.sendResult === 'ok') device.frames.push(frame);
       return device.sendResult;
     },
@@ -96,13 +110,23 @@ const OBJECTS = {
     hold: (held) => (device.wifiHeld = held),
     isRefused: async (address) => device.probes.push(address) && device.refusesNetwork,
   }),
-  Frames() {
-    function read(into, known) {
+  Frames: () => ({
+    count: 0,
+    open(...sizes) {
+      [this.analysisPixels, this.previewPixels] = sizes.map(({ width, height }) => new ArrayBuffer(width * height * 4));
+      return device.made.Frames.length;
+    },
+    read(into, known) {
       if (known !== this.count) new Uint32Array(into).fill(Buffer.from([...this.rgb, 255]).readUInt32LE());
       return this.count;
-    }
-    return { count: 0, open: () => device.made.Frames.length, readAnalysis: read, readPreview: read };
-  },
+    },
+    readAnalysis(known) {
+      return this.read(this.analysisPixels, known);
+    },
+    readPreview(known) {
+      return this.read(this.previewPixels, known);
+    },
+  }),
   Player: () => ({
     state: 'held',
     async load(uri, sink) {
@@ -137,14 +161,26 @@ const OBJECTS = {
   }),
   Transcoder: () => transcoder(({ proRes }) => !proRes),
   WebTranscoder: () => transcoder(() => true),
-  Hdmi: () => ({ watch: jest.fn(), configure: jest.fn(), look: jest.fn(), show: jest.fn() }),
+  Hdmi: () => ({
+    watch: jest.fn(),
+    configure: jest.fn(),
+    grade: jest.fn(expectNative),
+    slide: jest.fn(),
+    show: jest.fn(expectNative),
+  }),
 };
 
 export const nitro = {
   createHybridObject(name: string) {
     const object = OBJECTS[name]();
     (device.made[name] ??= []).push(object);
+    natives.add(object);
     return object;
+  },
+  createNativeArrayBuffer(size: number) {
+    const buffer = new ArrayBuffer(size);
+    natives.add(buffer);
+    return buffer;
   },
 };
 

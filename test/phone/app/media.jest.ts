@@ -212,7 +212,7 @@ describe('HDMI', () => {
 
   it('follows the mode, the source and the grade', async () => {
     const { playClip, setSource, edit } = await startShow();
-    const { configure, look, show } = plugIn();
+    const { configure, grade, slide, show } = plugIn();
     await playClip();
     expect(configure).toHaveBeenLastCalledWith({ covers: true, sink: -1, watermark: '' });
     await edit(mode('mirror'));
@@ -224,9 +224,9 @@ describe('HDMI', () => {
     await edit(({ project }) => ({
       project: { ...project, grade: { ...project.grade, gain: [1, 0.2, 0], pan: -90, tilt: 45 } },
     }));
-    const [table, ...rest] = look.mock.lastCall;
+    const [table, side] = grade.mock.lastCall;
     expect([...new Uint8Array(table).subarray(-4)]).toEqual([255, 51, 0, 255]);
-    expect(rest).toEqual([33, 0.75, 0.25]);
+    expect([side, ...slide.mock.lastCall]).toEqual([33, 0.75, 0.25]);
 
     await setSource({ generatorType: 'colourBars' });
     const [rgba, { width, height }] = show.mock.lastCall;

@@ -13,11 +13,11 @@ jest.mock(
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: jest.requireActual('./device').nitro }));
 jest.mock('react-native-worklets', () => {
-  const { cloneDeep } = jest.requireActual('./device');
+  const { cloneDeep, freezeAsSent } = jest.requireActual('./device');
   return {
     ...jest.requireActual('react-native-worklets/src/mock'),
     createWorkletRuntime: () => ({}),
-    scheduleOnRuntime: (_runtime, worklet, ...args) => setTimeout(worklet, 1, ...args),
+    scheduleOnRuntime: (_runtime, worklet, ...args) => setTimeout(worklet, 1, ...freezeAsSent(args)),
     scheduleOnRN: (receiver, ...args) => setTimeout(receiver, 1, ...cloneDeep(args)),
   };
 });
