@@ -23,7 +23,7 @@ function compile(program: string, module: string, sources: string[]) {
 
 beforeAll(() =>
   Promise.all([
-    compile(frames, 'video', ['Downscale', 'FrameStore']),
+    compile(frames, 'video', ['Downscale', 'FrameSink', 'FrameStore']),
     compile(sockets, 'dmx-transport', ['Adapters', 'UdpSocket']),
   ]),
 );
@@ -101,6 +101,8 @@ describe('the frame store', () => {
     ['hands whole frames, in order, to two reading threads', 'handOver'],
     ['refuses bad frames and buffers, and drops frames once closed', 'refuse'],
     ['lets the GPU halve only what neither reader needs', 'halve'],
+    ['lays alpha over black, only once', 'flatten'],
+    ["gives back the edge pixels that Android's texture transform trims", 'restoreEdges'],
   ])('%s', (_, name) => expect(run(frames, [name])).resolves.toBe(''));
 });
 

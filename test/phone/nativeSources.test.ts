@@ -65,3 +65,25 @@ describe.each([
     }
   });
 });
+
+it("has a JNI function, with the same parameters, for each of Kotlin's external ones", () => {
+  const JNI_TYPES = { Int: 'jint', ByteBuffer: 'jobject', FloatArray: 'jfloatArray' };
+  const texts = (ending: string) => Object.values(filesUnder(path.join(modules, 'video/android/src'), ending));
+  const declared = texts('.kt').flatMap((text) =>
+    [...text.matchAll(/external fun (\w+)\((.*)\)(?:: (\w+))?/g)].map(([, name, parameters, result]) => {
+      const owner = `${/^package (.+)/.exec(text)[1]}.${/^object (\w+)/m.exec(text)[1]}`.replaceAll('.', '_');
+      const types = [...parameters.matchAll(/: (\w+)/g)].map(([, type]) => JNI_TYPES[type]);
+      return `${JNI_TYPES[result] ?? 'void'} Java_${owner}_${name} JNIEnv*,jobject,${types}`;
+    }),
+  );
+  const defined = [
+    ...texts('.cpp')
+      .join()
+      .matchAll(/extern "C" JNIEXPORT (\w+) JNICALL (\w+)\(([^)]*)\)/g),
+  ].map(
+    ([, result, name, parameters]) =>
+      `${result} ${name} ${parameters.split(',').map((text) => text.trim().split(' ')[0])}`,
+  );
+  expect(declared).not.toEqual([]);
+  expect(defined.sort()).toEqual(declared.sort());
+});

@@ -30,7 +30,7 @@ const WORDS: Record<HdmiMode | 'connected' | 'absent', string> = IS_COMPUTER
       absent: 'No feed window',
     }
   : {
-      off: 'Dapple sends no picture of its own. The system may still mirror this screen.',
+      off: 'The display stays black while Dapple is open.',
       mirror: 'The display shows these screens.',
       clean: 'The display shows the graded picture alone.',
       connected: 'Display connected',

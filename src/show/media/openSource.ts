@@ -42,9 +42,17 @@ export async function openSource<Media>(
       phase = health;
       listener.onChange();
     });
-    const { size, seconds } = decoder;
     const name = isLive ? decoder.name : mediaName(source);
-    return { decoder, state: () => ({ phase, message: healthMessage(phase, source, name), name, size, seconds }) };
+    return {
+      decoder,
+      state: () => ({
+        phase,
+        message: healthMessage(phase, source, name),
+        name,
+        size: decoder.size,
+        seconds: decoder.seconds,
+      }),
+    };
   } catch (error) {
     if (isLive || !optimizedUri || !(error instanceof Fault)) throw error;
     const original = await openSource(service, { ...source, optimizedUri: null }, listener);

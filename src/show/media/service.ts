@@ -37,6 +37,8 @@ export interface Decoder<Media> {
   seconds: number | null;
   /** Makes it the one that the preview and the external display show. */
   present(): void;
+  /** Set by the show. A camera that turns with the screen calls it once `media` and `size` have changed. */
+  onReshape?(): void;
   close(): Promise<void>;
 }
 

@@ -24,6 +24,9 @@ export const previewSize = (size: Size): Size =>
 /** The size of an optimised copy: even on both sides, as 4:2:0 needs. */
 export const copySize = (size: Size): Size => shrink(size, scaleFor(size, COPY_PIXELS), 2);
 
+/** The colour matrix of a clip that names none, by its size in stored pixels, as players assume. */
+export const assumedMatrix = ({ width, height }: Size) => (width >= 1280 || height > 576 ? 'bt709' : 'bt601');
+
 /** Of generators, and of a Stage with no picture. */
 export const DEFAULT_ASPECT = 16 / 9;
 

@@ -51,11 +51,22 @@ export function createSourceSwitch<Media>(ports: SwitchPorts<Media>, report: (st
     ports.command({ type: 'media', media, aspect: aspectOf(size) });
   }
 
+  function present(): void {
+    resend();
+    playing?.decoder.present();
+  }
+
+  function followShape(source: OpenSource<Media>): void {
+    if (source !== playing) return;
+    present();
+    publish();
+  }
+
   function play(next: OpenSource<Media> | null): void {
     const old = playing?.decoder;
     playing = next;
-    resend();
-    next?.decoder.present();
+    present();
+    if (next) next.decoder.onReshape = () => followShape(next);
     if (old) void ports.settled().then(() => old.close());
   }
 

@@ -22,6 +22,7 @@ const newDevice = () => ({
   wifiHeld: false,
   awake: false,
   cameraAllowed: true,
+  screenTurns: 0,
   cameras: [
     { id: 'f', name: '', side: 'front' },
     { id: 'b', name: '', side: 'back' },
@@ -43,7 +44,16 @@ export const lastLevels = (count = 3) => [...(device.frames.at(-1)?.levels.subar
 
 /** A "clip" is a file that holds its facts and its one colour. */
 export function putClip(uri: string, facts = {}) {
-  const clip = { size: HD, quarterTurns: 0, seconds: 4, frameRate: 25, playable: true, rgb: [200, 100, 50], ...facts };
+  const clip = {
+    storedSize: HD,
+    size: HD,
+    quarterTurns: 0,
+    seconds: 4,
+    frameRate: 25,
+    playable: true,
+    rgb: [200, 100, 50],
+    ...facts,
+  };
   new File(uri).write(JSON.stringify(clip));
   return { uri, name: decodeURIComponent(uri.split('/').at(-1)) };
 }
@@ -74,7 +84,8 @@ function transcoder(canRead) {
   return {
     progress: 0,
     inspect: async (uri) => clipAt(uri),
-    async convert(source, target, size = HD) {
+    async convert(source, target, size = HD, _bitRate, untagged) {
+      this.untagged = untagged;
       new File(target).write('half');
       this.progress = 0.5;
       await new Promise((resolve) => setTimeout(resolve, 1000));
@@ -129,7 +140,8 @@ const OBJECTS = {
   }),
   Player: () => ({
     state: 'held',
-    async load(uri, sink) {
+    async load(uri, sink, _size, untagged) {
+      this.untagged = untagged;
       const { rgb, damaged } = clipAt(uri);
       clearInterval(this.timer);
       this.state = damaged ? 'failed' : this.playing ? 'playing' : 'held';
@@ -148,11 +160,23 @@ const OBJECTS = {
   }),
   Capture: () => ({
     sink: 0,
+    holding: false,
+    get screenTurns() {
+      return device.screenTurns;
+    },
+    aim(sink, quarterTurns) {
+      Object.assign(this, { sink, quarterTurns });
+    },
+    hold(held) {
+      this.holding = held;
+    },
     list: async () => device.cameras,
     async start(id) {
       this.camera = device.cameras.find((camera) => camera.id === id);
-      this.timer ??= setInterval(() => device.cameras.includes(this.camera) && submit(this.sink, [7, 8, 9]), 200);
-      return HD;
+      const runs = () => device.cameras.includes(this.camera) && !this.holding;
+      // Blue tells how the frame was turned.
+      this.timer ??= setInterval(() => runs() && submit(this.sink, [7, 8, this.quarterTurns]), 200);
+      return { size: HD, quarterTurns: { back: 1, front: 3, usb: 0 }[this.camera.side] };
     },
     close() {
       clearInterval(this.timer);

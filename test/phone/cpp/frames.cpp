@@ -6,6 +6,7 @@
 
 #include "FrameSink.h"
 #include "FrameStore.hpp"
+#include "Untrim.hpp"
 #include "check.hpp"
 
 using namespace dapple;
@@ -79,11 +80,44 @@ void halve() {
   CHECK(FrameStore::create({64, 40}, {64, 40})->halvings({64, 40}) == 0);
 }
 
+void flatten() {
+  std::vector<uint8_t> paddedRows{200, 100, 255, 128, 7, 9, 9, 9, 0, 7, 1, 2, 3, 255};
+  for (int time = 0; time < 2; time++) {
+    dappleLayOverBlack(paddedRows.data(), 1, 3, 5);
+    CHECK(paddedRows == std::vector<uint8_t>{100, 50, 128, 255, 7, 0, 0, 0, 255, 7, 1, 2, 3, 255});
+  }
+}
+
+// A 64×40 picture in a 128×48 buffer, whose rows run downwards.
+std::vector<float> transformOf(float left, float trim, bool turned) {
+  std::vector<float> matrix(16);
+  matrix[turned ? 4 : 0] = (64 - 2 * trim) / 128;
+  matrix[12] = (left + trim) / 128;
+  matrix[turned ? 1 : 5] = -(40 - 2 * trim) / 48;
+  matrix[13] = (40 - trim) / 48;
+  return matrix;
+}
+
+void restoreEdges() {
+  for (const bool turned : {false, true}) {
+    for (const float trim : {0.0f, 0.5f, 1.0f}) {
+      auto matrix = transformOf(0, trim, turned);
+      untrim(matrix.data(), turned ? Extent{40, 64} : Extent{64, 40});
+      for (int at = 0; at < 16; at++) CHECK(std::abs(matrix[at] - transformOf(0, 0, turned)[at]) < 1e-6f);
+    }
+  }
+  auto cropped = transformOf(16, 1, false);
+  untrim(cropped.data(), {64, 40});
+  CHECK(cropped[0] == 62.0f / 128 && cropped[12] == 17.0f / 128);
+}
+
 int main(int, char** argv) {
   const std::string name = argv[1];
   if (name == "scale") scale();
   else if (name == "handOver") handOver();
   else if (name == "refuse") refuse();
   else if (name == "halve") halve();
+  else if (name == "flatten") flatten();
+  else if (name == "restoreEdges") restoreEdges();
   else return 2;
 }
