@@ -49,7 +49,7 @@ function phone(platform, args) {
   process.env.EXPO_NO_TELEMETRY = '1';
   packWorklet();
   // Libraries are installed without their scripts, and Skia's puts its binaries where the native build looks.
-  npm('rebuild', '@shopify/react-native-skia', '--ignore-scripts=false');
+  npm('exec', '--no', '--', 'install-skia');
   // Prebuild moves libraries into `dependencies`, which the installed command would then pull in.
   const manifest = path.join(root, 'package.json');
   const original = readFileSync(manifest);
