@@ -18,7 +18,7 @@ import { followLifecycle } from './lifecycle';
 /** On a phone the show runs beside the screens, so it is always connected. */
 export function createPhonePlatform(): Platform {
   const link = createLink();
-  const network = createNetworkWatch(createUdp(), link);
+  const network = createNetworkWatch(createUdp(), link, toast);
   const media = createPhoneMedia();
   const storage = createStorage();
   let engine: PhoneEngineLink | undefined;

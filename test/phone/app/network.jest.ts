@@ -1,6 +1,6 @@
 import { expect, it, jest } from '@jest/globals';
 
-import { useToast } from '../../../src/stores/toast';
+import { dismissToast, useToast } from '../../../src/stores/toast';
 import { device, WIFI } from './device';
 import { pass, startShow } from './startShow';
 
@@ -63,6 +63,21 @@ it('gives guidance while local network access is refused, and recovers once it i
   await pass(4000);
   expect(seen.status.network.sendFault).toBeNull();
   expect(device.frames).not.toEqual([]);
+});
+
+it.each([
+  [{ protocol: 'sacn' }, true],
+  [{ protocol: 'artnet' }, true],
+  [{ targets: ['10.0.0.9'] }, false],
+])('names the multicast entitlement when iOS keeps refusing %j: %s', async (settings, names) => {
+  const { edit } = await startShow();
+  await edit(({ output }) => ({ output: { ...output, ...settings } }));
+  dismissToast();
+  device.sendResult = 'unreachable';
+  await pass(2000);
+  expect(useToast.getState().toast).toBeNull();
+  await pass(5000);
+  expect(/multicast entitlement/.test(useToast.getState().toast?.message)).toBe(names);
 });
 
 it('never probes the network with Output off', async () => {
