@@ -62,11 +62,13 @@ function reportStatus(show: Show, { project, output }: Project, state: ShowState
   return new Promise((_, reject) =>
     show.subscribe((event) => {
       if (event.type === 'state') state = { ...state, ...event.state };
-      if (event.type !== 'status' || !event.status.output || (!status && event.status.idle)) return;
-      const { network, universes } = event.status;
-      if (!status && network.sendFault) return reject(new Fault(network.sendFault));
-      if (!status)
+      if (event.type !== 'status' || !event.status.output) return;
+      if (!status) {
+        const { idle, network, universes } = event.status;
+        if (idle) return;
+        if (network.sendFault) return reject(new Fault(network.sendFault));
         say(`Playing ${project.name}: ${count(universes.length, 'universe')} of ${PROTOCOL_NAMES[output.protocol]}.`);
+      }
       status = event.status;
       refresh();
     }),

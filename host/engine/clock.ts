@@ -19,7 +19,7 @@ export interface Clock {
 }
 
 /** Calls `tick` at each time that it asks for, on the monotonic clock, and lets the event loop turn in between. */
-export function startClock(tick: (now: number) => number, isListening: () => boolean): Clock {
+export function startClock(tick: (now: number, lateBy: number) => number, isListening: () => boolean): Clock {
   const waiting: (() => void)[] = [];
   let deadline = performance.now();
   let isRunning = true;
@@ -31,7 +31,8 @@ export function startClock(tick: (now: number) => number, isListening: () => boo
   function finish() {
     if (!isRunning) return;
     blockUntil(deadline);
-    deadline = tick(Math.max(performance.now(), deadline));
+    const now = Math.max(performance.now(), deadline);
+    deadline = tick(now, now - deadline);
     runWaiting();
     setTimeout(wake, Math.max(1, Math.round(deadline - performance.now() - EARLY_MS)));
   }

@@ -4,4 +4,4 @@ import type { EngineCommand, EngineEvent } from '../../src/engine/messages';
 export type ToWorker = EngineCommand<SharedFrames> | { type: 'settle' } | { type: 'close' };
 
 /** `done` answers each `settle` and `close`, in order. */
-export type FromWorker = EngineEvent | { type: 'done' };
+export type FromWorker = EngineEvent | { type: 'done' } | { type: 'stall'; ms: number };

@@ -24,9 +24,11 @@ export function startWorker(cid: string, listener: EngineListener): EngineLink<S
       worker.postMessage(message);
     });
 
-  worker.on('message', (message: FromWorker) =>
-    message.type === 'done' ? unanswered.shift()?.() : listener.onEvent(message),
-  );
+  worker.on('message', (message: FromWorker) => {
+    if (message.type === 'done') unanswered.shift()?.();
+    else if (message.type === 'stall') listener.onStall(message.ms);
+    else listener.onEvent(message);
+  });
   worker.once('error', (error) => worker.once('exit', () => listener.onFailure(messageOf(error))));
   worker.once('exit', () => {
     hasEnded = true;

@@ -7,6 +7,8 @@ import { createEngine } from '../../src/engine';
 import { startClock } from './clock';
 import type { FromWorker, ToWorker } from './messages';
 
+const STALL_MS = 3000;
+
 let isListening = false;
 
 function post(message: FromWorker): void {
@@ -15,7 +17,12 @@ function post(message: FromWorker): void {
 }
 
 const engine = createEngine({ transport: createNodeTransport(workerData.cid), openFrames, emit: post });
-const clock = startClock(engine.tick, () => isListening);
+const clock = startClock(tick, () => isListening);
+
+function tick(now: number, lateBy: number): number {
+  if (lateBy > STALL_MS) post({ type: 'stall', ms: lateBy });
+  return engine.tick(now);
+}
 
 function handle(message: ToWorker): void {
   if (message.type !== 'settle' && message.type !== 'close') return engine.command(message);

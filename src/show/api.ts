@@ -40,7 +40,7 @@ export interface MediaState {
 }
 
 /** In bytes. */
-export interface StorageUse {
+interface StorageUse {
   projects: number;
   clips: number;
   optimized: number;

@@ -5,7 +5,7 @@ import { createQueue } from './waiting';
 const DELAY_MS = 400;
 const RETRY_MS = 2000;
 
-export interface Autosave {
+interface Autosave {
   /** There is something new to save. */
   request(): void;
   /** Saves now, if need be. Resolves to why that failed, or null. */

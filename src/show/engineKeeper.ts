@@ -43,9 +43,13 @@ export function createEngineKeeper<Media>({ onEvent, restore, notice }: Parts) {
         }
         onEvent(event);
       },
+      onStall(ms) {
+        if (status?.output && !status.idle)
+          notice(`Dapple was held up for ${Math.round(ms / 1000)} s and sent nothing. It is sending again.`);
+      },
       onFailure(message) {
         engine = null;
-        notice(`Output was interrupted by a fault in Dapple (${message}) and has started again.`);
+        notice(`The show stopped for a moment after a fault in Dapple (${message}), and is running again.`);
         // The levels of a lost console die with the engine, and a rig that it held dark must stay dark.
         if (status?.input.state === 'lost' && status.input.master === 0) live.note({ type: 'blackout', on: true });
         if (restTimer === undefined) restart(launch);

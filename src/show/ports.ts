@@ -44,6 +44,8 @@ export interface Places {
 
 export interface EngineListener {
   onEvent(event: EngineEvent): void;
+  /** The engine's thread did not run for this long, as when the process is suspended. */
+  onStall(ms: number): void;
   /** The engine threw. It has been dropped, with no goodbye packets, and the show starts another. */
   onFailure(message: string): void;
 }

@@ -45,14 +45,15 @@ async function sending({ fields = {}, onSmallDisk = false } = {}) {
   return { receiver, home, host, link, moreFrames, framesDue, savedDimmer };
 }
 
-it.runIf(HAS_SIGNALS)('sends no burst after being suspended for 5 s', async () => {
-  const { receiver, host, moreFrames, framesDue } = await sending();
+it.runIf(HAS_SIGNALS)('sends no burst after being suspended for 5 s, and says what happened', async () => {
+  const { receiver, host, link, moreFrames, framesDue } = await sending();
   host.child.kill('SIGSTOP');
   await sleep(5000);
   host.child.kill('SIGCONT');
   await moreFrames();
   await moreFrames();
   expect(receiver.frames.length).toBeLessThan(framesDue(4500));
+  await expect.poll(() => link.events).toContainEqual({ type: 'notice', message: expect.stringContaining('held up') });
   expect(receiver.terminated).toEqual([]);
 });
 

@@ -8,7 +8,7 @@ import type { Licence, Tier } from '../../src/model/licence';
 
 const ROOT = join(__dirname, '../..');
 
-export interface RunOptions {
+interface RunOptions {
   /** The data folder. Without one, a fresh one with no licence. */
   home?: string;
   env?: Record<string, string>;
