@@ -1,10 +1,10 @@
 import type { Tier } from '../model/licence';
+import { DEFAULT_ASPECT } from '../model/limits';
 import type { Source } from '../model/types';
 import type { Frame, FrameSource, Playback } from './frameSource';
 import { createGeneratorSource, isLocked, type GeneratorSource } from './generators';
 import type { EngineStatus } from './messages';
 
-const GENERATOR_ASPECT = 16 / 9;
 const BLACK_FRAME: Frame = { width: 1, height: 1, pixels: new Uint8Array([0, 0, 0, 255]), serial: 0 };
 const BLACK: FrameSource = { frameAt: () => BLACK_FRAME, setPlayback() {}, ended: () => false };
 const CONSOLE_PLAYBACK = { cue: 'cue', stop: 'hold', play: 'play' } as const;
@@ -13,7 +13,7 @@ const CONSOLE_PLAYBACK = { cue: 'cue', stop: 'hold', play: 'play' } as const;
 export class Picture {
   /** The app's own Play. */
   playing = true;
-  aspect = GENERATOR_ASPECT;
+  aspect = DEFAULT_ASPECT;
   frame = BLACK_FRAME;
   /** Counts frames over all sources. */
   serial = 0;
@@ -46,14 +46,14 @@ export class Picture {
       this.loop = source.loop;
       this.playback = null;
     }
-    if (!source) return this.show(BLACK, GENERATOR_ASPECT);
+    if (!source) return this.show(BLACK, DEFAULT_ASPECT);
     if (source.kind !== 'generator') return;
 
     if (this.generator?.source.generatorType === source.generatorType) {
       return this.generator.frames.setParams(source.params);
     }
     const frames = createGeneratorSource(source);
-    this.show(frames, GENERATOR_ASPECT);
+    this.show(frames, DEFAULT_ASPECT);
     this.generator = { source, frames };
   }
 

@@ -9,6 +9,8 @@ export const MAX_UNIVERSES = 40;
 export const MAX_TARGETS = 32;
 export const CONTROL_CHANNELS = 16;
 export const MAX_PROJECT_BYTES = 20_000_000;
+/** Of generators, and of a Stage with no picture. */
+export const DEFAULT_ASPECT = 16 / 9;
 
 /** Every numeric input's range, shared by the file schema and the screens' fields. */
 export const RANGES = {
