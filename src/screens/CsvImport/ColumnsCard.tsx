@@ -1,12 +1,12 @@
 import { View } from 'react-native';
 
 import { Card } from '../../components/kit/Card';
+import { ChoiceField } from '../../components/kit/ChoiceField';
 import { Notice } from '../../components/kit/Notice';
 import { Text } from '../../components/kit/Text';
 import type { Columns } from '../../fixtures/csv/columns';
 import type { Field } from '../../fixtures/csv/headers';
 import { cellAt, quote, type PatchSheet } from '../../fixtures/csv/sheet';
-import { ChoiceField } from '../Library/ChoiceField';
 
 const SAMPLE_ROWS = 3;
 

@@ -3,6 +3,7 @@ import { memo, useMemo, useRef, useState } from 'react';
 import { FlatList, Keyboard, View } from 'react-native';
 
 import { Button } from '../../components/kit/Button';
+import { ChoiceField } from '../../components/kit/ChoiceField';
 import { Icon } from '../../components/kit/Icon';
 import { Empty } from '../../components/kit/Placeholder';
 import { Row } from '../../components/kit/Row';
@@ -12,7 +13,6 @@ import { isOwn, isUnchecked, UNCHECKED_NOTE, type Lamp } from '../../fixtures/ca
 import { LIBRARY_CREDIT } from '../../fixtures/credit';
 import { searchLamps, type Query } from '../../fixtures/search';
 import { count } from '../../model/words';
-import { ChoiceField } from './ChoiceField';
 
 const EVERYTHING: Required<Query> = { text: '', maker: null, category: null };
 

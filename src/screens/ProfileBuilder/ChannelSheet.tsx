@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { NumberField } from '../../components/keypad/NumberField';
 import { Button, IconButton } from '../../components/kit/Button';
+import { ChoiceField } from '../../components/kit/ChoiceField';
 import { SwitchRow } from '../../components/kit/Row';
 import { Sheet } from '../../components/kit/Sheet';
 import { Text } from '../../components/kit/Text';
@@ -22,7 +23,6 @@ import { isDriven, kelvinEnds } from '../../model/drive';
 import { RANGES } from '../../model/limits';
 import type { Channel, Mode } from '../../model/types';
 import { CHIPS } from '../../theme/tokens';
-import { ChoiceField } from '../Library/ChoiceField';
 
 const KELVIN = { range: { min: 1000, max: 40000 }, unit: 'K', className: 'flex-1' };
 

@@ -2,10 +2,10 @@ import clsx from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Icon } from '../../components/kit/Icon';
-import { MenuSheet } from '../../components/kit/MenuSheet';
-import { Text } from '../../components/kit/Text';
-import { Touch } from '../../components/kit/Touch';
+import { Icon } from './Icon';
+import { MenuSheet } from './MenuSheet';
+import { Text } from './Text';
+import { Touch } from './Touch';
 
 interface Props<T> {
   label: string;
