@@ -46,6 +46,19 @@ describe('resting values', () => {
     expect(convert({ [name]: channel, ...RGB }).channels[0].defaultValue).toBe(value);
   });
 
+  it('runs a strobe’s flashes together, only where nothing else gives steady light', () => {
+    const length = (durationEnd) => ({ type: 'StrobeDuration', durationStart: '0ms', durationEnd });
+    const rate = (first) => stepped({ 0: first, 6: { ...shutter('Strobe'), speedStart: '0.5Hz', speedEnd: '25Hz' } });
+    const strobe = { Length: stepped({ 0: length('650ms'), 255: { type: 'Effect' } }), Rate: rate(shutter('Closed')) };
+    const held = (channels) => each(convert({ ...strobe, ...channels }), 'defaultValue').slice(0, 2);
+
+    expect(held({ Dimmer })).toEqual([254, 255]);
+    expect(held({})).toEqual([0, 0]);
+    expect(held({ Dimmer, Rate: rate(shutter('Open')) })).toEqual([0, 0]);
+    expect(held({ Dimmer, Length: { capability: length('20ms') } })).toEqual([0, 0]);
+    expect(held({ ...RGB, 'Strobe Red': emitter('Red') })).toEqual([0, 0]);
+  });
+
   it('turns a wheel to its open slot', () => {
     const Colour = stepped({ 0: { type: 'WheelSlot', slotNumber: 1 }, 128: { type: 'WheelSlot', slotNumber: 2 } });
     const wheels = { Colour: { slots: [{ type: 'Color' }, { type: 'Open' }] } };

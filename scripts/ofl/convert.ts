@@ -4,6 +4,7 @@ import { kelvinBands } from './bands';
 import { arrangeCells, type Part } from './cells';
 import { describe } from './channel';
 import { meaningsOf, sized, type KeyMeaning } from './controls';
+import { joinedFlashes } from './flashes';
 import { foldCells } from './fold';
 import type { OflFixture, OflMode } from './format';
 import { channelKeys } from './matrix';
@@ -59,6 +60,7 @@ function convertMode(mode: OflMode, lamp: Lamp): Mode {
   const setting = { ...plain, needsColour };
   const slots = slotsOf(keys, lamp.meanings, setting);
   const { parts, ...cells } = arrangeCells(partsOf(slots));
+  const flashes = joinedFlashes(hasLevel(parts) ? parts : []);
 
   const channels = slots.map((slot): Channel => {
     const part = parts.find(({ control }) => control === slot?.control);
@@ -67,7 +69,7 @@ function convertMode(mode: OflMode, lamp: Lamp): Mode {
     const place = { name: control.name + BYTE_SUFFIXES[byte], cell: part.cell };
     if (byte > 1) return { ...UNUSED, ...place };
     const description = describe(part);
-    const value = valueOf(part, parts, lamp, setting);
+    const value = flashes.get(control) ?? valueOf(part, parts, lamp, setting);
     if (byte === 0)
       return { ...place, ...description, defaultValue: control.top > 255 ? value >> 8 : value, fineOf: null };
     const fineOf = slots.findIndex((other) => other?.control === control && other.byte === 0);
