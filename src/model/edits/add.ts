@@ -4,14 +4,14 @@ import { checkCellCap, defaultGrid, type Grid } from '../cells';
 import { Fault } from '../fault';
 import { footprintOf } from '../footprint';
 import { RANGES } from '../limits';
-import { nextFreeAddress, patchOf } from '../patch';
+import { nextFreeAddress, patchOf, profileAndMode } from '../patch';
 import { newId, wholeWithin } from '../schema/fields';
 import { fixtureSchema } from '../schema/fixture';
 import type { Fixture, Project } from '../types';
 import { checked } from './check';
 import { checkGrid } from './grid';
 import { layOutAtCentre, spreadOut } from './layout';
-import { carry, chosenMode, withFixtures, type ModeChoice } from './profiles';
+import { carry, chosenMode, libraryIdOf, withFixtures, type ModeChoice } from './profiles';
 
 const WIDESCREEN = 16 / 9;
 
@@ -116,4 +116,20 @@ export function duplicateFixture(project: Project, id: string): Project {
     rect: { x: aside(x, w), y: aside(y, h), w, h },
   };
   return withFixtures(project, [...project.fixtures, copy]);
+}
+
+/** Puts a removed fixture back as it was in `earlier`, and leaves the edits made since. */
+export function restoreFixture(project: Project, earlier: Project, id: string): Project {
+  const place = earlier.fixtures.findIndex((fixture) => fixture.id === id);
+  const isMissing = project.project.id === earlier.project.id && project.fixtures.every((fixture) => fixture.id !== id);
+  if (place < 0 || !isMissing) return project;
+  const fixture = earlier.fixtures[place];
+  checkCellCap([...project.fixtures, fixture]);
+
+  const { profile } = profileAndMode(earlier.profiles, fixture);
+  const choice = { profile: { ...profile, id: libraryIdOf(profile.id) }, modeName: fixture.modeName };
+  const { profiles, profileId } = carry(project.profiles, choice);
+  const fixtures = [...project.fixtures];
+  fixtures.splice(place, 0, { ...fixture, profileId });
+  return withFixtures(project, fixtures, profiles);
 }

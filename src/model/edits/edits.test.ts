@@ -16,6 +16,7 @@ import {
   libraryIdOf,
   removeFixture,
   reorderFixture,
+  restoreFixture,
   updateFixtures,
 } from '.';
 
@@ -219,5 +220,29 @@ describe('any run of edits', () => {
         });
       }),
     );
+  });
+});
+
+describe('restoring a removed fixture', () => {
+  const before = addFixtures(addFixtures(EMPTY, TUBE), RGB);
+  const [tube, rgb] = before.fixtures;
+  const removed = removeFixture(before, tube.id);
+
+  it('brings back its place and profile, and keeps later edits', () => {
+    const restored = restoreFixture(updateFixtures(removed, [rgb.id], { dimmer: 0.5 }), before, tube.id);
+    expect(restored.fixtures).toEqual([tube, { ...rgb, dimmer: 0.5 }]);
+    expect(restored.profiles).toContainEqual(TUBE.profile);
+  });
+
+  it('keeps its channels where another version of its profile came since', () => {
+    const changed = addFixtures(removed, lamp('Tube', 'library', ['dimmer'], 16));
+    const { fixtures } = patchOf(restoreFixture(changed, before, tube.id), 'pro');
+    expect(fixtures.map(({ mode }) => mode.channels.length)).toEqual([3, 3, 1]);
+  });
+
+  it('leaves a project that has it already, and any other project', () => {
+    const other = projectSchema.parse({});
+    expect(restoreFixture(before, before, tube.id)).toBe(before);
+    expect(restoreFixture(other, before, tube.id)).toBe(other);
   });
 });

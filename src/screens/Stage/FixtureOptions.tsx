@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 
 import { editFixture, findFixture } from '../../components/fixture/editFixture';
 import { MenuSheet } from '../../components/kit/MenuSheet';
-import { duplicateFixture, removeFixture, reorderFixture } from '../../model/edits';
-import { cancelStep, edit, useProject } from '../../stores/project';
+import { duplicateFixture, removeFixture, reorderFixture, restoreFixture } from '../../model/edits';
+import { currentProject, edit, useProject } from '../../stores/project';
 import { toast } from '../../stores/toast';
 
 export function FixtureOptions({ id, onClose }: { id: string; onClose(): void }) {
@@ -16,9 +16,9 @@ export function FixtureOptions({ id, onClose }: { id: string; onClose(): void })
   const { name, send } = fixture;
   const moveTo = (place: number) => () => edit((project) => reorderFixture(project, id, place));
   function remove() {
-    const step = {};
-    edit((project) => removeFixture(project, id), step);
-    toast(`Removed ${name}`, { label: 'Undo', run: () => cancelStep(step) });
+    const before = currentProject();
+    edit((project) => removeFixture(project, id));
+    toast(`Removed ${name}`, { label: 'Undo', run: () => edit((project) => restoreFixture(project, before, id)) });
   }
 
   return (
