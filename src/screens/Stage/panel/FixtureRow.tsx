@@ -9,6 +9,7 @@ import { Icon } from '../../../components/kit/Icon';
 import { nudgeProps } from '../../../components/kit/keys';
 import { Text } from '../../../components/kit/Text';
 import { Touch } from '../../../components/kit/Touch';
+import { formatSlot } from '../../../model/address';
 import { reorderFixture } from '../../../model/edits';
 import type { PatchedFixture } from '../../../model/patch';
 import { edit, useProject } from '../../../stores/project';
@@ -102,20 +103,28 @@ export const FixtureRow = memo(function FixtureRow(props: Props) {
             onChoose();
           }}
         >
-          <Text variant="label" tone={withheld ? 'muted' : 'plain'} numberOfLines={trouble ? 1 : 2} {...FIXED_SIZE}>
+          <Text variant="label" tone={withheld ? 'muted' : 'plain'} numberOfLines={2} {...FIXED_SIZE}>
             {name}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={1} {...FIXED_SIZE}>
-            {formatSpan(patched)}
-          </Text>
-          {trouble && (
-            <View className="flex-row items-center gap-1">
-              <Icon name={TROUBLES[trouble].icon} tone={overlaps ? 'alarm' : 'muted'} size={14} />
-              <Text variant="tag" tone={overlaps ? 'alarm' : 'muted'} numberOfLines={1} {...FIXED_SIZE}>
-                {TROUBLES[trouble].title}
-              </Text>
-            </View>
-          )}
+          <View className="flex-row items-center gap-1">
+            <Text variant="caption" tone="muted" {...FIXED_SIZE}>
+              {trouble ? formatSlot(patched.firstSlot) : formatSpan(patched)}
+            </Text>
+            {trouble && (
+              <>
+                <Icon name={TROUBLES[trouble].icon} tone={overlaps ? 'alarm' : 'muted'} size={14} />
+                <Text
+                  variant="tag"
+                  tone={overlaps ? 'alarm' : 'muted'}
+                  numberOfLines={1}
+                  className="shrink"
+                  {...FIXED_SIZE}
+                >
+                  {TROUBLES[trouble].title}
+                </Text>
+              </>
+            )}
+          </View>
         </Touch>
         <Grip patched={patched} place={place} name={name} onMove={onMove} />
       </View>
