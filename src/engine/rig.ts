@@ -5,9 +5,10 @@ import type { Fixture } from '../model/types';
 import { lightLevelsOf } from './lamps/channels';
 import { Lamp } from './lamps/lamp';
 import { createChannels, EMPTY_UNIVERSE, LIGHT, OTHER, universeWithin, type PatchedChannels } from './patchedChannels';
-import { latticeOf, type StageSize } from './sampling/lattice';
-import { outlineOf, sampleRotated } from './sampling/rotated';
+import { latticeOf, outlineOf, type StageSize } from './sampling/lattice';
+import { sampleRotated } from './sampling/rotated';
 import type { SummedTable } from './sampling/summedTable';
+import { Trace } from './sampling/trace';
 import { sampleUpright } from './sampling/upright';
 
 const isSameLamp = (a: Fixture, b: Fixture) =>
@@ -77,7 +78,7 @@ export class Rig {
       const { lattice } = lamp;
       if (lattice === null || !(isNewPicture || lamp.stale)) continue;
       if (lattice.upright) sampleUpright(table, lattice, lamp.means);
-      else sampleRotated(table, lattice, this.outline, lamp.means);
+      else sampleRotated(table, lattice, this.outline, (lamp.trace ??= new Trace()), lamp.means);
       lamp.stale = true;
     }
     this.stale = true;

@@ -7,6 +7,7 @@ import type { PatchedFixture } from '../../model/patch';
 import type { Fixture, Mode } from '../../model/types';
 import type { Lattice } from '../sampling/lattice';
 import { createPlanes, type Planes } from '../sampling/planes';
+import type { Trace } from '../sampling/trace';
 import { programOf, writeRuns, writeSettings, type Program } from './channels';
 import { lookOf, shade, type Look } from './look';
 import { FILLS, type Cells, type Signal, type Track } from './signals';
@@ -54,6 +55,8 @@ export class Lamp implements Cells {
   master = 1;
   /** Null until the fixture is next sampled. */
   lattice: Lattice | null = null;
+  /** Null until it is first sampled at a slant. */
+  trace: Trace | null = null;
   /** The place of its first channel among the rig's levels, or −1 if it is not sent. */
   origin = -1;
   /** Whether its levels are out of date. */

@@ -47,3 +47,8 @@ export function latticeOf(fixture: Fixture, { width, height, aspect }: StageSize
   const y = (rect.y + rect.h / 2) * height - (cols * colY + rows * rowY) / 2;
   return { cols, rows, x, y, colX, colY, rowX, rowY, toMean: 1 / (255 * cellWidth * cellHeight), upright };
 }
+
+/** The number of pixels that a lattice's lines cross. */
+export function outlineOf({ cols, rows, colX, colY, rowX, rowY }: Lattice): number {
+  return (rows + 1) * cols * (Math.abs(colX) + Math.abs(colY)) + (cols + 1) * rows * (Math.abs(rowX) + Math.abs(rowY));
+}

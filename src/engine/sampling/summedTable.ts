@@ -4,17 +4,24 @@ import { clamp } from '../../colour/maths';
 import type { Frame } from '../frameSource';
 import { createPlanes, type Planes } from './planes';
 
-/** The graded picture as a summed-area table, and the part of it that pan and tilt bring onto the Stage. */
+/** The tones carry the saturation, and a pixel's grey is worked out from them, so it cannot quite be 0. */
+const LEAST_SATURATION = 1e-9;
+
+/** The graded and panned picture as a summed-area table, and where the Stage lies on it. */
 export class SummedTable {
   width = 0;
   height = 0;
-  /** For each pixel corner, in rows of `width + 1`, the sum of the code values (0–255) above and to its left. */
+  /** The corners in a row. It starts at `leftColumn`, wraps, and ends with that column again, as the Stage may. */
+  stride = 0;
+  leftColumn = 0;
+  /** For each pixel corner, the sum of the code values (0–255) above and to its left. */
   sums = createPlanes(0);
-  /** The Stage's top left corner in the picture, in pixels. */
+  /** The Stage's top left corner in the table, in pixels. */
   offsetX = 0;
   offsetY = 0;
-  /** The pixels at the Stage's edges. Columns count on past `width` where the picture wraps. */
-  firstColumn = 0;
+  /** Counts the changes in those two. */
+  moves = 0;
+  /** The pixels at the Stage's edges. The first column is 0. */
   lastColumn = 0;
   firstRow = 0;
   lastRow = 0;
@@ -27,16 +34,20 @@ export class SummedTable {
   /** Returns whether the Stage's picture changed. */
   update(frame: Frame, isNewFrame: boolean, grade: Grade): boolean {
     if (isNewFrame) this.takeFrame(frame);
-    const stale = this.takeGrade(grade) || isNewFrame;
-    if (stale) sumPixels(this, this.pixels, changesColour(grade) ? this.tones : null, grade.saturation);
-    return this.aim(grade) || stale;
+    const { moves } = this;
+    const saturation = Math.max(grade.saturation, LEAST_SATURATION);
+    const regraded = this.takeGrade(grade, saturation);
+    const stale = this.aim(grade) || regraded || isNewFrame;
+    if (stale) sumPixels(this, this.pixels, changesColour(grade) ? this.tones : null, saturation);
+    return stale || this.moves !== moves;
   }
 
   private takeFrame({ width, height, pixels }: Frame): void {
     if (width !== this.width || height !== this.height) {
       this.width = width;
       this.height = height;
-      this.sums = createPlanes((width + 1) * (height + 1));
+      this.stride = width + 2;
+      this.sums = createPlanes(this.stride * (height + 1));
       this.pixels = new Int32Array(width * height);
       this.bytes = new Uint8Array(this.pixels.buffer);
     }
@@ -44,59 +55,64 @@ export class SummedTable {
     this.bytes.set(pixels);
   }
 
-  private takeGrade(grade: Grade): boolean {
-    const { exposure, saturation, lift, gamma, gain } = grade;
+  private takeGrade(grade: Grade, saturation: number): boolean {
+    const { exposure, lift, gamma, gain } = grade;
     const known = this.gradeInUse;
-    const reexposed = known[9] !== exposure;
-    let changed = known[10] !== saturation;
+    const allChanged = known[9] !== exposure || known[10] !== saturation;
+    let changed = false;
     known[9] = exposure;
     known[10] = saturation;
     for (let colour = 0; colour < 3; colour++) {
       const at = 3 * colour;
       const same = known[at] === lift[colour] && known[at + 1] === gamma[colour] && known[at + 2] === gain[colour];
-      if (same && !reexposed) continue;
+      if (same && !allChanged) continue;
       known[at] = lift[colour];
       known[at + 1] = gamma[colour];
       known[at + 2] = gain[colour];
       const tones = colour === 0 ? this.tones.red : colour === 1 ? this.tones.green : this.tones.blue;
-      for (let code = 0; code < 256; code++) tones[code] = 255 * gradeTone(grade, colour, code / 255);
+      for (let code = 0; code < 256; code++) tones[code] = 255 * saturation * gradeTone(grade, colour, code / 255);
       changed = true;
     }
     return changed;
   }
 
+  /** Returns whether another of the picture's columns now comes first. */
   private aim({ pan, tilt }: Grade): boolean {
-    const { width, height } = this;
-    const offsetX = (width - (pan * width) / 360) % width;
+    const { width, height, leftColumn } = this;
+    const left = (width - (pan * width) / 360) % width;
+    const offsetX = left - Math.floor(left);
     const offsetY = (tilt * height) / 180;
-    const moved = offsetX !== this.offsetX || offsetY !== this.offsetY;
-    this.offsetX = offsetX;
-    this.offsetY = offsetY;
-    this.firstColumn = Math.floor(offsetX);
+    if (offsetX !== this.offsetX || offsetY !== this.offsetY) {
+      this.offsetX = offsetX;
+      this.offsetY = offsetY;
+      this.moves++;
+    }
+    this.leftColumn = Math.floor(left);
     this.lastColumn = Math.ceil(offsetX) + width - 1;
     this.firstRow = clamp(Math.floor(offsetY), 0, height - 1);
     this.lastRow = clamp(Math.ceil(offsetY) + height - 1, 0, height - 1);
-    return moved;
+    return this.leftColumn !== leftColumn;
   }
 }
 
 /** The engine's hottest loop. It calls nothing, because Hermes would not inline it. */
-function sumPixels({ width, height, sums }: SummedTable, pixels: Int32Array, tones: Planes | null, saturation: number) {
+function sumPixels(table: SummedTable, pixels: Int32Array, tones: Planes | null, saturation: number): void {
+  const { width, height, stride, leftColumn, sums } = table;
   const { red, green, blue } = sums;
   const graded = tones !== null;
   const { red: redTones, green: greenTones, blue: blueTones } = tones ?? sums;
-  const saturated = saturation !== 1;
-  const redGrey = LUMA[0] * (1 - saturation);
-  const greenGrey = LUMA[1] * (1 - saturation);
-  const blueGrey = LUMA[2] * (1 - saturation);
-  const stride = width + 1;
+  const redGrey = LUMA[0] * (1 / saturation - 1);
+  const greenGrey = LUMA[1] * (1 / saturation - 1);
+  const blueGrey = LUMA[2] * (1 / saturation - 1);
 
   for (let row = 0; row < height; row++) {
+    const rowStart = row * width;
+    const rowEnd = rowStart + width;
     let redSum = 0;
     let greenSum = 0;
     let blueSum = 0;
-    const toCorner = row + 1;
-    for (let at = row * width, end = at + width; at < end; at++) {
+    let at = rowStart + leftColumn;
+    for (let above = row * stride + 1, end = (row + 1) * stride; above < end; above++) {
       const pixel = pixels[at];
       let r = pixel & 255;
       let g = (pixel >> 8) & 255;
@@ -105,21 +121,22 @@ function sumPixels({ width, height, sums }: SummedTable, pixels: Int32Array, ton
         r = redTones[r];
         g = greenTones[g];
         b = blueTones[b];
-        if (saturated) {
-          const grey = redGrey * r + greenGrey * g + blueGrey * b;
-          r = grey + saturation * r;
-          g = grey + saturation * g;
-          b = grey + saturation * b;
-          r = r < 0 ? 0 : r > 255 ? 255 : r;
-          g = g < 0 ? 0 : g > 255 ? 255 : g;
-          b = b < 0 ? 0 : b > 255 ? 255 : b;
-        }
+        const grey = redGrey * r + greenGrey * g + blueGrey * b;
+        r += grey;
+        g += grey;
+        b += grey;
+        if (r > 255) r = 255;
+        else if (r < 0) r = 0;
+        if (g > 255) g = 255;
+        else if (g < 0) g = 0;
+        if (b > 255) b = 255;
+        else if (b < 0) b = 0;
       }
-      const above = at + toCorner;
       const corner = above + stride;
       red[corner] = red[above] + (redSum += r);
       green[corner] = green[above] + (greenSum += g);
       blue[corner] = blue[above] + (blueSum += b);
+      if (++at >= rowEnd) at = rowStart;
     }
   }
 }

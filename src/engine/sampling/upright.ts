@@ -8,12 +8,11 @@ const columnSums = createPlanes(MAX_CELLS + 1);
 
 /** Each cell's mean from the table at its four corners, which neighbours share. */
 export function sampleUpright(table: SummedTable, lattice: Lattice, means: Planes): void {
-  const { width, firstColumn, lastColumn, firstRow, lastRow } = table;
+  const { stride, lastColumn, firstRow, lastRow } = table;
   const { red, green, blue } = table.sums;
   const { red: redMeans, green: greenMeans, blue: blueMeans } = means;
   const { red: redColumns, green: greenColumns, blue: blueColumns } = columnSums;
   const { cols, rows, colX, colY, rowX, rowY } = lattice;
-  const stride = width + 1;
   // An odd number of quarter turns reverses one axis, and with it the sign.
   const toMean = colX === 0 ? -lattice.toMean : lattice.toMean;
 
@@ -27,7 +26,7 @@ export function sampleUpright(table: SummedTable, lattice: Lattice, means: Plane
     for (let across = 0; across <= cols; across++) {
       const x = startX + across * colX;
       const y = startY + across * colY;
-      const column = x < firstColumn ? firstColumn : x > lastColumn ? lastColumn : x | 0;
+      const column = x < 0 ? 0 : x > lastColumn ? lastColumn : x | 0;
       const row = y < firstRow ? firstRow : y > lastRow ? lastRow : y | 0;
       // Beyond the Stage these weights leave 0–1, which continues the edge pixel.
       const lower = y - row;
@@ -37,20 +36,13 @@ export function sampleUpright(table: SummedTable, lattice: Lattice, means: Plane
       const upperLeft = upper - upperRight;
       const lowerLeft = lower - lowerRight;
 
-      const wraps = column >= width;
-      const nw = row * stride + (wraps ? column - width : column);
+      const nw = row * stride + column;
       const ne = nw + 1;
       const sw = nw + stride;
       const se = sw + 1;
-      let redSum = red[nw] * upperLeft + red[ne] * upperRight + red[sw] * lowerLeft + red[se] * lowerRight;
-      let greenSum = green[nw] * upperLeft + green[ne] * upperRight + green[sw] * lowerLeft + green[se] * lowerRight;
-      let blueSum = blue[nw] * upperLeft + blue[ne] * upperRight + blue[sw] * lowerLeft + blue[se] * lowerRight;
-      if (wraps) {
-        const end = row * stride + width;
-        redSum += red[end] * upper + red[end + stride] * lower;
-        greenSum += green[end] * upper + green[end + stride] * lower;
-        blueSum += blue[end] * upper + blue[end + stride] * lower;
-      }
+      const redSum = red[nw] * upperLeft + red[ne] * upperRight + red[sw] * lowerLeft + red[se] * lowerRight;
+      const greenSum = green[nw] * upperLeft + green[ne] * upperRight + green[sw] * lowerLeft + green[se] * lowerRight;
+      const blueSum = blue[nw] * upperLeft + blue[ne] * upperRight + blue[sw] * lowerLeft + blue[se] * lowerRight;
 
       if (across > 0) {
         if (down > 0) {
