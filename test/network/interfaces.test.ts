@@ -82,6 +82,22 @@ labTest('Art-Net broadcast does not take the default route when its interface lo
   expect(wifi.frames).toEqual([]);
 });
 
+labTest.for([
+  ['artnet', []],
+  ['artnet', [RIG]],
+  ['sacn', [RIG]],
+])('%s to %j does not take the default route when its interface is set down', async ([protocol, targets], { lab }) => {
+  await lab.app.run('ip route add default via 10.78.0.2');
+  const [ethernet, wifi] = await captureBoth(lab);
+  const dapple = playInLab(lab, showOn([1], { output: { protocol, targets, iface: 'ethernet' } }));
+  await expect.poll(() => ethernet.frames).not.toEqual([]);
+  await lab.app.run('ip link set eth0 down');
+  await dapple.said('Ethernet is not connected');
+  await wifi.stop();
+  // The interface may go down in the middle of a frame.
+  expect(wifi.frames.length).toBeLessThanOrEqual(1);
+});
+
 labTest(
   'Art-Net programs that start before and after Dapple share its port and hear its broadcast',
   async ({ lab }) => {
