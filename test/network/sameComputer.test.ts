@@ -55,6 +55,27 @@ describe.each(['sacn', 'artnet'])('%s', (protocol) => {
     await reaches(closing(await startReceiver({ port })), tick);
   });
 
+  test('hears a console that binds the port after Dapple did', async () => {
+    const { tick } = startTransport(protocol, closing(await startReceiver()).target);
+    closing(await startReceiver({ address: '0.0.0.0', port }));
+    closing(await startConsole({ protocol })).hold(10, [42]);
+    await expect.poll(tick).toBe(42);
+  });
+
+  // macOS has one loopback address.
+  test.runIf(process.platform !== 'darwin').each(['before', 'after'])(
+    'hears a console at 127.0.0.2, beside a receiver that started %s it',
+    async (order) => {
+      const listen = async () => closing(await startReceiver({ address: '0.0.0.0', port }));
+      const early = order === 'before' && (await listen());
+      const { tick, health } = startTransport(protocol, '127.0.0.1');
+      await reaches(early || (await listen()), tick);
+      closing(await startConsole({ protocol, to: '127.0.0.2' })).hold(10, [42]);
+      await expect.poll(tick).toBe(42);
+      expect(health().warning).toEqual(early ? expect.stringContaining('Have the console send to 127.0.0.2.') : null);
+    },
+  );
+
   test('says that its port is held, sends anyway, and listens once the port is free', async () => {
     const holder = createSocket('udp4');
     await once(holder.bind(port), 'listening');
