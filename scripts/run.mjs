@@ -27,7 +27,7 @@ function closedNetwork() {
   return flags ? ['unshare', ...flags, ...inside] : [];
 }
 
-const packWorklet = () => step(node, ['scripts/packWorklet.mjs']);
+const packEngine = () => step(node, ['scripts/packEngine.mjs']);
 
 /** @param {string[]} args */
 async function dapple(...args) {
@@ -39,7 +39,7 @@ async function dapple(...args) {
 /** @param {string[]} args */
 async function check(...args) {
   installPrograms(TEST_PROGRAMS);
-  packWorklet();
+  packEngine();
   await build(['web', 'host', 'test-host']);
   handOver([...closedNetwork(), node, ...args]);
 }
@@ -47,7 +47,7 @@ async function check(...args) {
 /** @param {string} platform @param {string[]} args */
 function phone(platform, args) {
   process.env.EXPO_NO_TELEMETRY = '1';
-  packWorklet();
+  packEngine();
   // Libraries are installed without their scripts, and Skia's puts its binaries where the native build looks.
   npm('exec', '--no', '--', 'install-skia');
   // Prebuild moves libraries into `dependencies`, which the installed command would then pull in.

@@ -1,13 +1,18 @@
 import { Platform } from 'react-native';
 import { createWorkletRuntime, scheduleOnRN, scheduleOnRuntime } from 'react-native-worklets';
 
-import { createClock, createUdp } from '../../modules/dmx-transport/phone/natives';
+import {
+  createClock,
+  createScriptLoader,
+  createUdp,
+  type ScriptLoader,
+} from '../../modules/dmx-transport/phone/natives';
 import type { Link } from '../../modules/dmx-transport/specs/network.nitro';
 import type { PhoneMedia } from '../../modules/video/phone/openFrames';
 import type { EngineEvent } from '../../src/engine/messages';
 import type { EngineLink, EngineListener } from '../../src/show/ports';
-import type { EngineNatives, FromEngine, ToEngine } from './engineThread';
-import { loadEngine } from './generated/engineWorklet';
+import type { EngineNatives, FromEngine, startEngineThread, ToEngine } from './engineThread';
+import { PACKED_ENGINE } from './generated/packedEngine';
 
 declare global {
   /** Exists only in the engine's runtime, where worklets share nothing but globals. */
@@ -16,9 +21,17 @@ declare global {
 
 export type PhoneEngineLink = EngineLink<PhoneMedia> & { renewSockets(): void };
 
-function boot(natives: EngineNatives, cid: string, receive: (message: FromEngine) => void): void {
+interface Launch {
+  loader: ScriptLoader<{ startEngineThread: typeof startEngineThread }>;
+  bytecode: ArrayBuffer;
+  natives: EngineNatives;
+  cid: string;
+}
+
+function boot({ loader, bytecode, natives, cid }: Launch, receive: (message: FromEngine) => void): void {
   'worklet';
-  globalThis.engineInbox = loadEngine().startEngineThread(natives, cid, (message) => scheduleOnRN(receive, message));
+  const engine = loader.evaluate(bytecode);
+  globalThis.engineInbox = engine.startEngineThread(natives, cid, (message) => scheduleOnRN(receive, message));
 }
 
 function deliver(message: ToEngine): void {
@@ -68,7 +81,9 @@ export function startEngine(link: Link, cid: string, listener: EngineListener): 
   }
 
   const natives = { clock: createClock(), udp: createUdp(), link, sharesGroups: Platform.OS === 'android' };
-  scheduleOnRuntime(runtime, boot, natives, cid, receive);
+  const bytecode = Uint8Array.from(atob(PACKED_ENGINE), (byte) => byte.charCodeAt(0)).buffer;
+  const launch: Launch = { loader: createScriptLoader(), bytecode, natives, cid };
+  scheduleOnRuntime(runtime, boot, launch, receive);
   return {
     command: send,
     renewSockets: () => send({ type: 'renewSockets' }),

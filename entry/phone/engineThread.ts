@@ -1,4 +1,4 @@
-// Everything that runs in the engine's worklet runtime. The build packs this file and its imports into one worklet.
+// Everything that runs in the engine's worklet runtime. The build compiles this file and its imports to bytecode.
 import { createPhoneSockets, type SocketNatives } from '../../modules/dmx-transport/phone/sockets';
 import type { Clock } from '../../modules/dmx-transport/specs/network.nitro';
 import { createDmxTransport } from '../../modules/dmx-transport/src';

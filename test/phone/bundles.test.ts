@@ -2,14 +2,14 @@ import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { beforeAll, expect, it } from 'vitest';
 
+import { hasHermes } from '../support/hermes';
 import { packEngine, scratchFolder, tool } from './run';
 
 const scratch = scratchFolder();
 
 beforeAll(async () => {
   await packEngine();
-  // Hermes's compiler has no build for Linux on Arm.
-  const bytecode = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
+  const bytecode = hasHermes ? [] : ['--no-bytecode'];
   await tool('expo/bin/cli', [
     'export',
     '-p',
@@ -33,7 +33,7 @@ it.each(['ios', 'android'])(
     expect(sources).toEqual(
       expect.arrayContaining([
         '/entry/platform.native.ts',
-        '/entry/phone/generated/engineWorklet.js',
+        '/entry/phone/generated/packedEngine.js',
         '/src/components/picture/PictureView.native.tsx',
       ]),
     );
@@ -42,3 +42,13 @@ it.each(['ios', 'android'])(
     expect(sources.filter((source) => foreign.test(source))).toEqual([]);
   },
 );
+
+it.runIf(hasHermes)("the engine is bytecode of the same version as the app's", async () => {
+  const folder = path.join(scratch, '_expo/static/js/ios');
+  const app = readdirSync(folder).find((name) => name.endsWith('.hbc'))!;
+  const { PACKED_ENGINE } = await import('../../entry/phone/generated/packedEngine');
+  const magicAndVersion = (bytes: Buffer) => bytes.toString('hex', 0, 12);
+  expect(magicAndVersion(Buffer.from(PACKED_ENGINE, 'base64'))).toBe(
+    magicAndVersion(readFileSync(path.join(folder, app))),
+  );
+});

@@ -153,10 +153,11 @@ it("compiles the Nitro objects against nitrogen's specs", async () => {
     'modules/dmx-transport/nitrogen/generated/shared/c++',
     'modules/video/nitrogen/generated/shared/c++',
   ].flatMap((folder) => ['-isystem', folder]);
-  const headers = ['dmx-transport/cpp/HybridClock.hpp', 'video/cpp/HybridFrames.hpp'].flatMap((file) => [
-    '-include',
-    `modules/${file}`,
-  ]);
+  const headers = [
+    'dmx-transport/cpp/HybridClock.hpp',
+    'dmx-transport/cpp/HybridScriptLoader.hpp',
+    'video/cpp/HybridFrames.hpp',
+  ].flatMap((file) => ['-include', `modules/${file}`]);
   const compiling = run('g++', [
     ...STRICT,
     '-fsyntax-only',

@@ -2,19 +2,20 @@ import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import { beforeAll, describe, expect, it } from 'vitest';
 
+import { packScript } from '../../scripts/packEngine.mjs';
 import { controlLevels } from '../support/console';
 import { makeProject } from '../support/engine';
-import { hasHermes, runOnHermes, workletOf } from '../support/hermes';
+import { hasHermes, runOnHermes } from '../support/hermes';
 import { decodeLevels, sacnPacket } from '../support/packets';
 
 const FRAME_MS = 1000 / 44;
 const WIFI = { name: 'en0', kind: 'wifi', address: '10.0.0.5', broadcast: '10.0.0.255', mac: '00:00:00:00:00:00' };
 const runtime = readFileSync(path.join(__dirname, 'scriptedRuntime.js'), 'utf8');
 
-describe.runIf(hasHermes)("the phone's engine worklet, on Hermes", () => {
-  let worklet: ReturnType<typeof workletOf>;
+describe.runIf(hasHermes)("the phone's packed engine, on Hermes", () => {
+  let script: string;
   beforeAll(() => {
-    worklet = workletOf('entry/phone/engineThread.ts');
+    script = packScript('entry/phone/engineThread.ts');
   });
 
   /** Switches Output on at time 0. Each later step is `[time, action, argument]`. */
@@ -27,7 +28,7 @@ describe.runIf(hasHermes)("the phone's engine worklet, on Hermes", () => {
       [0, 'send', { type: 'output', on: true }],
       ...later,
     ];
-    const call = `play((${worklet.code}), ${JSON.stringify({ steps, until })})`;
+    const call = `play(${script}, ${JSON.stringify({ steps, until })})`;
     const log = JSON.parse(runOnHermes(`${runtime}\nprint(JSON.stringify(${call}));`));
     const packets = log.sent.map((packet) => ({ ...packet, ...decodeLevels(Buffer.from(packet.bytes)) }));
     const frames = packets
@@ -38,7 +39,10 @@ describe.runIf(hasHermes)("the phone's engine worklet, on Hermes", () => {
 
   const distinct = (items, key: string) => [...new Set(items.map((item) => item[key]))];
 
-  it('takes nothing from the React runtime', () => expect(worklet.closure).toEqual({}));
+  it('holds no library', () => {
+    expect(script).not.toMatch(/ZodError|nanoid|ColorSpace/);
+    expect(script.length).toBeLessThan(200_000);
+  });
 
   it("sends a clip's colours as sACN on Wi-Fi, on every deadline", () => {
     const { frames, calls } = play({}, 2000, [1000, 'showClip', [1, 2, 3]]);

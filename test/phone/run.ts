@@ -25,4 +25,4 @@ export function scratchFolder() {
   return folder;
 }
 
-export const packEngine = () => run(process.execPath, ['scripts/packWorklet.mjs']);
+export const packEngine = () => run(process.execPath, ['scripts/packEngine.mjs']);

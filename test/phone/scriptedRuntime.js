@@ -1,5 +1,5 @@
 // Stands in for a worklet runtime and the native objects, inside Hermes. Time passes only when the engine sleeps.
-globalThis.play = (loadEngine, { steps, until }) => {
+globalThis.play = ({ startEngineThread }, { steps, until }) => {
   let now = 0;
   const jobs = [];
   const sockets = {};
@@ -56,7 +56,7 @@ globalThis.play = (loadEngine, { steps, until }) => {
 
   globalThis.setTimeout = (job) => jobs.push(job);
   const natives = { clock, udp, link: { pin: (descriptor, name) => note('pin')(name) }, sharesGroups: false };
-  const send = loadEngine().startEngineThread(natives, '00112233-4455-4677-8899-aabbccddeeff', (message) =>
+  const send = startEngineThread(natives, '00112233-4455-4677-8899-aabbccddeeff', (message) =>
     log.posted.push(JSON.parse(JSON.stringify(message))),
   );
 

@@ -65,9 +65,10 @@ export function cloneDeep(value) {
   return Object.fromEntries(Object.entries(value).map(([key, inner]) => [key, cloneDeep(inner)]));
 }
 
-/** Worklets take only plain data and native objects, and send an object that they have seen before as it was then. */
+/** Worklets take only plain data, buffers and native objects, and send an object seen before as it was then. */
 export function freezeAsSent(value) {
   if (typeof value !== 'object' || !value || natives.has(value)) return value;
+  if (value instanceof ArrayBuffer) return value.slice(0);
   if (!Array.isArray(value) && Object.getPrototypeOf(value) !== Object.prototype) throw new Error('Cannot copy it.');
   Object.values(value).forEach(freezeAsSent);
   return Object.freeze(value);
@@ -100,6 +101,8 @@ function transcoder(canRead) {
 
 const OBJECTS = {
   Clock: () => ({ nowMs: () => jest.now() % 1e9, sleepUntil() {}, raisePriority() {} }),
+  // Node cannot run the bytecode, so it gets the source.
+  ScriptLoader: () => ({ evaluate: () => jest.requireActual('../../../entry/phone/engineThread') }),
   Udp: () => ({
     outgoing: new ArrayBuffer(1500),
     incoming: new ArrayBuffer(1500),
