@@ -4,9 +4,9 @@ import { WebSocketServer, type WebSocket } from 'ws';
 
 import type { NodeMedia } from '../modules/video/node';
 import type { Grade } from '../src/colour/colour';
+import { DEFAULT_ASPECT } from '../src/model/limits';
 import { FEED_PATH, imageHeader, type FeedMessage, type Image } from '../src/services/previewWire';
 import type { DisplaySetup, ExternalDisplay } from '../src/show/media/service';
-import { DEFAULT_ASPECT } from '../src/show/media/sizes';
 
 const FRAMES_IN_FLIGHT = 3;
 
@@ -89,7 +89,7 @@ export function createPictureServer(media: Pick<NodeMedia, 'watch'>) {
       for (const feed of feeds) feed.tell({ grade });
     },
     show({ width, height, pixels }) {
-      latest.generated = { width, height, isJpeg: false, bytes: pixels };
+      latest.generated = { width, height, encoding: 'rgba', bytes: pixels };
       for (const feed of feeds) feed.send(latest.generated, DEFAULT_ASPECT);
     },
   };

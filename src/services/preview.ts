@@ -1,22 +1,22 @@
 import type { Frame } from '../engine/frameSource';
 import type { Platform } from './platform';
-import { PREVIEW_PATH, readImage, type FeedMessage } from './previewWire';
+import { PREVIEW_PATH, readImage, type FeedMessage, type PageFrame } from './previewWire';
 
 const RECONNECT_MS = 1000;
 /** Going from one screen to the next does not restart the host's decoder. */
 const LINGER_MS = 1500;
 
 interface PictureListener {
-  onFrame(frame: Frame, aspect: number): void;
+  onFrame(frame: PageFrame, aspect: number): void;
   onMessage?(message: FeedMessage): void;
 }
 
 let serial = 0;
 let scratch: OffscreenCanvasRenderingContext2D | null = null;
 
-async function decode({ width, height, isJpeg, bytes }: ReturnType<typeof readImage>): Promise<Frame> {
+async function decode({ width, height, encoding, bytes }: ReturnType<typeof readImage>): Promise<PageFrame> {
   const frame = { width, height, pixels: bytes, serial: ++serial };
-  if (!isJpeg) return frame;
+  if (encoding !== 'jpeg') return { ...frame, isI420: encoding === 'i420' };
   // The bytes are code values already, whatever colour profile the clip has passed on.
   const bitmap = await createImageBitmap(new Blob([bytes]), { colorSpaceConversion: 'none' });
   if (scratch?.canvas.width !== width || scratch.canvas.height !== height) {

@@ -4,6 +4,7 @@ import { onTestFinished } from 'vitest';
 
 import { createNodeMedia } from '../../modules/video/node';
 import { openFrames } from '../../modules/video/node/openFrames';
+import type { SharedFrames } from '../../modules/video/node/sharedFrames';
 import type { Frame } from '../../src/engine/frameSource';
 import type { Image } from '../../src/services/previewWire';
 import type { DecoderHealth, MediaInput } from '../../src/show/media/service';
@@ -13,14 +14,18 @@ export const pixelAt = ({ width, pixels }: Frame, x: number, y: number): number[
   ...pixels.subarray((y * width + x) * 4, (y * width + x) * 4 + 3),
 ];
 
-/** The RGB of an image's first pixel. */
-export async function cornerOf({ isJpeg, bytes }: Image): Promise<Uint8Array> {
-  const filters = 'crop=2:2:0:0,scale=flags=accurate_rnd,format=rgb24';
-  return (isJpeg ? await ffmpeg(['-i', 'pipe:0', '-vf', filters, '-f', 'rawvideo', 'pipe:1'], bytes) : bytes).subarray(
-    0,
-    3,
-  );
+/** An image as RGBA, whatever its encoding. */
+export async function frameOf({ encoding, width, height, bytes }: Image): Promise<Frame> {
+  const isJpeg = encoding === 'jpeg';
+  const input = [...(isJpeg ? [] : ['-f', 'rawvideo', '-s', `${width}x${height}`]), '-i', 'pipe:0'];
+  const read = `in_range=pc:in_color_matrix=${isJpeg ? 'bt601' : 'bt709'}`;
+  const output = ['-vf', `scale=flags=accurate_rnd+full_chroma_int:${read},format=rgba`, '-f', 'rawvideo', 'pipe:1'];
+  const pixels = encoding === 'rgba' ? bytes : await ffmpeg([...input, ...output], bytes);
+  return { width, height, pixels, serial: 0 };
 }
+
+/** The RGB of an image's first pixel. */
+export const cornerOf = async (image: Image): Promise<number[]> => pixelAt(await frameOf(image), 0, 0);
 
 /** The largest difference between two lists of values. */
 export const distance = (a: ArrayLike<number>, b: ArrayLike<number>): number =>
@@ -30,15 +35,9 @@ export const distance = (a: ArrayLike<number>, b: ArrayLike<number>): number =>
 export const counting = (from: number, count: number, lap: number): number[] =>
   Array.from({ length: count }, (_, at) => (from + at) % lap);
 
-/** Opens a clip or camera for one test, and plays it as the engine would, on a clock that the test moves. */
-export async function openMedia(from: string | MediaInput) {
-  const service = createNodeMedia({ optimizedFolder: tmpdir(), clipsFolder: tmpdir() });
-  const health: DecoderHealth[] = [];
-  const input: MediaInput = typeof from === 'string' ? { kind: 'video', uri: from } : from;
-  const decoder = await service.open(input, (now) => health.push(now));
-  onTestFinished(() => decoder.close());
-  decoder.present();
-  const source = openFrames(decoder.media);
+/** Plays a decoder's frames as the engine would, on a clock that the test moves. */
+export function playFrames(media: SharedFrames) {
+  const source = openFrames(media);
   source.setPlayback('play', true);
   let time = 0;
   const frameAfter = (milliseconds: number) => source.frameAt((time += milliseconds));
@@ -57,5 +56,16 @@ export async function openMedia(from: string | MediaInput) {
     return numbers;
   }
 
-  return { service, decoder, source, health, frameAfter, nextNumbers };
+  return { source, frameAfter, nextNumbers };
+}
+
+/** Opens a clip or camera for one test, and plays it. */
+export async function openMedia(from: string | MediaInput) {
+  const service = createNodeMedia({ optimizedFolder: tmpdir(), clipsFolder: tmpdir() });
+  const health: DecoderHealth[] = [];
+  const input: MediaInput = typeof from === 'string' ? { kind: 'video', uri: from } : from;
+  const decoder = await service.open(input, (now) => health.push(now));
+  onTestFinished(() => decoder.close());
+  decoder.present();
+  return { service, decoder, health, ...playFrames(decoder.media) };
 }

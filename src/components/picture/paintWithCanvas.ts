@@ -1,7 +1,9 @@
 import { LUMA } from '../../colour/grade';
 import { clamp } from '../../colour/maths';
 import type { Frame } from '../../engine/frameSource';
+import type { PageFrame } from '../../services/previewWire';
 import type { Look } from './look';
+import { withVideoFrame } from './withVideoFrame';
 
 function copyShifted({ width, height, pixels }: Frame, [across, down]: Look['shift'], into: Uint8ClampedArray): void {
   const rowBytes = width * 4;
@@ -28,15 +30,22 @@ function grade(pixels: Uint8ClampedArray, { tones, saturation }: Look): void {
 
 /** Paints with no graphics card, where browsers refuse WebGL or emulate it slowly. */
 export function paintWithCanvas(canvas: HTMLCanvasElement) {
-  const context = canvas.getContext('2d', { alpha: false });
+  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
   let image: ImageData | undefined;
   return {
-    paint(frame: Frame, look: Look): void {
+    paint(frame: PageFrame, look: Look): void {
+      if (!context) return;
       const { width, height } = frame;
+      let { pixels } = frame;
+      if (frame.isI420) {
+        withVideoFrame(frame, (video) => context.drawImage(video, 0, 0));
+        if (!look.changesColour && look.shift.every((share) => share === 0)) return;
+        pixels = new Uint8Array(context.getImageData(0, 0, width, height).data.buffer);
+      }
       if (image?.width !== width || image.height !== height) image = new ImageData(width, height);
-      copyShifted(frame, look.shift, image.data);
+      copyShifted({ ...frame, pixels }, look.shift, image.data);
       if (look.changesColour) grade(image.data, look);
-      context?.putImageData(image, 0, 0);
+      context.putImageData(image, 0, 0);
     },
     release: () => (image = undefined),
   };

@@ -1,6 +1,7 @@
 import { LUMA } from '../../colour/grade';
-import type { Frame } from '../../engine/frameSource';
+import type { PageFrame } from '../../services/previewWire';
 import { TONE_STEPS, type Look } from './look';
+import { withVideoFrame } from './withVideoFrame';
 
 /** One triangle that covers the canvas. */
 const VERTEX = `#version 300 es
@@ -75,9 +76,15 @@ export function paintWithWebGl(canvas: HTMLCanvasElement) {
     gl.activeTexture(gl.TEXTURE0 + unit);
     gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA, width, height, 0, gl.RGBA, gl.UNSIGNED_BYTE, pixels);
   };
+  const uploadVideo = (video: VideoFrame) => {
+    gl.activeTexture(gl.TEXTURE0 + PICTURE);
+    gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA, gl.RGBA, gl.UNSIGNED_BYTE, video);
+  };
   return {
-    paint({ width, height, pixels }: Frame, look: Look): void {
-      upload(PICTURE, width, height, pixels);
+    paint(frame: PageFrame, look: Look): void {
+      const { width, height, pixels } = frame;
+      if (frame.isI420) withVideoFrame(frame, uploadVideo);
+      else upload(PICTURE, width, height, pixels);
       upload(TONES, TONE_STEPS, 1, look.tones);
       gl.uniform2fv(shift, look.shift);
       gl.uniform1f(saturation, look.saturation);

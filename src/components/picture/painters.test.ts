@@ -36,18 +36,20 @@ beforeAll(async () => {
 });
 afterAll(() => browser?.close());
 
-const inChromium = (painter) => (look) =>
-  page.evaluate(
-    ({ painter, frame, look }) => {
-      const { width, height } = frame;
-      const canvas = new OffscreenCanvas(width, height);
-      window.painters[painter](canvas).paint(frame, look);
-      const copy = new OffscreenCanvas(width, height).getContext('2d');
-      copy.drawImage(canvas, 0, 0);
-      return [...copy.getImageData(0, 0, width, height).data];
-    },
-    { painter, frame: { width, height, pixels }, look },
-  );
+const inChromium =
+  (painter, frame = { width, height, pixels }) =>
+  (look) =>
+    page.evaluate(
+      ({ painter, frame, look }) => {
+        const { width, height } = frame;
+        const canvas = new OffscreenCanvas(width, height);
+        window.painters[painter](canvas).paint(frame, look);
+        const copy = new OffscreenCanvas(width, height).getContext('2d');
+        copy.drawImage(canvas, 0, 0);
+        return [...copy.getImageData(0, 0, width, height).data];
+      },
+      { painter, frame, look },
+    );
 
 function inSkia({ tones, shift, saturation }) {
   const { AlphaType, ColorSpace, ColorType, FilterMode, MipmapMode, TileMode } = skia;
@@ -96,5 +98,28 @@ describe.each([
       ).map((code) => code * 255);
     });
     expect(distance(await draw(lookOf(grade)), expected)).toBeLessThan(2);
+  });
+});
+
+describe.each(['paintWithWebGl', 'paintWithCanvas'])('%s', (painter) => {
+  test.each([
+    { yuv: [0, 128, 128], rgb: [0, 0, 0] },
+    { yuv: [26, 128, 128], rgb: [26, 26, 26] },
+    { yuv: [255, 128, 128], rgb: [255, 255, 255] },
+    { yuv: [41, 106, 223], rgb: [191, 0, 0] },
+    { yuv: [137, 54, 41], rgb: [0, 191, 0] },
+    { yuv: [14, 223, 119], rgb: [0, 0, 191] },
+  ])('draws Rec.709 planes of $yuv as $rgb, and grades them', async ({ yuv, rgb }) => {
+    const planes = yuv.flatMap((value, plane) => Array((width * height) / (plane ? 4 : 1)).fill(value));
+    const draw = inChromium(painter, { width, height, pixels: Uint8Array.from(planes), isI420: true });
+    for (const gain of [1, 0.5]) {
+      const drawn = await draw(lookOf(gradeSchema.parse({ gain: [gain, gain, gain] })));
+      expect(
+        distance(
+          drawn,
+          rgba(() => rgb.map((code) => code * gain)),
+        ),
+      ).toBeLessThan(2);
+    }
   });
 });

@@ -1,5 +1,5 @@
 import type { Grade } from '../../colour/colour';
-import type { Frame } from '../../engine/frameSource';
+import type { PageFrame } from '../../services/previewWire';
 import { FILL } from './fill';
 import { lookOf, type Look } from './look';
 import { paintWithCanvas } from './paintWithCanvas';
@@ -7,7 +7,7 @@ import { hasFastWebGl, paintWithWebGl } from './paintWithWebGl';
 
 /** Fills `parent` with a canvas at the frames' own resolution, which shows the latest frame under the latest grade. */
 export function mountPictureCanvas(parent: HTMLElement) {
-  let frame: Frame | undefined;
+  let frame: PageFrame | undefined;
   let look: Look | undefined;
   let request = 0;
   let surface = createSurface();
@@ -38,7 +38,7 @@ export function mountPictureCanvas(parent: HTMLElement) {
   }
 
   return {
-    show(next: Frame): void {
+    show(next: PageFrame): void {
       frame = next;
       schedule();
     },

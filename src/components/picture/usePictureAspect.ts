@@ -1,4 +1,5 @@
-import { aspectOf, DEFAULT_ASPECT } from '../../show/media/sizes';
+import { DEFAULT_ASPECT } from '../../model/limits';
+import { aspectOf } from '../../show/media/sizes';
 import { useShow } from '../../stores/show';
 
 /** The picture's width over its height. */

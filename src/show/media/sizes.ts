@@ -27,7 +27,4 @@ export const copySize = (size: Size): Size => shrink(size, scaleFor(size, COPY_P
 /** The colour matrix of a clip that names none, by its size in stored pixels, as players assume. */
 export const assumedMatrix = ({ width, height }: Size) => (width >= 1280 || height > 576 ? 'bt709' : 'bt601');
 
-/** Of generators, and of a Stage with no picture. */
-export const DEFAULT_ASPECT = 16 / 9;
-
 export const aspectOf = ({ width, height }: Size): number => width / height;
