@@ -4,6 +4,7 @@ import type { MediaState } from '../api';
 import type { Decoder, DecoderHealth, MediaService } from './service';
 
 export interface OpenSource<Media> {
+  source: Source;
   decoder: Decoder<Media>;
   state(): MediaState;
 }
@@ -32,18 +33,21 @@ export async function openSource<Media>(
   service: MediaService<Media>,
   source: Source,
   listener: { onChange(): void; notice(message: string): void },
+  replaced?: Source,
 ): Promise<OpenSource<Media>> {
   const { kind, videoUri, optimizedUri, deviceId } = source;
   const isLive = kind === 'camera' || kind === 'uvc';
+  const resume = replaced?.kind === 'video' && replaced.videoUri === videoUri && replaced.optimizedUri !== optimizedUri;
   let phase: DecoderHealth = 'ready';
   try {
-    const input = isLive ? { kind, deviceId } : { kind: 'video' as const, uri: optimizedUri ?? videoUri ?? '' };
+    const input = isLive ? { kind, deviceId } : { kind: 'video' as const, uri: optimizedUri ?? videoUri ?? '', resume };
     const decoder = await service.open(input, (health) => {
       phase = health;
       listener.onChange();
     });
     const name = isLive ? decoder.name : mediaName(source);
     return {
+      source,
       decoder,
       state: () => ({
         phase,
@@ -55,7 +59,7 @@ export async function openSource<Media>(
     };
   } catch (error) {
     if (isLive || !optimizedUri || !(error instanceof Fault)) throw error;
-    const original = await openSource(service, { ...source, optimizedUri: null }, listener);
+    const original = await openSource(service, { ...source, optimizedUri: null }, listener, replaced);
     listener.notice(`The optimised copy of ${mediaName(source)} is gone or damaged, so the original plays.`);
     return original;
   }

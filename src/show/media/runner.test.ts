@@ -24,7 +24,7 @@ function start() {
     show: vi.fn(),
     onConnected: (listener) => void (seen.plug = listener),
   };
-  async function open({ uri }, onHealth) {
+  async function open({ uri, resume }, onHealth) {
     await new Promise((resolve) => setTimeout(resolve, uri === 'slow' ? 3 * OPEN_MS : OPEN_MS));
     if (seen.absent.has(uri)) throw new MissingClip(`${uri} is missing`);
     if (uri === 'bad') throw new Fault(UNPLAYABLE);
@@ -32,7 +32,7 @@ function start() {
     const decoder = { media: uri, size: { width: 400, height: 200 }, seconds: 5, present() {}, close };
     seen.open.add(decoder);
     seen.onHealth = onHealth;
-    seen.log.push(`open ${uri}`);
+    seen.log.push(`${resume ? 'resume' : 'open'} ${uri}`);
     return decoder;
   }
   const runner = createMediaRunner({
@@ -80,6 +80,19 @@ test('choosing the playing clip again reads its file afresh', async () => {
   const { runner, seen } = await playing(withClip('a'));
   await Promise.all([runner.requests.prepareSource(withClip('a').source), wait()]);
   expect(seen.log).toEqual(['open a', 'play a', 'close a']);
+});
+
+test('a clip keeps its place when it changes to its copy and back', async () => {
+  const { runner, seen } = await playing(withClip('a'));
+  for (const project of [
+    withClip('a', { optimizedUri: 'copy' }),
+    withClip('a'),
+    withClip('b', { optimizedUri: 'c' }),
+  ]) {
+    runner.follow(project);
+    await wait();
+  }
+  expect(seen.log.filter((line) => /^(open|resume)/.test(line))).toEqual(['resume copy', 'resume a', 'open c']);
 });
 
 test('a missing clip is asked for, and plays by itself when its drive returns', async () => {

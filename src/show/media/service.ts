@@ -19,8 +19,12 @@ export interface Size {
   height: number;
 }
 
-/** A null `deviceId` takes the first device of its kind. */
-export type MediaInput = { kind: 'video'; uri: string } | { kind: CaptureDevice['kind']; deviceId: string | null };
+/**
+ * `resume` marks another file of the presented clip, which takes over at its playhead where the platform can.
+ * A null `deviceId` takes the first device of its kind.
+ */
+export type MediaInput =
+  { kind: 'video'; uri: string; resume?: boolean } | { kind: CaptureDevice['kind']; deviceId: string | null };
 
 /** While `interrupted`, a decoder holds its last frame and keeps trying by itself. */
 export type DecoderHealth = 'ready' | 'slow' | 'interrupted';

@@ -34,7 +34,8 @@ export function createSourceSwitch<Media>(ports: SwitchPorts<Media>, report: (st
     report(wanted.waiting ? { ...wanted.waiting, size: state?.size ?? null, seconds: null } : state);
   }
 
-  const open = (source: Source) => openSource(ports.service, source, { onChange: publish, notice: ports.notice });
+  const open = (source: Source) =>
+    openSource(ports.service, source, { onChange: publish, notice: ports.notice }, playing?.source);
 
   function takePrepared(): Promise<OpenSource<Media>> | undefined {
     const opening = prepared?.opening;
