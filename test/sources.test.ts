@@ -4,7 +4,7 @@ import { beforeAll, expect, test } from 'vitest';
 
 import { DONGLE_COLOUR, fakeCamera } from './support/camera';
 import { putFile, runDapple, spawnDapple, tempFolder } from './support/cli';
-import { hourLongClip, paintedClip } from './support/clips';
+import { frameNumber, hourLongClip, numberedClip, paintedClip } from './support/clips';
 import { distance } from './support/decoding';
 import { ffmpegsWith } from './support/processes';
 import { goTo, openRig } from './support/rig';
@@ -50,6 +50,12 @@ test('a missing clip is asked for and relinked, and an unplayable one changes no
 
   await pick('Choose from Files', putFile(join(folder, 'notes.mp4'), 'Not a clip'));
   await app.text("This file can't be played; try pre-optimizing").waitFor();
+  await app.press(app.page.getByRole('alert').getByRole('button', { name: 'Pre-optimize' }));
+  await app.page
+    .getByRole('alert')
+    .filter({ hasText: 'notes.mp4 can’t be pre-optimised' })
+    .getByRole('button', { name: 'Dismiss' })
+    .waitFor();
   await expect.poll(() => app.saved().source.videoUri).toBe(amber);
   expect(wire.frames.filter(({ levels }) => distance(levels, AMBER) > 1)).toHaveLength(0);
   expect([...(await app.axe()), ...app.errors]).toEqual([]);
@@ -75,6 +81,20 @@ test('pre-optimising shows its progress, can be cancelled, and ends on the copy'
     .poll(() => app.saved().source)
     .toMatchObject({ videoUri: amber, optimizedUri: join(app.home, ...copies()) });
   await lampShows(AMBER);
+});
+
+test('a paused clip stays on its frame when its copy takes over', async () => {
+  const { app, wire } = await openSource({ videoUri: await numberedClip(folder, { frames: 900, fps: 5 }) });
+  await expect.poll(() => frameNumber(wire.levels(1, 3))).toBeGreaterThan(2);
+  await app.press('Pause');
+  await app.control('Play').waitFor();
+  wire.clear();
+
+  await app.press('Pre-optimize');
+  await expect.poll(() => app.saved().source.optimizedUri, { timeout: 60_000 }).toBeTruthy();
+  const sent = wire.frames.length;
+  await expect.poll(() => wire.frames.length).toBeGreaterThan(sent + 10);
+  expect(frameNumber(wire.levels(1, 3))).toBeGreaterThanOrEqual(frameNumber(wire.frames[0].levels));
 });
 
 test('the preview’s decoders run only while a page watches', async () => {

@@ -15,11 +15,14 @@ import { FIXED } from '../../theme/tokens';
 import { chooseMedia } from './chooseSource';
 import { takesUvc, useCaptureDevices } from './useCaptureDevices';
 
+const ON_A_COMPUTER =
+  'In the computer’s privacy settings, allow the camera for the terminal that starts Dapple. On Linux, join the video group.';
+
 function Refusal({ message }: { message: string }) {
   const { openSystemSettings } = platform();
-  const canOpenSettings = message === CAMERA_DENIED && !!openSystemSettings;
-  const action = canOpenSettings ? { label: 'Open Settings', onPress: openSystemSettings } : undefined;
-  return <Notice kind="error" message={message} action={action} />;
+  if (message !== CAMERA_DENIED) return <Notice kind="error" message={message} />;
+  if (!openSystemSettings) return <Notice kind="error" title={message} message={ON_A_COMPUTER} />;
+  return <Notice kind="error" message={message} action={{ label: 'Open Settings', onPress: openSystemSettings }} />;
 }
 
 export function CameraTab() {

@@ -41,12 +41,12 @@ function NumberControl({ param, value, onChange }: ControlProps<NumberParam>) {
 function PaletteControl({ param, value: colours, onChange }: ControlProps<PaletteParam>) {
   const replace = (at: number, ...by: Colour[]) => [...colours.slice(0, at), ...by, ...colours.slice(at + 1)];
   return (
-    <View className="gap-2">
+    <View role="group" aria-label={param.label} className="gap-2">
       {colours.map((colour, at) => (
         <View key={at} className="flex-row items-end gap-1">
           <View className="flex-1">
             <ColourField
-              label={`${param.label} colour ${at + 1}`}
+              label={`Colour ${at + 1}`}
               colour={colour}
               onChange={(picked, step) => onChange(replace(at, picked), step)}
             />

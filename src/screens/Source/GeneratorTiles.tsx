@@ -51,7 +51,7 @@ function GeneratorTile({ name, source }: { name: string; source: Source }) {
       <View className="aspect-video max-h-24 w-full">
         <PixelImage ref={image} smooth />
       </View>
-      <View className="grow justify-center p-1.5">
+      <View className="grow justify-center border-t border-edge p-1.5">
         <Text variant="tag" className="text-center">
           {name}
         </Text>

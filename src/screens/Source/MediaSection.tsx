@@ -9,10 +9,10 @@ import type { MediaState } from '../../show/api';
 import { edit } from '../../stores/project';
 import { useShow } from '../../stores/show';
 import { toastFailure } from '../../stores/toast';
-import { chooseMedia, preOptimize } from './chooseSource';
+import { chooseMedia, preOptimize, useIsOptimizing } from './chooseSource';
 
 function formatLength(seconds: number): string {
-  if (seconds < 60) return `${Number(seconds.toFixed(1))} s`;
+  if (seconds < 60) return `${Number(seconds.toFixed(seconds < 1 ? 2 : 1))} s`;
   const whole = Math.round(seconds);
   return `${Math.floor(whole / 60)} min ${whole % 60} s`;
 }
@@ -24,7 +24,8 @@ function factsOf({ phase, size, seconds }: MediaState): string {
 }
 
 function ClipControls({ source, videoUri }: { source: Source; videoUri: string }) {
-  const canOptimize = useShow(({ optimizing, media }) => optimizing === null && media?.phase !== 'missing');
+  const isOptimizing = useIsOptimizing();
+  const canOptimize = useShow(({ media }) => media?.phase !== 'missing') && !isOptimizing;
   const setLoop = (loop: boolean) => edit((project) => ({ ...project, source: { ...source, loop } }));
   const playOriginal = () => chooseMedia({ kind: 'video', videoUri }).catch(toastFailure);
   return (

@@ -3,12 +3,18 @@ import { View } from 'react-native';
 import { Button } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { Meter } from '../../components/kit/Meter';
+import { Notice } from '../../components/kit/Notice';
 import { Text } from '../../components/kit/Text';
 import { show, useShow } from '../../stores/show';
 import { toastFailure } from '../../stores/toast';
+import { dismissOptimizeFailure, useOptimizeOutcome } from './chooseSource';
 
 export function OptimizeProgress() {
   const progress = useShow(({ optimizing }) => optimizing);
+  const { isChanging, failure } = useOptimizeOutcome();
+  if (failure)
+    return <Notice kind="error" message={failure} action={{ label: 'Dismiss', onPress: dismissOptimizeFailure }} />;
+  if (isChanging) return <Notice message="The copy is ready, and takes over in a moment." />;
   if (progress === null) return null;
   return (
     <Card className="flex-row items-center">

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { DotTabs } from '../../components/kit/DotTabs';
 import { Notice } from '../../components/kit/Notice';
@@ -59,13 +60,17 @@ export function SourceScreen() {
       <Panes
         pinned={
           <>
-            <LiveCard />
+            <View>
+              <LiveCard />
+              <View className="absolute inset-x-0 bottom-0">
+                <OptimizeProgress />
+              </View>
+            </View>
             <DotTabs label="Kind of source" options={TABS} value={tab} onChange={setTab} />
           </>
         }
         side={(isTablet || tab === playingTab) && <SourceControls />}
       >
-        <OptimizeProgress />
         <SourceTrouble />
         {TABS.map(({ value, Choices }) => value === tab && <Choices key={value} />)}
       </Panes>

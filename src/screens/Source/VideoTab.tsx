@@ -10,7 +10,7 @@ import { messageOf } from '../../model/fault';
 import { platform } from '../../services/platform';
 import { UNPLAYABLE } from '../../show/media/service';
 import { show, useShow } from '../../stores/show';
-import { chooseMedia, preOptimize } from './chooseSource';
+import { chooseMedia, preOptimize, useIsOptimizing } from './chooseSource';
 
 type Origin = 'clip' | 'libraryClip';
 
@@ -23,7 +23,7 @@ export function VideoTab() {
   const { pick, sheet } = useFilePicker();
   const [step, setStep] = useState<Step | null>(null);
   const isMissing = useShow(({ media }) => media?.phase === 'missing');
-  const isOptimizing = useShow(({ optimizing }) => optimizing !== null);
+  const isOptimizing = useIsOptimizing();
 
   async function importFrom(origin: Origin): Promise<void> {
     let videoUri: string | undefined;

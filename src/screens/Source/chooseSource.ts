@@ -1,8 +1,11 @@
+import { create } from 'zustand';
+
+import { messageOf } from '../../model/fault';
 import { sourceSchema } from '../../model/schema/project';
 import type { Source } from '../../model/types';
 import { currentProject, edit } from '../../stores/project';
-import { show } from '../../stores/show';
-import { toast, toastFailure } from '../../stores/toast';
+import { show, useShow } from '../../stores/show';
+import { toast } from '../../stores/toast';
 
 type MediaChoice = Pick<Source, 'kind'> & Partial<Pick<Source, 'videoUri' | 'optimizedUri' | 'deviceId'>>;
 
@@ -12,23 +15,39 @@ function markChoice(): () => boolean {
   return () => currentProject().project.id === project.id && currentProject().source?.id === source?.id;
 }
 
-/** Switches to a clip or camera once its first frame is ready. If it rejects, the source is unchanged. */
-export async function chooseMedia(choice: MediaChoice): Promise<void> {
+/** Switches to a clip or camera once its first frame is ready. If it rejects or gives false, it has changed nothing. */
+export async function chooseMedia(choice: MediaChoice): Promise<boolean> {
   const isStillWanted = markChoice();
   const source = sourceSchema.parse({ loop: currentProject().source?.loop, ...choice });
   await show().prepareSource(source);
-  if (isStillWanted()) edit((project) => ({ ...project, source }));
+  dismissOptimizeFailure();
+  return isStillWanted() && edit((project) => ({ ...project, source }));
+}
+
+/** What follows the transcode. A failure is kept, since nobody watches a long one to its end. */
+export const useOptimizeOutcome = create(() => ({ isChanging: false, failure: null as string | null }));
+
+export const dismissOptimizeFailure = () => useOptimizeOutcome.setState({ failure: null });
+
+export function useIsOptimizing(): boolean {
+  const isChanging = useOptimizeOutcome((outcome) => outcome.isChanging);
+  return useShow(({ optimizing }) => optimizing !== null) || isChanging;
 }
 
 /** Makes a clip's optimised copy and plays it. It carries on when the Source screen is left. */
 export async function preOptimize(videoUri: string): Promise<void> {
   const isStillWanted = markChoice();
+  dismissOptimizeFailure();
   try {
     const optimizedUri = await show().optimizeClip(videoUri);
-    if (!optimizedUri || !isStillWanted()) return;
-    await chooseMedia({ kind: 'video', videoUri, optimizedUri });
-    toast('Playing the optimised copy');
+    if (!optimizedUri) return;
+    useOptimizeOutcome.setState({ isChanging: true });
+    const plays = isStillWanted() && (await chooseMedia({ kind: 'video', videoUri, optimizedUri }));
+    toast(plays ? 'Playing the optimised copy' : 'The source has changed, so the optimised copy is not used.');
   } catch (error) {
-    toastFailure(error);
+    useOptimizeOutcome.setState({ failure: messageOf(error) });
+    toast('Pre-optimizing failed');
+  } finally {
+    useOptimizeOutcome.setState({ isChanging: false });
   }
 }
