@@ -119,3 +119,22 @@ it('saves a project to a folder, and its later edits too', async () => {
     .poll(() => JSON.parse(readFileSync(join(folder, 'Wall.dapple'), 'utf8')).fixtures[0].startAddress)
     .toBe(7);
 });
+
+it('keeps a path that is typed while the folder is still being read', async () => {
+  const folder = tempFolder();
+  const file = putFile(join(folder, 'fire.dapple'), { fixtures: [{ ...lamp, name: 'Embers' }] });
+  app = await openApp({ input: 'mouse', env: { HOME: folder } });
+  await app.text('No projects yet').waitFor();
+
+  app.host().child.kill('SIGSTOP');
+  try {
+    await app.press('Open from Files');
+    await app.press(app.page.getByRole('textbox', { name: 'Path' }));
+  } finally {
+    app.host().child.kill('SIGCONT');
+  }
+  await app.control(/^fire\.dapple/).waitFor();
+  await app.page.keyboard.insertText(file);
+  await app.page.keyboard.press('Enter');
+  await app.text('Embers').waitFor();
+});

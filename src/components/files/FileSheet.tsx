@@ -56,7 +56,7 @@ export function FileSheet({ kind, list, onDone }: Props) {
   async function follow(text: string, onFolder: (folder: Picked) => void) {
     const path = typedPath(text);
     try {
-      onFolder((await list(path.uri || null)).folder);
+      onFolder((await list(path.uri || (listing?.folder.uri ?? null))).folder);
     } catch (cause) {
       if (kind !== 'folder' && hasExtension(path)) onDone(path);
       else setError(messageOf(cause));
@@ -98,6 +98,8 @@ export function FileSheet({ kind, list, onDone }: Props) {
             className="flex-1"
             value={path}
             error={error}
+            // The first folder's path may still be on its way, and must not land in front of what is typed.
+            onFocus={() => setTyped(path)}
             onChangeText={setTyped}
             onSubmitEditing={() => follow(path, enter)}
           />
