@@ -1,19 +1,17 @@
 // New fixtures go at the end of the list, where they cannot take the tier's universes from those already sent.
 import { addressOf, type Address } from '../address';
 import { checkCellCap, defaultGrid, type Grid } from '../cells';
-import { Fault } from '../fault';
 import { footprintOf } from '../footprint';
-import { RANGES } from '../limits';
-import { nextFreeAddress, patchOf, profileAndMode } from '../patch';
+import { DEFAULT_ASPECT, RANGES } from '../limits';
+import { profileAndMode } from '../patch';
 import { newId, wholeWithin } from '../schema/fields';
 import { fixtureSchema } from '../schema/fixture';
 import type { Fixture, Project } from '../types';
+import { freeAddress, startingAt, startingFrom } from './addresses';
 import { checked } from './check';
 import { checkGrid } from './grid';
 import { layOutAtCentre, spreadOut } from './layout';
 import { carry, chosenMode, libraryIdOf, withFixtures, type ModeChoice } from './profiles';
-
-const WIDESCREEN = 16 / 9;
 
 interface Kind extends ModeChoice {
   /** The mode's own cells by default. */
@@ -22,9 +20,6 @@ interface Kind extends ModeChoice {
 
 interface Addition extends Kind {
   count?: number;
-  wholePixels?: boolean;
-  /** The first fixture's address: the next free one by default. */
-  start?: Address;
   /** The picture's width over its height. */
   aspect?: number;
 }
@@ -41,13 +36,6 @@ function gridOf(kind: Kind): Grid {
   return { pixelCols, pixelRows };
 }
 
-const freeAddress = (project: Project) => nextFreeAddress(patchOf(project, 'pro'));
-
-function startingAt({ universe, address }: Address) {
-  if (universe > RANGES.universe.max) throw new Fault(`There is no address past universe ${RANGES.universe.max}.`);
-  return { startUniverse: universe, startAddress: address };
-}
-
 const NUMBERED = /^(.*) (\d{1,6})$/;
 
 /** The highest number among names such as "Tube 3". */
@@ -60,26 +48,27 @@ function lastNumber(fixtures: Fixture[], stem: string): number {
 
 /** Adds fixtures of one mode at the picture's centre, laid out, named and addressed in order. */
 export function addFixtures(project: Project, addition: Addition): Project {
-  const { profile, modeName, wholePixels, aspect = WIDESCREEN } = addition;
+  const { profile, modeName, aspect = DEFAULT_ASPECT } = addition;
   const count = checked(wholeWithin(RANGES.cells), addition.count ?? 1, 'The number of fixtures');
+  const mode = chosenMode(addition);
   const grid = gridOf(addition);
   checkCellCap([...project.fixtures, ...Array<Grid>(count).fill(grid)]);
 
   const { profiles, profileId } = carry(project.profiles, addition);
   const firstNumber = lastNumber(project.fixtures, profile.name) + 1;
-  let start = addition.start ?? freeAddress(project);
+  let start = freeAddress(project);
   const added = layOutAtCentre(grid, count, aspect).map((rect, at) => {
     const name = `${profile.name} ${firstNumber + at}`;
-    const fields = { name, profileId, modeName, ...grid, ...startingAt(start), rect, wholePixels };
+    const fields = { name, profileId, modeName, ...grid, ...startingFrom(start, { profile, mode }, grid), rect };
     const fixture = checked(fixtureSchema, fields, name);
-    start = addressOf(footprintOf(fixture, chosenMode(addition)).lastSlot + 1);
+    start = addressOf(footprintOf(fixture, mode).lastSlot + 1);
     return fixture;
   });
   return withFixtures(project, [...project.fixtures, ...added], profiles);
 }
 
 /** Adds a patch sheet's fixtures with their own names and addresses, spread over the picture. */
-export function importFixtures(project: Project, rows: readonly ImportedFixture[], aspect = WIDESCREEN): Project {
+export function importFixtures(project: Project, rows: readonly ImportedFixture[], aspect = DEFAULT_ASPECT): Project {
   if (rows.length === 0) return project;
   const grids = rows.map(gridOf);
   checkCellCap([...project.fixtures, ...grids]);
@@ -110,7 +99,7 @@ export function duplicateFixture(project: Project, id: string): Project {
   const { x, y, w, h } = original.rect;
   const copy: Fixture = {
     ...original,
-    ...startingAt(freeAddress(project)),
+    ...startingFrom(freeAddress(project), profileAndMode(project.profiles, original), original),
     id: newId(),
     name: `${stem} ${Math.max(1, lastNumber(project.fixtures, stem)) + 1}`,
     rect: { x: aside(x, w), y: aside(y, h), w, h },

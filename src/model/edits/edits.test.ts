@@ -14,6 +14,7 @@ import {
   duplicateFixture,
   importFixtures,
   libraryIdOf,
+  moveToFreeAddress,
   removeFixture,
   reorderFixture,
   restoreFixture,
@@ -51,8 +52,22 @@ describe('adding', () => {
     expect(patchSheet(project)).toEqual(['RGB 1 1/1', 'RGB 2 1/4', 'RGB 3 1/304', 'RGB 4 2/92']);
   });
 
+  it('never addresses a lamp across two universes', () => {
+    const ten = addFixtures(EMPTY, { ...TUBE, count: 10 });
+    expect(patchSheet(addFixtures(ten, { ...TUBE, count: 2 })).slice(9)).toEqual([
+      'Tube 10 1/433',
+      'Tube 11 2/1',
+      'Tube 12 2/49',
+    ]);
+    expect(patchSheet(duplicateFixture(ten, firstId(ten))).at(-1)).toBe('Tube 11 2/1');
+    expect(patchSheet(moveToFreeAddress(ten, firstId(ten)))[0]).toBe('Tube 1 2/1');
+    expect(patchSheet(addFixtures(EMPTY, { ...RGB, count: 171 })).at(-1)).toBe('RGB 171 2/1');
+    expect(patchSheet(addFixtures(EMPTY, { ...generic('rgbw'), count: 128 })).at(-1)).toBe('RGBW 128 1/509');
+  });
+
   it('leaves room for the channels that whole pixels skip', () => {
-    const project = addFixtures(EMPTY, { ...RGB, grid: grid(171), count: 2, wholePixels: true });
+    const strip = addFixtures(EMPTY, { ...RGB, grid: grid(171) });
+    const project = addFixtures(updateFixtures(strip, [firstId(strip)], { wholePixels: true }), RGB);
     expect(patchSheet(project)).toEqual(['RGB 1 1/1', 'RGB 2 2/4']);
   });
 

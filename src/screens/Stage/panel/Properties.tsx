@@ -5,7 +5,7 @@ import { FixtureSwatch } from '../../../components/ColourPicker/FixtureSwatch';
 import { editFixture, useFixtureField } from '../../../components/fixture/editFixture';
 import { AddressFields, DimmerSlider, GridFields, SendSwitch } from '../../../components/fixture/fields';
 import { PatchNotices } from '../../../components/fixture/PatchNotices';
-import { formatSpan, formatUniverses } from '../../../components/fixture/patchWords';
+import { formatSpan, formatUniverses, straddles } from '../../../components/fixture/patchWords';
 import { Button, IconButton } from '../../../components/kit/Button';
 import { Card } from '../../../components/kit/Card';
 import { Notice } from '../../../components/kit/Notice';
@@ -46,7 +46,7 @@ export function Properties({ id, onOptions }: { id: string; onOptions(id: string
         <AddressFields id={id} />
         <GridFields id={id} />
       </View>
-      {patched.splitsPixel && !wholePixels && (
+      {patched.splitsPixel && !wholePixels && !straddles(patched) && (
         <Notice
           title="A pixel is split"
           message="Its channels lie in two universes. Pixel controllers expect whole pixels."
