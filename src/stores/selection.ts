@@ -2,11 +2,17 @@ import { create } from 'zustand';
 
 import { useProjectStore } from './project';
 
-/** The fixture whose properties the Stage shows. */
-export const useSelection = create<{ id: string | null }>(() => ({ id: null }));
+interface Selection {
+  /** The fixture whose properties the Stage shows. */
+  id: string | null;
+  /** The fixture that the list scrolls to. */
+  revealedId: string | null;
+}
+
+export const useSelection = create<Selection>(() => ({ id: null, revealedId: null }));
 
 export function select(id: string | null): void {
-  if (id !== useSelection.getState().id) useSelection.setState({ id });
+  if (id !== useSelection.getState().id) useSelection.setState({ id, revealedId: id });
 }
 
 // A fixture that arrives alone is selected, wherever it was added. One that has gone is not.
@@ -15,7 +21,8 @@ useProjectStore.subscribe(({ project: now }, { project: before }) => {
   if (now.fixtures.length > before.fixtures.length) {
     const known = new Set(before.fixtures.map(({ id }) => id));
     const added = now.fixtures.filter(({ id }) => !known.has(id));
-    select(added.length === 1 ? added[0].id : null);
+    const revealedId = added[added.length - 1].id;
+    useSelection.setState({ id: added.length === 1 ? revealedId : null, revealedId });
   } else if (now.fixtures.length < before.fixtures.length) {
     if (!now.fixtures.some(({ id }) => id === useSelection.getState().id)) select(null);
   }

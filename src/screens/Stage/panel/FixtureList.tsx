@@ -30,7 +30,7 @@ function Totals() {
 
 export function FixtureList({ header, ...actions }: RowActions & { header: ReactNode }) {
   const { fixtures } = usePatch();
-  const { id: selectedId } = useSelection();
+  const { id: selectedId, revealedId } = useSelection();
   const list = useRef<FlatList<PatchedFixture>>(null);
   const scrolled = useRef(0);
   const [height, setHeight] = useState(0);
@@ -42,12 +42,12 @@ export function FixtureList({ header, ...actions }: RowActions & { header: React
     ? Math.ceil((Math.abs(move.to - move.from) * ROW_HEIGHT) / Math.max(height, ROW_HEIGHT))
     : 0;
 
-  const reveal = useEffectEvent((place = fixtures.findIndex(({ id }) => id === selectedId)) => {
+  const reveal = useEffectEvent((place = fixtures.findIndex(({ id }) => id === revealedId)) => {
     const top = headerHeight + place * ROW_HEIGHT;
     const offset = clamp(scrolled.current, top + ROW_HEIGHT - height, top);
     if (place >= 0 && height > 0) list.current?.scrollToOffset({ offset, animated: false });
   });
-  useEffect(() => reveal(), [selectedId, height]);
+  useEffect(() => reveal(), [revealedId, height]);
   useEffect(() => reveal(target ?? -1), [target]);
 
   function landing(place: number) {
