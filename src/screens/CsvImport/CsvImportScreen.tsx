@@ -48,8 +48,9 @@ export function CsvImportScreen({ navigation }: NativeStackScreenProps<Routes, '
   }
 
   function importRows() {
-    if (!edit((project) => importFixtures(project, fixturesOf(wanted, !isOutputOn), aspect))) return;
+    // Said first, so that a refusal or the tier's limit takes its place.
     toast(`Imported ${count(wanted.length, 'fixture')}${isOutputOn ? ' with Send off' : ''}.`);
+    if (!edit((project) => importFixtures(project, fixturesOf(wanted, !isOutputOn), aspect))) return;
     navigation.popTo('Stage');
   }
 
