@@ -45,7 +45,7 @@ export function ProjectCard({ project: { id, name, updatedAt, fixtureCount, faul
           )}
         </View>
         <View className="flex-1">
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={4}>
             {name}
           </Text>
           <Text variant="caption" tone={fault ? 'alarm' : 'muted'}>
