@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
+import { tierLimitMessage } from '../src/model/licence';
 import { putFile, tempFolder } from './support/cli';
 import { goTo, openRig } from './support/rig';
 
@@ -43,6 +44,26 @@ describe('the fixture library', () => {
     await app.press('Use this mode');
     await expect.poll(() => wire.levels(1, 8)).toEqual([255, 0, 133, 255, 200, 100, 50, 50]);
     expect(app.errors).toEqual([]);
+  });
+
+  it('fits a phone held sideways, shows the lamps just added, and keeps each in one universe', async () => {
+    const { app } = await openRig({ source: ORANGE });
+    await app.page.setViewportSize({ width: 844, height: 390 });
+    await goTo(app, 'Add fixture');
+    await type(app, 'Search lamps', 'titan tube');
+    await app.press(/^FP1 Titan Tube/);
+    await app.press(/^44: RGBAW/);
+    expect((await app.page.getByRole('radiogroup', { name: 'Mode' }).boundingBox()).height).toBeGreaterThan(200);
+    await app.setNumber('Quantity', 7);
+    await app.press('Add');
+    const last = app.control('FP1 Titan Tube 7 2/1–2/80');
+    await expect.poll(async () => (await last.boundingBox()).y).toBeLessThan(300);
+
+    await app.press(last);
+    await app.setNumber('Address', 500);
+    await app.text('A lamp listens to one universe').waitFor();
+    await app.press('Use a free address');
+    await app.text('Universe 2 · 2/1–2/80').waitFor();
   });
 
   it('adds several grids at once, and stays open when they pass the cell cap', async () => {
@@ -114,6 +135,15 @@ describe('the profile builder', () => {
 });
 
 describe('CSV import', () => {
+  it('says so when the rows pass the tier', async () => {
+    const { app } = await openRig({}, { tier: 'player' });
+    await goTo(app, 'Add fixture');
+    await app.press('Import CSV');
+    await chooseSheet(app, ['Address,Type', '1/1,Dimmer', '2/1,Dimmer', '3/1,Dimmer']);
+    await app.press('Preview');
+    await Promise.all([app.text(tierLimitMessage('player')).waitFor(), app.press('Import 3 rows')]);
+  });
+
   it('takes corrected columns, picked and built lamps and ticks, as one undo step with Send off', async () => {
     const { app } = await openRig({ source: ORANGE });
     await switchOutputOn(app);

@@ -1,5 +1,6 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
+import { View } from 'react-native';
 
 import { FixturePickerHost } from '../../components/ColourPicker/FixturePickerHost';
 import { useFixtureField } from '../../components/fixture/editFixture';
@@ -10,6 +11,7 @@ import { Empty } from '../../components/kit/Placeholder';
 import type { Routes } from '../../components/shell/routes';
 import { Screen } from '../../components/shell/Screen';
 import { usePatch } from '../../stores/patch';
+import { useIsShort } from '../../theme/useIsShort';
 import { CellsTab } from './cells/CellsTab';
 import { ColourTab } from './ColourTab';
 import { CurvesTab } from './curves/CurvesTab';
@@ -25,13 +27,18 @@ export function FixtureEditorScreen({ route, navigation }: NativeStackScreenProp
   const name = useFixtureField(fixtureId, 'name');
   const patched = usePatch(({ byId }) => byId.get(fixtureId));
   const [tab, setTab] = useState<TabName>('Patch');
+  const isShort = useIsShort();
   const Tab = TABS[tab];
   return (
     <Screen title={name || 'Fixture Editor'} actions={<UndoButtons />}>
       {patched ? (
         <>
-          <Preview id={fixtureId} />
-          <DotTabs label="Fixture Editor" options={OPTIONS} value={tab} onChange={setTab} />
+          <View className={isShort ? 'flex-row items-center pb-1 pr-4' : 'flex-col'}>
+            <View className={isShort ? 'flex-1' : 'flex-none'}>
+              <Preview id={fixtureId} />
+            </View>
+            <DotTabs label="Fixture Editor" options={OPTIONS} value={tab} onChange={setTab} />
+          </View>
           <Tab patched={patched} />
         </>
       ) : (

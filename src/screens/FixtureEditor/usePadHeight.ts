@@ -1,9 +1,11 @@
 import { useWindowDimensions } from 'react-native';
 
+import { useIsShort } from '../../theme/useIsShort';
 import { useIsTablet } from '../../theme/useTheme';
 
 /** A pad takes every swipe, so on a phone it leaves room beneath it to scroll by. */
 export function usePadHeight(): number {
   const { height } = useWindowDimensions();
-  return Math.round(height * (useIsTablet() ? 0.58 : 0.33));
+  const besideControls = useIsShort() ? 0.42 : 0.58;
+  return Math.round(height * (useIsTablet() ? besideControls : 0.33));
 }

@@ -54,30 +54,28 @@ export function AddLamp({ lamp, replacing, onLeave }: Props) {
   return (
     <View className="shrink gap-3">
       <ModeList lamp={lamp} mode={mode} onChange={setModeName} />
-      {!replacing && (
-        <View className="flex-row gap-2">
-          {isGridFree && (
-            <>
-              <NumberField
-                {...field}
-                label="Columns"
-                value={grid.pixelCols}
-                onChange={(pixelCols) => setSides((old) => ({ ...old, pixelCols }))}
-              />
-              <NumberField
-                {...field}
-                label="Rows"
-                value={grid.pixelRows}
-                onChange={(pixelRows) => setSides((old) => ({ ...old, pixelRows }))}
-              />
-            </>
-          )}
-          <NumberField {...field} label="Quantity" value={quantity} onChange={setQuantity} />
+      {isOwn(lamp) && <Button label="Edit profile" onPress={editProfile} />}
+      <View className="flex-row items-end gap-2">
+        {!replacing && isGridFree && (
+          <>
+            <NumberField
+              {...field}
+              label="Columns"
+              value={grid.pixelCols}
+              onChange={(pixelCols) => setSides((old) => ({ ...old, pixelCols }))}
+            />
+            <NumberField
+              {...field}
+              label="Rows"
+              value={grid.pixelRows}
+              onChange={(pixelRows) => setSides((old) => ({ ...old, pixelRows }))}
+            />
+          </>
+        )}
+        {!replacing && <NumberField {...field} label="Quantity" value={quantity} onChange={setQuantity} />}
+        <View className="flex-1">
+          <Button kind="primary" label={replacing ? 'Use this mode' : 'Add'} onPress={confirm} />
         </View>
-      )}
-      <View className="flex-row gap-2">
-        {isOwn(lamp) && <Button label="Edit profile" onPress={editProfile} className="flex-1" />}
-        <Button kind="primary" label={replacing ? 'Use this mode' : 'Add'} onPress={confirm} className="flex-1" />
       </View>
     </View>
   );

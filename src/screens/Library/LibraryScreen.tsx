@@ -12,13 +12,15 @@ import { Screen } from '../../components/shell/Screen';
 import { fullName } from '../../fixtures/catalogue';
 import { libraryIdOf } from '../../model/edits';
 import { useProject } from '../../stores/project';
+import { useIsShort } from '../../theme/useIsShort';
 import { useIsTablet } from '../../theme/useTheme';
 import { AddLamp } from './AddLamp';
 import { LampList } from './LampList';
 import { useCatalogue } from './useCatalogue';
 
 export function LibraryScreen({ route, navigation }: NativeStackScreenProps<Routes, 'Library'>) {
-  const isTablet = useIsTablet();
+  const isShort = useIsShort();
+  const hasPane = useIsTablet() && !isShort;
   const lamps = useCatalogue();
   const replacing = useProject(({ fixtures }) => fixtures.find(({ id }) => id === route.params?.replaceFor));
   const [lampId, setLampId] = useState(replacing && libraryIdOf(replacing.profileId));
@@ -49,7 +51,7 @@ export function LibraryScreen({ route, navigation }: NativeStackScreenProps<Rout
     <Screen title={replacing ? `Profile for ${replacing.name}` : 'Fixture library'} footer={footer}>
       <View className="flex-1 flex-row gap-4 px-4">
         <LampList lamps={lamps} chosenId={lampId} onPick={setLampId} />
-        {isTablet && (
+        {hasPane && (
           <View className="w-pane">
             {lamp ? (
               <Card className="shrink">
@@ -64,7 +66,7 @@ export function LibraryScreen({ route, navigation }: NativeStackScreenProps<Rout
           </View>
         )}
       </View>
-      {lamp && !isTablet && (
+      {lamp && !hasPane && (
         <Sheet scroll={false} title={lamp.name} onClose={close}>
           <View className="shrink p-3">{modes}</View>
         </Sheet>

@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { Fragment, useRef } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 
 import { ChannelChip } from '../../components/kit/ChannelChip';
@@ -7,6 +7,7 @@ import { Text } from '../../components/kit/Text';
 import { isUnchecked, UNCHECKED_NOTE, type Lamp } from '../../fixtures/catalogue';
 import { channelNumbers, describeDrive, describeSize, isDrivable } from '../../fixtures/describe';
 import type { Mode } from '../../model/types';
+import { useIsShort } from '../../theme/useIsShort';
 
 /** The named mode, or else the first that video can drive. */
 export function modeOrFirst(lamp: Lamp, name: string | undefined): Mode {
@@ -47,36 +48,42 @@ interface Props {
   onChange(modeName: string): void;
 }
 
-/** A lamp's modes, above the chosen one's channels. */
+/** A lamp's modes, above the chosen one's channels. In a short window those scroll with their mode. */
 export function ModeList({ lamp, mode, onChange }: Props) {
   const list = useRef<ScrollView>(null);
+  const isShort = useIsShort();
   const opensAt = useRef(mode.name);
   const notes = [describeDrive(mode), describeGroup(mode), isUnchecked(lamp) && `${UNCHECKED_NOTE}.`];
+  const details = (
+    <View className={isShort ? 'gap-2 pb-2' : 'gap-2 border-t border-outline pt-3'}>
+      <ModeChips key={mode.name} mode={mode} />
+      <Text variant="caption" tone={isDrivable(mode) ? 'muted' : 'alarm'}>
+        {notes.filter(Boolean).join(' ')}
+      </Text>
+    </View>
+  );
   return (
     <View className="shrink gap-2">
       <ScrollView ref={list} role="radiogroup" aria-label="Mode" className="min-h-target grow-0">
         {lamp.modes.map((each) => (
-          <Row
-            key={each.name}
-            role="radio"
-            aria-checked={each.name === mode.name}
-            icon={each.name === mode.name ? 'radio-button-on' : 'radio-button-off'}
-            tone={each.name === mode.name ? 'link' : 'plain'}
-            label={each.name}
-            detail={describeSize(each)}
-            onPress={() => onChange(each.name)}
-            onLayout={({ nativeEvent: { layout } }) => {
-              if (each.name === opensAt.current) list.current?.scrollTo({ y: layout.y, animated: false });
-            }}
-          />
+          <Fragment key={each.name}>
+            <Row
+              role="radio"
+              aria-checked={each.name === mode.name}
+              icon={each.name === mode.name ? 'radio-button-on' : 'radio-button-off'}
+              tone={each.name === mode.name ? 'link' : 'plain'}
+              label={each.name}
+              detail={describeSize(each)}
+              onPress={() => onChange(each.name)}
+              onLayout={({ nativeEvent: { layout } }) => {
+                if (each.name === opensAt.current) list.current?.scrollTo({ y: layout.y, animated: false });
+              }}
+            />
+            {isShort && each.name === mode.name && details}
+          </Fragment>
         ))}
       </ScrollView>
-      <View className="gap-2 border-t border-outline pt-3">
-        <ModeChips key={mode.name} mode={mode} />
-        <Text variant="caption" tone={isDrivable(mode) ? 'muted' : 'alarm'}>
-          {notes.filter(Boolean).join(' ')}
-        </Text>
-      </View>
+      {!isShort && details}
     </View>
   );
 }
