@@ -8,7 +8,7 @@ import type { Address } from '../../model/address';
 import { useShow } from '../../stores/show';
 import { TYPE } from '../../theme/tokens';
 import { describeOwner, runsOf, type GridChannel } from './channels';
-import { LiveLevel } from './levels';
+import { LiveLevel, setRowsInView } from './levels';
 
 /** Rows of 6, 12 or 18 keep RGB pixels in columns. */
 const COLUMN_STEP = 6;
@@ -43,6 +43,23 @@ function Chip({ universe, channel, onPress }: Shared & { channel: GridChannel })
   );
 }
 
+/** A name that is cut short keeps its number, which is what tells a row of dimmers apart. */
+function RunName({ name }: { name: string }) {
+  const [words, number] = name.split(/ (?=\d{1,3}$)/);
+  return (
+    <View aria-hidden className="flex-row gap-0.5 pl-0.5 pr-2">
+      <Text variant="caption" tone="muted" numberOfLines={1} className="shrink">
+        {words}
+      </Text>
+      {!!number && (
+        <Text variant="caption" tone="muted">
+          {number}
+        </Text>
+      )}
+    </View>
+  );
+}
+
 const GridRow = memo(function GridRow({
   row,
   columns,
@@ -53,9 +70,7 @@ const GridRow = memo(function GridRow({
     <View className="flex-row pb-1" style={{ height }}>
       {runsOf(row).map((run) => (
         <View key={run[0].address} style={{ width: `${(100 * run.length) / columns}%` }}>
-          <Text aria-hidden variant="caption" tone="muted" numberOfLines={1} className="px-1">
-            {run[0].owner?.fixtureName ?? 'Free'}
-          </Text>
+          <RunName name={run[0].owner?.fixtureName ?? 'Free'} />
           <View className="flex-1 flex-row">
             {run.map((channel) => (
               <Chip key={channel.address} channel={channel} {...shared} />
@@ -92,6 +107,7 @@ export function ChannelGrid({ channels, header, ...shared }: Shared & { channels
           }
           renderItem={({ item }) => <GridRow row={item} columns={columns} height={height} {...shared} />}
           getItemLayout={(_, index) => ({ index, length: height, offset: headerHeight + index * height })}
+          onViewableItemsChanged={setRowsInView}
           windowSize={3}
           maxToRenderPerBatch={2}
         />
