@@ -1,5 +1,7 @@
 import { expect, test } from 'vitest';
 
+import { closing } from './network/setup';
+import { controlLevels, startConsole } from './support/console';
 import { goTo, openRig } from './support/rig';
 
 const BARS = {
@@ -34,6 +36,19 @@ test('the grade and the trackball change the wire, and Reset takes each back', a
   await app.press('Reset Pan and tilt');
   await twoCells().toEqual([...WHITE, ...YELLOW]);
   expect(await app.axe()).toEqual([]);
+});
+
+test('Grade says that a console is grading, and takes the grade back from a lost one', async () => {
+  const { app, wire } = await openRig({ ...BARS, input: { enabled: true } });
+  await app.press('Output');
+  await goTo(app, 'Grade');
+  const desk = closing(await startConsole());
+  desk.hold(10, controlLevels({ gain: [128, 128, 1] }));
+  await app.text('A console is grading').waitFor();
+  await expect.poll(() => wire.levels(1, 3)).toEqual(YELLOW);
+  desk.stop();
+  await app.press('Take control');
+  await expect.poll(() => wire.levels(1, 3)).toEqual(WHITE);
 });
 
 test('a generator’s declared parameters are its controls', async () => {
