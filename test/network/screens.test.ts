@@ -123,6 +123,7 @@ test('Test sets, chases, blacks out and releases channels, also where there is n
   await app.press(chip(512));
   await app.press('Full');
   await expect.poll(lit).toBe(512);
+  await chipShows(512, 255);
 });
 
 test('Merge takes the higher or the latest value', async () => {
@@ -135,6 +136,8 @@ test('Merge takes the higher or the latest value', async () => {
   await wireShows(1, [200, 150, 50, 30]);
   await sees('Receiving from Test console');
   await chipShows(2, 'G', 150);
+  await app.setNumber('Dapple’s priority', 110);
+  await expect.poll(() => receiver.frames.at(-1).priority).toBe(110);
 
   await app.press('LTP');
   await wireShows(1, [...COLOUR, 30]);
@@ -142,4 +145,18 @@ test('Merge takes the higher or the latest value', async () => {
   await wireShows(1, [11, 100, 50, 30]);
   await app.press('Off');
   await wireShows(1, [...COLOUR, 0]);
+});
+
+test('Merge with an Art-Net console is set up on its own screen, with advice that fits Art-Net', async () => {
+  await open('Output');
+  await app.press('Art-Net');
+  await switchOutput();
+  await app.press('Back');
+  await goTo(app, 'Test');
+  await sees(/have the console send it to Dapple alone/);
+  closing(await startConsole({ protocol: 'artnet' })).hold(1, [10, 150, 10, 30]);
+  await app.press('HTP');
+  await app.press('Art-Net');
+  await wireShows(1, [200, 150, 50, 30]);
+  expect(await app.axe()).toEqual([]);
 });

@@ -1,29 +1,22 @@
 import { View } from 'react-native';
 
 import { ConsoleStatus } from '../../components/ConsoleStatus';
+import { InputProtocol } from '../../components/InputProtocol';
 import { NumberField } from '../../components/keypad/NumberField';
 import { Card } from '../../components/kit/Card';
 import { Notice } from '../../components/kit/Notice';
 import { SwitchRow } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
-import { Segments } from '../../components/kit/Segments';
 import { Text } from '../../components/kit/Text';
 import { Panes } from '../../components/shell/Panes';
 import { Screen } from '../../components/shell/Screen';
 import { RANGES } from '../../model/limits';
 import { wireUniverse } from '../../model/patch';
-import type { InputConfig } from '../../model/types';
-import { PROTOCOL_NAMES } from '../../model/words';
+import { changeInput } from '../../stores/networkSettings';
 import { usePatch } from '../../stores/patch';
-import { edit, useProject } from '../../stores/project';
+import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
 import { ChannelMap } from './ChannelMap';
-
-const PROTOCOLS = (['sacn', 'artnet'] as const).map((value) => ({ value, label: PROTOCOL_NAMES[value] }));
-
-function changeInput(fields: Partial<InputConfig>): void {
-  edit((project) => ({ ...project, input: { ...project.input, ...fields } }));
-}
 
 function StatusCard() {
   const { enabled, protocol } = useProject(({ input }) => input);
@@ -65,13 +58,7 @@ function PatchSection() {
   );
   return (
     <Section title="Patch" icon="git-network-outline">
-      <Segments
-        captioned
-        label="Protocol"
-        options={PROTOCOLS}
-        value={protocol}
-        onChange={(next) => changeInput({ protocol: next })}
-      />
+      <InputProtocol />
       <View className="flex-row gap-2">
         <NumberField
           label="Universe"

@@ -7,10 +7,11 @@ import { Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { Segments } from '../../components/kit/Segments';
 import type { NetworkInterface } from '../../engine/transport';
+import type { OutputConfig } from '../../model/types';
 import { platform } from '../../services/platform';
+import { changeOutput } from '../../stores/networkSettings';
 import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
-import { changeOutput } from './changeOutput';
 
 const KINDS = [
   { value: null, label: 'Automatic' },
@@ -18,11 +19,11 @@ const KINDS = [
   { value: 'ethernet', label: 'Ethernet' },
 ] as const;
 
-function adapterItems(interfaces: NetworkInterface[], chosenName: string | null): MenuItem[] {
+function adapterItems(interfaces: NetworkInterface[], output: OutputConfig): MenuItem[] {
   const item = (ifaceName: string | null, label: string, detail: string): MenuItem => ({
     label,
     detail,
-    chosen: ifaceName === chosenName,
+    chosen: ifaceName === output.ifaceName && (ifaceName !== null || output.iface === null),
     onPress: () => changeOutput({ iface: null, ifaceName }),
   });
   return [
@@ -35,7 +36,7 @@ function adapterItems(interfaces: NetworkInterface[], chosenName: string | null)
 }
 
 export function NetworkSection() {
-  const { iface, ifaceName } = useProject(({ output }) => output);
+  const output = useProject((project) => project.output);
   const { interfaces, blocked } = useShow(({ network }) => network);
   const health = useShow(({ status }) => status?.network);
   const [choosing, setChoosing] = useState(false);
@@ -46,7 +47,7 @@ export function NetworkSection() {
         captioned
         label="Interface"
         options={KINDS}
-        value={ifaceName ? undefined : iface}
+        value={output.ifaceName ? undefined : output.iface}
         onChange={(kind = null) => changeOutput({ iface: kind, ifaceName: null })}
       />
       <Row
@@ -63,7 +64,7 @@ export function NetworkSection() {
         />
       )}
       {choosing && (
-        <MenuSheet title="Adapter" items={adapterItems(interfaces, ifaceName)} onClose={() => setChoosing(false)} />
+        <MenuSheet title="Adapter" items={adapterItems(interfaces, output)} onClose={() => setChoosing(false)} />
       )}
     </Section>
   );

@@ -12,8 +12,8 @@ import { Screen } from '../../components/shell/Screen';
 import { UniverseHealthList } from '../../components/UniverseHealthList';
 import { RANGES } from '../../model/limits';
 import { PROTOCOL_NAMES } from '../../model/words';
+import { changeOutput } from '../../stores/networkSettings';
 import { useProject } from '../../stores/project';
-import { changeOutput } from './changeOutput';
 import { NetworkSection } from './NetworkSection';
 import { TargetsSection } from './TargetsSection';
 

@@ -6,10 +6,29 @@ import { Notice } from '../../components/kit/Notice';
 import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
 import { TextField } from '../../components/kit/TextField';
+import { parseTarget } from '../../model/target';
+import { changeOutput } from '../../stores/networkSettings';
 import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
 import { addTargets } from './addTargets';
-import { changeOutput } from './changeOutput';
+
+function TargetRow({ target, onRemove }: { target: string; onRemove(): void }) {
+  const isThisNode = (other: string) => parseTarget(other)?.address === parseTarget(target)?.address;
+  const unreachable = useShow(({ status }) => status?.network.unreachable.some(isThisNode));
+  return (
+    <View className="flex-row items-center gap-1 rounded-field bg-well pl-3">
+      <Text variant="label" className="flex-1">
+        {target}
+      </Text>
+      {unreachable && (
+        <Text variant="tag" tone="alarm">
+          Unreachable
+        </Text>
+      )}
+      <IconButton label={`Remove ${target}`} icon="close" onPress={onRemove} />
+    </View>
+  );
+}
 
 export function TargetsSection() {
   const { protocol, targets } = useProject(({ output }) => output);
@@ -35,16 +54,11 @@ export function TargetsSection() {
         <Notice message={`Wi-Fi loses ${toEveryone} packets. Add targets, or use Ethernet.`} />
       )}
       {[...new Set(targets)].map((target) => (
-        <View key={target} className="flex-row items-center rounded-field bg-well pl-3">
-          <Text variant="label" className="flex-1">
-            {target}
-          </Text>
-          <IconButton
-            label={`Remove ${target}`}
-            icon="close"
-            onPress={() => changeOutput({ targets: targets.filter((other) => other !== target) })}
-          />
-        </View>
+        <TargetRow
+          key={target}
+          target={target}
+          onRemove={() => changeOutput({ targets: targets.filter((other) => other !== target) })}
+        />
       ))}
       <View className="flex-row items-start gap-2">
         <TextField

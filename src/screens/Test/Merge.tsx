@@ -1,10 +1,14 @@
+import { View } from 'react-native';
+
 import { ConsoleStatus } from '../../components/ConsoleStatus';
+import { InputProtocol } from '../../components/InputProtocol';
+import { NumberField } from '../../components/keypad/NumberField';
 import { Segments } from '../../components/kit/Segments';
 import { Text } from '../../components/kit/Text';
 import { Fault } from '../../model/fault';
-import { MAX_UNIVERSES } from '../../model/limits';
+import { MAX_UNIVERSES, RANGES } from '../../model/limits';
 import type { MergeRule, Project } from '../../model/types';
-import { PROTOCOL_NAMES } from '../../model/words';
+import { changeOutput } from '../../stores/networkSettings';
 import { edit, useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
 
@@ -38,17 +42,39 @@ export function MergeMode({ universe }: { universe: number }) {
   );
 }
 
+/** What a merge needs from Input Control and Output settings. */
+function MergeSettings() {
+  const { protocol, priority } = useProject(({ output }) => output);
+  return (
+    <View className="flex-row gap-2">
+      <View className="flex-1">
+        <InputProtocol />
+      </View>
+      {protocol === 'sacn' && (
+        <NumberField
+          label="Dapple’s priority"
+          value={priority}
+          range={RANGES.priority}
+          onChange={(next) => changeOutput({ priority: next })}
+          className="w-32"
+        />
+      )}
+    </View>
+  );
+}
+
 export function MergeStatus({ universe }: { universe: number }) {
   const mode = useMode(universe);
-  const protocol = PROTOCOL_NAMES[useProject(({ input }) => input.protocol)];
+  const sendsArtnet = useProject(({ output }) => output.protocol === 'artnet');
   const merge = useShow(({ status }) => status?.merges.find((each) => each.universe === universe));
   return (
     <>
       {merge && <ConsoleStatus {...merge} />}
+      {mode !== 'off' && <MergeSettings />}
       <Text variant="caption" tone="muted">
-        {mode !== 'off' && `Merging with incoming ${protocol}: on each channel, ${WINNERS[mode]} wins. `}
-        Dapple sends all 512 channels. To share a universe with a console, merge it and set Dapple’s priority above the
-        console’s.
+        {mode !== 'off' && `On each channel, ${WINNERS[mode]} wins. `}
+        Dapple sends all 512 channels. To share a universe with a console, merge it and{' '}
+        {sendsArtnet ? 'have the console send it to Dapple alone.' : 'set Dapple’s priority above the console’s.'}
       </Text>
     </>
   );
