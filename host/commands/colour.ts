@@ -15,11 +15,11 @@ import { round } from '../../src/colour/maths';
 import { parseColour } from '../../src/colour/parse';
 import { shortfallOf } from '../../src/colour/reach';
 import { hsiOf } from '../../src/colour/adjust';
-import { readoutOf, type XyColour } from '../../src/colour/readout';
+import { readoutOf } from '../../src/colour/readout';
 import { tintOf } from '../../src/colour/tint';
 import { Fault } from '../../src/model/fault';
 
-type Writer = (colour: Colour | XyColour, primaries: Primaries) => string;
+type Writer = (colour: Colour, primaries: Primaries) => string;
 
 const asJson: Writer = (colour, primaries) => {
   const { rgb, xy, white, inGamut } = readoutOf(colour, primaries);

@@ -2,7 +2,7 @@
 import type { CctColour, Colour, HsiColour, Primaries, RgbColour, Triple, White } from './colour';
 import { hueOfLinear, linearOf, linearOfXy } from './convert';
 import { round } from './maths';
-import { readoutOf, whiteOfXy, xyOf, type XyColour } from './readout';
+import { readoutOf, whiteOfXy, xyOf } from './readout';
 
 export const DAYLIGHT: CctColour = { model: 'cct', kelvin: 5600, duv: 0, intensity: 1 };
 
@@ -12,7 +12,7 @@ export const intensityOf = (colour: Colour): number =>
   colour.model === 'rgb' ? Math.max(colour.r, colour.g, colour.b) / 255 : colour.intensity;
 
 /** A white keeps its hue at zero intensity. */
-export function hsiOf(colour: Colour | XyColour, primaries: Primaries = '709'): HsiColour {
+export function hsiOf(colour: Colour, primaries: Primaries = '709'): HsiColour {
   if (colour.model === 'hsi') return colour;
   if (colour.model === 'rgb') return { ...hueOfLinear(linearOf(colour)), intensity: intensityOf(colour) };
   return { ...hueOfLinear(linearOfXy(xyOf(colour), 1, primaries)), intensity: colour.intensity };
@@ -38,11 +38,11 @@ export const withWhite = (colour: Colour, change: Partial<White>): CctColour => 
 export const withPreset = (colour: Colour, kelvin: number): CctColour =>
   withWhite(colour, { kelvin, duv: colour.model === 'cct' ? colour.duv : 0 });
 
-/** A meter's reading becomes Kelvin and tint where it has them, and otherwise the nearest colour in Rec.709. */
-export function storable(colour: Colour | XyColour): Colour {
+/** A meter's reading becomes Kelvin and tint where it has them, so that it can use a lamp's own white. */
+export function storable(colour: Colour): Colour {
   if (colour.model !== 'xy') return colour;
   const { xy, intensity } = colour;
   const white = whiteOfXy(xy);
-  if (!white) return hsiOf(colour);
+  if (!white) return colour;
   return { model: 'cct', kelvin: round(white.kelvin, 1), duv: round(white.duv, 6), intensity };
 }

@@ -1,5 +1,5 @@
 /** A colour exactly as the user entered it. Every readout derives from it; none is stored. */
-export type Colour = RgbColour | HsiColour | CctColour;
+export type Colour = RgbColour | HsiColour | CctColour | XyColour;
 
 /** Rec.709 code values, 0–255. */
 export interface RgbColour {
@@ -27,6 +27,16 @@ export interface CctColour extends White {
   model: 'cct';
   intensity: number;
 }
+
+/** A colour meter's reading, in CIE 1931. Unlike RGB and HSI, it may lie outside Rec.709. */
+export interface XyColour {
+  model: 'xy';
+  xy: [x: number, y: number];
+  intensity: number;
+}
+
+/** At y = 0 a colour has no luminance. */
+export const LEAST_Y = 0.001;
 
 export const PRIMARIES = ['709', 'P3', '2020'] as const;
 export type Primaries = (typeof PRIMARIES)[number];

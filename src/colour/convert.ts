@@ -6,7 +6,8 @@ import { toCode, toLinear } from './srgb';
 
 /** Scales linear light until its largest code value is `intensity`, which leaves its chromaticity alone. */
 function atIntensity(linear: Triple, intensity: number): Triple {
-  const peak = Math.max(...linear);
+  // Far outside the primaries, a negative part is the largest.
+  const peak = Math.max(...map3(linear, Math.abs));
   const level = toLinear(intensity);
   return map3(linear, (part) => (part / peak) * level);
 }
@@ -31,6 +32,8 @@ export function linearOf(colour: Colour): Triple {
       return atIntensity(map3(codesOfHue(colour.hue, colour.saturation), toLinear), colour.intensity);
     case 'cct':
       return linearOfXy(xyOfWhite(colour), colour.intensity);
+    case 'xy':
+      return linearOfXy(colour.xy, colour.intensity);
   }
 }
 

@@ -53,6 +53,7 @@ export function copyText(colour: Colour): string {
   }
   const intensity = plain(100 * colour.intensity);
   if (colour.model === 'hsi') return `hsi ${plain(colour.hue)} ${plain(100 * colour.saturation)} ${intensity}`;
+  if (colour.model === 'xy') return `xy ${colour.xy.map(plain).join(' ')} at ${intensity}%`;
   const tint = plain(tintOf(colour.duv));
   const offset = Math.abs(tint) > TINT_RANGE.max ? `duv ${signed(colour.duv)}` : signed(tint);
   return `${plain(colour.kelvin)}K ${offset} at ${intensity}%`;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { anyColour } from '../../test/support/colours';
+import { anyColour, anyXy } from '../../test/support/colours';
 import { colourSchema } from '../model/schema/colour';
 import { storable } from './adjust';
 import { copyText } from './format';
@@ -18,8 +18,8 @@ const SPELLINGS = [
   [{ model: 'rgb', r: 0, g: 0, b: 255 }, ['0,0,255', 'rgb(0 0 255)', 'RGB(0, 0, 255)', '"0, 0, 255"', '#00f']],
   [white(3200), ['3200K', '\ufeff 3200\u00a0k ', '3,200 K', '3.200K', '3 200 K', '3200°K', '3200 Kelvin', '3200K -0']],
   [white(3200, 0.002), ['3200 k +10', '3200K+10', '3200K, 10', '3200K tint +10', '3200K +10%', '3200K + 10']],
-  [white(4300, -0.0025), ['4300K -1/8', '4300k −⅛', '4300 K −12.5', '4300K -12,5']],
-  [white(4300, 0.02), ['4300K +full', '4300K +100']],
+  [white(4300, -0.0025), ['4300K -1/8', '4300k −⅛', '4300 K −12.5', '4300K -12,5', '4300 K, ⅛ Minus Green']],
+  [white(4300, 0.02), ['4300K +full', '4300K +100', '4300K full plus green']],
   [
     white(5600, -0.003),
     ['5600K duv -0.003', '5600K duv -3E-03', '5600K, DUV, -0.003', '5600K Δuv=-0,003', 'CCT: 5600K Duv: -.003'],
@@ -59,7 +59,7 @@ test.each([
 });
 
 test('copied text pastes back as the same colour, whatever the intensity was', () => {
-  const property = fc.property(anyColour, (colour) => {
+  const property = fc.property(fc.oneof(anyColour, anyXy), (colour) => {
     expect(parseColour(copyText(colour), INTENSITY)).toEqual({ colour });
   });
   fc.assert(property, { numRuns: 2000 });

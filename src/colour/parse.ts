@@ -1,11 +1,10 @@
 import { rgbColour } from './adjust';
-import { DUV_LIMIT, KELVIN_LIMITS, type Colour } from './colour';
+import { DUV_LIMIT, KELVIN_LIMITS, LEAST_Y, type Colour } from './colour';
 import { round } from './maths';
 import { map3 } from './primaries';
-import type { XyColour } from './readout';
 import { duvOf, GELS, TINT_RANGE } from './tint';
 
-type Parsed = { colour: Colour | XyColour } | { problem: string };
+type Parsed = { colour: Colour } | { problem: string };
 
 const MAX_LENGTH = 200;
 const NO_COLOUR = 'That is not a colour. Try 3200K, 4300K -1/8, #FFB46B, 255 180 107 or xy 0.4369 0.4041.';
@@ -28,7 +27,7 @@ const INTENSITY = String.raw`(?: (?:at )?(\d+(?:\.\d+)?)%)?`;
 interface Form {
   pattern: RegExp;
   example: string;
-  read(parts: string[], intensity: number): Colour | XyColour;
+  read(parts: string[], intensity: number): Colour;
 }
 
 const FORMS: Form[] = [
@@ -78,7 +77,7 @@ const FORMS: Form[] = [
     example: 'xy 0.4369 0.4041',
     read([xText, yText, level], intensity) {
       const x = within('x', xText, 0, 1);
-      const y = within('y', yText, 0.001, round(1 - x, 12));
+      const y = within('y', yText, LEAST_Y, round(1 - x, 12));
       return { model: 'xy', xy: [x, y], intensity: level ? percent('Intensity', level) : intensity };
     },
   },
@@ -99,6 +98,8 @@ const tidy = (text: string) =>
     .replace(/^(?:cie )?x.*|duv.*/, (fractions) => fractions.replace(/(^|[^\d.])0,(?=\d+(?![\d.]))/g, '$1.'))
     .replace(/(k.*[+-] ?\d+),(\d)(?![\d%])/, '$1.$2')
     .replace(/[, ]+/g, ' ')
+    // A gel as it is called on set, and as the readouts write it.
+    .replace(/(\S+) (plus|minus) ?green/, (_, gel, way) => `${way === 'plus' ? '+' : '-'}${gel}`)
     .replace(/([+#-]) | (?=%)/g, '$1')
     .trim();
 

@@ -4,7 +4,7 @@ import { formatKelvin, formatTint, formatWhite, formatXy, PRIMARIES_NAMES } from
 import { xyOfWhite } from './kelvin';
 import { clamp } from './maths';
 import { map3 } from './primaries';
-import { isInGamut, readoutOf, whiteOfXy, xyOfLinear, type XyColour } from './readout';
+import { isInGamut, readoutOf, whiteOfXy, xyOfLinear } from './readout';
 import { duvOf, TINT_RANGE } from './tint';
 
 /** What a lamp can make: any mix of three primaries, or only its own whites (none, for a plain dimmer). */
@@ -18,8 +18,18 @@ export function canMake(white: White, reach: Reach): boolean {
 
 const FULL_TINT = duvOf(TINT_RANGE.max);
 
-/** Says what is sent in place of a colour that the lamp cannot make. Null where it can. */
-export function shortfallOf(colour: Colour | XyColour, reach: Reach): string | null {
+/** The nearest of a lamp's own whites. Null where it has none, or where its primaries cannot mix this one. */
+export function whiteMadeFor({ kelvin, duv }: White, reach: Reach): White | null {
+  if ('primaries' in reach) return canMake({ kelvin, duv }, reach) ? { kelvin, duv } : null;
+  if (!reach.kelvin) return null;
+  return {
+    kelvin: clamp(kelvin, reach.kelvin.min, reach.kelvin.max),
+    duv: reach.hasTint ? clamp(duv, -FULL_TINT, FULL_TINT) : 0,
+  };
+}
+
+/** Says what is sent in place of a colour that the lamp cannot make. Null where it can. `lead` precedes the figures. */
+export function shortfallOf(colour: Colour, reach: Reach, lead = 'Sends'): string | null {
   const { xy, white } = readoutOf(colour);
   if (!xy) return null;
 
@@ -29,17 +39,14 @@ export function shortfallOf(colour: Colour | XyColour, reach: Reach): string | n
     const clipped = map3(linearOfXy(xy, 1, primaries), (part) => Math.max(part, 0));
     const sentXy = xyOfLinear(clipped, primaries);
     const sent = sentXy && whiteOfXy(sentXy);
-    return `Outside ${PRIMARIES_NAMES[primaries]}. Sends ${sent ? formatWhite(sent) : `xy ${formatXy(sentXy)}`}.`;
+    return `Outside ${PRIMARIES_NAMES[primaries]}. ${lead} ${sent ? formatWhite(sent) : `xy ${formatXy(sentXy)}`}.`;
   }
 
   if (!reach.kelvin) return 'This lamp has no colour. Sends only a level.';
-  if (!white) return 'This lamp makes only white. Sends a level.';
+  const sent = white && whiteMadeFor(white, reach);
+  if (!sent) return 'This lamp makes only white. Sends a level.';
   const { min, max } = reach.kelvin;
-  const sent = {
-    kelvin: clamp(white.kelvin, min, max),
-    duv: reach.hasTint ? clamp(white.duv, -FULL_TINT, FULL_TINT) : 0,
-  };
-  const sends = `Sends ${formatWhite(sent)}.`;
+  const sends = `${lead} ${formatWhite(sent)}.`;
   if (sent.kelvin !== white.kelvin) return `Outside ${min}–${formatKelvin(max)}. ${sends}`;
   if (formatTint(sent.duv) === formatTint(white.duv)) return null;
   return `${reach.hasTint ? 'Past the lamp’s tint' : 'This lamp has no tint'}. ${sends}`;

@@ -2,7 +2,7 @@ import Color from 'colorjs.io';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { anyColour, anyHsi, anyRgb, anyWhite } from '../../test/support/colours';
+import { anyColour, anyHsi, anyRgb, anyWhite, anyXy } from '../../test/support/colours';
 import { DAYLIGHT, hsiOf, rgbColour, storable, whiteOf, withIntensity, withPreset, withWhite } from './adjust';
 import { PRIMARIES } from './colour';
 import { bytesOf, codesOf, linearOf } from './convert';
@@ -10,7 +10,7 @@ import { explainWhite, formatHsi, formatWhite, formatXy } from './format';
 import { measureWhite, xyOfWhite } from './kelvin';
 import { FROM_709, transform } from './primaries';
 import { shortfallOf } from './reach';
-import { readoutOf } from './readout';
+import { readoutOf, xyOfLinear } from './readout';
 
 const holds = (...parts) => fc.assert(fc.property(...parts), { numRuns: 1000 });
 const near = (values, digits) => values.map((value) => expect.closeTo(value, digits));
@@ -72,6 +72,13 @@ describe('Kelvin', () => {
       const xy = xyOfWhite(colour);
       expect(readoutOf(storable({ model: 'xy', xy, intensity: 1 })).xy).toEqual(near(xy, 4));
     }));
+
+  test('any xy keeps its chromaticity in linear light, with no part past full', () =>
+    holds(anyXy, (colour) => {
+      const linear = linearOf(withIntensity(colour, 1));
+      expect(xyOfLinear(linear, '709')).toEqual(near(colour.xy, 8));
+      expect(Math.max(...linear.map(Math.abs))).toBe(1);
+    }));
 });
 
 describe('adjusting', () => {
@@ -98,7 +105,7 @@ describe('adjusting', () => {
 
 describe('readouts', () => {
   test('no colour gives NaN', () =>
-    holds(anyColour, fc.constantFrom(...PRIMARIES), (colour, primaries) => {
+    holds(fc.oneof(anyColour, anyXy), fc.constantFrom(...PRIMARIES), (colour, primaries) => {
       const readout = readoutOf(colour, primaries);
       const shown = [formatWhite(readout.white), explainWhite(readout), formatXy(readout.xy), formatHsi(hsiOf(colour))];
       expect([shown, readout.rgb, codesOf(colour), shortfallOf(colour, { primaries })].join()).not.toMatch(/NaN|Inf/);

@@ -1,14 +1,7 @@
-import type { CctColour, Colour, Primaries, Triple, White } from './colour';
+import type { CctColour, Colour, Primaries, Triple, White, XyColour } from './colour';
 import { bytesOf, codesOfLinear, linearOf, linearOfXy, toByte } from './convert';
 import { measureXyz, xyOfWhite } from './kelvin';
 import { map3, TO_XYZ, transform, xyzOf, type Xy } from './primaries';
-
-/** A colour meter's reading. It can be typed and read out, and is stored as the nearest `Colour`. */
-export interface XyColour {
-  model: 'xy';
-  xy: Xy;
-  intensity: number;
-}
 
 export interface Readout {
   rgb: Triple;
@@ -39,7 +32,7 @@ export function xyOfLinear(linear: Triple, primaries: Primaries): Xy | null {
 }
 
 /** RGB and HSI are both read and shown in `primaries`. */
-export function readoutOf(colour: Colour | XyColour, primaries: Primaries = '709'): Readout {
+export function readoutOf(colour: Colour, primaries: Primaries = '709'): Readout {
   if (colour.model === 'rgb' || colour.model === 'hsi') {
     const xy = xyOfLinear(linearOf(colour), primaries);
     return { rgb: bytesOf(colour), xy, white: xy && whiteOfXy(xy), inGamut: true };

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import type { CctColour, Colour, HsiColour, RgbColour } from '../../src/colour/colour';
+import type { CctColour, Colour, HsiColour, RgbColour, XyColour } from '../../src/colour/colour';
 
 /** Even steps from `min` to `max`, ends included. `fc.double` would crowd around zero. */
 const between = (min: number, max: number, perUnit: number) =>
@@ -28,4 +28,11 @@ export const anyWhite: fc.Arbitrary<CctColour> = fc.record({
   intensity: unit,
 });
 
+export const anyXy: fc.Arbitrary<XyColour> = fc.record({
+  model: fc.constant('xy'),
+  xy: fc.tuple(unit, unit).filter(([x, y]) => y > 0 && x + y <= 1),
+  intensity: unit,
+});
+
+/** What the picker's controls can make. */
 export const anyColour: fc.Arbitrary<Colour> = fc.oneof(anyRgb, anyHsi, anyWhite);

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 
-import { storable } from '../../colour/adjust';
 import { bytesOf } from '../../colour/convert';
 import { formatHex } from '../../colour/format';
 import { parseColour } from '../../colour/parse';
@@ -18,7 +17,7 @@ export function HexField() {
     const parsed = parseColour(`#${text.replace('#', '')}`);
     if ('problem' in parsed) return setEntry({ over: hex, text, refused: true });
     setEntry(undefined);
-    adjust(() => storable(parsed.colour));
+    adjust(() => parsed.colour);
   }
 
   return (

@@ -29,11 +29,12 @@ const SLIDERS_HEIGHT = 172;
 
 /** The ways in. It opens on the one through which the colour was entered. Its children end the row of tabs. */
 export function Tabs({ reach, children }: PropsWithChildren<{ reach: Reach }>) {
-  const [open, setOpen] = useState<(typeof TABS)[number]['id']>(usePick().opened.colour.model);
+  const { model } = usePick().opened.colour;
+  const [open, setOpen] = useState<(typeof TABS)[number]['id']>(model === 'xy' ? 'hsi' : model);
   const [room, setRoom] = useState(0);
   const leastPad = clamp(room - KEYS_HEIGHT - 32, 96, 120);
   return (
-    <>
+    <View className="flex-1">
       <View className="flex-row border-b border-outline pl-3 pr-1">
         <View role="tablist" className="flex-1 flex-row">
           {TABS.map(({ id, label }) => (
@@ -75,6 +76,6 @@ export function Tabs({ reach, children }: PropsWithChildren<{ reach: Reach }>) {
           <PartSlider key={part.label} part={part} />
         ))}
       </ScrollView>
-    </>
+    </View>
   );
 }

@@ -3,7 +3,6 @@ import { getStringAsync, setStringAsync } from 'expo-clipboard';
 import { intensityOf, storable } from '../../colour/adjust';
 import { copyText } from '../../colour/format';
 import { parseColour } from '../../colour/parse';
-import { isInGamut } from '../../colour/readout';
 import { toast } from '../../stores/toast';
 import type { ColourPick } from './pick';
 
@@ -11,12 +10,7 @@ import type { ColourPick } from './pick';
 export function takeText({ store, adjust }: ColourPick, text: string): string | null {
   const parsed = parseColour(text, intensityOf(store.getState().colour));
   if ('problem' in parsed) return parsed.problem;
-  const entered = parsed.colour;
-  const colour = storable(entered);
-  if (entered.model === 'xy' && colour.model !== 'cct' && !isInGamut(entered.xy, '709')) {
-    toast('That xy lies outside Rec.709, so it is clipped. The readouts show what is sent.');
-  }
-  adjust(() => colour);
+  adjust(() => storable(parsed.colour));
   return null;
 }
 

@@ -1,11 +1,15 @@
 import * as z from 'zod';
 
-import { DUV_LIMIT, KELVIN_LIMITS, type Colour, type Grade } from '../../colour/colour';
+import { DUV_LIMIT, KELVIN_LIMITS, LEAST_Y, type Colour, type Grade } from '../../colour/colour';
+import { round } from '../../colour/maths';
 import { RANGES, type Range } from '../limits';
 import { id, within } from './fields';
 
 const level = within(RANGES.level);
 const intensity = within(RANGES.unit).default(1);
+const xy = z
+  .tuple([within(RANGES.unit), within({ min: LEAST_Y, max: 1 })])
+  .refine(([x, y]) => round(x + y, 9) <= 1, 'must add up to at most 1');
 
 export const colourSchema = z.discriminatedUnion(
   'model',
@@ -18,8 +22,9 @@ export const colourSchema = z.discriminatedUnion(
       duv: within({ min: -DUV_LIMIT, max: DUV_LIMIT }).default(0),
       intensity,
     }),
+    z.object({ model: z.literal('xy'), xy, intensity }),
   ],
-  { error: 'must be one of rgb, hsi, cct' },
+  { error: 'must be one of rgb, hsi, cct, xy' },
 ) satisfies z.ZodType<Colour>;
 
 export const swatchSchema = z.object({ id, name: z.string(), colour: colourSchema });
