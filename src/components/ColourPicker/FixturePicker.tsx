@@ -22,7 +22,8 @@ import { USES } from './uses';
 function noteOn(lamp: Lamp, { colour: value, isSet, use }: Draft): NoteProps {
   const { label, detail, icon } = USES[use];
   if (!isSet) return { icon: USES.none.icon, text: `No colour yet. Pick one to use as ${label}.` };
-  const shortfall = shortfallOf(value, reachOf(lamp, { use, value }));
+  // Through a filter, only white video comes out as the picked colour.
+  const shortfall = shortfallOf(value, reachOf(lamp, { use, value }), use === 'filter' ? 'White video:' : undefined);
   if (shortfall) return { text: shortfall };
   const how = usesOwnWhite(lamp.mode, { use, value }) ? 'through the lamp’s own white' : detail.toLowerCase();
   return { icon, text: `${label}: ${how}.` };

@@ -13,8 +13,8 @@ interface Props extends Omit<PressableProps, 'children'> {
   /** What a screen reader says before the figures. */
   label: string;
   colour: Colour;
-  /** Where the Kelvin is known better than the colour can tell. */
-  white?: White;
+  /** Where the Kelvin is known better than the colour can tell. Null where there is none. */
+  white?: White | null;
   /** Written on the colour, above the figures. Without one, the colour lies beside them, to fit a row. */
   name?: string;
   badge?: IconName;
@@ -26,7 +26,7 @@ const NARROW_FIGURES: TextProps = { className: 'text-center', style: { fontVaria
 /** A colour with its Kelvin, tint and RGB. */
 export function SwatchTile({ label, colour, white, name, badge, className, ...props }: Props) {
   const readout = readoutOf(colour);
-  const [kelvin, rgb] = [formatWhite(white ?? readout.white), readout.rgb.join(' ')];
+  const [kelvin, rgb] = [formatWhite(white === undefined ? readout.white : white), readout.rgb.join(' ')];
   const inRow = name === undefined;
   const figures = inRow ? {} : NARROW_FIGURES;
   return (

@@ -9,7 +9,7 @@ export interface Lamp {
 }
 
 /** What a lamp can make by the route that this colour takes: its emitters, or its own white. */
-export function reachOf({ mode, primaries }: Lamp, colour: FixtureColour): Reach {
+export function reachOf({ mode, primaries }: Lamp, colour: FixtureColour | null): Reach {
   const { hasColour, ...whites } = abilitiesOf(mode);
   return hasColour && !usesOwnWhite(mode, colour) ? { primaries } : whites;
 }
