@@ -2,6 +2,7 @@ import { useProjectStore } from '../../stores/project';
 import { command, useShow } from '../../stores/show';
 import { toast } from '../../stores/toast';
 import { IconButton } from '../kit/Button';
+import { useSurePress } from '../kit/useSurePress';
 
 export const useOutputOn = (): boolean => useShow(({ status }) => status?.output ?? false);
 
@@ -14,15 +15,7 @@ export function switchOutput(on: boolean): void {
 export function OutputSwitch({ onlyWhenOn = false }) {
   const on = useOutputOn();
   const isOpen = useProjectStore((store) => store.isOpen);
+  const press = useSurePress(() => switchOutput(!on));
   if (!on && (onlyWhenOn || !isOpen)) return null;
-  return (
-    <IconButton
-      role="switch"
-      aria-checked={on}
-      label="Output"
-      icon="power"
-      kind={on ? 'on' : 'off'}
-      onPress={() => switchOutput(!on)}
-    />
-  );
+  return <IconButton role="switch" aria-checked={on} label="Output" icon="power" kind={on ? 'on' : 'off'} {...press} />;
 }

@@ -11,6 +11,7 @@ import { Icon } from '../kit/Icon';
 import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
+import { useSurePress } from '../kit/useSurePress';
 import { Alerts } from './Alerts';
 import { OutputSwitch, useOutputOn } from './OutputSwitch';
 import { PlayButton } from './PlayButton';
@@ -18,11 +19,12 @@ import { PlayButton } from './PlayButton';
 function BlackoutSwitch() {
   const on = useShow(({ status }) => status?.blackout ?? false);
   const tone = on ? 'ink' : 'plain';
+  const press = useSurePress(() => command({ type: 'blackout', on: !on }));
   return (
     <Touch
       role="switch"
       aria-checked={on}
-      onPress={() => command({ type: 'blackout', on: !on })}
+      {...press}
       className={clsx('items-center justify-center rounded-field px-1', on ? 'bg-warning' : 'bg-card')}
     >
       <Icon name={on ? 'moon' : 'moon-outline'} tone={tone} />
