@@ -116,3 +116,43 @@ test('the Solid generator uses the same picker', async () => {
   await app.press('Cancel');
   await app.expectWire(TUNGSTEN);
 });
+
+test('a filter’s shortfall is told for white video, since other video sends something else', async () => {
+  const app = await openShow({
+    fixtures: [{ ...KEY, profileId: 'bundled:generic/bi-colour' }],
+    source: { generatorType: 'solid', params: { colour: white(2000) } },
+  });
+  await app.pick();
+  await app.press('4300 K');
+  await app.press('⅛ minus green');
+  await app.text('This lamp has no tint. White video: 4300 K.').waitFor();
+  await expect.poll(() => app.receiver.levels(1, 2)[1]).toBe(0);
+});
+
+test('a saturated xy reaches a P3 lamp whole, and is marked on a Rec.709 one', async () => {
+  const app = await openShow({ fixtures: [KEY, { ...KEY, name: 'Wide', startAddress: 4, primaries: 'P3' }] });
+  await app.pick();
+  await app.press('Apply to…');
+  await app.press(/^Wide/);
+  expect(await app.axe()).toEqual([]);
+  await app.press('Pick for 2 fixtures');
+  await app.press(app.text('CIE xy'));
+  await app.type('xy 0.68 0.32');
+  await app.expectReadout('CIE xy 0.6800 0.3200');
+  await app.text('Outside Rec.709. Sends xy 0.6400 0.3300.').waitFor();
+  await app.expectWire([255, 0, 0, 233, 0, 0]);
+  await app.press('Done');
+  await expect.poll(() => app.saved().fixtures[1].colour?.value.xy).toEqual([0.68, 0.32]);
+});
+
+test('on a phone on its side, the readouts, pad and gels are all in sight', async () => {
+  const app = await openShow({ fixtures: [TUNGSTEN_KEY] });
+  await app.pick();
+  await app.page.setViewportSize({ width: 844, height: 390 });
+  const isOnTop = (element) => {
+    const { left, width, bottom } = element.getBoundingClientRect();
+    return element.contains(document.elementFromPoint(left + width / 2, bottom - 2));
+  };
+  const parts = [app.text('CIE xy'), app.slider('Kelvin and tint pad'), ...['⅛ minus green', 'Done'].map(app.control)];
+  for (const part of parts) await expect.poll(() => part.evaluate(isOnTop)).toBe(true);
+});

@@ -4,9 +4,11 @@ import { View } from 'react-native';
 import type { Reach } from '../../colour/reach';
 import { useProject, useProjectStore } from '../../stores/project';
 import { dismissToast, toast, useToast } from '../../stores/toast';
+import { useIsShort } from '../../theme/useIsShort';
 import { Button, IconButton } from '../kit/Button';
 import { MenuSheet, type MenuItem } from '../kit/MenuSheet';
 import { Sheet } from '../kit/Sheet';
+import { SheetFooter } from '../shell/SheetFrame';
 import { copyColour } from './clipboard';
 import { Eyedropper } from './Eyedropper';
 import { PickContext, useDraft, usePick, type ColourPick } from './pick';
@@ -61,6 +63,7 @@ export function ColourPicker({ title, pick, reach, ofPicture, strip, channels, n
   const [over, setOver] = useState<'menu' | 'type' | 'eyedropper'>();
   const closeOver = () => setOver(undefined);
   const hasSource = useProject(({ source }) => !!source);
+  const isShort = useIsShort();
   useClipboardKeys(pick);
 
   function keep() {
@@ -119,16 +122,21 @@ export function ColourPicker({ title, pick, reach, ofPicture, strip, channels, n
 
   return (
     <PickContext value={pick}>
-      <Sheet full scroll={false} title={title} footer={footer} onClose={dismiss}>
-        <View className="px-3 pt-2">
-          {strip}
-          <Readouts onType={() => setOver('type')} />
-          {channels}
-          <View className="mt-1.5 gap-0.5">{notes}</View>
+      <Sheet full scroll={false} title={title} footer={!isShort && footer} onClose={dismiss}>
+        <View className={isShort ? 'flex-1 flex-row' : 'flex-1'}>
+          <View className={isShort ? 'flex-1 justify-between border-r border-outline' : 'flex-none'}>
+            <View className="px-3 pt-2">
+              {strip}
+              <Readouts onType={() => setOver('type')} />
+              {channels}
+              <View className="mt-1.5 gap-0.5">{notes}</View>
+            </View>
+            {isShort && <SheetFooter>{footer}</SheetFooter>}
+          </View>
+          <Tabs reach={reach}>
+            <IconButton label="Eyedropper, paste and copy" icon="eyedrop-outline" onPress={() => setOver('menu')} />
+          </Tabs>
         </View>
-        <Tabs reach={reach}>
-          <IconButton label="Eyedropper, paste and copy" icon="eyedrop-outline" onPress={() => setOver('menu')} />
-        </Tabs>
         {over === 'menu' && <MenuSheet title="Other ways in" items={menu} onClose={closeOver} />}
         {over === 'type' && <TypeSheet onClose={closeOver} />}
         {over === 'eyedropper' && <Eyedropper graded={!ofPicture} onClose={closeOver} />}

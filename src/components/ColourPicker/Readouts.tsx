@@ -5,7 +5,8 @@ import type { Colour } from '../../colour/colour';
 import { bytesOf } from '../../colour/convert';
 import { DASH, explainWhite, formatHex, formatHsi, formatKelvin, formatTint, formatXy } from '../../colour/format';
 import { readoutOf } from '../../colour/readout';
-import { KeypadScope, useKeypad } from '../keypad/KeypadScope';
+import { useIsShort } from '../../theme/useIsShort';
+import { KeypadScope, useKeypadProps } from '../keypad/KeypadScope';
 import { Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
 import { fillOf, textOn } from './fill';
@@ -46,22 +47,39 @@ function Figure({ write }: { write(colour: Colour): string }) {
   );
 }
 
+/** Half of a phone on its side may be too narrow for all four in a row. */
+function Figures({ onPress }: { onPress(): void }) {
+  const inPairs = useIsShort();
+  return (
+    <Touch accessibilityHint="Type a colour" onPress={onPress} className="flex-row flex-wrap content-center">
+      {FIGURES.map(({ name, share, write }) => (
+        <View key={name} className={inPairs ? 'w-1/2 flex-row' : 'flex-col'} style={!inPairs && { flex: share }}>
+          <Text variant="caption" tone="muted" className="min-w-target">
+            {name}
+          </Text>
+          <Figure write={write} />
+        </View>
+      ))}
+    </Touch>
+  );
+}
+
 /** Kelvin and tint, which open the keypad: on a small phone their sliders lie below the fold. */
 function Headline() {
   const readout = readoutOf(useDraftColour());
   const { white } = readout;
   const kelvin = white ? formatKelvin(white.kelvin) : `${DASH} K`;
   const tone = useDraft(({ isSet }) => (isSet ? 'plain' : 'muted'));
-  const typeKelvin = useKeypad(usePartNumber(KELVIN));
-  const typeTint = useKeypad(usePartNumber(TINT));
+  const typeKelvin = useKeypadProps(usePartNumber(KELVIN));
+  const typeTint = useKeypadProps(usePartNumber(TINT));
   return (
     <View className="flex-1 flex-row flex-wrap justify-between">
-      <Touch aria-label={`Colour temperature ${kelvin}`} onPress={typeKelvin} className="grow pb-4">
+      <Touch aria-label={`Colour temperature ${kelvin}`} {...typeKelvin} className="grow pb-4">
         <Text variant="readout" tone={tone} className="tracking-tight">
           {kelvin}
         </Text>
       </Touch>
-      <Touch onPress={typeTint} className="pb-4">
+      <Touch {...typeTint} className="pb-4">
         <Text variant="readout" tone={tone} className="tracking-tight">
           <Text variant="caption" tone="muted">
             {'Tint  '}
@@ -102,16 +120,7 @@ export function Readouts({ onType }: { onType(): void }) {
           <Headline />
         </KeypadScope>
       </View>
-      <Touch accessibilityHint="Type a colour" onPress={onType} className="flex-row items-center">
-        {FIGURES.map(({ name, share, write }) => (
-          <View key={name} style={{ flex: share }}>
-            <Text variant="caption" tone="muted">
-              {name}
-            </Text>
-            <Figure write={write} />
-          </View>
-        ))}
-      </Touch>
+      <Figures onPress={onType} />
     </View>
   );
 }

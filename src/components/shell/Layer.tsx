@@ -5,12 +5,15 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../theme/useTheme';
+import { InLayer } from './cover';
 import { Toasts } from './Toasts';
 
 interface Props extends PropsWithChildren {
   label: string;
   /** Darkens what lies under it. Sheets do not, so that the preview keeps its true colours. */
   dim?: boolean;
+  /** Shows toasts over the layer's foot, where its head has what must stay in sight. */
+  toastsLow?: boolean;
   /** On Escape or Android's back button. */
   onClose(): void;
   onPressOutside?(): void;
@@ -20,8 +23,11 @@ interface Props extends PropsWithChildren {
 /** iOS refuses to present a modal while another is being dismissed, as when a menu opens a dialog. */
 const IOS_DISMISSAL_MS = 50;
 
+/** In a browser, a modal under another loses its `role` but keeps `aria-modal`, which only a dialog may have. */
+const STAYS_A_DIALOG: object = Platform.OS === 'web' ? { accessibilityRole: 'dialog' } : {};
+
 /** The window-filling base of a sheet or dialog. */
-export function Layer({ label, dim, onClose, onPressOutside, className, children }: Props) {
+export function Layer({ label, dim, toastsLow, onClose, onPressOutside, className, children }: Props) {
   const { variables } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   const [visible, setVisible] = useState(Platform.OS !== 'ios');
@@ -33,6 +39,7 @@ export function Layer({ label, dim, onClose, onPressOutside, className, children
     <Modal
       visible={visible}
       aria-label={label}
+      {...STAYS_A_DIALOG}
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -54,8 +61,8 @@ export function Layer({ label, dim, onClose, onPressOutside, className, children
             style={{ flex: 1, paddingTop: top, paddingLeft: left, paddingRight: right }}
           >
             <View pointerEvents="box-none" className={clsx('flex-1', className)}>
-              {children}
-              <Toasts className="top-16" />
+              <InLayer value>{children}</InLayer>
+              <Toasts className={toastsLow ? 'bottom-24' : 'top-16'} />
             </View>
           </KeyboardAvoidingView>
         </View>

@@ -3,10 +3,12 @@ import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useIsShort } from '../../theme/useIsShort';
 import { useIsTablet } from '../../theme/useTheme';
 import { IconButton } from '../kit/Button';
 import { DragArea } from '../kit/DragArea';
 import { Text } from '../kit/Text';
+import { useCoverScreen } from './cover';
 import { Layer } from './Layer';
 import { OutputSwitch } from './OutputSwitch';
 
@@ -23,14 +25,22 @@ export interface SheetProps extends PropsWithChildren {
 
 const CLOSING_PULL = 100;
 
+export function SheetFooter({ children }: PropsWithChildren) {
+  return <View className="flex-row gap-2 border-t border-outline px-3 py-2">{children}</View>;
+}
+
 export function SheetFrame({ title, onClose, full, scroll = true, footer, children }: SheetProps) {
   const isTablet = useIsTablet();
+  const fillsWidth = useIsShort() && full;
+  const usualWidth = isTablet ? 'w-dialog' : 'w-full max-w-column';
+  useCoverScreen(!!full && (fillsWidth || !isTablet));
   const { bottom } = useSafeAreaInsets();
   const [pull, setPull] = useState(0);
   return (
     <Layer
       label={title}
       onClose={onClose}
+      toastsLow={full}
       onPressOutside={full ? undefined : onClose}
       className={clsx('justify-end', isTablet ? 'items-end' : 'items-center')}
     >
@@ -38,7 +48,7 @@ export function SheetFrame({ title, onClose, full, scroll = true, footer, childr
         style={{ paddingBottom: bottom }}
         className={clsx(
           'max-h-full rounded-t-sheet border-2 border-b-0 border-edge bg-card',
-          isTablet ? 'w-dialog' : 'w-full max-w-column',
+          fillsWidth ? 'w-full' : usualWidth,
           full && 'flex-1',
           pull > CLOSING_PULL ? 'opacity-60' : 'opacity-100',
         )}
@@ -70,7 +80,7 @@ export function SheetFrame({ title, onClose, full, scroll = true, footer, childr
         ) : (
           <View className={full ? 'flex-1' : 'shrink'}>{children}</View>
         )}
-        {!!footer && <View className="flex-row gap-2 border-t border-outline px-3 py-2">{footer}</View>}
+        {!!footer && <SheetFooter>{footer}</SheetFooter>}
       </View>
     </Layer>
   );
