@@ -63,6 +63,9 @@ test('every control has a value and works from the keyboard', async () => {
   await presses('Kelvin', 'Shift+ArrowLeft', '2750 K');
   await presses('Tint', 'ArrowLeft', '9');
   await presses('Intensity', 'ArrowDown', '99%');
+  await app.slider('Kelvin').focus();
+  await app.page.keyboard.type('4150\n');
+  await app.expectReadout('4150 K Tint +9');
   await app.control('5600 K').press('Space');
   await app.expectReadout('5600 K Tint +9');
   expect(await app.axe()).toEqual([]);

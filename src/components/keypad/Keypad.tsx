@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { round } from '../../colour/maths';
+import { useIsShort } from '../../theme/useIsShort';
 import { hapticTick } from '../kit/haptics';
 import { Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
@@ -29,16 +30,17 @@ const SPOKEN: Partial<Record<string, string>> = { '±': 'Change sign', '.': 'Dec
 
 interface Props {
   spec: NumberSpec;
+  /** The key that was typed to open it. */
+  firstKey?: string;
   onDone(): void;
   /** Absent on the last field. */
   onNext?(): void;
 }
 
-export function Keypad({ spec, onDone, onNext }: Props) {
-  const [entry, setEntry] = useState({
-    text: spec.display ? '' : String(round(spec.value, spec.decimals)),
-    fresh: true,
-  });
+export function Keypad({ spec, firstKey, onDone, onNext }: Props) {
+  const old = { text: spec.display ? '' : String(round(spec.value, spec.decimals)), fresh: true };
+  const [entry, setEntry] = useState(firstKey ? pressKey(old, firstKey) : old);
+  const isShort = useIsShort();
   const [tabbed, setTabbed] = useState(false);
   const { value, error } = readEntry(entry, spec);
 
@@ -92,7 +94,8 @@ export function Keypad({ spec, onDone, onNext }: Props) {
                 press(key);
               }}
               className={clsx(
-                'h-key flex-1 items-center justify-center rounded-field border-2',
+                'flex-1 items-center justify-center rounded-field border-2',
+                isShort ? 'h-target' : 'h-key',
                 key === 'Set' ? 'border-action bg-action' : 'border-edge bg-well',
               )}
             >

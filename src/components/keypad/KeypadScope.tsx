@@ -1,4 +1,13 @@
-import { createContext, useContext, useId, useLayoutEffect, useState, type PropsWithChildren } from 'react';
+import {
+  createContext,
+  useContext,
+  useId,
+  useLayoutEffect,
+  useState,
+  type KeyboardEvent,
+  type PropsWithChildren,
+} from 'react';
+import { Platform } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
 import { SheetFrame } from '../shell/SheetFrame';
@@ -8,7 +17,7 @@ import { Keypad } from './Keypad';
 interface Scope {
   /** In the order in which Next visits them. */
   fields: Map<string, NumberSpec>;
-  open: { id: string; spec: NumberSpec } | null;
+  open: { id: string; spec: NumberSpec; firstKey?: string } | null;
 }
 
 const ScopeContext = createContext<StoreApi<Scope> | null>(null);
@@ -21,7 +30,13 @@ function OpenKeypad({ scope }: { scope: StoreApi<Scope> }) {
   const close = () => scope.setState({ open: null });
   return (
     <SheetFrame title={open.spec.label} onClose={close}>
-      <Keypad key={open.id} spec={open.spec} onDone={close} onNext={next && (() => scope.setState({ open: next }))} />
+      <Keypad
+        key={open.id}
+        spec={open.spec}
+        firstKey={open.firstKey}
+        onDone={close}
+        onNext={next && (() => scope.setState({ open: next }))}
+      />
     </SheetFrame>
   );
 }
@@ -37,8 +52,7 @@ export function KeypadScope({ children }: PropsWithChildren) {
   );
 }
 
-/** Returns the function that opens the keypad on this number. */
-export function useKeypad(spec: NumberSpec): () => void {
+function useOpener(spec: NumberSpec): (firstKey?: string) => void {
   const scope = useContext(ScopeContext);
   if (!scope) throw new Error('A numeric field belongs inside a Screen or a Sheet.');
   const id = useId();
@@ -46,7 +60,7 @@ export function useKeypad(spec: NumberSpec): () => void {
   useLayoutEffect(() => {
     const { fields, open } = scope.getState();
     fields.set(id, spec);
-    if (open?.id === id) scope.setState({ open: { id, spec } });
+    if (open?.id === id) scope.setState({ open: { ...open, spec } });
   });
   useLayoutEffect(
     () => () => {
@@ -57,5 +71,27 @@ export function useKeypad(spec: NumberSpec): () => void {
     [scope, id],
   );
 
-  return () => scope.setState({ open: { id, spec } });
+  return (firstKey) => scope.setState({ open: { id, spec, firstKey } });
+}
+
+/** Returns the function that opens the keypad on this number. */
+export function useKeypad(spec: NumberSpec): () => void {
+  const open = useOpener(spec);
+  return () => open();
+}
+
+export interface KeypadProps {
+  onPress(): void;
+  onKeyDown?(event: KeyboardEvent): void;
+}
+
+/** For a control that opens the keypad when it is pressed, or when a number is typed at it. */
+export function useKeypadProps(spec: NumberSpec): KeypadProps {
+  const open = useOpener(spec);
+  function onKeyDown(event: KeyboardEvent) {
+    if (!/^[\d-]$/.test(event.key) || event.ctrlKey || event.metaKey) return;
+    event.preventDefault();
+    open(event.key.replace('-', '±'));
+  }
+  return { onPress: () => open(), ...(Platform.OS === 'web' && { onKeyDown }) };
 }

@@ -4,17 +4,43 @@ import { View } from 'react-native';
 import { Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
 import { formatNumber, type NumberSpec } from './entry';
-import { useKeypad } from './KeypadScope';
+import { useKeypadProps, type KeypadProps } from './KeypadScope';
 
 interface Props extends NumberSpec {
   hideLabel?: boolean;
   className?: string;
 }
 
+interface ButtonProps extends KeypadProps {
+  spec: NumberSpec;
+  /** Writes the label inside, over the number. */
+  named?: boolean;
+  className: string;
+}
+
+export function NumberButton({ spec, named, className, ...props }: ButtonProps) {
+  const text = formatNumber(spec);
+  return (
+    <Touch
+      aria-label={`${spec.label}: ${text}`}
+      className={clsx('items-center justify-center rounded-field border-2 border-edge bg-well', className)}
+      {...props}
+    >
+      {named && (
+        <Text variant="caption" tone="muted">
+          {spec.label}
+        </Text>
+      )}
+      <Text variant="label" numberOfLines={1}>
+        {text}
+      </Text>
+    </Touch>
+  );
+}
+
 /** A number that opens the keypad. */
 export function NumberField({ hideLabel, className, ...spec }: Props) {
-  const openKeypad = useKeypad(spec);
-  const text = formatNumber(spec);
+  const keypad = useKeypadProps(spec);
   return (
     <View className={clsx('gap-1', className)}>
       {!hideLabel && (
@@ -22,15 +48,7 @@ export function NumberField({ hideLabel, className, ...spec }: Props) {
           {spec.label}
         </Text>
       )}
-      <Touch
-        aria-label={`${spec.label}: ${text}`}
-        onPress={openKeypad}
-        className="items-center justify-center rounded-field border-2 border-edge bg-well px-1"
-      >
-        <Text variant="label" numberOfLines={1}>
-          {text}
-        </Text>
-      </Touch>
+      <NumberButton spec={spec} className="px-1" {...keypad} />
     </View>
   );
 }

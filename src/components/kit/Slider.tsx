@@ -1,17 +1,16 @@
-import { useRef, type ReactNode } from 'react';
+import { memo, useLayoutEffect, useRef, type ReactNode, type RefObject } from 'react';
 import { View } from 'react-native';
 
 import { clamp, round } from '../../colour/maths';
 import { FIXED } from '../../theme/tokens';
 import { formatNumber, type NumberSpec } from '../keypad/entry';
-import { useKeypad } from '../keypad/KeypadScope';
-import { NumberField } from '../keypad/NumberField';
+import { useKeypadProps } from '../keypad/KeypadScope';
+import { NumberButton } from '../keypad/NumberField';
 import { IconButton } from './Button';
 import { DragArea, type DragPoint } from './DragArea';
 import { hapticTick } from './haptics';
 import { nudgeProps } from './keys';
 import { Text } from './Text';
-import { Touch } from './Touch';
 
 /** Between a value and its place along the track, 0–1. */
 export interface Scale {
@@ -42,21 +41,21 @@ const DETENT_REACH = 3;
 /** Each time this far from the track, a drag moves the value by one more part less. */
 const FINE_DISTANCE = 44;
 
-function CompactField(spec: NumberSpec) {
-  const text = formatNumber(spec);
-  return (
-    <Touch
-      aria-label={`${spec.label}: ${text}`}
-      onPress={useKeypad(spec)}
-      className="w-20 items-center justify-center rounded-field border-2 border-edge bg-well"
-    >
-      <Text variant="caption" tone="muted">
-        {spec.label}
-      </Text>
-      <Text variant="label">{text}</Text>
-    </Touch>
-  );
+interface StepperProps {
+  label: string;
+  by: 1 | -1;
+  /** A ref, so that a drag does not draw the buttons again. */
+  nudge: RefObject<(steps: number) => void>;
 }
+
+const Stepper = memo(function Stepper({ label, by, nudge }: StepperProps) {
+  const press = () => nudge.current(by);
+  return by > 0 ? (
+    <IconButton label={`Increase ${label}`} icon="add" onPress={press} />
+  ) : (
+    <IconButton label={`Decrease ${label}`} icon="remove" className="-ml-2" onPress={press} />
+  );
+});
 
 export function Slider({
   increment,
@@ -81,6 +80,10 @@ export function Slider({
     if (taken !== value || spec.display) onChange(taken, step);
   }
 
+  const nudge = (steps: number) => set(value + steps * increment);
+  const latestNudge = useRef(nudge);
+  useLayoutEffect(() => void (latestNudge.current = nudge));
+
   function onDrag({ x, y, dx, width, height, first, step }: DragPoint) {
     const length = width - THUMB;
     const fineness = 1 + 4 * Math.max(0, Math.abs(y - height / 2) / FINE_DISTANCE - 1);
@@ -94,6 +97,7 @@ export function Slider({
   }
 
   const field = { ...spec, onChange: (typed: number) => onChange(typed) };
+  const { onPress, ...typing } = useKeypadProps(field);
   const place = `${clamp(toPlace(value), 0, 1) * 100}%` as const;
   return (
     <View>
@@ -102,13 +106,8 @@ export function Slider({
           {label}
         </Text>
       )}
-      <View className="flex-row items-center">
-        <IconButton
-          label={`Decrease ${label}`}
-          icon="remove"
-          className="-ml-2"
-          onPress={() => set(value - increment)}
-        />
+      <View className="flex-row items-center" {...typing}>
+        <Stepper label={label} by={-1} nudge={latestNudge} />
         <DragArea
           sideways
           role="slider"
@@ -117,7 +116,7 @@ export function Slider({
           aria-valuemax={Math.ceil(range.max)}
           aria-valuenow={Math.round(value)}
           aria-valuetext={formatNumber(spec)}
-          {...nudgeProps((right, up) => set(value + (right + up) * increment))}
+          {...nudgeProps((right, up) => nudge(right + up))}
           onDrag={onDrag}
           className="h-target flex-1 overflow-hidden rounded-field border-2 border-edge bg-well"
         >
@@ -131,8 +130,8 @@ export function Slider({
             />
           </View>
         </DragArea>
-        <IconButton label={`Increase ${label}`} icon="add" onPress={() => set(value + increment)} />
-        {compact ? <CompactField {...field} /> : <NumberField {...field} hideLabel className="min-w-20" />}
+        <Stepper label={label} by={1} nudge={latestNudge} />
+        <NumberButton spec={field} named={compact} className={compact ? 'w-20' : 'min-w-20 px-1'} onPress={onPress} />
       </View>
     </View>
   );
