@@ -17,14 +17,6 @@ export const ThemeContext = createContext(THEMES.dark);
 /** `palette` is for what classes cannot style, such as SVG. `variables` styles the root of each window or modal. */
 export const useTheme = () => useContext(ThemeContext);
 
-const LOW_HEIGHT = 560;
-
-/** A phone on its side. */
-export function useIsLow(): boolean {
-  const { width, height } = useWindowDimensions();
-  return height < LOW_HEIGHT && width > height;
-}
-
 /** A landscape window wide enough for two panes. */
 export function useIsTablet(): boolean {
   const { width, height } = useWindowDimensions();

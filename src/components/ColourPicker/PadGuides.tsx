@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { View } from 'react-native';
 import Svg, { Defs, Line, Path, Pattern } from 'react-native-svg';
 
@@ -47,7 +46,7 @@ interface Props {
 }
 
 /** The pad's zero line and preset marks, and hatching over what the lamp cannot make. */
-export const PadGuides = memo(function PadGuides({ reach, width, height }: Props) {
+export function PadGuides({ reach, width, height }: Props) {
   const clear = outlineOf(reach).map(([x, y], at) => `${at ? 'L' : 'M'}${x * width} ${y * height}`);
   const shaded = `M0 0H${width}V${height}H0Z${clear.join('')}`;
   const marks = KELVIN_PRESETS.map((kelvin) => `M${KELVIN_SCALE.toPlace(kelvin) * width} ${height / 2 - 5}v10`);
@@ -82,4 +81,4 @@ export const PadGuides = memo(function PadGuides({ reach, width, height }: Props
       </Text>
     </View>
   );
-});
+}

@@ -7,7 +7,7 @@ import { fillOf } from './fill';
 export function Thumb({ x, y, colour }: { x: number; y: number; colour: Colour }) {
   return (
     <View
-      className="pointer-events-none absolute -ml-3.5 -mt-3.5 h-7 w-7 rounded-full border-2 border-ink"
+      className="pointer-events-none absolute -ml-3.5 -mt-3.5 h-7 w-7 rounded-full border-2 border-ink web:will-change-transform"
       style={{ left: `${100 * x}%`, top: `${100 * y}%` }}
     >
       <View className="flex-1 rounded-full border-3 border-white" style={fillOf(colour)} />

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 
 import { DAYLIGHT, whiteOf, withWhite } from '../../colour/adjust';
@@ -22,6 +22,16 @@ const colourAt = (x: number, y: number): Colour => ({
   ...DAYLIGHT,
   kelvin: KELVIN_SCALE.toValue(x),
   duv: duvOf(TINT_SCALE.toValue(1 - y)),
+});
+
+const Face = memo(function Face(props: { reach: Reach; width: number; height: number }) {
+  return (
+    <View className="pointer-events-none flex-1 overflow-hidden rounded-card">
+      <Painting columns={64} rows={16} colourAt={colourAt} />
+      {props.width > 0 && <PadGuides {...props} />}
+      <View className="absolute inset-0 rounded-card border-2 border-edge" />
+    </View>
+  );
 });
 
 /** Kelvin across and tint up and down. */
@@ -57,11 +67,7 @@ export function WhitePad({ reach, height }: { reach: Reach; height: number }) {
       className="rounded-card web:cursor-crosshair"
       style={{ height }}
     >
-      <View className="pointer-events-none flex-1 overflow-hidden rounded-card">
-        <Painting columns={64} rows={16} colourAt={colourAt} />
-        {width > 0 && <PadGuides reach={reach} width={width} height={height} />}
-        <View className="absolute inset-0 rounded-card border-2 border-edge" />
-      </View>
+      <Face reach={reach} width={width} height={height} />
       {white && (
         <Thumb
           x={KELVIN_SCALE.toPlace(kelvin)}

@@ -57,7 +57,7 @@ export function ChannelChip({ type, caption, value, children, name, selected, on
           </Text>
         )}
         {level !== undefined && (
-          <Text aria-hidden={!children} variant="caption" tone={chip.tone}>
+          <Text aria-hidden={!children} variant={type ? 'caption' : 'tag'} tone={chip.tone}>
             {level}
           </Text>
         )}

@@ -1,5 +1,5 @@
-import { useLayoutEffect, useState } from 'react';
-import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+import { createContext, memo, useContext, useLayoutEffect, useState } from 'react';
+import { Platform, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 /** Where a finger or the mouse is, in points from the area's top left. It may lie outside the area. */
@@ -16,7 +16,7 @@ export interface DragPoint {
   step: object;
 }
 
-interface Handlers {
+interface Handlers extends Pick<ViewProps, 'onLayout'> {
   onDrag(point: DragPoint): void;
   onRelease?(): void;
 }
@@ -70,27 +70,46 @@ function createTracker(sideways: boolean) {
         )
       : pan.minDistance(0).onBegin(move),
     report: (latest: Handlers) => void (now.handlers = latest),
-    measure({ nativeEvent: { layout } }: LayoutChangeEvent) {
-      now.width = layout.width;
-      now.height = layout.height;
+    measure(event: LayoutChangeEvent) {
+      now.width = event.nativeEvent.layout.width;
+      now.height = event.nativeEvent.layout.height;
+      now.handlers?.onLayout?.(event);
+    },
+    /** Chromium ends a quick drag with an unseen fling, which swallows the next tap, unless its moves were taken. */
+    takeMoves(view: View | null) {
+      if (Platform.OS !== 'web' || !(view instanceof HTMLElement)) return;
+      const take = (event: TouchEvent) => now.last && event.cancelable && event.preventDefault();
+      view.addEventListener('touchmove', take, { passive: false });
     },
   };
 }
 
+interface Tracked {
+  tracker: ReturnType<typeof createTracker>;
+}
+
+/** The view's props go round the detector, which would set its gesture up again on every frame of a drag. */
+const SurfaceProps = createContext<ViewProps>({});
+
+function Surface({ tracker: { takeMoves, measure } }: Tracked) {
+  return <View ref={takeMoves} collapsable={false} onLayout={measure} {...useContext(SurfaceProps)} />;
+}
+
+const Detector = memo(function Detector({ tracker, sideways }: Tracked & Pick<Props, 'sideways'>) {
+  return (
+    <GestureDetector gesture={tracker.gesture} touchAction={sideways ? 'pan-y' : 'none'}>
+      <Surface tracker={tracker} />
+    </GestureDetector>
+  );
+});
+
 /** The surface of a slider, pad, wheel or curve. A tap is a drag of one point. */
 export function DragArea({ onDrag, onRelease, sideways = false, onLayout, ...props }: Props) {
   const [tracker] = useState(() => createTracker(sideways));
-  useLayoutEffect(() => tracker.report({ onDrag, onRelease }));
+  useLayoutEffect(() => tracker.report({ onDrag, onRelease, onLayout }));
   return (
-    <GestureDetector gesture={tracker.gesture} touchAction={sideways ? 'pan-y' : 'none'}>
-      <View
-        collapsable={false}
-        onLayout={(event) => {
-          tracker.measure(event);
-          onLayout?.(event);
-        }}
-        {...props}
-      />
-    </GestureDetector>
+    <SurfaceProps value={props}>
+      <Detector tracker={tracker} sideways={sideways} />
+    </SurfaceProps>
   );
 }

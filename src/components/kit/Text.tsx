@@ -1,4 +1,5 @@
 import clsx from 'clsx';
+import { memo } from 'react';
 import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 
 import type { Tone } from '../../theme/tokens';
@@ -30,7 +31,7 @@ interface Props extends TextProps {
   tone?: Tone;
 }
 
-export function Text({ variant = 'body', tone = 'plain', className, style, ...props }: Props) {
+export const Text = memo(function Text({ variant = 'body', tone = 'plain', className, style, ...props }: Props) {
   return (
     <NativeText
       maxFontSizeMultiplier={1.4}
@@ -39,4 +40,4 @@ export function Text({ variant = 'body', tone = 'plain', className, style, ...pr
       {...props}
     />
   );
-}
+});

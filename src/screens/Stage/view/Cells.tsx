@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { memo, useEffect, useLayoutEffect, useRef } from 'react';
 
+import { useIsCovered } from '../../../components/shell/cover';
 import { watchCells, type CellsOf } from '../../../stores/live';
 import { CellCanvas } from './CellCanvas';
 import { cellRows, type CellCanvasHandle } from './cellRows';
@@ -16,6 +17,7 @@ export const Cells = memo(function Cells({ fixtures, picture, size }: LayerProps
   const paint = useRef<() => void>(null);
   const last = useRef({ time: 0, rows: 0 });
   const isFocused = useIsFocused();
+  const isCovered = useIsCovered();
 
   useLayoutEffect(() => {
     paint.current = () => {
@@ -28,7 +30,7 @@ export const Cells = memo(function Cells({ fixtures, picture, size }: LayerProps
   });
 
   useEffect(() => {
-    if (!isFocused) return;
+    if (!isFocused || isCovered) return;
     let timer: ReturnType<typeof setTimeout> | undefined;
     const stop = watchCells((latest) => {
       cellsOf.current = latest;
@@ -45,7 +47,7 @@ export const Cells = memo(function Cells({ fixtures, picture, size }: LayerProps
       stop();
       clearTimeout(timer);
     };
-  }, [isFocused]);
+  }, [isFocused, isCovered]);
 
   return <CellCanvas ref={canvas} {...size} />;
 });

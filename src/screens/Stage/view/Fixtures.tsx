@@ -1,7 +1,7 @@
+import { useRef } from 'react';
 import { View } from 'react-native';
-import { useShallow } from 'zustand/shallow';
+import { shallow } from 'zustand/shallow';
 
-import { findFixture } from '../../../components/fixture/editFixture';
 import type { Fixture } from '../../../model/types';
 import { useProject } from '../../../stores/project';
 import { useSelection } from '../../../stores/selection';
@@ -33,11 +33,23 @@ function Handles({ fixture, picture }: { fixture: Fixture; picture: PictureBox }
   );
 }
 
+const drawnAlike = (a: Fixture, b: Fixture) => a === b || shallow({ ...a, colour: null }, { ...b, colour: null });
+
+/** A picked colour reaches the Stage in the live cells, so dragging one renders nothing here. */
+function useFixturesWhere(isWanted: (fixture: Fixture) => boolean): Fixture[] {
+  const drawn = useRef<Fixture[]>([]);
+  return useProject(({ fixtures }) => {
+    const [before, now] = [drawn.current, fixtures.filter(isWanted)];
+    const isSame = now.length === before.length && now.every((fixture, at) => drawnAlike(fixture, before[at]));
+    return isSame ? before : (drawn.current = now);
+  });
+}
+
 /** The selected fixture has layers of its own, so that dragging it draws none of the others again. */
 export function Fixtures(view: Omit<LayerProps, 'fixtures'>) {
   const { id } = useSelection();
-  const selected = useProject((project) => findFixture(project, id));
-  const others = useProject(useShallow(({ fixtures }) => fixtures.filter((fixture) => fixture.id !== id)));
+  const selected = useFixturesWhere((fixture) => fixture.id === id).at(0);
+  const others = useFixturesWhere((fixture) => fixture.id !== id);
   return (
     <>
       <Cells fixtures={others} {...view} />
