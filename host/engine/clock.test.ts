@@ -19,19 +19,22 @@ it.each([false, true])('ticks at each deadline, though its timer fires early (li
   expect(ticks.slice(1)).toEqual([1, 2, 3, 4].map((count) => count * PERIOD));
 });
 
-it('holds a job that comes just before a deadline until after it, unless an urgent one follows', () => {
+it('holds a job that comes just before a deadline until after it, unless it is quick or an urgent one follows', () => {
   const log = [];
   const clock = startClock(
     (now) => log.push('tick') && now + PERIOD,
     () => false,
   );
-  const job = (name, isUrgent = false) => clock.between(() => log.push(name), isUrgent);
+  const job = (name, pace = 'slow') => clock.between(() => log.push(name), pace);
   vi.advanceTimersByTime(2);
   job('early');
   vi.advanceTimersByTime(16);
+  job('red', 'quick');
+  expect(log.at(-1)).toBe('red');
   job('load');
-  job('off', true);
+  job('off', 'urgent');
   job('late');
+  job('blue', 'quick');
   vi.advanceTimersByTime(6);
-  expect(log).toEqual(['tick', 'early', 'load', 'off', 'tick', 'late']);
+  expect(log).toEqual(['tick', 'early', 'red', 'load', 'off', 'tick', 'late', 'blue']);
 });

@@ -3,7 +3,9 @@ const EARLY_MS = 2;
 /** Sockets are read only while the event loop turns, so it turns once more this close to the deadline. */
 const LAST_READ_MS = 0.3;
 /** Work that arrives this close to a deadline waits until after it. */
-const QUIET_MS = 8;
+const QUIET_MS = { urgent: -Infinity, quick: 1, slow: 8 };
+
+export type Pace = keyof typeof QUIET_MS;
 
 const neverSignalled = new Int32Array(new SharedArrayBuffer(4));
 
@@ -14,7 +16,7 @@ function blockUntil(time: number): void {
 
 export interface Clock {
   /** Runs a job where it cannot delay a tick, or at once if it is urgent. Jobs keep their order. */
-  between(job: () => void, isUrgent: boolean): void;
+  between(job: () => void, pace: Pace): void;
   stop(): void;
 }
 
@@ -45,9 +47,10 @@ export function startClock(tick: (now: number, lateBy: number) => number, isList
 
   setTimeout(wake);
   return {
-    between(job, isUrgent) {
+    between(job, pace) {
+      const isHeldUp = waiting.length > 0 && pace !== 'urgent';
       waiting.push(job);
-      if (isUrgent || deadline - performance.now() > QUIET_MS) runWaiting();
+      if (!isHeldUp && deadline - performance.now() > QUIET_MS[pace]) runWaiting();
     },
     stop: () => void (isRunning = false),
   };

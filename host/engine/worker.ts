@@ -4,10 +4,12 @@ import { parentPort, workerData } from 'node:worker_threads';
 import { createNodeTransport } from '../../modules/dmx-transport/node';
 import { openFrames } from '../../modules/video/node/openFrames';
 import { createEngine } from '../../src/engine';
-import { startClock } from './clock';
+import { startClock, type Pace } from './clock';
 import type { FromWorker, ToWorker } from './messages';
 
 const STALL_MS = 3000;
+
+const QUICK_FIELDS = ['id', 'colour', 'dimmer'];
 
 let isListening = false;
 
@@ -33,6 +35,13 @@ function handle(message: ToWorker): void {
   post({ type: 'done' });
 }
 
-parentPort?.on('message', (message: ToWorker) =>
-  clock.between(() => handle(message), message.type === 'output' || message.type === 'blackout'),
-);
+/** One fixture's colour or dimmer compiles in a moment, and a finger is waiting for it. */
+function paceOf(message: ToWorker): Pace {
+  if (message.type === 'output' || message.type === 'blackout') return 'urgent';
+  if (message.type !== 'change') return 'slow';
+  const { fixtures, ...sections } = message.change;
+  if (fixtures?.length !== 1 || Object.values(sections).some(Boolean)) return 'slow';
+  return Object.keys(fixtures[0]).every((field) => QUICK_FIELDS.includes(field)) ? 'quick' : 'slow';
+}
+
+parentPort?.on('message', (message: ToWorker) => clock.between(() => handle(message), paceOf(message)));
