@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { anyFrame, anyLook, anyPlace } from '../../test/support/arbitraries';
+import { anyFrame, anyGrade, anyLook, anyPlace } from '../../test/support/arbitraries';
 import { lampOf, levelsFor, paintFrame, startEngine } from '../../test/support/engine';
 import { applyChange } from '../model/change';
 
@@ -86,7 +86,10 @@ test('after any edits, the levels are those of the same project freshly opened',
     { requiredKeys: [] },
   );
   const moved = anyPlace.map(({ rect, rotation }) => ({ rect, rotation }));
-  const edits = fc.array(fc.tuple(fc.nat(2), fc.oneof(anyPlace, moved, anyLook, address), fc.nat(2)), { maxLength: 8 });
+  const aimed = anyGrade.map(({ pan = 0, tilt = 0 }) => ({ pan, tilt }));
+  const regraded = fc.oneof(anyGrade, aimed, fc.constant({}));
+  const edit = fc.tuple(fc.nat(2), fc.oneof(anyPlace, moved, anyLook, address), regraded, fc.nat(2));
+  const edits = fc.array(edit, { maxLength: 8 });
   const lamp = lampOf(['dimmer', 'red', 'green', 'blue', 'white', 'fan'], {}, { pixelChannels: [1, 2, 3] });
   const framesOf = ({ tick, transport }) => {
     tick(5);
@@ -99,8 +102,9 @@ test('after any edits, the levels are those of the same project freshly opened',
     fc.property(anyFrame, edits, (frame, steps) => {
       const run = startEngine({ ...lamp, fixtures: [{}, { startAddress: 7 }, { startAddress: 500 }] }, frame);
       let { project } = run;
-      for (const [at, fields, ticks] of steps) {
-        const change = { fixtures: [{ id: `f${at}`, ...fields }] };
+      for (const [at, fields, grade, ticks] of steps) {
+        const details = { ...project.project, grade: { ...project.project.grade, ...grade } };
+        const change = { fixtures: [{ id: `f${at}`, ...fields }], ...('pan' in grade && { project: details }) };
         project = applyChange(project, change);
         run.tick(ticks);
         run.change(change);

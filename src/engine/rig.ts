@@ -12,7 +12,18 @@ import { Trace } from './sampling/trace';
 import { sampleUpright } from './sampling/upright';
 
 const isSameLamp = (a: Fixture, b: Fixture) =>
-  a.profileId === b.profileId && a.modeName === b.modeName && cellCount(a) === cellCount(b);
+  a === b || (a.profileId === b.profileId && a.modeName === b.modeName && cellCount(a) === cellCount(b));
+
+/** Each fixture's lamp, where it has one. */
+function lampsFor(fixtures: readonly Fixture[], lamps: readonly Lamp[]): readonly (Lamp | undefined)[] {
+  if (lamps.every((lamp, at) => lamp.fixture.id === fixtures[at]?.id)) return lamps;
+  const known = new Map(lamps.map((lamp) => [lamp.fixture.id, lamp]));
+  return fixtures.map(({ id }) => {
+    const lamp = known.get(id);
+    known.delete(id);
+    return lamp;
+  });
+}
 
 /** Every fixture, compiled, and the levels that they make between them. */
 export class Rig {
@@ -36,23 +47,25 @@ export class Rig {
   }
 
   repatch(fixtures: readonly Fixture[], patch: Patch): void {
-    const known = new Map(this.lamps.map((lamp) => [lamp.fixture.id, lamp]));
+    const known = lampsFor(fixtures, this.lamps);
+    const starts = new Map(patch.universes.map((universe, at) => [universe, at * UNIVERSE_SIZE]));
+    this.moved ||= fixtures.length !== this.lamps.length;
     this.universes = patch.universes;
     this.channels = createChannels(patch.universes.length);
     this.byUniverse = new Map(patch.universes.map((universe, at) => [universe, universeWithin(this.channels, at)]));
     this.lamps = fixtures.map((fixture, at) => {
       const patched = patch.fixtures[at];
-      const old = known.get(fixture.id);
-      known.delete(fixture.id);
+      const old = known[at];
       const lamp = old && isSameLamp(old.fixture, fixture) ? old : new Lamp(fixture, patched);
       lamp.edit(fixture, patched);
       // A fixture's universes follow one another, so its channels are one run here too.
-      const start = patch.universes.indexOf(patched.universes[0]) * UNIVERSE_SIZE;
-      lamp.moveTo(patched.withheld ? -1 : start + (patched.firstSlot % UNIVERSE_SIZE));
+      const start = patched.withheld ? undefined : starts.get(patched.universes[0]);
+      lamp.moveTo(start === undefined ? -1 : start + (patched.firstSlot % UNIVERSE_SIZE));
+      this.moved ||= lamp.lattice === null;
       return lamp;
     });
     this.markChannels();
-    this.moved = this.stale = true;
+    this.stale = true;
   }
 
   /** Takes an edit that leaves the patch as it is. */
@@ -76,10 +89,10 @@ export class Rig {
     for (let at = 0, count = lamps.length; at < count; at++) {
       const lamp = lamps[at];
       const { lattice } = lamp;
-      if (lattice === null || !(isNewPicture || lamp.stale)) continue;
+      if (lattice === null || (lamp.sampled && !isNewPicture)) continue;
       if (lattice.upright) sampleUpright(table, lattice, lamp.means);
       else sampleRotated(table, lattice, this.outline, (lamp.trace ??= new Trace()), lamp.means);
-      lamp.stale = true;
+      lamp.sampled = lamp.stale = true;
     }
     this.stale = true;
   }
@@ -106,7 +119,7 @@ export class Rig {
     for (const lamp of this.lamps) {
       if (all || lamp.lattice === null) {
         lamp.lattice = latticeOf(lamp.fixture, this.stage);
-        lamp.stale = true;
+        lamp.sampled = false;
       }
       if (!lamp.lattice.upright) outline += outlineOf(lamp.lattice);
     }

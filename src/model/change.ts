@@ -17,7 +17,8 @@ function changedFields<T extends object>(before: T, after: T): Partial<T> {
   return fields;
 }
 
-const byId = (fixtures: Fixture[]) => new Map(fixtures.map((fixture) => [fixture.id, fixture]));
+const byId = <T extends Pick<Fixture, 'id'>>(fixtures: T[]) =>
+  new Map(fixtures.map((fixture) => [fixture.id, fixture]));
 
 export function changeBetween(before: Project, after: Project): ProjectChange {
   const { fixtures, ...sections } = changedFields(before, after);
@@ -38,8 +39,15 @@ export function changeBetween(before: Project, after: Project): ProjectChange {
 
 export function applyChange(project: Project, { fixtures: changed, order, ...sections }: ProjectChange): Project {
   if (!changed && !order) return { ...project, ...sections };
-  const known = byId(project.fixtures);
-  for (const fields of changed ?? []) known.set(fields.id, { ...known.get(fields.id), ...fields } as Fixture);
-  const fixtures = order ? order.flatMap((id) => known.get(id) ?? []) : [...known.values()];
-  return { ...project, ...sections, fixtures };
+  const pending = byId(changed ?? []);
+  const edited = project.fixtures.map((fixture) => {
+    const fields = pending.get(fixture.id);
+    if (!fields) return fixture;
+    pending.delete(fixture.id);
+    return { ...fixture, ...fields };
+  });
+  const fixtures = edited.concat([...pending.values()] as Fixture[]);
+  if (!order) return { ...project, ...sections, fixtures };
+  const known = byId(fixtures);
+  return { ...project, ...sections, fixtures: order.flatMap((id) => known.get(id) ?? []) };
 }

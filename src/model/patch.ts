@@ -22,7 +22,7 @@ export interface PatchedFixture extends Footprint {
 export interface Patch {
   /** In the order of the project's fixtures. */
   fixtures: PatchedFixture[];
-  byId: Map<string, PatchedFixture>;
+  readonly byId: Map<string, PatchedFixture>;
   /** The universes of the fixtures that are sent, ascending. */
   universes: number[];
 }
@@ -62,6 +62,7 @@ function crowded(fixtures: PatchedFixture[]): Set<PatchedFixture> {
 
 function markOverlaps(fixtures: PatchedFixture[]): void {
   const suspects = crowded(fixtures);
+  if (suspects.size === 0) return;
   const writers = new Map<number, PatchedFixture>();
   for (const fixture of fixtures) {
     if (!suspects.has(fixture)) continue;
@@ -76,51 +77,47 @@ function markOverlaps(fixtures: PatchedFixture[]): void {
   }
 }
 
-const footprints = new WeakMap<Fixture, { mode: Mode; footprint: Footprint }>();
+const layouts = new WeakMap<Fixture, { profiles: Profile[]; profile: Profile; mode: Mode; footprint: Footprint }>();
 
 /** An edit keeps the identity of the fixtures that it leaves alone, so only the others are laid out again. */
-function rememberedFootprint(fixture: Fixture, mode: Mode): Footprint {
-  const known = footprints.get(fixture);
-  if (known?.mode === mode) return known.footprint;
-  const footprint = footprintOf(fixture, mode);
-  footprints.set(fixture, { mode, footprint });
-  return footprint;
+function layoutOf(fixture: Fixture, profiles: Profile[]) {
+  const known = layouts.get(fixture);
+  if (known?.profiles === profiles) return known;
+  const { profile, mode } = profileAndMode(profiles, fixture);
+  const footprint = known?.mode === mode ? known.footprint : footprintOf(fixture, mode);
+  const layout = { profiles, profile, mode, footprint };
+  layouts.set(fixture, layout);
+  return layout;
 }
 
 export function patchOf(project: Patchable, tier: Tier): Patch {
+  const allowed = TIERS[tier].universes;
   const claimed = new Set<number>();
-  const claim = ({ send }: Fixture, { universes }: Footprint): Withheld | null => {
-    if (!send) return 'off';
-    if (universes.some((universe) => wireUniverse(universe, project.output) === null)) return 'unaddressable';
-    const fresh = universes.filter((universe) => !claimed.has(universe));
-    if (claimed.size + fresh.length > TIERS[tier].universes) return 'tier';
-    for (const universe of fresh) claimed.add(universe);
+  const isClaimed = (universe: number) => claimed.has(universe);
+  const isUnaddressable = (universe: number) => wireUniverse(universe, project.output) === null;
+  const claim = (universes: number[]): Withheld | null => {
+    if (universes.every(isClaimed)) return null;
+    if (universes.some(isUnaddressable)) return 'unaddressable';
+    if (claimed.size + universes.length - universes.filter(isClaimed).length > allowed) return 'tier';
+    for (const universe of universes) claimed.add(universe);
     return null;
   };
 
   const fixtures = project.fixtures.map((fixture): PatchedFixture => {
-    const { profile, mode } = profileAndMode(project.profiles, fixture);
-    const footprint = rememberedFootprint(fixture, mode);
+    const { id, send } = fixture;
+    const { profile, mode, footprint } = layoutOf(fixture, project.profiles);
     // Spelt out: spreading thousands of these takes longer than a frame.
     const { channels, firstSlot, lastSlot, universes, splitsPixel } = footprint;
-    const withheld = claim(fixture, footprint);
-    return {
-      channels,
-      firstSlot,
-      lastSlot,
-      universes,
-      splitsPixel,
-      id: fixture.id,
-      profile,
-      mode,
-      withheld,
-      overlaps: null,
-    };
+    const withheld = send ? claim(universes) : 'off';
+    return { channels, firstSlot, lastSlot, universes, splitsPixel, id, profile, mode, withheld, overlaps: null };
   });
   markOverlaps(fixtures);
+  let byId: Patch['byId'] | undefined;
   return {
     fixtures,
-    byId: new Map(fixtures.map((fixture) => [fixture.id, fixture])),
+    get byId() {
+      return (byId ??= new Map(fixtures.map((fixture) => [fixture.id, fixture])));
+    },
     universes: [...claimed].sort((a, b) => a - b),
   };
 }

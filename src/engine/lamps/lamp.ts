@@ -55,6 +55,8 @@ export class Lamp implements Cells {
   master = 1;
   /** Null until the fixture is next sampled. */
   lattice: Lattice | null = null;
+  /** Whether its means are those of its lattice. */
+  sampled = false;
   /** Null until it is first sampled at a slant. */
   trace: Trace | null = null;
   /** The place of its first channel among the rig's levels, or −1 if it is not sent. */
