@@ -33,6 +33,8 @@ function matrixTo(primaries: Primaries, signs: Triple) {
   return { rr, rg, rb, gr, gg, gb, br, bg, bb };
 }
 
+const NO_MATRIX = matrixTo('709', [1, 1, 1]);
+
 function cellDimmersOf({ cellDimmers }: Fixture, cells: number): Float64Array | null {
   if (cellDimmers.every((dimmer) => dimmer === 1)) return null;
   const dimmers = new Float64Array(cells).fill(1);
@@ -83,6 +85,7 @@ export function shade(look: Look, means: Planes, master: number, colours: Planes
   const { red: redMeans, green: greenMeans, blue: blueMeans } = means;
   const { red, green, blue } = colours;
   const { matrix } = look;
+  const { rr, rg, rb, gr, gg, gb, br, bg, bb } = matrix ?? NO_MATRIX;
   const shared = look.dimmer > 0 ? master : 0;
 
   for (let cell = 0, step = 0; cell < cells; cell++) {
@@ -113,9 +116,9 @@ export function shade(look: Look, means: Planes, master: number, colours: Planes
     }
 
     if (matrix !== null) {
-      const x = matrix.rr * r + matrix.rg * g + matrix.rb * b;
-      const y = matrix.gr * r + matrix.gg * g + matrix.gb * b;
-      const z = matrix.br * r + matrix.bg * g + matrix.bb * b;
+      const x = rr * r + rg * g + rb * b;
+      const y = gr * r + gg * g + gb * b;
+      const z = br * r + bg * g + bb * b;
       step = x | 0;
       r = x > LINEAR_STEPS ? 1 : x < 0 ? 0 : TO_CODE[step] * (step + 1 - x) + TO_CODE[step + 1] * (x - step);
       step = y | 0;

@@ -5,8 +5,8 @@ export interface Planes {
   blue: Float64Array;
 }
 
-export const createPlanes = (length: number): Planes => ({
-  red: new Float64Array(length),
-  green: new Float64Array(length),
-  blue: new Float64Array(length),
-});
+/** They share a buffer, which keeps a small fixture's values together in the processor's cache. */
+export function createPlanes(length: number): Planes {
+  const all = new Float64Array(3 * length);
+  return { red: all.subarray(0, length), green: all.subarray(length, 2 * length), blue: all.subarray(2 * length) };
+}
