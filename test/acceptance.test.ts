@@ -85,7 +85,7 @@ test('4. Tier limit', async () => {
   const { app, wire } = await openRig({ source: WHITE, fixtures }, { tier: 'player' });
   await addFromLibrary(app, /^RGB Generic/);
   await app.page.getByRole('alert').getByText('Tier allows 2 universes', { exact: true }).waitFor();
-  await app.text('Over the tier').waitFor();
+  await app.text('Over tier').waitFor();
 
   await app.press('Output');
   await expect.poll(() => wire.frames.length).toBeGreaterThan(20);

@@ -161,7 +161,7 @@ it('lists 500 fixtures a screenful at a time, finds the row of one tapped on the
   await openStage([...crowd, lampOn(6, { name: 'Last', startUniverse: 9 })], { size: 'tablet', tier: 'player' });
   const { x, y } = await onBar(6);
   await app.page.touchscreen.tap(x, y);
-  expect(await row('Last').innerText()).toContain('Over the tier');
+  expect(await row('Last').innerText()).toContain('Over tier');
   expect(await app.page.getByRole('slider').count()).toBeLessThan(60);
 
   // Held above the list, the row scrolls it for as long as the finger keeps moving.

@@ -76,7 +76,8 @@ export function ModeList({ lamp, mode, onChange }: Props) {
               detail={describeSize(each)}
               onPress={() => onChange(each.name)}
               onLayout={({ nativeEvent: { layout } }) => {
-                if (each.name === opensAt.current) list.current?.scrollTo({ y: layout.y, animated: false });
+                const isOpeningChoice = each.name === opensAt.current && each.name === mode.name;
+                if (isOpeningChoice) list.current?.scrollTo({ y: layout.y, animated: false });
               }}
             />
             {isShort && each.name === mode.name && details}
