@@ -124,7 +124,7 @@ export function ColourPicker({ title, pick, reach, ofPicture, strip, channels, n
     <PickContext value={pick}>
       <Sheet full scroll={false} title={title} footer={!isShort && footer} onClose={dismiss}>
         <View className={isShort ? 'flex-1 flex-row' : 'flex-1'}>
-          <View className={isShort ? 'flex-1 justify-between border-r border-outline' : 'flex-none'}>
+          <View className={isShort ? 'flex-1 justify-between border-r border-outline' : 'grow-0'}>
             <View className="px-3 pt-2">
               {strip}
               <Readouts onType={() => setOver('type')} />
