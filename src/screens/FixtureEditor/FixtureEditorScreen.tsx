@@ -34,7 +34,7 @@ export function FixtureEditorScreen({ route, navigation }: NativeStackScreenProp
       {patched ? (
         <>
           <View className={isShort ? 'flex-row items-center pb-1 pr-4' : 'flex-col'}>
-            <View className={isShort ? 'flex-1' : 'flex-none'}>
+            <View className={isShort ? 'flex-1' : 'grow-0'}>
               <Preview id={fixtureId} />
             </View>
             <DotTabs label="Fixture Editor" options={OPTIONS} value={tab} onChange={setTab} />
