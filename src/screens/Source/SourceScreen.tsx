@@ -60,9 +60,12 @@ export function SourceScreen() {
       <Panes
         pinned={
           <>
-            <View>
-              <LiveCard />
-              <View className="absolute inset-x-0 bottom-0">
+            {/* The progress lies over the picture's foot, and the taller of the two sets the height. */}
+            <View className="flex-row items-end">
+              <View className="w-full">
+                <LiveCard />
+              </View>
+              <View className="ml-[-100%] w-full">
                 <OptimizeProgress />
               </View>
             </View>
