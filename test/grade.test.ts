@@ -27,6 +27,11 @@ test('the grade and the trackball change the wire, and Reset takes each back', a
   await twoCells().toEqual([...WHITE, 237, 237, 237]);
   await app.setNumber('Exposure', -1);
   await expect.poll(() => wire.levels(1, 3)).toEqual([188, 188, 188]);
+  await app.setNumber('Exposure', -1.25);
+  const trackWidth = async (name) => (await app.page.getByRole('slider', { name }).boundingBox()).width;
+  expect(await trackWidth('Exposure'), 'a long value must not move the track under a finger').toBe(
+    await trackWidth('Saturation'),
+  );
   await app.press('Reset Exposure');
   await app.press('Reset Saturation');
 

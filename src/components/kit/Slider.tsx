@@ -131,7 +131,7 @@ export function Slider({
           </View>
         </DragArea>
         <Stepper label={label} by={1} nudge={latestNudge} />
-        <NumberButton spec={field} named={compact} className={compact ? 'w-20' : 'min-w-20 px-1'} onPress={onPress} />
+        <NumberButton spec={field} named={compact} className="w-20" onPress={onPress} />
       </View>
     </View>
   );

@@ -11,7 +11,7 @@ const SPACE_PRESSES = Platform.OS === 'web' && {
   },
 };
 
-/** Anything that can be tapped: thumb-sized, and visibly pressed or disabled. */
+/** Anything that can be tapped: thumb-sized, and visibly pressed or disabled. Its own `min-` classes beat any given. */
 export function Touch({ className, role = 'button', ...props }: PressableProps) {
   return (
     <Pressable

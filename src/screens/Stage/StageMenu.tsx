@@ -36,7 +36,7 @@ export function StageMenu() {
                 <Touch
                   key={route}
                   className={clsx(
-                    'min-h-20 grow basis-1/5 items-center justify-center gap-1 rounded-card border-2 p-1',
+                    'grow basis-1/5 items-center justify-center gap-1 rounded-card border-2 px-1 py-3',
                     isMain ? 'border-action bg-action' : 'border-edge bg-well',
                   )}
                   onPress={() => {
