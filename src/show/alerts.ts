@@ -33,6 +33,11 @@ const MEDIA_TITLES = {
   failed: 'Source can’t be played',
 };
 
+function mediaAlert(media: ShowState['media']): Alert | null {
+  if (!media || media.phase === 'opening' || media.phase === 'ready') return null;
+  return { title: MEDIA_TITLES[media.phase], detail: media.message ?? media.name, remedy: 'Source' };
+}
+
 function* consoleAlerts({ input, merges }: EngineStatus): Generator<Alert> {
   if (input.state === 'lost' || merges.some(({ state }) => state === 'lost')) {
     yield { title: 'Input lost', detail: 'The console’s last values are held.', remedy: 'takeControl' };
@@ -53,14 +58,14 @@ type Watched = Pick<ShowState, 'media' | 'saveFault' | 'licence'> & { status: En
 export function* alertsOf({ status, media, saveFault, licence }: Watched): Generator<Alert> {
   if (!status) return;
   const { network, test } = status;
-  if (status.idle && (status.output || status.idle === 'lockedGenerator')) yield IDLE[status.idle];
+  const trouble = mediaAlert(media);
+  if (trouble && status.idle === 'noPicture') yield trouble;
+  else if (status.idle && (status.output || status.idle === 'lockedGenerator')) yield IDLE[status.idle];
   if (status.output && network.sendFault) yield { title: 'Not sending', detail: network.sendFault, remedy: 'Output' };
   if (status.blackout) yield { title: 'Blackout', detail: 'Every light channel is at 0.', remedy: 'endBlackout' };
   yield* consoleAlerts(status);
   if (network.receiveFault) yield { title: 'Not receiving', detail: network.receiveFault, remedy: 'Input' };
-  if (media && media.phase !== 'opening' && media.phase !== 'ready') {
-    yield { title: MEDIA_TITLES[media.phase], detail: media.message ?? media.name, remedy: 'Source' };
-  }
+  if (trouble && status.idle !== 'noPicture') yield trouble;
   if (saveFault) yield { title: 'Save problem', detail: saveFault };
   if (test.chase || test.set.length > 0) {
     yield { title: 'Test values', detail: 'Test values lie over the picture.', remedy: 'testRelease' };

@@ -1,0 +1,20 @@
+import { expect, test } from 'vitest';
+
+import { alertsOf } from './alerts';
+
+function titles(idle, phase) {
+  const input = { state: 'off', master: 1, playback: 'app' };
+  const status = { output: true, idle, input, merges: [], network: { unreachable: [] }, test: { set: [] } };
+  const alerts = alertsOf({ status, media: { phase, name: 'drive.mov' }, licence: { expiresAt: null } });
+  return [...alerts].map(({ title }) => title);
+}
+
+test.each([
+  ['noPicture', 'opening', ['No picture yet']],
+  ['noPicture', 'missing', ['Clip is missing']],
+  ['noLicence', 'missing', ['No licence', 'Clip is missing']],
+  [null, 'interrupted', ['Holding last frame']],
+  [null, 'ready', []],
+])('idle for %s with a clip that is %s gives each cause once', (idle, phase, expected) => {
+  expect(titles(idle, phase)).toEqual(expected);
+});
