@@ -1,3 +1,5 @@
+const { readdirSync } = require('node:fs');
+
 const expo = require('eslint-config-expo/flat');
 const { defineConfig, globalIgnores } = require('eslint/config');
 const { configs } = require('typescript-eslint');
@@ -16,6 +18,7 @@ const LAYERS = [
   'colour',
 ];
 const PORTABLE_LAYERS = LAYERS.slice(LAYERS.indexOf('show'));
+const SCREENS = readdirSync(`${__dirname}/src/screens`).filter((name) => !name.includes('.'));
 const TESTS = ['test/**', '**/*.test.*'];
 
 module.exports = defineConfig([
@@ -52,6 +55,12 @@ module.exports = defineConfig([
               target: `./src/${layer}`,
               from: LAYERS.slice(0, above + 1).map((name) => `./src/${name}`),
               message: 'Imports point down the layers in docs/architecture.md.',
+            })),
+            ...SCREENS.map((screen) => ({
+              target: `./src/screens/${screen}`,
+              from: './src/screens',
+              except: [`./${screen}`],
+              message: 'What screens share goes in src/components.',
             })),
             {
               target: './src',

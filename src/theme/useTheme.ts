@@ -1,8 +1,7 @@
 import { vars } from 'nativewind';
 import { createContext, useContext } from 'react';
-import { useWindowDimensions } from 'react-native';
 
-import { FIXED, SCHEMES, SIZES, type Palette, type Scheme } from './tokens';
+import { FIXED, SCHEMES, type Palette, type Scheme } from './tokens';
 
 function themeOf(scheme: Scheme) {
   const palette: Palette = { ...SCHEMES[scheme], ...FIXED };
@@ -16,9 +15,3 @@ export const ThemeContext = createContext(THEMES.dark);
 
 /** `palette` is for what classes cannot style, such as SVG. `variables` styles the root of each window or modal. */
 export const useTheme = () => useContext(ThemeContext);
-
-/** A landscape window wide enough for two panes. */
-export function useIsTablet(): boolean {
-  const { width, height } = useWindowDimensions();
-  return width >= SIZES.tablet && width > height;
-}

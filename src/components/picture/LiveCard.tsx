@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
-import { useIsTablet } from '../../theme/useTheme';
+import { useIsTablet } from '../../theme/useIsTablet';
 import { PictureView } from './PictureView';
 import { usePictureAspect } from './usePictureAspect';
 

@@ -1,7 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
-
-import { useIsTablet } from '../../theme/useTheme';
+import { useIsTablet } from '../../theme/useIsTablet';
 
 /** A screen's scrolling column of cards. */
 export function Column({ children }: PropsWithChildren) {

@@ -4,7 +4,7 @@ import type { PropsWithChildren, ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
-import { useIsTablet } from '../../theme/useTheme';
+import { useIsTablet } from '../../theme/useIsTablet';
 import { KeypadScope } from '../keypad/KeypadScope';
 import { IconButton } from '../kit/Button';
 import { Text } from '../kit/Text';

@@ -4,7 +4,7 @@ import { ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useIsShort } from '../../theme/useIsShort';
-import { useIsTablet } from '../../theme/useTheme';
+import { useIsTablet } from '../../theme/useIsTablet';
 import { IconButton } from '../kit/Button';
 import { DragArea } from '../kit/DragArea';
 import { Text } from '../kit/Text';

@@ -7,7 +7,7 @@ import { readPatchSheet, type PatchSheet } from '../../fixtures/csv/sheet';
 import { messageOf } from '../../model/fault';
 import type { Picked } from '../../show/api';
 import { show } from '../../stores/show';
-import { useCatalogue } from '../Library/useCatalogue';
+import { useCatalogue } from '../../components/library/useCatalogue';
 
 /** A lamp picked for an unknown type. One that is being built has no mode yet, and counts once it is saved. */
 interface LampPick {

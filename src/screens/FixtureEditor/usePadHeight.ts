@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 import { useIsShort } from '../../theme/useIsShort';
-import { useIsTablet } from '../../theme/useTheme';
+import { useIsTablet } from '../../theme/useIsTablet';
 
 /** A pad takes every swipe, so on a phone it leaves room beneath it to scroll by. */
 export function usePadHeight(): number {

@@ -12,7 +12,7 @@ import { RANGES } from '../../model/limits';
 import { gradeSchema } from '../../model/schema/colour';
 import { edit, useProject } from '../../stores/project';
 import { CHIPS } from '../../theme/tokens';
-import { useIsTablet } from '../../theme/useTheme';
+import { useIsTablet } from '../../theme/useIsTablet';
 import { Trackball } from './Trackball';
 
 const NEUTRAL = gradeSchema.parse({});

@@ -11,7 +11,7 @@ import { addFixtures, changeMode } from '../../model/edits';
 import { RANGES } from '../../model/limits';
 import type { Fixture } from '../../model/types';
 import { edit } from '../../stores/project';
-import { ModeList, modeOrFirst } from './ModeList';
+import { ModeList, modeOrFirst } from '../../components/library/ModeList';
 
 interface Props {
   lamp: Lamp;

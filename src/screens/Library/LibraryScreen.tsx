@@ -13,10 +13,10 @@ import { fullName } from '../../fixtures/catalogue';
 import { libraryIdOf } from '../../model/edits';
 import { useProject } from '../../stores/project';
 import { useIsShort } from '../../theme/useIsShort';
-import { useIsTablet } from '../../theme/useTheme';
+import { useIsTablet } from '../../theme/useIsTablet';
 import { AddLamp } from './AddLamp';
-import { LampList } from './LampList';
-import { useCatalogue } from './useCatalogue';
+import { LampList } from '../../components/library/LampList';
+import { useCatalogue } from '../../components/library/useCatalogue';
 
 export function LibraryScreen({ route, navigation }: NativeStackScreenProps<Routes, 'Library'>) {
   const isShort = useIsShort();

@@ -15,8 +15,8 @@ import { KIND_NAMES, LICENCE_KINDS, TIERS, type LicenceKind, type PaidTier } fro
 import { count } from '../../model/words';
 import { show, useShow } from '../../stores/show';
 import { toast, toastFailure } from '../../stores/toast';
-import { useIsTablet } from '../../theme/useTheme';
-import { CurrentLicence } from './CurrentLicence';
+import { CurrentLicence } from '../../components/CurrentLicence';
+import { useIsTablet } from '../../theme/useIsTablet';
 import { TierCard } from './TierCard';
 
 const TERMS = LICENCE_KINDS.map((value) => ({ value, label: KIND_NAMES[value] }));

@@ -31,7 +31,7 @@ import { count } from '../../model/words';
 import { show, useShow } from '../../stores/show';
 import { dismissToast, toast, toastFailure } from '../../stores/toast';
 import { CHIPS } from '../../theme/tokens';
-import { LampPicker } from '../Library/LampPicker';
+import { LampPicker } from '../../components/library/LampPicker';
 import { ChannelSheet } from './ChannelSheet';
 import { ChannelStrip } from './ChannelStrip';
 import { Palette } from './Palette';

@@ -11,7 +11,7 @@ import { platform } from '../../services/platform';
 import type { Picked, ProjectSummary } from '../../show/api';
 import { show } from '../../stores/show';
 import { toast, toastFailure } from '../../stores/toast';
-import { useIsTablet } from '../../theme/useTheme';
+import { useIsTablet } from '../../theme/useIsTablet';
 import { ProjectCard } from './ProjectCard';
 import { ProjectOptions } from './ProjectOptions';
 import { useOpener } from './useOpener';

@@ -8,7 +8,7 @@ import { Segments } from '../../components/kit/Segments';
 import { Column } from '../../components/shell/Panes';
 import { Screen } from '../../components/shell/Screen';
 import { changeSettings, useShow } from '../../stores/show';
-import { CurrentLicence } from '../Licence/CurrentLicence';
+import { CurrentLicence } from '../../components/CurrentLicence';
 import { AboutSection } from './AboutSection';
 import { StorageSection } from './StorageSection';
 

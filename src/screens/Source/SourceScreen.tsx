@@ -10,7 +10,7 @@ import { Screen } from '../../components/shell/Screen';
 import type { Source } from '../../model/types';
 import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
-import { useIsTablet } from '../../theme/useTheme';
+import { useIsTablet } from '../../theme/useIsTablet';
 import { CameraTab } from './CameraTab';
 import { GeneratorParams } from './GeneratorParams';
 import { GeneratorTiles } from './GeneratorTiles';

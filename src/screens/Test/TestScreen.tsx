@@ -14,7 +14,7 @@ import { wireUniverse } from '../../model/patch';
 import { usePatch } from '../../stores/patch';
 import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
-import { useIsTablet } from '../../theme/useTheme';
+import { useIsTablet } from '../../theme/useIsTablet';
 import { ChannelGrid } from './ChannelGrid';
 import { channelsOf } from './channels';
 import { ChannelSheet } from './ChannelSheet';

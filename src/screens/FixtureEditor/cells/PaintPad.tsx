@@ -2,7 +2,7 @@ import { memo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { GridLines } from '../../../components/fixture/GridLines';
-import type { Size } from '../../../components/fixture/useSize';
+import type { Size } from '../../../components/kit/useSize';
 import { DragArea, type DragPoint } from '../../../components/kit/DragArea';
 import { nudgeProps } from '../../../components/kit/keys';
 import { Text } from '../../../components/kit/Text';

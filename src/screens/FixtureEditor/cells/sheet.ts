@@ -1,5 +1,5 @@
 import { clamp } from '../../../colour/maths';
-import type { Size } from '../../../components/fixture/useSize';
+import type { Size } from '../../../components/kit/useSize';
 import { cellCount, type Grid } from '../../../model/cells';
 import { SIZES } from '../../../theme/tokens';
 

@@ -4,7 +4,7 @@ import Svg, { Circle, Path, Polyline } from 'react-native-svg';
 
 import type { CurvePoint } from '../../../colour/colour';
 import { splineThrough } from '../../../colour/curve';
-import { useSize } from '../../../components/fixture/useSize';
+import { useSize } from '../../../components/kit/useSize';
 import { DragArea, type DragPoint } from '../../../components/kit/DragArea';
 import { nudgeProps } from '../../../components/kit/keys';
 import { SIZES } from '../../../theme/tokens';

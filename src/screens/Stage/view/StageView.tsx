@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { useSize, type Size } from '../../../components/fixture/useSize';
+import { useSize, type Size } from '../../../components/kit/useSize';
 import { Button } from '../../../components/kit/Button';
 import { PictureView } from '../../../components/picture/PictureView';
 import { usePictureAspect } from '../../../components/picture/usePictureAspect';

@@ -1,7 +1,7 @@
 // Every cell's colour goes into one image, a pixel high, and each row of each fixture is a stretch of it.
 import type { Ref } from 'react';
 
-import type { Size } from '../../../components/fixture/useSize';
+import type { Size } from '../../../components/kit/useSize';
 import { cellCount, totalCells } from '../../../model/cells';
 import type { Fixture } from '../../../model/types';
 import type { CellsOf } from '../../../stores/live';

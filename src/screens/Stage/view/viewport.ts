@@ -1,5 +1,5 @@
 import { clamp } from '../../../colour/maths';
-import type { Size } from '../../../components/fixture/useSize';
+import type { Size } from '../../../components/kit/useSize';
 import type { Fixture } from '../../../model/types';
 
 export interface Point {

@@ -1,9 +1,9 @@
 import { Fragment, useRef } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 
-import { ChannelChip } from '../../components/kit/ChannelChip';
-import { Row } from '../../components/kit/Row';
-import { Text } from '../../components/kit/Text';
+import { ChannelChip } from '../kit/ChannelChip';
+import { Row } from '../kit/Row';
+import { Text } from '../kit/Text';
 import { isUnchecked, UNCHECKED_NOTE, type Lamp } from '../../fixtures/catalogue';
 import { channelNumbers, describeDrive, describeSize, isDrivable } from '../../fixtures/describe';
 import type { Mode } from '../../model/types';

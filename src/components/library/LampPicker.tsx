@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
-import { Button } from '../../components/kit/Button';
-import { Sheet } from '../../components/kit/Sheet';
+import { Button } from '../kit/Button';
+import { Sheet } from '../kit/Sheet';
 import type { Lamp } from '../../fixtures/catalogue';
 import type { Mode } from '../../model/types';
 import { LampList } from './LampList';

@@ -1,10 +1,10 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { Text } from '../../components/kit/Text';
-import { endsSoon, KIND_NAMES, TIERS } from '../../model/licence';
-import { formatMoment } from '../../model/words';
-import { useShow, type ShowStore } from '../../stores/show';
+import { Text } from './kit/Text';
+import { endsSoon, KIND_NAMES, TIERS } from '../model/licence';
+import { formatMoment } from '../model/words';
+import { useShow, type ShowStore } from '../stores/show';
 
 function describe({ licence, tier }: ShowStore): string {
   const { expiresAt, kind } = licence;
