@@ -6,7 +6,7 @@ import { Fault } from '../../src/model/fault';
 import { tierLimitMessage, TIERS, type Tier } from '../../src/model/licence';
 import { patchOf, type Withheld } from '../../src/model/patch';
 import type { Project } from '../../src/model/types';
-import { count, PROTOCOL_NAMES } from '../../src/model/words';
+import { count, PROTOCOL_NAMES, STOPPED_SENDING } from '../../src/model/words';
 import type { Show } from '../../src/show';
 import { alertsOf } from '../../src/show/alerts';
 import type { ShowState } from '../../src/show/api';
@@ -87,5 +87,5 @@ export async function run(path: string, { seconds }: { seconds?: number }): Prom
     const failure = reportStatus(show, project, state);
     await (seconds ? Promise.race([failure, show.settled().then(() => sleep(seconds * 1000))]) : failure);
   });
-  say('Dapple has stopped sending. Lamps may hold their last level.');
+  say(STOPPED_SENDING);
 }

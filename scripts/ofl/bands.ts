@@ -1,3 +1,4 @@
+import { clamp } from '../../src/colour/maths';
 import type { Band } from '../../src/model/types';
 import { endsOf, valueWithin, type Range, type SizedControl } from './controls';
 
@@ -88,7 +89,7 @@ export const coordinateBands = (control: SizedControl): Band[] => bandsOf(contro
 /** The DMX value that comes nearest to `wanted`. */
 export function nearestValue(bands: Band[], wanted: number): number | undefined {
   const choices = bands.map(({ dmx: [from, to], value: [start, end] }) => {
-    const along = start === end ? 0 : Math.min(1, Math.max(0, (wanted - start) / (end - start)));
+    const along = start === end ? 0 : clamp((wanted - start) / (end - start), 0, 1);
     return { dmx: Math.round(from + along * (to - from)), miss: Math.abs(start + along * (end - start) - wanted) };
   });
   return choices.sort((a, b) => a.miss - b.miss)[0]?.dmx;

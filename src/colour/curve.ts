@@ -1,5 +1,10 @@
 import type { CurvePoint } from './colour';
 
+export const STRAIGHT: CurvePoint[] = [
+  { x: 0, y: 0 },
+  { x: 1, y: 1 },
+];
+
 export const isIdentityCurve = (points: readonly CurvePoint[]): boolean =>
   points[0].x === 0 && points[points.length - 1].x === 1 && points.every(({ x, y }) => x === y);
 

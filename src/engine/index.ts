@@ -1,6 +1,6 @@
 import { createClock } from './clock';
 import { LiveEvents } from './liveEvents';
-import type { EngineCommand } from './messages';
+import { UNWATCHED, type EngineCommand } from './messages';
 import type { Engine, EnginePorts } from './ports';
 import { Production, type Surroundings } from './production';
 
@@ -8,7 +8,7 @@ export function createEngine<Media>({ transport, openFrames, emit }: EnginePorts
   const around: Surroundings = { transport, tier: 'none', network: { interfaces: [], blocked: false } };
   const clock = createClock();
   let production = new Production(null, around);
-  let live = new LiveEvents({ cells: false, picture: false, control: false, universes: [] }, production, emit);
+  let live = new LiveEvents(UNWATCHED, production, emit);
   /** Whether the last tick left the cells' means ready for this one. */
   let prepared = false;
   let time = 0;

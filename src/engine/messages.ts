@@ -14,6 +14,8 @@ export interface Watch {
   universes: number[];
 }
 
+export const UNWATCHED: Watch = { cells: false, picture: false, control: false, universes: [] };
+
 export interface Chase {
   universe: number;
   /** At 0, the chase moves only by `testStep`. */

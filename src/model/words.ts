@@ -2,6 +2,17 @@ import type { OutputConfig } from './types';
 
 export const PROTOCOL_NAMES: Record<OutputConfig['protocol'], string> = { sacn: 'sACN', artnet: 'Art-Net', off: 'Off' };
 
+export const STOPPED_SENDING = 'Dapple has stopped sending. Lamps may hold their last level.';
+
+const LONGEST_QUOTE = 60;
+
+/** A file's own text, cut to fit in a message. */
+export const shorten = (text: string): string =>
+  text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
+
+/** The last part of a path from any system. */
+export const fileNameOf = (path: string): string => path.split(/[\\/]/).pop() ?? path;
+
 /** "1 cell", "2,560 cells". */
 export const count = (number: number, noun: string): string =>
   `${number.toLocaleString('en')} ${noun}${number === 1 ? '' : 's'}`;

@@ -2,7 +2,8 @@
 // message is an image, which the page answers with an empty message once it has had it. Text is a FeedMessage.
 import type { Grade } from '../colour/colour';
 import type { Frame } from '../engine/frameSource';
-import type { DisplaySetup, Size } from '../show/media/service';
+import type { DisplaySetup } from '../show/media/service';
+import type { Size } from '../show/media/sizes';
 
 export const PREVIEW_PATH = '/preview';
 export const FEED_PATH = '/feed';

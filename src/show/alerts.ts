@@ -1,4 +1,5 @@
 import type { EngineStatus, Idle } from '../engine/messages';
+import { hasTestValues } from '../engine/status';
 import { endsSoon } from '../model/licence';
 import { formatMoment } from '../model/words';
 import type { ShowState } from './api';
@@ -57,7 +58,7 @@ type Watched = Pick<ShowState, 'media' | 'saveFault' | 'licence'> & { status: En
 /** Most urgent first. */
 export function* alertsOf({ status, media, saveFault, licence }: Watched): Generator<Alert> {
   if (!status) return;
-  const { network, test } = status;
+  const { network } = status;
   const trouble = mediaAlert(media);
   if (trouble && status.idle === 'noPicture') yield trouble;
   else if (status.idle && (status.output || status.idle === 'lockedGenerator')) yield IDLE[status.idle];
@@ -67,7 +68,7 @@ export function* alertsOf({ status, media, saveFault, licence }: Watched): Gener
   if (network.receiveFault) yield { title: 'Not receiving', detail: network.receiveFault, remedy: 'Input' };
   if (trouble && status.idle !== 'noPicture') yield trouble;
   if (saveFault) yield { title: 'Save problem', detail: saveFault };
-  if (test.chase || test.set.length > 0) {
+  if (hasTestValues(status)) {
     yield { title: 'Test values', detail: 'Test values lie over the picture.', remedy: 'testRelease' };
   }
   if (status.output && network.unreachable.length > 0) {

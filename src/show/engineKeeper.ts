@@ -1,4 +1,5 @@
 import type { EngineCommand, EngineEvent, EngineStatus, LiveCommand } from '../engine/messages';
+import { isSending } from '../engine/status';
 import { createLiveState } from './liveState';
 import type { EngineLink, EngineListener } from './ports';
 
@@ -44,7 +45,7 @@ export function createEngineKeeper<Media>({ onEvent, restore, notice }: Parts) {
         onEvent(event);
       },
       onStall(ms) {
-        if (status?.output && !status.idle)
+        if (isSending(status))
           notice(`Dapple was held up for ${Math.round(ms / 1000)} s and sent nothing. It is sending again.`);
       },
       onFailure(message) {

@@ -1,3 +1,4 @@
+import { UNWATCHED } from '../engine/messages';
 import type { Project } from '../model/types';
 import type { ShowLink } from './api';
 import { createLicensing } from './licensing';
@@ -68,7 +69,7 @@ export function createShow<Media>(ports: ShowPorts<Media>): Show {
     },
     detach() {
       reporter.setAttended(false);
-      player.command({ type: 'watch', watch: { cells: false, picture: false, control: false, universes: [] } });
+      player.command({ type: 'watch', watch: UNWATCHED });
     },
     async close() {
       licensing.close();

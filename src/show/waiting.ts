@@ -14,6 +14,8 @@ export function createQueue(): Queue {
   };
 }
 
+export const pause = (ms: number): Promise<void> => new Promise((resolve) => setTimeout(resolve, ms));
+
 /** Rejects with the message if the work takes longer than `ms`. The work itself goes on. */
 export function withinTime<T>(work: Promise<T>, ms: number, message: string): Promise<T> {
   return new Promise((resolve, reject) => {

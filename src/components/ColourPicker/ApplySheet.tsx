@@ -1,5 +1,6 @@
 import { FlatList, View } from 'react-native';
 
+import { fullName } from '../../fixtures/catalogue';
 import type { Fixture } from '../../model/types';
 import { count } from '../../model/words';
 import { usePatch } from '../../stores/patch';
@@ -19,7 +20,7 @@ export function ApplySheet({ fixtureId, onClose }: { fixtureId: string; onClose(
 
   function typeOf(id: string) {
     const profile = byId.get(id)?.profile;
-    return profile && `${profile.manufacturer} ${profile.name}`.trim();
+    return profile && fullName(profile);
   }
 
   const tickOf = (fixtures: { id: string }[]) => ({

@@ -2,10 +2,10 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { create } from 'zustand';
 
+import { findFixture } from '../../model/edits';
 import type { Fixture } from '../../model/types';
 import { usePatch } from '../../stores/patch';
 import { currentProject } from '../../stores/project';
-import { findFixture } from '../fixture/editFixture';
 import { FixturePicker } from './FixturePicker';
 
 /** The fixture as it was when its picker opened. */

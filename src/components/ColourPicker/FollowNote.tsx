@@ -1,3 +1,4 @@
+import { hasTestValues } from '../../engine/status';
 import { tierLimitMessage } from '../../model/licence';
 import type { Withheld } from '../../model/patch';
 import { count } from '../../model/words';
@@ -20,13 +21,13 @@ function obstacleOf(show: ShowStore, lamp?: Lamp): string | undefined {
   if (lamp?.withheld === 'off') return 'This fixture’s Send is off.';
   if (lamp?.withheld === 'tier') return `Not sent. ${tierLimitMessage(tier)}.`;
   if (lamp?.withheld) return 'Not sent: its universe is out of range.';
-  const { idle, network, blackout, input, test } = status;
+  const { idle, network, blackout, input } = status;
   const [alert] = alertsOf(show);
   if (idle || network.sendFault || blackout) return `${alert.title}: the lamp can’t follow.`;
   if (input.master < 1) return `The console’s master is at ${Math.floor(100 * input.master)}%.`;
   if (lamp?.dimmer === 0) return 'This fixture’s dimmer is at 0%.';
   if (lamp?.overlaps) return 'Another fixture shares these channels.';
-  if (test.chase || test.set.length > 0) return 'Test values may lie over this colour.';
+  if (hasTestValues(status)) return 'Test values may lie over this colour.';
 }
 
 export function FollowNote({ lamp }: { lamp?: Lamp }) {

@@ -4,6 +4,7 @@ import { bytesOf } from '../../colour/convert';
 import { clamp, round } from '../../colour/maths';
 import { duvOf, TINT_RANGE, tintOf } from '../../colour/tint';
 import { RANGES } from '../../model/limits';
+import { PERCENT } from '../keypad/entry';
 import type { SliderProps } from '../kit/Slider';
 import { KELVIN_PRESETS, KELVIN_RANGE, KELVIN_SCALE, TINT_SCALE } from './scales';
 
@@ -22,7 +23,7 @@ const atFull = (write: Part['write']): Pick<Part, 'write' | 'paint'> => ({
   paint: (colour, value) => withIntensity(write(colour, value), 1),
 });
 
-const PERCENT = { range: { min: 0, max: 100 }, unit: '%', decimals: 1, increment: 1 };
+const FINE_PERCENT = { ...PERCENT, decimals: 1, increment: 1 };
 const toPercent = (fraction: number) => round(100 * fraction, 1);
 const toFraction = (percent: number) => round(percent / 100, 3);
 
@@ -65,14 +66,14 @@ export const HUE: Part = {
 
 export const SATURATION: Part = {
   label: 'Saturation',
-  ...PERCENT,
+  ...FINE_PERCENT,
   read: (colour) => toPercent(hsiOf(colour).saturation),
   ...atFull((colour, percent) => ({ ...hsiOf(colour), saturation: toFraction(percent) })),
 };
 
 export const INTENSITY: Part = {
   label: 'Intensity',
-  ...PERCENT,
+  ...FINE_PERCENT,
   read: (colour) => toPercent(intensityOf(colour)),
   write: (colour, percent) => withIntensity(colour, toFraction(percent)),
 };

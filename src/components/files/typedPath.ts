@@ -1,9 +1,10 @@
+import { fileNameOf } from '../../model/words';
 import type { Picked } from '../../show/api';
 
 /** A path as it is typed or pasted: file managers and terminals put quotes around it. */
 export function typedPath(text: string): Picked {
   const uri = text.trim().replace(/^(["'])(.*)\1$/, '$2');
-  return { uri, name: uri.split(/[\\/]/).at(-1) ?? uri };
+  return { uri, name: fileNameOf(uri) };
 }
 
 export const hasExtension = ({ name }: Picked): boolean => /.\.\w+$/.test(name);

@@ -24,6 +24,8 @@ export interface Entry {
   fresh: boolean;
 }
 
+export const PERCENT = { range: { min: 0, max: 100 }, unit: '%' };
+
 const MAX_LENGTH = 9;
 
 export function withUnit(text: string, unit = ''): string {

@@ -1,7 +1,8 @@
 import { Platform, View } from 'react-native';
 
 import type { OutputConfig } from '../../model/types';
-import { edit, useProject } from '../../stores/project';
+import { changeOutput } from '../../stores/networkSettings';
+import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
 import { Button } from '../kit/Button';
 import { Icon } from '../kit/Icon';
@@ -37,15 +38,13 @@ const WORDS: Record<HdmiMode | 'connected' | 'absent', string> = IS_COMPUTER
       absent: 'No display connected',
     };
 
-const setMode = (hdmiMode: HdmiMode) => edit((project) => ({ ...project, output: { ...project.output, hdmiMode } }));
-
 export function HdmiSection() {
   const mode = useProject(({ output }) => output.hdmiMode);
   const connected = useShow(({ displayConnected }) => displayConnected);
   const unlicensed = useShow(({ tier }) => tier === 'none');
   return (
     <Section title="HDMI" icon="tv-outline">
-      <Segments label="HDMI output" options={MODES} value={mode} onChange={setMode} />
+      <Segments label="HDMI output" options={MODES} value={mode} onChange={(hdmiMode) => changeOutput({ hdmiMode })} />
       <Text variant="caption" tone="muted">
         {WORDS[mode]}
       </Text>

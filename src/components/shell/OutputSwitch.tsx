@@ -1,3 +1,4 @@
+import { STOPPED_SENDING } from '../../model/words';
 import { useProjectStore } from '../../stores/project';
 import { command, useShow } from '../../stores/show';
 import { toast } from '../../stores/toast';
@@ -8,7 +9,7 @@ export const useOutputOn = (): boolean => useShow(({ status }) => status?.output
 
 export function switchOutput(on: boolean): void {
   command({ type: 'output', on });
-  if (!on && !useShow.getState().status?.idle) toast('Dapple has stopped sending. Lamps may hold their last level.');
+  if (!on && !useShow.getState().status?.idle) toast(STOPPED_SENDING);
 }
 
 /** One tap, never confirmed or disabled. It shows wherever a project is open. */

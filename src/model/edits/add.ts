@@ -12,6 +12,7 @@ import { checked } from './check';
 import { checkGrid } from './grid';
 import { layOutAtCentre, spreadOut } from './layout';
 import { carry, chosenMode, libraryIdOf, withFixtures, type ModeChoice } from './profiles';
+import { findFixture } from './update';
 
 interface Kind extends ModeChoice {
   /** The mode's own cells by default. */
@@ -89,7 +90,7 @@ const COPY_OFFSET = 0.04;
 
 /** Adds a copy with the next number and the next free address, a little to one side. */
 export function duplicateFixture(project: Project, id: string): Project {
-  const original = project.fixtures.find((fixture) => fixture.id === id);
+  const original = findFixture(project, id);
   if (!original) return project;
   checkCellCap([...project.fixtures, original]);
 

@@ -7,6 +7,7 @@ import type { Fixture, Mode, Profile, Project } from '../types';
 import { count } from '../words';
 import { checked } from './check';
 import { carry, chosenMode, withFixtures, type ModeChoice } from './profiles';
+import { findFixture } from './update';
 
 export function checkGrid(profile: Profile, mode: Mode, grid: Grid): void {
   const isWhole = Number.isInteger(grid.pixelCols) && Number.isInteger(grid.pixelRows);
@@ -38,7 +39,7 @@ function withReplaced(project: Project, replacement: Fixture, profiles?: Profile
 
 /** Where the number of cells is the lamp's own, the side that is not given follows from the other. */
 export function changeGrid(project: Project, id: string, sides: Partial<Grid>): Project {
-  const fixture = project.fixtures.find((each) => each.id === id);
+  const fixture = findFixture(project, id);
   if (!fixture) return project;
   const { profile, mode } = profileAndMode(project.profiles, fixture);
   const following = (side?: number) => (side && hasFixedCells(profile, mode) ? mode.cellCount / side : undefined);
@@ -53,7 +54,7 @@ export function changeGrid(project: Project, id: string, sides: Partial<Grid>): 
 
 /** The fixture keeps its name, address, place and colour, and its grid unless the mode has a number of its own. */
 export function changeMode(project: Project, id: string, choice: ModeChoice & { grid?: Grid }): Project {
-  const fixture = project.fixtures.find((each) => each.id === id);
+  const fixture = findFixture(project, id);
   if (!fixture) return project;
   const mode = chosenMode(choice);
   const setsCells = mode.cellCount > 1 || mode.pixelChannels.length === 0 || hasFixedCells(choice.profile, mode);

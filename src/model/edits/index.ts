@@ -4,4 +4,4 @@ export { addFixtures, duplicateFixture, importFixtures, restoreFixture, type Imp
 export { moveToFreeAddress } from './addresses';
 export { changeGrid, changeMode } from './grid';
 export { libraryIdOf } from './profiles';
-export { removeFixture, reorderFixture, updateFixtures, type FixtureFields } from './update';
+export { findFixture, removeFixture, reorderFixture, updateFixtures, type FixtureFields } from './update';

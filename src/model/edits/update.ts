@@ -8,6 +8,9 @@ import { withFixtures } from './profiles';
 /** The fields that depend on no other. The rest change through `changeMode` and `changeGrid`. */
 export type FixtureFields = Partial<Omit<Fixture, 'id' | 'profileId' | 'modeName' | keyof Grid>>;
 
+export const findFixture = ({ fixtures }: Project, id: string | null): Fixture | undefined =>
+  fixtures.find((fixture) => fixture.id === id);
+
 function updated(fixture: Fixture, fields: FixtureFields): Fixture {
   let result = fixture;
   for (const key of Object.keys(fields) as (keyof FixtureFields)[]) {

@@ -1,6 +1,7 @@
 import type * as z from 'zod';
 
 import { Fault } from '../fault';
+import { shorten } from '../words';
 import { isObject } from './json';
 import type { Path } from './keys';
 
@@ -21,11 +22,9 @@ const KINDS: Partial<Record<string, string>> = {
   record: 'a group of fields in { }',
 };
 
-const LONGEST_QUOTE = 60;
-
 export function quote(value: unknown): string {
   const text = typeof value === 'string' ? JSON.stringify(value) : String(value);
-  return text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
+  return shorten(text);
 }
 
 /** `Fixture 2 ("Key")`, counting from 1. */
@@ -35,7 +34,7 @@ export function nameOf(noun: string, index: number, item: unknown): string {
 }
 
 function fieldName(path: Path): string {
-  const parts = path.map((key) => (typeof key === 'number' ? `[${key}]` : `.${String(key).slice(0, LONGEST_QUOTE)}`));
+  const parts = path.map((key) => (typeof key === 'number' ? `[${key}]` : `.${shorten(String(key))}`));
   return parts.join('').slice(1);
 }
 

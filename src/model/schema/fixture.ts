@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { PRIMARIES } from '../../colour/colour';
+import { STRAIGHT } from '../../colour/curve';
 import { RANGES } from '../limits';
 import { colourSchema } from './colour';
 import { id, oneOf, wholeWithin, within } from './fields';
@@ -15,10 +16,7 @@ const curve = z
   .max(RANGES.curvePoints.max, pointCount)
   .refine((points) => new Set(points.map(({ x }) => x)).size === points.length, 'has two points at the same x')
   .transform((points) => [...points].sort((a, b) => a.x - b.x))
-  .default([
-    { x: 0, y: 0 },
-    { x: 1, y: 1 },
-  ]);
+  .default(STRAIGHT);
 
 export const fixtureSchema = z.object({
   id,

@@ -13,6 +13,7 @@ import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
 import { TextField } from '../../components/kit/TextField';
 import { Panes } from '../../components/shell/Panes';
+import { fullName } from '../../fixtures/catalogue';
 import { formatSlot } from '../../model/address';
 import type { Patch, PatchedFixture } from '../../model/patch';
 import { count } from '../../model/words';
@@ -71,7 +72,7 @@ export function PatchTab({ patched }: { patched: PatchedFixture }) {
       <Card>
         <NameField id={id} />
         <Row
-          label={`${profile.manufacturer} ${profile.name}`.trim()}
+          label={fullName(profile)}
           detail={`Mode: ${mode.name}`}
           trailing={
             <Text variant="label" tone="link">

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
 import { Dialog } from '../../components/kit/Dialog';
+import { isSending } from '../../engine/status';
 import { adoptProject, currentProject } from '../../stores/project';
 import { show, useShow } from '../../stores/show';
 import { toastFailure } from '../../stores/toast';
@@ -43,7 +44,7 @@ export function useOpener(onFailure: () => void) {
     // The system can hand over a file while any screen is showing.
     navigation.navigate('Projects', undefined, { pop: true });
     const { status } = useShow.getState();
-    if (status?.output && !status.idle) setAsked({ control, store, onOpen });
+    if (isSending(status)) setAsked({ control, store, onOpen });
     else void run({ control, store, onOpen });
   }
 

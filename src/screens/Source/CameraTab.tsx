@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { ActivityIndicator, Dimensions, Platform } from 'react-native';
 
 import { Card } from '../../components/kit/Card';
 import { Icon } from '../../components/kit/Icon';
@@ -10,13 +10,16 @@ import { messageOf } from '../../model/fault';
 import { platform } from '../../services/platform';
 import type { CaptureDevice } from '../../show/api';
 import { CAMERA_DENIED } from '../../show/media/service';
+import { isTabletScreen } from '../../show/media/sizes';
 import { useProject } from '../../stores/project';
 import { FIXED } from '../../theme/tokens';
 import { chooseMedia } from './chooseSource';
-import { takesUvc, useCaptureDevices } from './useCaptureDevices';
+import { useCaptureDevices } from './useCaptureDevices';
 
 const ON_A_COMPUTER =
   'In the computer’s privacy settings, allow the camera for the terminal that starts Dapple. On Linux, join the video group.';
+
+const takesUvc = () => Platform.OS === 'web' || isTabletScreen(Dimensions.get('screen'));
 
 function Refusal({ message }: { message: string }) {
   const { openSystemSettings } = platform();

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { editFixture, findFixture } from '../../components/fixture/editFixture';
+import { editFixture } from '../../components/fixture/editFixture';
 import { MenuSheet } from '../../components/kit/MenuSheet';
-import { duplicateFixture, removeFixture, reorderFixture, restoreFixture } from '../../model/edits';
+import { duplicateFixture, findFixture, removeFixture, reorderFixture, restoreFixture } from '../../model/edits';
 import { currentProject, edit, useProject } from '../../stores/project';
 import { toast } from '../../stores/toast';
 

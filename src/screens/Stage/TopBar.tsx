@@ -9,6 +9,7 @@ import { Touch } from '../../components/kit/Touch';
 import { OutputSwitch } from '../../components/shell/OutputSwitch';
 import { PlayButton } from '../../components/shell/PlayButton';
 import { UniverseHealthList } from '../../components/UniverseHealthList';
+import { isSending } from '../../engine/status';
 import { edit, useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
 
@@ -33,20 +34,20 @@ function Health() {
   const [isOpen, setOpen] = useState(false);
   const status = useShow((state) => state.status);
   const universes = status?.universes ?? [];
-  const isSending = !!status?.output && !status.idle;
+  const sending = isSending(status);
   const ok = universes.filter(({ result }) => result === 'ok').length;
   const isWell = ok === universes.length;
-  const reading = isSending ? `${ok}/${universes.length} OK` : 'Idle';
+  const reading = sending ? `${ok}/${universes.length} OK` : 'Idle';
   const fill = isWell ? 'bg-on' : 'bg-warning';
-  const tone = isSending ? 'ink' : 'muted';
+  const tone = sending ? 'ink' : 'muted';
   return (
     <>
       <Touch
         aria-label={`Universe health: ${reading}`}
         onPress={() => setOpen(true)}
-        className={clsx('mr-2 items-center justify-center rounded-field px-1.5', isSending ? fill : 'bg-page')}
+        className={clsx('mr-2 items-center justify-center rounded-field px-1.5', sending ? fill : 'bg-page')}
       >
-        <Icon name={isSending && !isWell ? 'warning' : 'pulse'} tone={tone} size={16} />
+        <Icon name={sending && !isWell ? 'warning' : 'pulse'} tone={tone} size={16} />
         <Text variant="tag" tone={tone} maxFontSizeMultiplier={1}>
           {reading}
         </Text>

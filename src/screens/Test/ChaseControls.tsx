@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { NumberField } from '../../components/keypad/NumberField';
 import { Button, IconButton } from '../../components/kit/Button';
 import { Text } from '../../components/kit/Text';
+import { hasTestValues } from '../../engine/status';
 import { command, useShow } from '../../stores/show';
 import type { GridChannel } from './channels';
 
@@ -12,7 +13,7 @@ const FIRST_SPEED = 2;
 /** Starts and stops the chase, and releases every test value. The pill beside them has Blackout. */
 export function TestButtons({ universe }: { universe: number }) {
   const chasing = useShow(({ status }) => status?.test.chase?.universe === universe);
-  const testing = useShow(({ status }) => !!status && (!!status.test.chase || status.test.set.length > 0));
+  const testing = useShow(({ status }) => !!status && hasTestValues(status));
   const chase = chasing ? null : { universe, stepsPerSecond: FIRST_SPEED };
   return (
     <>

@@ -1,5 +1,5 @@
 import type { Grade } from '../../colour/colour';
-import type { EngineEvent, Watch } from '../../engine/messages';
+import { UNWATCHED, type EngineEvent, type Watch } from '../../engine/messages';
 import type { Tier } from '../../model/licence';
 import type { Project } from '../../model/types';
 import type { DisplaySetup, ExternalDisplay } from './service';
@@ -32,7 +32,7 @@ export function createDisplayFeed(display: ExternalDisplay | undefined, sendWatc
     project: null,
     tier: 'none',
     hasDecoder: false,
-    watch: { cells: false, picture: false, control: false, universes: [] },
+    watch: UNWATCHED,
   };
   let setup: DisplaySetup | null = null;
   let consoleGrade: Grade | null = null;

@@ -1,5 +1,6 @@
 import { Fault } from '../../model/fault';
 import type { Source } from '../../model/types';
+import { fileNameOf } from '../../model/words';
 import type { MediaState } from '../api';
 import type { Decoder, DecoderHealth, MediaService } from './service';
 
@@ -17,7 +18,7 @@ export function mediaKey(source: Source | null): string | null {
 }
 
 export function mediaName({ kind, videoUri }: Source): string {
-  if (kind === 'video') return videoUri?.split(/[\\/]/).pop() ?? '';
+  if (kind === 'video') return fileNameOf(videoUri ?? '');
   return kind === 'uvc' ? 'UVC input' : 'Camera';
 }
 

@@ -3,6 +3,7 @@ import type { Frame } from '../../engine/frameSource';
 import { Fault } from '../../model/fault';
 import type { OutputConfig } from '../../model/types';
 import type { CaptureDevice, Picked } from '../api';
+import type { Size } from './sizes';
 
 export const UNPLAYABLE = "This file can't be played; try pre-optimizing";
 export const CAMERA_DENIED = 'Enable camera in Settings';
@@ -13,11 +14,6 @@ export class MissingClip extends Fault {}
 
 /** The camera or dongle is not plugged in. */
 export class MissingDevice extends Fault {}
-
-export interface Size {
-  width: number;
-  height: number;
-}
 
 /**
  * `resume` marks another file of the presented clip, which takes over at its playhead where the platform can.

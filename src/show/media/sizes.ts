@@ -1,4 +1,7 @@
-import type { Size } from './service';
+export interface Size {
+  width: number;
+  height: number;
+}
 
 const ANALYSIS_PIXELS = 256 * 144;
 const PREVIEW_PIXELS = 768 * 432;
@@ -28,3 +31,8 @@ export const copySize = (size: Size): Size => shrink(size, scaleFor(size, COPY_P
 export const assumedMatrix = ({ width, height }: Size) => (width >= 1280 || height > 576 ? 'bt709' : 'bt601');
 
 export const aspectOf = ({ width, height }: Size): number => width / height;
+
+/** Android's line between phones and tablets, on the screen's shorter side. Every iPad is above it. */
+const TABLET_SIDE = 600;
+
+export const isTabletScreen = ({ width, height }: Size): boolean => Math.min(width, height) >= TABLET_SIDE;

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { clamp } from '../../../colour/maths';
 import { editFixture, useFixtureField } from '../../../components/fixture/editFixture';
-import { PERCENT } from '../../../components/fixture/fields';
+import { PERCENT } from '../../../components/keypad/entry';
 import { useSize } from '../../../components/kit/useSize';
 import { NumberField } from '../../../components/keypad/NumberField';
 import { Button, IconButton } from '../../../components/kit/Button';

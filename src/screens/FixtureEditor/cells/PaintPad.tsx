@@ -2,10 +2,10 @@ import { memo, useRef } from 'react';
 import { View } from 'react-native';
 
 import { GridLines } from '../../../components/fixture/GridLines';
-import type { Size } from '../../../components/kit/useSize';
 import { DragArea, type DragPoint } from '../../../components/kit/DragArea';
 import { nudgeProps } from '../../../components/kit/keys';
 import { Text } from '../../../components/kit/Text';
+import type { Size } from '../../../show/media/sizes';
 import { FIXED, SIZES, TYPE } from '../../../theme/tokens';
 import { Shades } from './Shades';
 import { cellsAlong, holds, levelsIn, spotOf, type Area, type Sheet, type Spot } from './sheet';

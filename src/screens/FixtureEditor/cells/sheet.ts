@@ -1,6 +1,6 @@
 import { clamp } from '../../../colour/maths';
-import type { Size } from '../../../components/kit/useSize';
 import { cellCount, type Grid } from '../../../model/cells';
+import type { Size } from '../../../show/media/sizes';
 import { SIZES } from '../../../theme/tokens';
 
 export interface Spot {

@@ -2,9 +2,10 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import type { CurvePoint } from '../../../colour/colour';
+import { STRAIGHT } from '../../../colour/curve';
 import { round } from '../../../colour/maths';
 import { editFixture, useFixtureField } from '../../../components/fixture/editFixture';
-import { PERCENT } from '../../../components/fixture/fields';
+import { PERCENT } from '../../../components/keypad/entry';
 import { NumberField } from '../../../components/keypad/NumberField';
 import { Button } from '../../../components/kit/Button';
 import { Card } from '../../../components/kit/Card';
@@ -17,7 +18,7 @@ import { CHIPS } from '../../../theme/tokens';
 import { useTheme } from '../../../theme/useTheme';
 import { usePadHeight } from '../usePadHeight';
 import { CurvePad } from './CurvePad';
-import { roomOf, samePoints, STRAIGHT, widestGap, withAdded, withMoved } from './points';
+import { roomOf, samePoints, widestGap, withAdded, withMoved } from './points';
 
 const COLOURS = { r: CHIPS.red, g: CHIPS.green, b: CHIPS.blue };
 const OPTIONS = (['r', 'g', 'b'] as const).map((value) => ({ value, label: COLOURS[value].name }));

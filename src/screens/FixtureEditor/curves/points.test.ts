@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 
+import { STRAIGHT } from '../../../colour/curve';
 import { fixtureSchema } from '../../../model/schema/fixture';
-import { STRAIGHT, widestGap, withAdded, withMoved } from './points';
+import { widestGap, withAdded, withMoved } from './points';
 
 it('adds points without bending the curve, and explains the 17th', () => {
   let points = STRAIGHT;

@@ -6,11 +6,6 @@ import { RANGES } from '../../../model/limits';
 
 type Points = readonly CurvePoint[];
 
-export const STRAIGHT: CurvePoint[] = [
-  { x: 0, y: 0 },
-  { x: 1, y: 1 },
-];
-
 /** The least distance in x between neighbours. */
 const GAP = 0.005;
 

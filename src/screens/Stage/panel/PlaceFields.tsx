@@ -1,7 +1,8 @@
 import { View } from 'react-native';
 
-import { editFixture, findFixture, useFixtureField } from '../../../components/fixture/editFixture';
+import { editFixture, useFixtureField } from '../../../components/fixture/editFixture';
 import { NumberField } from '../../../components/keypad/NumberField';
+import { findFixture } from '../../../model/edits';
 import { RANGES } from '../../../model/limits';
 import { useProject } from '../../../stores/project';
 import { keptOnPicture, SMALLEST } from '../view/geometry';

@@ -2,10 +2,11 @@ import clsx from 'clsx';
 import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
-import { useSize, type Size } from '../../../components/kit/useSize';
+import { useSize } from '../../../components/kit/useSize';
 import { Button } from '../../../components/kit/Button';
 import { PictureView } from '../../../components/picture/PictureView';
 import { usePictureAspect } from '../../../components/picture/usePictureAspect';
+import type { Size } from '../../../show/media/sizes';
 import { Fixtures } from './Fixtures';
 import { TouchSurface } from './TouchSurface';
 import { FITTED, MARGIN, panned, pictureBox, zoomed } from './viewport';

@@ -1,9 +1,9 @@
 // Every cell's colour goes into one image, a pixel high, and each row of each fixture is a stretch of it.
 import type { Ref } from 'react';
 
-import type { Size } from '../../../components/kit/useSize';
 import { cellCount, totalCells } from '../../../model/cells';
 import type { Fixture } from '../../../model/types';
+import type { Size } from '../../../show/media/sizes';
 import type { CellsOf } from '../../../stores/live';
 import { areaOf, boxOf, pointOn, stacked } from './geometry';
 import type { PictureBox, Point } from './viewport';

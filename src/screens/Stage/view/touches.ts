@@ -1,4 +1,5 @@
-import { editFixture, findFixture } from '../../../components/fixture/editFixture';
+import { editFixture } from '../../../components/fixture/editFixture';
+import { findFixture } from '../../../model/edits';
 import type { Fixture } from '../../../model/types';
 import { cancelStep, currentProject } from '../../../stores/project';
 import { select, useSelection } from '../../../stores/selection';

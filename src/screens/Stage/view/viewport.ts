@@ -1,6 +1,6 @@
 import { clamp } from '../../../colour/maths';
-import type { Size } from '../../../components/kit/useSize';
 import type { Fixture } from '../../../model/types';
+import type { Size } from '../../../show/media/sizes';
 
 export interface Point {
   x: number;
