@@ -1,4 +1,5 @@
-import { isFeedWindow, startCleanFeed } from '../src/components/picture/cleanFeed';
+import { startCleanFeed } from '../src/components/picture/cleanFeed';
+import { isFeedWindow } from '../src/components/picture/feedWindow';
 import { socketUrlsOf } from '../src/services/hostLink';
 
 /** Starts the clean feed, if this page was opened for that and not for the app. */

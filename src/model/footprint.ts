@@ -26,7 +26,7 @@ export interface Footprint {
   splitsPixel: boolean;
 }
 
-export type Placement = Grid & Pick<Fixture, 'startUniverse' | 'startAddress' | 'wholePixels'>;
+type Placement = Grid & Pick<Fixture, 'startUniverse' | 'startAddress' | 'wholePixels'>;
 
 export function channelCount(mode: Mode, cells = mode.cellCount): number {
   return mode.channels.length + new Set(mode.pixelChannels).size * (cells - 1);

@@ -27,7 +27,7 @@ export interface Patch {
   universes: number[];
 }
 
-export type Patchable = Pick<Project, 'fixtures' | 'profiles' | 'output'>;
+type Patchable = Pick<Project, 'fixtures' | 'profiles' | 'output'>;
 type Numbering = Pick<OutputConfig, 'protocol' | 'artnetFirstUniverse'>;
 
 /** A universe's number in the packet, or null where the protocol cannot address it. */

@@ -16,7 +16,7 @@ export interface FolderListing {
 }
 
 /** A phone has the system's pickers, which resolve to null when cancelled. A computer lists folders for Dapple's own. */
-export type FileChooser =
+type FileChooser =
   | { by: 'system'; pick(kind: PickKind): Promise<Picked | null> }
   | { by: 'listing'; list(folder: string | null, kind: PickKind): Promise<FolderListing> };
 

@@ -2,7 +2,7 @@ import { create } from 'zustand';
 
 import { messageOf } from '../model/fault';
 
-export interface Toast {
+interface Toast {
   message: string;
   action?: { label: string; run(): void };
 }

@@ -19,7 +19,7 @@ export interface NumberSpec {
 type Format = Pick<NumberSpec, 'range' | 'unit' | 'decimals'>;
 
 /** What has been typed. While `fresh`, it is still the old value, and the first key replaces it. */
-export interface Entry {
+interface Entry {
   text: string;
   fresh: boolean;
 }

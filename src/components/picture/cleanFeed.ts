@@ -6,8 +6,6 @@ import { WATERMARK, type DisplaySetup } from '../../show/media/service';
 import { FIXED, RADII, SIZES } from '../../theme/tokens';
 import { mountPictureCanvas } from './pictureCanvas';
 
-export { isFeedWindow } from './feedWindow';
-
 function add<Tag extends 'div' | 'button'>(tag: Tag, style: Partial<CSSStyleDeclaration>, text = '') {
   const element = document.body.appendChild(document.createElement(tag));
   Object.assign(element.style, { position: 'fixed', left: '50%', translate: '-50% -50%' }, style);

@@ -11,7 +11,7 @@ export type Routes = {
   Output: undefined;
   Input: undefined;
   Grade: undefined;
-  Test: { universe: number } | undefined;
+  Test: undefined;
   Licence: undefined;
   Settings: undefined;
 };

@@ -10,7 +10,7 @@ export interface NumberParam {
   unit: 'times' | 'percent' | 'degrees';
 }
 
-export interface ColourParam {
+interface ColourParam {
   kind: 'colour';
   label: string;
   initial: Colour;
@@ -23,7 +23,7 @@ export interface PaletteParam {
 }
 
 export type Param = NumberParam | ColourParam | PaletteParam;
-export type Params = Record<string, Param>;
+type Params = Record<string, Param>;
 export type Values<P extends Params> = { [Name in keyof P]: P[Name]['initial'] };
 
 export const PALETTE_SIZE: Range = { min: 1, max: 8 };

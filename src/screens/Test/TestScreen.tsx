@@ -1,4 +1,3 @@
-import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -7,7 +6,6 @@ import { Notice } from '../../components/kit/Notice';
 import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
 import { Column } from '../../components/shell/Panes';
-import type { Routes } from '../../components/shell/routes';
 import { Screen } from '../../components/shell/Screen';
 import { tierLimitMessage, TIERS } from '../../model/licence';
 import { wireUniverse } from '../../model/patch';
@@ -35,14 +33,14 @@ function UnsentNotice({ universe }: { universe: number }) {
   return cause && <Notice kind="warning" message={`${cause}, so this one is not sent.`} />;
 }
 
-export function TestScreen({ route }: NativeStackScreenProps<Routes, 'Test'>) {
+export function TestScreen() {
   const isTablet = useIsTablet();
   const patch = usePatch();
   const fixtures = useProject((project) => project.fixtures);
   const mergeRules = useProject((project) => project.mergeRules);
   const used = [...patch.fixtures.flatMap((each) => each.universes), ...mergeRules.map((rule) => rule.universe)];
   used.sort((a, b) => a - b);
-  const [universe, setUniverse] = useState(route.params?.universe ?? used.at(0) ?? 1);
+  const [universe, setUniverse] = useState(used.at(0) ?? 1);
   const [editing, setEditing] = useState<number | null>(null);
   const channels = useMemo(() => channelsOf(universe, fixtures, patch), [universe, fixtures, patch]);
   useShownUniverse(universe);
