@@ -23,7 +23,7 @@ const port = numberWhere(
 const seconds = numberWhere((value) => value > 0 && value <= MOST_SECONDS, `a number above 0, up to ${MOST_SECONDS}`);
 
 export const withStartOptions = (command: Command): Command =>
-  command.option('--port <number>', 'serve on this port', port).option('--no-open', "don't open the browser");
+  command.option('--port <number>', 'serve on this port', port).option('--no-open', 'don’t open the browser');
 
 export function createProgram(): Command {
   const program = new Command('dapple').description(description).version(version);
@@ -52,7 +52,7 @@ export function createProgram(): Command {
   program
     .command('colour [text...]')
     .alias('color')
-    .description("print the picker's readouts for a colour, or for each line of standard input")
+    .description('print the picker’s readouts for a colour, or for each line of standard input')
     .option('--primaries <name>', '709, P3 or 2020')
     .option('--json', 'print JSON')
     // A tint such as -1/8 is part of the text.
@@ -69,7 +69,7 @@ export function createProgram(): Command {
 
   program
     .command('import <csv>')
-    .description("preview a patch sheet's rows")
+    .description('preview a patch sheet’s rows')
     .option('--into <project>', 'add the valid rows to this project file')
     .option('--json', 'print JSON')
     .action(async (csv, options) => (await import('./commands/import')).run(csv, options));
@@ -77,7 +77,7 @@ export function createProgram(): Command {
   program
     .command('optimize <video> <out>')
     .alias('optimise')
-    .description('pre-optimise a clip')
+    .description('pre-optimize a clip')
     .action(async (video, out) => (await import('./commands/optimize')).run(video, out));
 
   return program;

@@ -65,7 +65,7 @@ export function installPrograms(programs) {
   const missing = programs.filter((name) => !(name === 'chromium' ? findChromium() : findProgram(name)));
   if (missing.length === 0) return;
   const [manager, install] = Object.entries(INSTALL).find(([name]) => findProgram(name)) ?? [];
-  if (!manager) return console.error(`Install ${missing.join(', ')} with your system's package manager.`);
+  if (!manager) return console.error(`Install ${missing.join(', ')} with your system’s package manager.`);
   const names = missing.flatMap((name) => /** @type {Record<string, string>} */ (PACKAGES[name])[manager] ?? []);
   if (names.length === 0) return;
 

@@ -14,7 +14,7 @@ export function createLicenceService(storage: Storage): LicenceService {
 
   async function reachStore() {
     const outcome = (await storage.read(OUTCOME_FILE)) as StoreOutcome | null;
-    if (outcome === 'unreachable') throw new Fault("The store can't be reached. Check the connection and try again.");
+    if (outcome === 'unreachable') throw new Fault('The store can’t be reached. Check the connection and try again.');
     return outcome;
   }
 

@@ -53,7 +53,7 @@ test('a missing clip is asked for and relinked, and an unplayable one changes no
   await app.press(app.page.getByRole('alert').getByRole('button', { name: 'Pre-optimize' }));
   await app.page
     .getByRole('alert')
-    .filter({ hasText: 'notes.mp4 can’t be pre-optimised' })
+    .filter({ hasText: 'notes.mp4 can’t be pre-optimized' })
     .getByRole('button', { name: 'Dismiss' })
     .waitFor();
   await expect.poll(() => app.saved().source.videoUri).toBe(amber);
@@ -76,7 +76,7 @@ test('pre-optimising shows its progress, can be cancelled, and ends on the copy'
 
   await pick('Choose from Files', amber);
   await accept();
-  await app.text('Optimised clip').waitFor();
+  await app.text('Optimized clip').waitFor();
   await expect
     .poll(() => app.saved().source)
     .toMatchObject({ videoUri: amber, optimizedUri: join(app.home, ...copies()) });

@@ -32,7 +32,7 @@ function checkPlayable(project: Project, tier: Tier): void {
     if (names.length > 0) say(`${heading}. Not sent: ${names.join(', ')}`);
   };
   nameWithheld('tier', tierLimitMessage(tier));
-  nameWithheld('unaddressable', `${PROTOCOL_NAMES[output.protocol]} can't address every universe`);
+  nameWithheld('unaddressable', `${PROTOCOL_NAMES[output.protocol]} can’t address every universe`);
   if (patch.universes.length === 0 && mergeRules.every(({ mode }) => mode === 'off')) {
     throw new Fault('Nothing to send: the project has no fixture that can be sent.');
   }

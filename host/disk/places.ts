@@ -35,8 +35,8 @@ export const places: Places = {
   read: (file, maxBytes) =>
     read(file, maxBytes)
       .catch(nullIfAbsent)
-      .catch(failWith(`${file.name} can't be read`)),
-  write: (file, text) => replaceFile(file.uri, text).catch(failWith(`${file.name} can't be written`)),
+      .catch(failWith(`${file.name} can’t be read`)),
+  write: (file, text) => replaceFile(file.uri, text).catch(failWith(`${file.name} can’t be written`)),
   inside: (folder, name) => pickPath(join(folder.uri, name)),
   folderOf: (file) => pickPath(dirname(file.uri)),
   // A project written on Windows parts its folders with backslashes.

@@ -20,7 +20,7 @@ export async function entriesOf(folder: string, isWanted: (name: string) => bool
 
 export function createStorage(home: string): Storage {
   function locate(path: string): string {
-    if (path.split(/[\\/]/).includes('..')) throw new Fault(`${path} is outside Dapple's data folder.`);
+    if (path.split(/[\\/]/).includes('..')) throw new Fault(`${path} is outside Dapple’s data folder.`);
     return join(home, path);
   }
 
@@ -28,7 +28,7 @@ export function createStorage(home: string): Storage {
     async list(folder) {
       const entries = await entriesOf(locate(folder), (name) => !isUnfinished(name))
         .catch(nullIfAbsent)
-        .catch(failWith(`Dapple can't read ${locate(folder)}`));
+        .catch(failWith(`Dapple can’t read ${locate(folder)}`));
       const files = (entries ?? []).filter(({ stats }) => stats.isFile());
       return files.map(({ name, stats }) => ({ name, bytes: stats.size, modifiedAt: stats.mtimeMs }));
     },
@@ -36,17 +36,17 @@ export function createStorage(home: string): Storage {
       const file = locate(path);
       return readFile(file, 'utf8')
         .catch(nullIfAbsent)
-        .catch(failWith(`Dapple can't read ${file}`));
+        .catch(failWith(`Dapple can’t read ${file}`));
     },
     async write(path, text) {
       const file = locate(path);
       await mkdir(dirname(file), { recursive: true, mode: 0o700 })
         .then(() => replaceFile(file, text))
-        .catch(failWith("Dapple can't write to its data folder"));
+        .catch(failWith('Dapple can’t write to its data folder'));
     },
     async remove(path) {
       const file = locate(path);
-      await rm(file, { force: true }).catch(failWith(`Dapple can't remove ${file}`));
+      await rm(file, { force: true }).catch(failWith(`Dapple can’t remove ${file}`));
     },
   };
 }

@@ -42,7 +42,7 @@ async function listen(server: Server, port: number | undefined): Promise<number>
   } catch (error) {
     if (port === undefined) return listen(server, 0);
     const cause =
-      codeOf(error) === 'EADDRINUSE' ? 'is in use by another program' : `can't be used (${messageOf(error)})`;
+      codeOf(error) === 'EADDRINUSE' ? 'is in use by another program' : `can’t be used (${messageOf(error)})`;
     throw new Fault(`Port ${port} ${cause}. Choose another with --port, or leave that out to take a free one.`);
   }
 }

@@ -70,7 +70,7 @@ async function shortcuts(): Promise<Picked[]> {
 export async function listFolder(path: string | null, kind: PickKind): Promise<FolderListing> {
   const folder = pickPath(path ?? '~');
   if (!(await isFolder(folder.uri))) throw new Fault(`There is no folder ${folder.uri}.`);
-  const entries = await entriesOf(folder.uri, isVisible).catch(failWith(`${folder.name} can't be read`));
+  const entries = await entriesOf(folder.uri, isVisible).catch(failWith(`${folder.name} can’t be read`));
   const { compare } = new Intl.Collator('en', { numeric: true });
   entries.sort((a, b) => compare(a.name, b.name));
 

@@ -86,9 +86,9 @@ describe('a fault', () => {
     [{ rect: { width: 1 } }, 'rect.width is not a field. The fields here are x, y, w, h.'],
     [{ send: 'no' }, 'send must be true or false, not "no".'],
     [{ cellDimmers: [1, 50] }, 'cellDimmers[1] must be a number from 0 to 1, not 50.'],
-    [{ profileId: 'ofl:no/such' }, `profileId "ofl:no/such" is neither in the file's profiles nor in the library.`],
+    [{ profileId: 'ofl:no/such' }, `profileId "ofl:no/such" is neither in the file’s profiles nor in the library.`],
     [{ modeName: 'Turbo' }, 'modeName "Turbo" is not a mode of RGB. It has "8-bit", "16-bit".'],
-    [{ profileId: 'library', pixelCols: 3 }, "pixelCols × pixelRows must make the mode's 8 cells, not 3."],
+    [{ profileId: 'library', pixelCols: 3 }, 'pixelCols × pixelRows must make the mode’s 8 cells, not 3.'],
   ])('in %j names the fixture and the field', (fields, message) => {
     expect(() => read(withFixture(fields))).toThrow(new Fault(`Fixture 2 ("Key"): ${message}`));
   });

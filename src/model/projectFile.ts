@@ -70,7 +70,7 @@ function resolveMode({ profileId, modeName }: WrittenFixture, profiles: Map<stri
 
   const listed = library(id);
   const profile = carried ?? listed;
-  if (!profile) throw new Fault(`profileId ${quote(profileId)} is neither in the file's profiles nor in the library.`);
+  if (!profile) throw new Fault(`profileId ${quote(profileId)} is neither in the file’s profiles nor in the library.`);
   const mode = findMode(listed, modeName);
   if (mode) return { profile, mode };
   const { modes } = listed ?? profile;
@@ -89,7 +89,7 @@ function resolveGrid({ pixelCols, pixelRows }: WrittenFixture, profile: Profile,
   };
   if (isFixed && cellCount(grid) !== mode.cellCount) {
     throw new Fault(
-      `pixelCols × pixelRows must make the mode's ${count(mode.cellCount, 'cell')}, not ${cellCount(grid)}.`,
+      `pixelCols × pixelRows must make the mode’s ${count(mode.cellCount, 'cell')}, not ${cellCount(grid)}.`,
     );
   }
   return grid;

@@ -56,7 +56,7 @@ export interface ShowState {
   customProfiles: Profile[];
   network: NetworkView;
   media: MediaState | null;
-  /** A running pre-optimise's progress, 0–1. */
+  /** A running pre-optimize's progress, 0–1. */
   optimizing: number | null;
   /** Whether a clean feed has a display to go to. */
   displayConnected: boolean;

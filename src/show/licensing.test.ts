@@ -31,7 +31,7 @@ it('sends once a licence is bought, and stops when it lapses while running', asy
 
 it.each([
   ['cancel', 'cancelled'],
-  ['unreachable', "can't be reached"],
+  ['unreachable', 'can’t be reached'],
 ])('keeps the tier when the store answers "%s"', async (outcome, message) => {
   const show = await startShow(homeWith('artist'));
   putFile(join(show.home, OUTCOME_FILE), outcome);

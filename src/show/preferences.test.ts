@@ -26,7 +26,7 @@ it.each(['{"profiles": [{"id": "mine", "na', '{"formatVersion": 2}'])('never wri
   const names = ['settings.json', 'profiles.json', 'licence.json', 'installation.json'];
   for (const name of names) putFile(join(home, name), text);
   const show = await startShow(home);
-  for (const name of names) expect(show.notices()[0]).toContain(`can't read its ${name}`);
+  for (const name of names) expect(show.notices()[0]).toContain(`can’t read its ${name}`);
   await show.changeSettings({ theme: 'light' });
   await show.saveProfile(profile('new'));
   await show.purchase('show', 'lifetime');

@@ -44,7 +44,7 @@ export async function readOutsideProject(places: Places, file: Picked): Promise<
     const name = isNamed ? project.project.name : file.name.replace(/\.\w+$/, '');
     return { project: withDetails(project, { name, fileUri: null }), text };
   } catch (error) {
-    throw new Fault(`${file.name} can't be opened. ${messageOf(error)}`);
+    throw new Fault(`${file.name} can’t be opened. ${messageOf(error)}`);
   }
 }
 

@@ -28,7 +28,7 @@ export function storedRecord<T extends object>(storage: Storage, name: string, s
       try {
         return { path, value: readFields(schema, readVersioned(text)), damage: null };
       } catch (error) {
-        damage = `Dapple can't read its ${path} and has left it as it is. ${messageOf(error)}`;
+        damage = `Dapple can’t read its ${path} and has left it as it is. ${messageOf(error)}`;
       }
     }
   }

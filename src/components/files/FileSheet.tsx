@@ -111,7 +111,7 @@ export function FileSheet({ kind, list, onDone }: Props) {
           ))}
         </ScrollView>
       </View>
-      {!listing && !error && <Busy label="Reading the folder…" />}
+      {!listing && !error && <Busy label="Reading the folder" />}
       {listing && (
         <FlatList<Picked & { bytes?: number }>
           key={listing.folder.uri}

@@ -120,7 +120,7 @@ export function LampList({ lamps, chosenId, firstSearch = '', onPick }: Props) {
           <Empty
             icon="search"
             title="No lamp matches"
-            message="Try fewer words, or build a profile from the lamp's DMX chart."
+            message="Try fewer words, or build a profile from the lamp’s DMX chart."
           >
             <Button label="Show all lamps" onPress={() => ask(EVERYTHING)} />
           </Empty>

@@ -46,7 +46,7 @@ export const modeSchema = z
     }
     mode.channels.forEach(({ fineOf, type, cell }, at) => {
       if (cell !== undefined && cell >= mode.cellCount) refuse('must be below cellCount', 'channels', at, 'cell');
-      if (cell !== undefined && grouped.size > 0) refuse("can't be used with pixelChannels", 'channels', at, 'cell');
+      if (cell !== undefined && grouped.size > 0) refuse('can’t be used with pixelChannels', 'channels', at, 'cell');
       if (fineOf === null && type !== 'dimmerFine' && type !== 'gelFine') return;
       if (fineOf === null || mode.channels[fineOf]?.fineOf !== null) {
         refuse('must name the coarse channel of this fine one', 'channels', at, 'fineOf');

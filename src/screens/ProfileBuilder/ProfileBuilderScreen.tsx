@@ -161,7 +161,7 @@ export function ProfileBuilderScreen({ route }: NativeStackScreenProps<Routes, '
       )}
       {asking === 'delete' && (
         <Dialog
-          title={`Delete ${first.name}?`}
+          title={`Delete “${first.name}”?`}
           message="Projects that use this profile keep their own copy."
           confirm={{ label: 'Delete', kind: 'danger', onPress: () => finish(show().deleteProfile(identity.id)) }}
           onClose={() => setAsking(undefined)}

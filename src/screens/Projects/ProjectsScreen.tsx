@@ -59,7 +59,7 @@ export function ProjectsScreen() {
         </Empty>
       );
     }
-    if (!projects) return <Busy label="Reading projects…" />;
+    if (!projects) return <Busy label="Reading projects" />;
     if (projects.length === 0) {
       return (
         <Empty icon="albums-outline" title="No projects yet" message="A project lays your fixtures over a video.">

@@ -15,7 +15,7 @@ import { toastFailure } from '../../stores/toast';
 const LINES = [
   ['projects', 'Projects'],
   ['clips', 'Clips'],
-  ['optimized', 'Optimised copies'],
+  ['optimized', 'Optimized copies'],
   ['unused', 'Used by no project'],
 ] as const;
 

@@ -44,7 +44,7 @@ function ClipControls({ source, videoUri }: { source: Source; videoUri: string }
 export function MediaSection({ source }: { source: Source }) {
   const media = useShow((state) => state.media);
   const videoUri = source.kind === 'video' ? source.videoUri : null;
-  const clipTitle = source.optimizedUri ? 'Optimised clip' : 'Clip';
+  const clipTitle = source.optimizedUri ? 'Optimized clip' : 'Clip';
   return (
     <Section title={videoUri ? clipTitle : 'Live input'} icon={videoUri ? 'film-outline' : 'videocam-outline'}>
       {media && (

@@ -34,7 +34,7 @@ export function useIsOptimizing(): boolean {
   return useShow(({ optimizing }) => optimizing !== null) || isChanging;
 }
 
-/** Makes a clip's optimised copy and plays it. It carries on when the Source screen is left. */
+/** Makes a clip's optimized copy and plays it. It carries on when the Source screen is left. */
 export async function preOptimize(videoUri: string): Promise<void> {
   const isStillWanted = markChoice();
   dismissOptimizeFailure();
@@ -43,10 +43,10 @@ export async function preOptimize(videoUri: string): Promise<void> {
     if (!optimizedUri) return;
     useOptimizeOutcome.setState({ isChanging: true });
     const plays = isStillWanted() && (await chooseMedia({ kind: 'video', videoUri, optimizedUri }));
-    toast(plays ? 'Playing the optimised copy' : 'The source has changed, so the optimised copy is not used.');
+    toast(plays ? 'Playing the optimized copy.' : 'The source has changed, so the optimized copy is not used.');
   } catch (error) {
     useOptimizeOutcome.setState({ failure: messageOf(error) });
-    toast('Pre-optimizing failed');
+    toast('Pre-optimizing failed.');
   } finally {
     useOptimizeOutcome.setState({ isChanging: false });
   }

@@ -18,7 +18,7 @@ export function FixtureOptions({ id, onClose }: { id: string; onClose(): void })
   function remove() {
     const before = currentProject();
     edit((project) => removeFixture(project, id));
-    toast(`Removed ${name}`, { label: 'Undo', run: () => edit((project) => restoreFixture(project, before, id)) });
+    toast(`Removed “${name}”.`, { label: 'Undo', run: () => edit((project) => restoreFixture(project, before, id)) });
   }
 
   return (

@@ -29,7 +29,7 @@ function healthMessage(health: DecoderHealth, { kind, optimizedUri }: Source, na
   return `${name} decodes more slowly than it plays. ${optimizedUri ? 'Close other apps' : 'Pre-optimize it'}.`;
 }
 
-/** Opens a clip, by its optimised copy where that still plays, or a camera. Resolves at the first frame. */
+/** Opens a clip, by its optimized copy where that still plays, or a camera. Resolves at the first frame. */
 export async function openSource<Media>(
   service: MediaService<Media>,
   source: Source,
@@ -61,7 +61,7 @@ export async function openSource<Media>(
   } catch (error) {
     if (isLive || !optimizedUri || !(error instanceof Fault)) throw error;
     const original = await openSource(service, { ...source, optimizedUri: null }, listener, replaced);
-    listener.notice(`The optimised copy of ${mediaName(source)} is gone or damaged, so the original plays.`);
+    listener.notice(`The optimized copy of ${mediaName(source)} is gone or damaged, so the original plays.`);
     return original;
   }
 }

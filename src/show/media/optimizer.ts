@@ -2,7 +2,7 @@ import { Fault } from '../../model/fault';
 import type { ShowRequests } from '../api';
 import type { MediaService } from './service';
 
-/** Runs one pre-optimise at a time, and reports its progress in whole percent. */
+/** Runs one pre-optimize at a time, and reports its progress in whole percent. */
 export function createOptimizer(
   service: Pick<MediaService<unknown>, 'optimize'>,
   report: (progress: number | null) => void,
@@ -29,7 +29,7 @@ export function createOptimizer(
 
   return {
     async optimizeClip(videoUri) {
-      if (running) throw new Fault('Another clip is being pre-optimised. Wait for it, or cancel it.');
+      if (running) throw new Fault('Another clip is being pre-optimized. Wait for it, or cancel it.');
       const cancel = new AbortController();
       const result = optimize(videoUri, cancel.signal).finally(() => {
         running = null;

@@ -10,7 +10,7 @@ interface MediaPorts<Media> extends SwitchPorts<Media> {
   setState(state: Partial<ShowState>): void;
 }
 
-/** The part of the show that runs clips, cameras, pre-optimising and HDMI. */
+/** The part of the show that runs clips, cameras, pre-optimizing and HDMI. */
 export function createMediaRunner<Media>(ports: MediaPorts<Media>) {
   const { service, setState } = ports;
   const feed = createDisplayFeed(service.display, (watch) => ports.command({ type: 'watch', watch }));

@@ -24,7 +24,7 @@ export const analysisSize = (size: Size): Size => shrink(size, scaleFor(size, AN
 export const previewSize = (size: Size): Size =>
   shrink(size, Math.max(scaleFor(size, PREVIEW_PIXELS), PREVIEW_MIN_WIDTH / size.width));
 
-/** The size of an optimised copy: even on both sides, as 4:2:0 needs. */
+/** The size of an optimized copy: even on both sides, as 4:2:0 needs. */
 export const copySize = (size: Size): Size => shrink(size, scaleFor(size, COPY_PIXELS), 2);
 
 /** The colour matrix of a clip that names none, by its size in stored pixels, as players assume. */
