@@ -54,6 +54,9 @@ const asTable: Writer = (colour, primaries) => {
 export async function run(text: string | undefined, options: { primaries?: string; json?: boolean }): Promise<void> {
   const primaries = PRIMARIES.find((name) => name === (options.primaries ?? '709').toUpperCase());
   if (!primaries) throw new Fault(`--primaries must be one of ${PRIMARIES.join(', ')}.`);
+  // Unknown options arrive as text, so that a tint such as -1/8 can.
+  const stray = text?.match(/--[a-z]\S*/i);
+  if (stray) throw new Fault(`${stray[0]} is not an option. Use --primaries or --json.`);
 
   const describe = (entry: string, place = '') => {
     const parsed = parseColour(entry);

@@ -45,6 +45,7 @@ test.each([
   [['warm'], '', 'That is not a colour. Try 3200K'],
   [[], '3200K\n\n300K', 'Line 3: Kelvin must be from 1000 to 20000'],
   [['3200K', '--primaries', 'aces'], '', '--primaries must be one of 709, P3, 2020'],
+  [['3200K', '--jsno'], '', '--jsno is not an option'],
 ])('refuses %j with input %j', async (args, input, message) => {
   expect(await runDapple(['colour', ...args], { input })).toMatchObject({
     status: 1,
