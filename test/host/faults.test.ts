@@ -1,4 +1,3 @@
-import { spawnSync } from 'node:child_process';
 import { readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
@@ -9,26 +8,17 @@ import { frameNumber, numberedClip } from '../support/clips';
 import { connect } from '../support/link';
 import { dimLamp, oneLamp } from '../support/oneLamp';
 import { startReceiver } from '../support/receiver';
-import { MISHAPS, moreFramesAt } from './watching';
+import { canMakeSmallDisk, HAS_SIGNALS, MISHAPS, moreFramesAt, seenBy, smallDiskAt } from './watching';
 
 const HOUR_MS = 3_600_000;
-const HAS_SIGNALS = process.platform !== 'win32';
-const SMALL_DISK = [
-  'unshare',
-  '--mount',
-  '--map-root-user',
-  'sh',
-  '-c',
-  'mount -t tmpfs -o size=1m tmpfs "$0" && exec "$@"',
-];
-const hasSmallDisk = spawnSync(SMALL_DISK[0], [...SMALL_DISK.slice(1), tempFolder(), 'true']).status === 0;
+const hasSmallDisk = canMakeSmallDisk();
 
 async function sending({ fields = {}, onSmallDisk = false } = {}) {
   const receiver = await startReceiver();
   let home = tempFolder();
-  const host = await startHost({ home, env: MISHAPS, launcher: onSmallDisk ? [...SMALL_DISK, home] : [] });
+  const host = await startHost({ home, env: MISHAPS, launcher: onSmallDisk ? smallDiskAt(home) : [] });
   onTestFinished(() => host.stop().then(receiver.close));
-  if (onSmallDisk) home = `/proc/${host.child.pid}/root${home}`;
+  if (onSmallDisk) home = seenBy(host, home);
 
   const file = putFile(join(home, 'projects/a.dapple'), { ...oneLamp(receiver.target), ...fields });
   const link = await connect(host.address);

@@ -34,6 +34,8 @@ export interface AppOptions {
   home?: string;
   /** For the host. */
   env?: Record<string, string>;
+  /** A program and its arguments, which then run the host. */
+  launcher?: string[];
   /** Device pixels to a point. */
   scale?: number;
 }
@@ -47,7 +49,7 @@ export type App = Awaited<ReturnType<typeof openApp>>;
 
 /** Starts the built host on a fresh data folder, with a Pro licence unless told otherwise, and opens it in Chromium. */
 export async function openApp(options: AppOptions = {}) {
-  const { tier = 'pro', theme, size = 'phone', input = 'touch', project, store, env, scale } = options;
+  const { tier = 'pro', theme, size = 'phone', input = 'touch', project, store, env, launcher, scale } = options;
   const home = options.home ?? tempFolder();
   const projectFile = join(home, 'projects', `${PROJECT_ID}.dapple`);
   const setStore = (outcome: StoreOutcome) => void putFile(join(home, OUTCOME_FILE), outcome);
@@ -57,7 +59,7 @@ export async function openApp(options: AppOptions = {}) {
   if (store) setStore(store);
 
   async function start() {
-    const started = await startHost({ home, env, scripted: !!store });
+    const started = await startHost({ home, env, launcher, scripted: !!store });
     if (project) await (await connect(started.address)).requests.openProject(PROJECT_ID);
     return started;
   }
