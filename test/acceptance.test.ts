@@ -83,8 +83,8 @@ test('3. Wrap to the next universe', async () => {
 test('4. Tier limit', async () => {
   const fixtures = [RGB, { ...RGB, startUniverse: 2, startAddress: 510 }];
   const { app, wire } = await openRig({ source: WHITE, fixtures }, { tier: 'player' });
-  await addFromLibrary(app, /^RGB Generic/);
-  await app.page.getByRole('alert').getByText('Tier allows 2 universes', { exact: true }).waitFor();
+  const toast = app.page.getByRole('alert').getByText('Tier allows 2 universes', { exact: true });
+  await Promise.all([toast.waitFor(), addFromLibrary(app, /^RGB Generic/)]);
   await app.text('Over tier').waitFor();
 
   await app.press('Output');

@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
 
+import { moreFramesAt } from './host/watching';
 import { DONGLE_COLOUR, fakeCamera } from './support/camera';
 import { putFile, runDapple, spawnDapple, tempFolder } from './support/cli';
 import { frameNumber, hourLongClip, numberedClip, paintedClip } from './support/clips';
@@ -88,13 +89,14 @@ test('a paused clip stays on its frame when its copy takes over', async () => {
   await expect.poll(() => frameNumber(wire.levels(1, 3))).toBeGreaterThan(2);
   await app.press('Pause');
   await app.control('Play').waitFor();
+  await moreFramesAt(wire);
+  const pausedOn = frameNumber(wire.levels(1, 3));
   wire.clear();
 
   await app.press('Pre-optimize');
   await expect.poll(() => app.saved().source.optimizedUri, { timeout: 60_000 }).toBeTruthy();
-  const sent = wire.frames.length;
-  await expect.poll(() => wire.frames.length).toBeGreaterThan(sent + 10);
-  expect(frameNumber(wire.levels(1, 3))).toBeGreaterThanOrEqual(frameNumber(wire.frames[0].levels));
+  await moreFramesAt(wire);
+  expect(new Set(wire.frames.map(({ levels }) => frameNumber(levels)))).toEqual(new Set([pausedOn]));
 });
 
 test('the preview’s decoders run only while a page watches', async () => {
