@@ -20,7 +20,7 @@ it('opens no URL that a project file, a clip or an argument names', async () => 
     [['play', projectOn('url', { videoUri: url, optimizedUri: url })], 'only files on this computer'],
     [['play', projectOn('list', { videoUri: playlist, optimizedUri: playlist })], "can't be played"],
     [['optimize', url, 'copy.mov'], 'is missing'],
-    [['optimize', playlist, 'copy.mov'], 'can’t be pre-optimised'],
+    [['optimize', playlist, 'copy.mov'], 'can’t be pre-optimized'],
   ]) {
     const result = await runDapple(args, { home, cwd: home });
     expect(result).toMatchObject({ status: 1, stderr: expect.stringContaining(cause) });
