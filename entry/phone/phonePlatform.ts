@@ -11,7 +11,7 @@ import { createStorage } from '../../modules/places/storage';
 import { createPhoneMedia } from '../../modules/video/phone';
 import type { Platform } from '../../src/services/platform';
 import { createShow } from '../../src/show';
-import { toast } from '../../src/stores/toast';
+import { toast, toastFailure } from '../../src/stores/toast';
 import { startEngine, type PhoneEngineLink } from './engineLink';
 import { followLifecycle } from './lifecycle';
 
@@ -37,7 +37,12 @@ export function createPhonePlatform(): Platform {
   link.watch(renewSockets);
   show.subscribe((event) => event.type === 'status' && network.hear(event.status));
   show.subscribe(
-    followLifecycle({ holdWifi: (held) => link.hold(held), save: show.flush, renewSockets, notice: toast }),
+    followLifecycle({
+      holdWifi: (held) => link.hold(held),
+      save: () => show.flush().catch(toastFailure),
+      renewSockets,
+      notice: toast,
+    }),
   );
 
   return {
