@@ -21,7 +21,7 @@ test.each([
   ['phone', 'light'],
   ['tablet', 'dark'],
 ])(
-  'every screen at %s size, %s, has thumb-sized controls in view and passes axe-core',
+  'every screen at %s size, %s, has thumb-sized controls in view, passes axe-core and calls no other host',
   { timeout: 300_000 },
   async (size, theme) => {
     const { app } = await openRig(TOUR_PROJECT, { size, theme });
@@ -31,5 +31,7 @@ test.each([
       await expect.poll(app.axe, { message: screen, timeout: 60_000 }).toEqual([]);
     }
     expect(app.errors).toEqual([]);
+    const fetched = await app.page.evaluate(() => performance.getEntriesByType('resource').map(({ name }) => name));
+    expect(new Set(fetched.map((address) => new URL(address).hostname))).toEqual(new Set(['127.0.0.1']));
   },
 );
