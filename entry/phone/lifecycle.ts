@@ -1,6 +1,7 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState } from 'react-native';
 
+import { isListening } from '../../src/engine/status';
 import type { ShowEvent } from '../../src/show/api';
 
 const KEEP_AWAKE_TAG = 'dapple';
@@ -39,7 +40,7 @@ export function followLifecycle(ports: LifecyclePorts): (event: ShowEvent) => vo
     const [wasAwake, wasHeld] = [output || optimizing, output || listening];
     if (event.type === 'status') {
       output = event.status.output;
-      listening = event.status.input.state !== 'off' || event.status.merges.length > 0;
+      listening = isListening(event.status);
     } else if (event.type === 'state' && event.state.optimizing !== undefined) {
       optimizing = event.state.optimizing !== null;
     }

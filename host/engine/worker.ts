@@ -4,6 +4,7 @@ import { parentPort, workerData } from 'node:worker_threads';
 import { createNodeTransport } from '../../modules/dmx-transport/node';
 import { openFrames } from '../../modules/video/node/openFrames';
 import { createEngine } from '../../src/engine';
+import { isListening } from '../../src/engine/status';
 import { startClock, type Pace } from './clock';
 import type { FromWorker, ToWorker } from './messages';
 
@@ -11,15 +12,15 @@ const STALL_MS = 3000;
 
 const QUICK_FIELDS = ['id', 'colour', 'dimmer'];
 
-let isListening = false;
+let listening = false;
 
 function post(message: FromWorker): void {
-  if (message.type === 'status') isListening = message.status.input.state !== 'off' || message.status.merges.length > 0;
+  if (message.type === 'status') listening = isListening(message.status);
   parentPort?.postMessage(message);
 }
 
 const engine = createEngine({ transport: createNodeTransport(workerData.cid), openFrames, emit: post });
-const clock = startClock(tick, () => isListening);
+const clock = startClock(tick, () => listening);
 
 function tick(now: number, lateBy: number): number {
   if (lateBy > STALL_MS) post({ type: 'stall', ms: lateBy });
