@@ -1,6 +1,6 @@
 import clsx from 'clsx';
-import { View } from 'react-native';
 
+import { Labelled } from '../kit/Labelled';
 import { Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
 import { formatNumber, type NumberSpec } from './entry';
@@ -42,13 +42,8 @@ export function NumberButton({ spec, named, className, ...props }: ButtonProps) 
 export function NumberField({ hideLabel, className, ...spec }: Props) {
   const keypad = useKeypadProps(spec);
   return (
-    <View className={clsx('gap-1', className)}>
-      {!hideLabel && (
-        <Text variant="caption" tone="muted" numberOfLines={1}>
-          {spec.label}
-        </Text>
-      )}
+    <Labelled label={spec.label} hideLabel={hideLabel} labelLines={1} className={className}>
       <NumberButton spec={spec} className="px-1" {...keypad} />
-    </View>
+    </Labelled>
   );
 }

@@ -1,8 +1,7 @@
-import clsx from 'clsx';
 import { useState } from 'react';
-import { View } from 'react-native';
 
 import { Icon } from './Icon';
+import { Labelled } from './Labelled';
 import { MenuSheet } from './MenuSheet';
 import { Text } from './Text';
 import { Touch } from './Touch';
@@ -21,12 +20,7 @@ export function ChoiceField<T>({ label, hideLabel, options, value, onChange, cla
   const [isOpen, setOpen] = useState(false);
   const shown = (options.find((option) => option.value === value) ?? options[0]).label;
   return (
-    <View className={clsx('gap-1', className)}>
-      {!hideLabel && (
-        <Text variant="caption" tone="muted">
-          {label}
-        </Text>
-      )}
+    <Labelled label={label} hideLabel={hideLabel} className={className}>
       <Touch
         aria-label={`${label}: ${shown}`}
         onPress={() => setOpen(true)}
@@ -48,6 +42,6 @@ export function ChoiceField<T>({ label, hideLabel, options, value, onChange, cla
           }))}
         />
       )}
-    </View>
+    </Labelled>
   );
 }

@@ -1,6 +1,7 @@
 import clsx from 'clsx';
 import { View } from 'react-native';
 
+import { Labelled } from './Labelled';
 import { Text } from './Text';
 import { Touch } from './Touch';
 
@@ -14,12 +15,7 @@ export interface ChoiceProps<T> {
 /** One of a few choices, side by side. With `captioned`, the label shows above them. */
 export function Segments<T>({ label, options, value, onChange, captioned }: ChoiceProps<T> & { captioned?: boolean }) {
   return (
-    <View className="gap-1">
-      {captioned && (
-        <Text variant="caption" tone="muted">
-          {label}
-        </Text>
-      )}
+    <Labelled label={label} hideLabel={!captioned}>
       <View
         role="radiogroup"
         aria-label={label}
@@ -42,6 +38,6 @@ export function Segments<T>({ label, options, value, onChange, captioned }: Choi
           );
         })}
       </View>
-    </View>
+    </Labelled>
   );
 }

@@ -1,7 +1,8 @@
 import clsx from 'clsx';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { TextInput, type TextInputProps } from 'react-native';
 
 import { useTheme } from '../../theme/useTheme';
+import { Labelled } from './Labelled';
 import { Text } from './Text';
 
 interface Props extends TextInputProps {
@@ -14,12 +15,7 @@ interface Props extends TextInputProps {
 export function TextField({ label, hideLabel, error, className, ...props }: Props) {
   const { palette, scheme } = useTheme();
   return (
-    <View className={clsx('gap-1', className)}>
-      {!hideLabel && (
-        <Text variant="caption" tone="muted">
-          {label}
-        </Text>
-      )}
+    <Labelled label={label} hideLabel={hideLabel} className={className}>
       <TextInput
         aria-label={label}
         autoCorrect={false}
@@ -36,6 +32,6 @@ export function TextField({ label, hideLabel, error, className, ...props }: Prop
           {error}
         </Text>
       )}
-    </View>
+    </Labelled>
   );
 }
