@@ -13,6 +13,7 @@ const LAYERS = [
   'services',
   'show',
   'engine',
+  'sampling',
   'fixtures',
   'model',
   'colour',

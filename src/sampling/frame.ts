@@ -1,0 +1,31 @@
+export type Matrix = 'rec601' | 'rec709' | 'rec2020';
+
+/**
+ * Three planes, one after another, as ffmpeg's rawvideo gives yuv420p, yuv422p10le, gbrp16le and their like. A sample of
+ * 9 to 16 bits takes two bytes, low byte first. A halved plane's size is rounded up.
+ */
+export type Planar =
+  | { layout: 'yuv420' | 'yuv422' | 'yuv444'; bits: number; matrix: Matrix; fullRange: boolean }
+  | { layout: 'gbr'; bits: number };
+
+export interface FrameFormat {
+  width: number;
+  height: number;
+  /** Without it the pixels are 8-bit RGBA, whose alpha is ignored. */
+  planar?: Planar;
+}
+
+/** An upright picture with Rec.709 primaries, top row first, with no padding. Its pixels need not be square. */
+export interface PixelFrame extends FrameFormat {
+  pixels: Uint8Array;
+}
+
+/** A pixel's place in the second and third planes is its own, shifted right by these. */
+export const chromaShiftX = ({ layout }: Planar): number => (layout === 'yuv420' || layout === 'yuv422' ? 1 : 0);
+export const chromaShiftY = ({ layout }: Planar): number => (layout === 'yuv420' ? 1 : 0);
+
+export function frameBytes({ width, height, planar }: FrameFormat): number {
+  if (!planar) return 4 * width * height;
+  const chroma = Math.ceil(width / 2 ** chromaShiftX(planar)) * Math.ceil(height / 2 ** chromaShiftY(planar));
+  return (width * height + 2 * chroma) * (planar.bits > 8 ? 2 : 1);
+}
