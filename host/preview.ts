@@ -84,7 +84,7 @@ export function createPictureServer(media: Pick<NodeMedia, 'watch'>) {
       latest.generated = undefined;
       for (const feed of feeds) feed.configure(setup);
     },
-    look(grade) {
+    setGrade(grade) {
       latest.grade = grade;
       for (const feed of feeds) feed.tell({ grade });
     },

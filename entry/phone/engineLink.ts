@@ -7,7 +7,7 @@ import {
   createUdp,
   type ScriptLoader,
 } from '../../modules/dmx-transport/phone/natives';
-import type { Link } from '../../modules/dmx-transport/specs/network.nitro';
+import type { Connectivity } from '../../modules/dmx-transport/specs/network.nitro';
 import type { PhoneMedia } from '../../modules/video/phone/openFrames';
 import type { EngineEvent } from '../../src/engine/messages';
 import type { EngineLink, EngineListener } from '../../src/show/ports';
@@ -40,7 +40,7 @@ function deliver(message: ToEngine): void {
 }
 
 /** Starts an engine in a worklet runtime of its own. */
-export function startEngine(link: Link, cid: string, listener: EngineListener): PhoneEngineLink {
+export function startEngine(connectivity: Connectivity, cid: string, listener: EngineListener): PhoneEngineLink {
   const runtime = createWorkletRuntime({ name: 'dapple-engine' });
   const waiting: (() => void)[] = [];
   const unread = new Map<EngineEvent['type'], EngineEvent>();
@@ -80,7 +80,7 @@ export function startEngine(link: Link, cid: string, listener: EngineListener): 
     await new Promise<void>((resolve) => waiting.push(resolve));
   }
 
-  const natives = { clock: createClock(), udp: createUdp(), link, sharesGroups: Platform.OS === 'android' };
+  const natives = { clock: createClock(), udp: createUdp(), connectivity, sharesGroups: Platform.OS === 'android' };
   const bytecode = Uint8Array.from(atob(PACKED_ENGINE), (byte) => byte.charCodeAt(0)).buffer;
   const launch: Launch = { loader: createScriptLoader(), bytecode, natives, cid };
   scheduleOnRuntime(runtime, boot, launch, receive);

@@ -2,7 +2,7 @@ import { createLicenceService } from '@dapple/licence';
 import { randomUUID } from 'expo-crypto';
 import { Linking } from 'react-native';
 
-import { createLink, createUdp } from '../../modules/dmx-transport/phone/natives';
+import { createConnectivity, createUdp } from '../../modules/dmx-transport/phone/natives';
 import { createNetworkWatch } from '../../modules/dmx-transport/phone/watchNetwork';
 import { onOpenFile } from '../../modules/places/openedFiles';
 import { pick } from '../../modules/places/pick';
@@ -17,8 +17,8 @@ import { followLifecycle } from './lifecycle';
 
 /** On a phone the show runs beside the screens, so it is always connected. */
 export function createPhonePlatform(): Platform {
-  const link = createLink();
-  const network = createNetworkWatch(createUdp(), link, toast);
+  const connectivity = createConnectivity();
+  const network = createNetworkWatch(createUdp(), connectivity, toast);
   const media = createPhoneMedia();
   const storage = createStorage();
   let engine: PhoneEngineLink | undefined;
@@ -29,16 +29,16 @@ export function createPhonePlatform(): Platform {
     places,
     media,
     licences: createLicenceService(storage),
-    startEngine: (cid, listener) => (engine = startEngine(link, cid, listener)),
+    startEngine: (cid, listener) => (engine = startEngine(connectivity, cid, listener)),
     watchNetwork: network.watch,
     randomUuid: randomUUID,
   });
 
-  link.watch(renewSockets);
+  connectivity.watch(renewSockets);
   show.subscribe((event) => event.type === 'status' && network.hear(event.status));
   show.subscribe(
     followLifecycle({
-      holdWifi: (held) => link.hold(held),
+      holdWifi: (held) => connectivity.hold(held),
       save: () => show.flush().catch(toastFailure),
       renewSockets,
       notice: toast,

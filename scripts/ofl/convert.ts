@@ -13,7 +13,7 @@ import { isEmitter, purposeOf, type Purpose } from './purpose';
 import { restingValue, type Setting } from './resting';
 import { slotsOf, type Slot } from './slots';
 
-interface Lamp {
+interface Conversion {
   fixture: OflFixture;
   meanings: Map<string, KeyMeaning>;
   /** What its controls do, across all of its modes. */
@@ -29,7 +29,7 @@ function partsOf(slots: Slot[]): Part[] {
  * Studio lamps, known by a tint or hue control, mix their colours around the CCT channel's white. On other lamps any
  * value but 0 replaces the colour, and so does a correction filter, which starts cool.
  */
-function isWhitePoint(part: Part, parts: Part[], { purposes }: Lamp): boolean {
+function isWhitePoint(part: Part, parts: Part[], { purposes }: Conversion): boolean {
   if (part.purpose !== 'cct' || !(purposes.has('tint') || purposes.has('hue'))) return false;
   const isFadedOut = hasAny(
     parts.slice(parts.indexOf(part)).filter(({ cell }) => cell === part.cell),
@@ -39,7 +39,7 @@ function isWhitePoint(part: Part, parts: Part[], { purposes }: Lamp): boolean {
   return hasAny(parts, ['red', 'hue']) && !isFadedOut && start <= end;
 }
 
-function valueOf(part: Part, parts: Part[], lamp: Lamp, setting: Setting): number {
+function valueOf(part: Part, parts: Part[], lamp: Conversion, setting: Setting): number {
   const { control, purpose } = part;
   if (purpose === 'dimmer' || isEmitter(purpose)) return 0;
   // Nothing could black this lamp out again, and it may be a laser or a flame, so it is left as it comes.
@@ -51,7 +51,7 @@ function valueOf(part: Part, parts: Part[], lamp: Lamp, setting: Setting): numbe
 const BYTE_SUFFIXES = ['', ' fine', ' finest'];
 const UNUSED: Channel = { name: 'Unused', type: 'reserved', defaultValue: 0, fineOf: null };
 
-function convertMode(mode: OflMode, lamp: Lamp): Mode {
+function convertMode(mode: OflMode, lamp: Conversion): Mode {
   const keys = channelKeys(mode, lamp.fixture.matrix);
   const plain = { wheels: lamp.fixture.wheels, mixesColour: lamp.purposes.has('red') };
   const needsColour = partsOf(slotsOf(keys, lamp.meanings, plain)).every(

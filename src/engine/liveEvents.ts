@@ -1,6 +1,6 @@
 import { UNIVERSE_SIZE } from '../model/limits';
-import { OPAQUE_BLACK, paintCells } from './lamps/appearance';
-import type { Lamp } from './lamps/lamp';
+import { OPAQUE_BLACK, paintCells } from './fixtures/appearance';
+import type { CompiledFixture } from './fixtures/compiledFixture';
 import type { EngineEvent, Watch } from './messages';
 import type { Production } from './production';
 
@@ -18,7 +18,7 @@ export class LiveEvents {
   private statusAt = -Infinity;
   private statusChanges = NaN;
   private readoutsAt = -Infinity;
-  private lamps: readonly Lamp[] | null = null;
+  private compiled: readonly CompiledFixture[] | null = null;
   private layout = '';
   private cellPixels = new Int32Array(0);
   private renders = NaN;
@@ -77,18 +77,18 @@ export class LiveEvents {
 
   private publishCells(): void {
     const { rig, output } = this.production;
-    const relaid = rig.lamps !== this.lamps && this.publishLayout(rig.lamps);
+    const relaid = rig.compiled !== this.compiled && this.publishLayout(rig.compiled);
     const renders = output.blackout ? -1 : rig.renders;
     if (renders === this.renders && !relaid) return;
     this.renders = renders;
     if (output.blackout) this.cellPixels.fill(OPAQUE_BLACK);
-    if (output.blackout || paintCells(rig.lamps, this.cellPixels) || relaid) this.emit(this.cells);
+    if (output.blackout || paintCells(rig.compiled, this.cellPixels) || relaid) this.emit(this.cells);
   }
 
-  private publishLayout(lamps: readonly Lamp[]): boolean {
-    this.lamps = lamps;
-    const ids = lamps.map(({ fixture }) => fixture.id);
-    const counts = lamps.map(({ cells }) => cells);
+  private publishLayout(compiled: readonly CompiledFixture[]): boolean {
+    this.compiled = compiled;
+    const ids = compiled.map(({ fixture }) => fixture.id);
+    const counts = compiled.map(({ cells }) => cells);
     const layout = JSON.stringify([ids, counts]);
     if (layout === this.layout) return false;
     this.layout = layout;

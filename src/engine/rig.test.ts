@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { anyFrame, anyGrade, anyLook, anyPlace } from '../../test/support/arbitraries';
+import { anyFrame, anyGrade, anyShading, anyPlace } from '../../test/support/arbitraries';
 import { lampOf, levelsFor, paintFrame, startEngine } from '../../test/support/engine';
 import { applyChange } from '../model/change';
 
@@ -88,7 +88,7 @@ test('after any edits, the levels are those of the same project freshly opened',
   const moved = anyPlace.map(({ rect, rotation }) => ({ rect, rotation }));
   const aimed = anyGrade.map(({ pan = 0, tilt = 0 }) => ({ pan, tilt }));
   const regraded = fc.oneof(anyGrade, aimed, fc.constant({}));
-  const edit = fc.tuple(fc.nat(2), fc.oneof(anyPlace, moved, anyLook, address), regraded, fc.nat(2));
+  const edit = fc.tuple(fc.nat(2), fc.oneof(anyPlace, moved, anyShading, address), regraded, fc.nat(2));
   const edits = fc.array(edit, { maxLength: 8 });
   const lamp = lampOf(['dimmer', 'red', 'green', 'blue', 'white', 'fan'], {}, { pixelChannels: [1, 2, 3] });
   const framesOf = ({ tick, transport }) => {

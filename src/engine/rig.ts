@@ -2,8 +2,8 @@ import { cellCount } from '../model/cells';
 import { UNIVERSE_SIZE } from '../model/limits';
 import type { Patch } from '../model/patch';
 import type { Fixture } from '../model/types';
-import { lightLevelsOf } from './lamps/channels';
-import { Lamp } from './lamps/lamp';
+import { lightLevelsOf } from './fixtures/channels';
+import { CompiledFixture } from './fixtures/compiledFixture';
 import { createChannels, EMPTY_UNIVERSE, LIGHT, OTHER, universeWithin, type PatchedChannels } from './patchedChannels';
 import { latticeOf, outlineOf, type StageSize } from './sampling/lattice';
 import { sampleRotated } from './sampling/rotated';
@@ -11,27 +11,30 @@ import type { SummedTable } from './sampling/summedTable';
 import { Trace } from './sampling/trace';
 import { sampleUpright } from './sampling/upright';
 
-const isSameLamp = (a: Fixture, b: Fixture) =>
+const hasSameCells = (a: Fixture, b: Fixture) =>
   a === b || (a.profileId === b.profileId && a.modeName === b.modeName && cellCount(a) === cellCount(b));
 
-/** Each fixture's lamp, where it has one. */
-function lampsFor(fixtures: readonly Fixture[], lamps: readonly Lamp[]): readonly (Lamp | undefined)[] {
-  if (lamps.every((lamp, at) => lamp.fixture.id === fixtures[at]?.id)) return lamps;
-  const known = new Map(lamps.map((lamp) => [lamp.fixture.id, lamp]));
+/** Each fixture as it was last compiled, if it has been. */
+function compiledFor(
+  fixtures: readonly Fixture[],
+  compiled: readonly CompiledFixture[],
+): readonly (CompiledFixture | undefined)[] {
+  if (compiled.every((each, at) => each.fixture.id === fixtures[at]?.id)) return compiled;
+  const known = new Map(compiled.map((each) => [each.fixture.id, each]));
   return fixtures.map(({ id }) => {
-    const lamp = known.get(id);
+    const each = known.get(id);
     known.delete(id);
-    return lamp;
+    return each;
   });
 }
 
 /** Every fixture, compiled, and the levels that they make between them. */
 export class Rig {
   /** In the project's order. A new patch makes a new list. */
-  lamps: readonly Lamp[] = [];
+  compiled: readonly CompiledFixture[] = [];
   /** The fixtures' universes, ascending. */
   universes: readonly number[] = [];
-  /** Counts the renders that changed a lamp. */
+  /** Counts the renders that changed a fixture. */
   renders = 0;
 
   private channels = createChannels(0);
@@ -47,22 +50,22 @@ export class Rig {
   }
 
   repatch(fixtures: readonly Fixture[], patch: Patch): void {
-    const known = lampsFor(fixtures, this.lamps);
+    const known = compiledFor(fixtures, this.compiled);
     const starts = new Map(patch.universes.map((universe, at) => [universe, at * UNIVERSE_SIZE]));
-    this.moved ||= fixtures.length !== this.lamps.length;
+    this.moved ||= fixtures.length !== this.compiled.length;
     this.universes = patch.universes;
     this.channels = createChannels(patch.universes.length);
     this.byUniverse = new Map(patch.universes.map((universe, at) => [universe, universeWithin(this.channels, at)]));
-    this.lamps = fixtures.map((fixture, at) => {
+    this.compiled = fixtures.map((fixture, at) => {
       const patched = patch.fixtures[at];
       const old = known[at];
-      const lamp = old && isSameLamp(old.fixture, fixture) ? old : new Lamp(fixture, patched);
-      lamp.edit(fixture, patched);
+      const each = old && hasSameCells(old.fixture, fixture) ? old : new CompiledFixture(fixture, patched);
+      each.edit(fixture, patched);
       // A fixture's universes follow one another, so its channels are one run here too.
       const start = patched.withheld ? undefined : starts.get(patched.universes[0]);
-      lamp.moveTo(start === undefined ? -1 : start + (patched.firstSlot % UNIVERSE_SIZE));
-      this.moved ||= lamp.lattice === null;
-      return lamp;
+      each.moveTo(start === undefined ? -1 : start + (patched.firstSlot % UNIVERSE_SIZE));
+      this.moved ||= each.lattice === null;
+      return each;
     });
     this.markChannels();
     this.stale = true;
@@ -70,29 +73,29 @@ export class Rig {
 
   /** Takes an edit that leaves the patch as it is. */
   edit(fixtures: readonly Fixture[]): void {
-    const { lamps } = this;
-    for (let at = 0; at < lamps.length; at++) {
-      if (lamps[at].fixture === fixtures[at]) continue;
-      lamps[at].edit(fixtures[at]);
-      this.moved ||= lamps[at].lattice === null;
-      this.stale ||= lamps[at].stale;
+    const { compiled } = this;
+    for (let at = 0; at < compiled.length; at++) {
+      if (compiled[at].fixture === fixtures[at]) continue;
+      compiled[at].edit(fixtures[at]);
+      this.moved ||= compiled[at].lattice === null;
+      this.stale ||= compiled[at].stale;
     }
   }
 
   /** Samples every fixture for a new picture, and otherwise only those that have moved. */
   sample(table: SummedTable, aspect: number, isNewPicture: boolean): void {
-    const { lamps, stage } = this;
+    const { compiled, stage } = this;
     const resized = table.width !== stage.width || table.height !== stage.height || aspect !== stage.aspect;
     if (resized || this.moved) this.place(table, aspect, resized);
     else if (!isNewPicture) return;
 
-    for (let at = 0, count = lamps.length; at < count; at++) {
-      const lamp = lamps[at];
-      const { lattice } = lamp;
-      if (lattice === null || (lamp.sampled && !isNewPicture)) continue;
-      if (lattice.upright) sampleUpright(table, lattice, lamp.means);
-      else sampleRotated(table, lattice, this.outline, (lamp.trace ??= new Trace()), lamp.means);
-      lamp.sampled = lamp.stale = true;
+    for (let at = 0, count = compiled.length; at < count; at++) {
+      const each = compiled[at];
+      const { lattice } = each;
+      if (lattice === null || (each.sampled && !isNewPicture)) continue;
+      if (lattice.upright) sampleUpright(table, lattice, each.means);
+      else sampleRotated(table, lattice, this.outline, (each.trace ??= new Trace()), each.means);
+      each.sampled = each.stale = true;
     }
     this.stale = true;
   }
@@ -101,12 +104,12 @@ export class Rig {
   render(master: number): void {
     const faded = master !== this.master;
     if (!faded && !this.stale) return;
-    const { lamps } = this;
+    const { compiled } = this;
     const { levels } = this.channels;
-    for (let at = 0, count = lamps.length; at < count; at++) {
-      const lamp = lamps[at];
+    for (let at = 0, count = compiled.length; at < count; at++) {
+      const each = compiled[at];
       // Overlapping fixtures always write, in order, so that the later one wins.
-      if (faded || lamp.stale || lamp.patched.overlaps !== null) lamp.render(master, levels);
+      if (faded || each.stale || each.patched.overlaps !== null) each.render(master, levels);
     }
     this.master = master;
     this.stale = false;
@@ -116,12 +119,12 @@ export class Rig {
   private place({ width, height }: SummedTable, aspect: number, all: boolean): void {
     this.stage = { width, height, aspect };
     let outline = 0;
-    for (const lamp of this.lamps) {
-      if (all || lamp.lattice === null) {
-        lamp.lattice = latticeOf(lamp.fixture, this.stage);
-        lamp.sampled = false;
+    for (const each of this.compiled) {
+      if (all || each.lattice === null) {
+        each.lattice = latticeOf(each.fixture, this.stage);
+        each.sampled = false;
       }
-      if (!lamp.lattice.upright) outline += outlineOf(lamp.lattice);
+      if (!each.lattice.upright) outline += outlineOf(each.lattice);
     }
     this.outline = Math.round(outline);
     this.moved = false;
@@ -129,7 +132,7 @@ export class Rig {
 
   private markChannels(): void {
     const { kinds, dark, full } = this.channels;
-    for (const { mode, wires, origin } of this.lamps) {
+    for (const { mode, wires, origin } of this.compiled) {
       if (origin < 0) continue;
       const lights = lightLevelsOf(mode);
       for (let index = 0; index < wires.length; index++) {

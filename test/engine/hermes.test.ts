@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import { GENERATORS } from '../../src/engine/generators';
-import { anyLook, anyPlace } from '../support/arbitraries';
+import { anyShading, anyPlace } from '../support/arbitraries';
 import { lampOf, makeProject } from '../support/engine';
 import { callOnHermes, hasHermes } from '../support/hermes';
 import { artDmxPacket, PORTS, sacnPacket } from '../support/packets';
@@ -13,9 +13,9 @@ const PROFILE_IDS = [...GENERICS.map((key) => `bundled:generic/${key}`), 'custom
 
 /** A show that uses every part of the engine. */
 function scriptFor(protocol: 'sacn' | 'artnet') {
-  const fixtures = fc.sample(fc.tuple(anyPlace, anyLook), 32).map(([place, look], at) => ({
+  const fixtures = fc.sample(fc.tuple(anyPlace, anyShading), 32).map(([place, shading], at) => ({
     ...place,
-    ...look,
+    ...shading,
     profileId: PROFILE_IDS[at % PROFILE_IDS.length],
     startUniverse: 1 + (at % 3),
     startAddress: 1 + 15 * at,

@@ -55,7 +55,7 @@ globalThis.play = ({ startEngineThread }, { steps, until }) => {
   const media = { frames, player, sink: 1, analysis: { width: 1, height: 1 } };
 
   globalThis.setTimeout = (job) => jobs.push(job);
-  const natives = { clock, udp, link: { pin: (descriptor, name) => note('pin')(name) }, sharesGroups: false };
+  const natives = { clock, udp, connectivity: { pin: (descriptor, name) => note('pin')(name) }, sharesGroups: false };
   const send = startEngineThread(natives, '00112233-4455-4677-8899-aabbccddeeff', (message) =>
     log.posted.push(JSON.parse(JSON.stringify(message))),
   );

@@ -66,7 +66,7 @@ export const anyPlace = fc.record({
   pixelRows: fc.integer({ min: 1, max: 3 }),
 });
 
-export const anyLook = fc.record(
+export const anyShading = fc.record(
   {
     colour: fc.option(fc.record({ use: fc.constantFrom('filter', 'level', 'fixed'), value: anyColour })),
     dimmer: unit,

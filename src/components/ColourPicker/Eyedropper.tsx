@@ -13,7 +13,7 @@ import { nudgeProps } from '../kit/keys';
 import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 import { LiveCard } from '../picture/LiveCard';
-import { lookOf } from '../picture/look';
+import { gradeTablesOf } from '../picture/gradeTables';
 import { useLivePicture } from '../picture/useLivePicture';
 import { useDraftColour, usePick } from './pick';
 import { Thumb } from './Thumb';
@@ -28,7 +28,7 @@ function createSampler(graded: boolean) {
     show: (latest: Frame) => void (frame = latest),
     grade(latest: Grade) {
       grade = latest;
-      ({ shift } = lookOf(latest));
+      ({ shift } = gradeTablesOf(latest));
     },
     /** The bytes at a place on the Stage, 0–1 from the top left. */
     at(x: number, y: number): Triple | undefined {

@@ -16,10 +16,10 @@ import { FixtureTools } from './FixtureTools';
 import { FollowNote } from './FollowNote';
 import { Note, type NoteProps } from './Note';
 import { useDraft, useNewPick, type Draft } from './pick';
-import { reachOf, type Lamp } from './reachOf';
+import { reachOf, type ColourSetup } from './reachOf';
 import { USES } from './uses';
 
-function noteOn(lamp: Lamp, { colour: value, isSet, use }: Draft): NoteProps {
+function noteOn(lamp: ColourSetup, { colour: value, isSet, use }: Draft): NoteProps {
   const { label, detail, icon } = USES[use];
   if (!isSet) return { icon: USES.none.icon, text: `No colour yet. Pick one to use as ${label}.` };
   // Through a filter, only white video comes out as the picked colour.
@@ -29,7 +29,7 @@ function noteOn(lamp: Lamp, { colour: value, isSet, use }: Draft): NoteProps {
   return { icon, text: `${label}: ${how}.` };
 }
 
-function ColourNote(lamp: Lamp) {
+function ColourNote(lamp: ColourSetup) {
   return <Note {...useDraft(useShallow((draft) => noteOn(lamp, draft)))} />;
 }
 

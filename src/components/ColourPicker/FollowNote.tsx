@@ -7,14 +7,14 @@ import { useShow, type ShowStore } from '../../stores/show';
 import { Note } from './Note';
 import { useDraft } from './pick';
 
-interface Lamp {
+interface FixtureState {
   withheld: Withheld | null;
   overlaps: boolean;
   dimmer: number;
 }
 
 /** Why the lamp cannot follow the picker, most decisive first. */
-function obstacleOf(show: ShowStore, lamp?: Lamp): string | undefined {
+function obstacleOf(show: ShowStore, lamp?: FixtureState): string | undefined {
   const { status, tier } = show;
   if (tier === 'none') return 'No licence: nothing is sent to the lamp.';
   if (!status?.output) return 'Output off: the lamp can’t follow.';
@@ -30,7 +30,7 @@ function obstacleOf(show: ShowStore, lamp?: Lamp): string | undefined {
   if (hasTestValues(status)) return 'Test values may lie over this colour.';
 }
 
-export function FollowNote({ lamp }: { lamp?: Lamp }) {
+export function FollowNote({ lamp }: { lamp?: FixtureState }) {
   const blind = useDraft((draft) => draft.blind);
   const others = useDraft((draft) => draft.others.size);
   const obstacle = useShow((show) => obstacleOf(show, lamp));

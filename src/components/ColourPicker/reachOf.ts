@@ -3,13 +3,13 @@ import type { Reach } from '../../colour/reach';
 import { abilitiesOf, usesOwnWhite } from '../../model/drive';
 import type { FixtureColour, Mode } from '../../model/types';
 
-export interface Lamp {
+export interface ColourSetup {
   mode: Mode;
   primaries: Primaries;
 }
 
 /** What a lamp can make by the route that this colour takes: its emitters, or its own white. */
-export function reachOf({ mode, primaries }: Lamp, colour: FixtureColour | null): Reach {
+export function reachOf({ mode, primaries }: ColourSetup, colour: FixtureColour | null): Reach {
   const { hasColour, ...whites } = abilitiesOf(mode);
   return hasColour && !usesOwnWhite(mode, colour) ? { primaries } : whites;
 }

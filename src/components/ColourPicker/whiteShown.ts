@@ -4,7 +4,7 @@ import { bytesOf } from '../../colour/convert';
 import { whiteMadeFor } from '../../colour/reach';
 import { readoutOf } from '../../colour/readout';
 import type { FixtureColour } from '../../model/types';
-import { reachOf, type Lamp } from './reachOf';
+import { reachOf, type ColourSetup } from './reachOf';
 
 const ROUNDING = 1.5;
 
@@ -17,7 +17,7 @@ function isShowing(live: Triple, white: White): boolean {
 }
 
 /** The Kelvin and tint of a lamp whose cells show `live`. A plain dimmer has none that Dapple knows. */
-export function whiteShown(live: Triple, lamp: Lamp, picked: FixtureColour | null): White | null {
+export function whiteShown(live: Triple, lamp: ColourSetup, picked: FixtureColour | null): White | null {
   const reach = reachOf(lamp, picked);
   // Read back from bytes, a picked 5600 K would show as 5589 K.
   const exact = picked?.value.model === 'cct' && whiteMadeFor(picked.value, reach);

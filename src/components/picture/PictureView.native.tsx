@@ -4,7 +4,7 @@ import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { Grade } from '../../colour/colour';
 import type { Frame } from '../../engine/frameSource';
-import { lookOf, TONE_STEPS } from './look';
+import { gradeTablesOf, TONE_STEPS } from './gradeTables';
 import { PICTURE_SHADER } from './pictureShader';
 import { SkiaCanvas, useBounds } from './SkiaCanvas';
 import { useLivePicture } from './useLivePicture';
@@ -25,9 +25,9 @@ export function PictureView() {
       () => ({
         show: ({ pixels, width, height }: Frame) => picture.draw(pixels, width, height),
         grade(grade: Grade) {
-          const look = lookOf(grade);
-          tones.draw(look.tones, TONE_STEPS, 1);
-          adjustment.set({ shift: look.shift, saturation: look.saturation });
+          const tables = gradeTablesOf(grade);
+          tones.draw(tables.tones, TONE_STEPS, 1);
+          adjustment.set({ shift: tables.shift, saturation: tables.saturation });
         },
       }),
       [picture, tones, adjustment],

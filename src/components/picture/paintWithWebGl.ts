@@ -1,6 +1,6 @@
 import { LUMA } from '../../colour/grade';
 import type { PageFrame } from '../../services/previewWire';
-import { TONE_STEPS, type Look } from './look';
+import { TONE_STEPS, type GradeTables } from './gradeTables';
 import { withVideoFrame } from './withVideoFrame';
 
 /** One triangle that covers the canvas. */
@@ -81,13 +81,13 @@ export function paintWithWebGl(canvas: HTMLCanvasElement) {
     gl.texImage2D(gl.TEXTURE_2D, 0, gl.RGBA, gl.RGBA, gl.UNSIGNED_BYTE, video);
   };
   return {
-    paint(frame: PageFrame, look: Look): void {
+    paint(frame: PageFrame, tables: GradeTables): void {
       const { width, height, pixels } = frame;
       if (frame.isI420) withVideoFrame(frame, uploadVideo);
       else upload(PICTURE, width, height, pixels);
-      upload(TONES, TONE_STEPS, 1, look.tones);
-      gl.uniform2fv(shift, look.shift);
-      gl.uniform1f(saturation, look.saturation);
+      upload(TONES, TONE_STEPS, 1, tables.tones);
+      gl.uniform2fv(shift, tables.shift);
+      gl.uniform1f(saturation, tables.saturation);
       gl.viewport(0, 0, width, height);
       gl.drawArrays(gl.TRIANGLES, 0, 3);
     },

@@ -8,7 +8,7 @@ import { distance } from '../../../test/support/decoding';
 import { gradeColour } from '../../colour/grade';
 import { clamp } from '../../colour/maths';
 import { gradeSchema } from '../../model/schema/colour';
-import { lookOf, TONE_STEPS } from './look';
+import { gradeTablesOf, TONE_STEPS } from './gradeTables';
 import { PICTURE_SHADER } from './pictureShader';
 
 const [width, height] = [64, 16];
@@ -38,17 +38,17 @@ afterAll(() => browser?.close());
 
 const inChromium =
   (painter, frame = { width, height, pixels }) =>
-  (look) =>
+  (tables) =>
     page.evaluate(
-      ({ painter, frame, look }) => {
+      ({ painter, frame, tables }) => {
         const { width, height } = frame;
         const canvas = new OffscreenCanvas(width, height);
-        window.painters[painter](canvas).paint(frame, look);
+        window.painters[painter](canvas).paint(frame, tables);
         const copy = new OffscreenCanvas(width, height).getContext('2d');
         copy.drawImage(canvas, 0, 0);
         return [...copy.getImageData(0, 0, width, height).data];
       },
-      { painter, frame, look },
+      { painter, frame, tables },
     );
 
 function inSkia({ tones, shift, saturation }) {
@@ -97,7 +97,7 @@ describe.each([
         from.map((code) => code / 255),
       ).map((code) => code * 255);
     });
-    expect(distance(await draw(lookOf(grade)), expected)).toBeLessThan(2);
+    expect(distance(await draw(gradeTablesOf(grade)), expected)).toBeLessThan(2);
   });
 });
 
@@ -113,7 +113,7 @@ describe.each(['paintWithWebGl', 'paintWithCanvas'])('%s', (painter) => {
     const planes = yuv.flatMap((value, plane) => Array((width * height) / (plane ? 4 : 1)).fill(value));
     const draw = inChromium(painter, { width, height, pixels: Uint8Array.from(planes), isI420: true });
     for (const gain of [1, 0.5]) {
-      const drawn = await draw(lookOf(gradeSchema.parse({ gain: [gain, gain, gain] })));
+      const drawn = await draw(gradeTablesOf(gradeSchema.parse({ gain: [gain, gain, gain] })));
       expect(
         distance(
           drawn,

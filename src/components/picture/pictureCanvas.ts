@@ -1,14 +1,14 @@
 import type { Grade } from '../../colour/colour';
 import type { PageFrame } from '../../services/previewWire';
 import { FILL } from './fill';
-import { lookOf, type Look } from './look';
+import { gradeTablesOf, type GradeTables } from './gradeTables';
 import { paintWithCanvas } from './paintWithCanvas';
 import { hasFastWebGl, paintWithWebGl } from './paintWithWebGl';
 
 /** Fills `parent` with a canvas at the frames' own resolution, which shows the latest frame under the latest grade. */
 export function mountPictureCanvas(parent: HTMLElement) {
   let frame: PageFrame | undefined;
-  let look: Look | undefined;
+  let tables: GradeTables | undefined;
   let request = 0;
   let surface = createSurface();
 
@@ -26,11 +26,11 @@ export function mountPictureCanvas(parent: HTMLElement) {
 
   function paint(): void {
     request = 0;
-    if (!frame || !look) return;
+    if (!frame || !tables) return;
     const { canvas } = surface;
     const { width, height } = frame;
     if (canvas.width !== width || canvas.height !== height) Object.assign(canvas, { width, height });
-    surface.paint(frame, look);
+    surface.paint(frame, tables);
   }
 
   function schedule(): void {
@@ -43,7 +43,7 @@ export function mountPictureCanvas(parent: HTMLElement) {
       schedule();
     },
     grade(grade: Grade): void {
-      look = lookOf(grade);
+      tables = gradeTablesOf(grade);
       schedule();
     },
     unmount(): void {

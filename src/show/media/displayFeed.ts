@@ -40,7 +40,7 @@ export function createDisplayFeed(display: ExternalDisplay | undefined, sendWatc
 
   function showGrade(): void {
     const grade = setup?.mode === 'clean' ? (consoleGrade ?? scene.project?.project.grade) : undefined;
-    if (grade && grade !== shownGrade) display?.look(grade);
+    if (grade && grade !== shownGrade) display?.setGrade(grade);
     shownGrade = grade;
   }
 

@@ -20,7 +20,7 @@ function start() {
   const seen = { log: [], state: {}, open: new Set(), absent: new Set(), notice: vi.fn(), optimize: vi.fn() };
   const display = {
     configure: vi.fn(),
-    look: vi.fn(),
+    setGrade: vi.fn(),
     show: vi.fn(),
     onConnected: (listener) => void (seen.plug = listener),
   };
@@ -182,7 +182,7 @@ test('a clean feed follows generators and a console’s grade, and costs nothing
   runner.hear({ type: 'control', grade: { ...grade, pan: 90 } });
   runner.hear({ type: 'control', grade: null });
   expect(display.show).toHaveBeenCalledWith('frame');
-  expect(display.look.mock.calls.map(([{ pan }]) => pan)).toEqual([0, 90, 0]);
+  expect(display.setGrade.mock.calls.map(([{ pan }]) => pan)).toEqual([0, 90, 0]);
 
   seen.plug(false);
   expect([seen.watch, seen.log]).toEqual([UNWATCHED, []]);

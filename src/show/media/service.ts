@@ -56,7 +56,7 @@ export interface ExternalDisplay {
   onConnected(listener: (connected: boolean) => void): () => void;
   configure(setup: DisplaySetup): void;
   /** The grade in force, with pan and tilt: the project's or a console's. */
-  look(grade: Grade): void;
+  setGrade(grade: Grade): void;
   /** A generator's frame. */
   show(frame: Frame): void;
 }

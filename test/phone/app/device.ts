@@ -118,7 +118,7 @@ const OBJECTS = {
     receive() {},
     close() {},
   }),
-  Link: () => ({
+  Connectivity: () => ({
     watch: jest.fn(),
     pin() {},
     hold: (held) => (device.wifiHeld = held),

@@ -32,10 +32,10 @@ it('says that output was interrupted after a spell in the background, and opens 
   expect(useToast.getState().toast).toBeNull();
 });
 
-it('opens its sockets again on a link change', async () => {
+it('opens its sockets again when the network changes', async () => {
   await startShow();
   const { socketsOpened } = device;
-  device.made.Link[0].watch.mock.lastCall[0]();
+  device.made.Connectivity[0].watch.mock.lastCall[0]();
   await pass(100);
   expect(device.socketsOpened).toBeGreaterThan(socketsOpened);
 });
