@@ -182,7 +182,7 @@ test('10. Camera permission', async () => {
 
   await app.press('Output');
   await expect.poll(() => wire.levels(1, 3)).toEqual([255, 255, 255]);
-  expect(app.saved().source).toMatchObject(WHITE);
+  expect(app.saved().sources[0]).toMatchObject(WHITE);
 });
 
 test('11. Output off, with no licence', async () => {
@@ -214,5 +214,5 @@ test('12. Reaction diffusion gating', async () => {
   await app.press(/^Reaction diffusion, locked/);
   await app.page.getByRole('heading', { name: 'Licence' }).waitFor();
   await app.restart();
-  expect(app.saved().source).toMatchObject(WHITE);
+  expect(app.saved().sources[0]).toMatchObject(WHITE);
 });

@@ -57,7 +57,7 @@ test('a missing clip is asked for and relinked, and an unplayable one changes no
     .filter({ hasText: 'notes.mp4 can’t be pre-optimized' })
     .getByRole('button', { name: 'Dismiss' })
     .waitFor();
-  await expect.poll(() => app.saved().source.videoUri).toBe(amber);
+  await expect.poll(() => app.saved().sources[0].videoUri).toBe(amber);
   expect(wire.frames.filter(({ levels }) => distance(levels, AMBER) > 1)).toHaveLength(0);
   expect([...(await app.axe()), ...app.errors]).toEqual([]);
 });
@@ -79,7 +79,7 @@ test('pre-optimising shows its progress, can be cancelled, and ends on the copy'
   await accept();
   await app.text('Optimized clip').waitFor();
   await expect
-    .poll(() => app.saved().source)
+    .poll(() => app.saved().sources[0])
     .toMatchObject({ videoUri: amber, optimizedUri: join(app.home, ...copies()) });
   await lampShows(AMBER);
 });
@@ -94,7 +94,7 @@ test('a paused clip stays on its frame when its copy takes over', async () => {
   wire.clear();
 
   await app.press('Pre-optimize');
-  await expect.poll(() => app.saved().source.optimizedUri, { timeout: 60_000 }).toBeTruthy();
+  await expect.poll(() => app.saved().sources[0].optimizedUri, { timeout: 60_000 }).toBeTruthy();
   await moreFramesAt(wire);
   expect(new Set(wire.frames.map(({ levels }) => frameNumber(levels)))).toEqual(new Set([pausedOn]));
 });

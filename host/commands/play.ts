@@ -5,6 +5,7 @@ import type { EngineStatus } from '../../src/engine/messages';
 import { Fault } from '../../src/model/fault';
 import { tierLimitMessage, TIERS, type Tier } from '../../src/model/licence';
 import { patchOf, type Withheld } from '../../src/model/patch';
+import { liveSource } from '../../src/model/sources';
 import type { Project } from '../../src/model/types';
 import { count, PROTOCOL_NAMES, STOPPED_SENDING } from '../../src/model/words';
 import type { Show } from '../../src/show';
@@ -17,7 +18,8 @@ import { say, showStatus } from '../terminal';
 
 /** Names the fixtures that are left out, and refuses a project of which nothing would be sent. */
 function checkPlayable(project: Project, tier: Tier): void {
-  const { source, output, fixtures, mergeRules } = project;
+  const { output, fixtures, mergeRules } = project;
+  const source = liveSource(project);
   if (tier === 'none') throw new Fault('No licence, so nothing is sent. Buy one with "dapple licence buy TIER KIND".');
   if (isLocked(source, tier)) {
     throw new Fault(

@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 
 import { makeProject, rowOf, startEngine } from '../../test/support/engine';
 
-const sourceOf = (source) => makeProject({ source }).source;
+const sourcesOf = (source) => makeProject({ source }).sources;
 const solid = (r: number) => ({ generatorType: 'solid', params: { colour: { model: 'rgb', r, g: 0, b: 0 } } });
 const reds = ({ transport }) => transport.frames.map(({ levels }) => levels[0]);
 
@@ -41,15 +41,15 @@ test.each([false, true])('nothing is sent while the first frame is on the way (w
 test('the old picture stays until the new one has a frame', () => {
   const run = startEngine({ source: solid(50) }, null);
   run.tick();
-  run.change({ source: sourceOf({ videoUri: 'a.mov' }) });
+  run.change({ sources: sourcesOf({ videoUri: 'a.mov' }) });
   run.tick(2);
   handInClip(run);
   run.tick(2);
-  run.change({ source: sourceOf({ videoUri: 'b.mov' }) });
+  run.change({ sources: sourcesOf({ videoUri: 'b.mov' }) });
   run.tick(2);
-  run.change({ source: sourceOf(solid(60)) });
+  run.change({ sources: sourcesOf(solid(60)) });
   run.tick(2);
-  run.change({ source: sourceOf(solid(70)) });
+  run.change({ sources: sourcesOf(solid(70)) });
   run.tick(2);
   expect(reds(run)).toEqual([50, 50, 50, 50, 9, 9, 9, 9, 60, 60, 70]);
 });
@@ -57,13 +57,13 @@ test('the old picture stays until the new one has a frame', () => {
 test('a locked generator previews but does not send', () => {
   const run = startEngine({ source: solid(50) }, null, 'show');
   run.tick();
-  run.change({ source: sourceOf({ generatorType: 'reactionDiffusion' }) });
+  run.change({ sources: sourcesOf({ generatorType: 'reactionDiffusion' }) });
   run.command({ type: 'watch', watch: { cells: false, picture: true, control: false, universes: [] } });
   run.tick(5);
   expect(run.status().idle).toBe('lockedGenerator');
   expect(run.eventsOf('picture').length).toBeGreaterThan(2);
   expect(run.transport.ended).toEqual([1]);
-  run.change({ source: sourceOf(solid(60)) });
+  run.change({ sources: sourcesOf(solid(60)) });
   run.tick();
   expect(reds(run)).toEqual([50, 60]);
 });
@@ -75,7 +75,7 @@ test('Pause and the end of a clip hold the frame and keep sending, and Play star
   run.command({ type: 'play', on: false });
   run.tick();
   run.command({ type: 'play', on: true });
-  run.change({ source: { ...run.project.source, loop: false } });
+  run.change({ sources: [{ ...run.project.sources[0], loop: false }] });
   run.tick();
   clip.over = true;
   run.tick(2);

@@ -2,6 +2,7 @@ import type { Grade } from '../colour/colour';
 import { applyChange, type ProjectChange } from '../model/change';
 import { TIERS, type Tier } from '../model/licence';
 import { patchOf, samePatch, wireUniverse } from '../model/patch';
+import { liveSource } from '../model/sources';
 import type { Project } from '../model/types';
 import { ChannelTest } from './channelTest';
 import { ConsoleInput } from './console/consoleInput';
@@ -41,19 +42,19 @@ export class Production {
     private readonly around: Surroundings,
   ) {
     this.output = new Output(around.transport, this.test);
-    if (project) this.picture.follow(project.source);
+    if (project) this.picture.follow(liveSource(project));
   }
 
   change(change: ProjectChange): void {
     const before = this.project;
     if (!before) return;
     const project = (this.project = applyChange(before, change));
-    if (project.source !== before.source) this.picture.follow(project.source);
+    if (liveSource(project) !== liveSource(before)) this.picture.follow(liveSource(project));
     this.patchPending ||= !samePatch(before, project);
     if (!this.patchPending) this.rig.edit(project.fixtures);
     this.unsettled ||= this.patchPending || Boolean(change.project ?? change.input ?? change.mergeRules);
     // Patching is slow, so it waits until the next frame has gone, unless the edit may forbid that frame.
-    if (!this.sending || project.output !== before.output || project.source !== before.source) this.settle();
+    if (!this.sending || project.output !== before.output || liveSource(project) !== liveSource(before)) this.settle();
   }
 
   /** Brings the patch, the streams and the transport into line with the project and the switches. */

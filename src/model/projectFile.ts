@@ -4,12 +4,14 @@ import { cellCount, checkCellCap, defaultGrid, hasFixedCells, type Grid } from '
 import { Fault, messageOf } from './fault';
 import { checkChannelCap } from './footprint';
 import { MAX_CELLS, MAX_PROJECT_BYTES } from './limits';
+import { fromVersion1 } from './reading/fromVersion1';
 import { readVersioned, writeVersioned } from './reading/json';
 import { respell, type Shape } from './reading/keys';
 import { faultAt, nameOf, quote, readFields } from './reading/wording';
 import { looseName, newId } from './schema/fields';
 import { writtenFixtureSchema } from './schema/fixture';
 import { projectSchema } from './schema/project';
+import { checkSourceIds } from './sources';
 import type { Fixture, Mode, Profile, Project } from './types';
 import { count } from './words';
 
@@ -25,7 +27,8 @@ let shape: Shape | undefined;
 
 function readWritten(text: string) {
   shape ??= z.toJSONSchema(writtenSchema, { io: 'input', unrepresentable: 'any' }) as Shape;
-  const file = readVersioned(text);
+  const { version, fields } = readVersioned(text);
+  const file = version === 1 ? fromVersion1(fields) : fields;
   if (Array.isArray(file.fixtures) && file.fixtures.length > MAX_CELLS) {
     const [cap, found] = [count(MAX_CELLS, 'cell'), count(file.fixtures.length, 'fixture')];
     throw new Fault(`A project holds at most ${cap}, and this one has ${found}.`);
@@ -130,12 +133,14 @@ export function parseProject(text: string, library: Library): Project {
   });
   checkCellCap(fixtures);
 
-  return {
+  const project = {
     ...written,
     project: { ...written.project, swatches: withOwnIds(written.project.swatches) },
     fixtures: withOwnIds(fixtures),
     profiles: [...profiles.values()],
   };
+  checkSourceIds(project);
+  return project;
 }
 
 /** Refuses to write a file that is too big to open again. */

@@ -9,6 +9,7 @@ import { profileAndMode, samePatch } from '../model/patch';
 import { readFields } from '../model/reading/wording';
 import { fixtureSchema } from '../model/schema/fixture';
 import { projectSchema } from '../model/schema/project';
+import { checkSourceIds } from '../model/sources';
 import type { Project } from '../model/types';
 
 const fieldsSchema = fixtureSchema.partial();
@@ -34,7 +35,8 @@ export function checkChange(before: Project, given: ProjectChange): { change: Pr
   if (change.order && new Set(change.order).size < change.order.length) throw new Fault('Two fixtures have one id.');
 
   const project = applyChange(before, change);
-  if (change.source) checkGeneratorParams(change.source);
+  change.sources?.forEach(checkGeneratorParams);
+  checkSourceIds(project);
   if (!samePatch(before, project)) {
     checkCellCap(project.fixtures);
     for (const fixture of project.fixtures) checkChannelCap(profileAndMode(project.profiles, fixture).mode, fixture);

@@ -125,7 +125,7 @@ it('opens a file in place: untouched until edited, with its clip still named fro
   const id = await show.importProject(file);
   expect(await show.openProject(id)).toMatchObject({
     project: { name: 'Car' },
-    source: { videoUri: join(folder, 'clips', 'drive.mov') },
+    sources: [{ videoUri: join(folder, 'clips', 'drive.mov') }],
   });
   await show.flush();
   expect(readJson(file.uri)).toEqual(written);
@@ -133,7 +133,7 @@ it('opens a file in place: untouched until edited, with its clip still named fro
   show.change(dimLamp(0.5));
   await expect
     .poll(() => readJson(file.uri))
-    .toMatchObject({ source: { videoUri: 'clips/drive.mov' }, fixtures: [{ dimmer: 0.5 }] });
+    .toMatchObject({ sources: [{ videoUri: 'clips/drive.mov' }], fixtures: [{ dimmer: 0.5 }] });
   expect(await show.importProject(file)).toBe(id);
 });
 

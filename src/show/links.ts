@@ -66,7 +66,7 @@ export function createLinks({ storage, places }: Pick<ShowPorts<unknown>, 'stora
     /** A link holds nothing of the user's, so a damaged one counts as none. */
     async recall(id: string): Promise<Link | null> {
       try {
-        return linkSchema.parse(readVersioned((await storage.read(pathOf(id))) ?? ''));
+        return linkSchema.parse(readVersioned((await storage.read(pathOf(id))) ?? '').fields);
       } catch {
         return null;
       }

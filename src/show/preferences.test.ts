@@ -21,7 +21,7 @@ it('keeps settings, custom profiles and the CID over a restart, and gives anothe
   expect((await startShow()).engines[0].cid).not.toBe(show.engines[0].cid);
 });
 
-it.each(['{"profiles": [{"id": "mine", "na', '{"formatVersion": 2}'])('never writes over %j', async (text) => {
+it.each(['{"profiles": [{"id": "mine", "na', '{"formatVersion": 3}'])('never writes over %j', async (text) => {
   const home = homeWith('none');
   const names = ['settings.json', 'profiles.json', 'licence.json', 'installation.json'];
   for (const name of names) putFile(join(home, name), text);

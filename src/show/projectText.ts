@@ -16,15 +16,16 @@ export const withDetails = (project: Project, details: Partial<Project['project'
 /** Reads a project and resolves its library ids. */
 export function readProject(text: string): Project {
   const project = parseProject(text, findProfile);
-  checkGeneratorParams(project.source);
+  project.sources.forEach(checkGeneratorParams);
   return project;
 }
 
 function withClips(project: Project, rename: (uri: string) => string): Project {
-  if (!project.source) return project;
-  const { videoUri, optimizedUri } = project.source;
-  const clips = { videoUri: videoUri && rename(videoUri), optimizedUri: optimizedUri && rename(optimizedUri) };
-  return { ...project, source: { ...project.source, ...clips } };
+  const sources = project.sources.map((source) => {
+    const { videoUri, optimizedUri } = source;
+    return { ...source, videoUri: videoUri && rename(videoUri), optimizedUri: optimizedUri && rename(optimizedUri) };
+  });
+  return { ...project, sources };
 }
 
 export async function readOutside(places: Places, file: Picked, maxBytes: number): Promise<string> {

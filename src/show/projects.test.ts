@@ -26,7 +26,7 @@ it('creates, renames, duplicates and deletes projects, and has them after a rest
 it('makes a sample show that fits the smallest licence with no overlap', async () => {
   const show = await startShow();
   const sample = await show.openProject(await show.createSample());
-  expect(sample.source.generatorType).toBe('noiseFire');
+  expect(sample.sources[0].generatorType).toBe('noiseFire');
   expect(patchOf(sample, 'player').fixtures.filter(({ withheld, overlaps }) => !withheld && !overlaps)).toHaveLength(
     12,
   );
@@ -82,7 +82,7 @@ it('never brings back an open project that was deleted with a save pending', asy
 
 it.each([
   ['damaged', '{"project": {"name": "Night"}, "fixt', 'Night', 'damaged'],
-  ['newer', '{"formatVersion": 2}', 'bad.dapple', 'A newer Dapple'],
+  ['newer', '{"formatVersion": 3}', 'bad.dapple', 'A newer Dapple'],
 ])('refuses a %s project, leaves it untouched and lists the others', async (_, text, name, cause) => {
   const show = await startShow();
   const file = putFile(join(show.home, 'projects/bad.dapple'), text);
@@ -114,7 +114,7 @@ it.each([
   [{ fixtures: [{ id: 'half', dimmer: 1 }] }, 'is missing'],
   [{ order: ['lamp', 'lamp'] }, 'one id'],
   [{ profiles: [] }, 'no profile'],
-  [{ source: { generatorType: 'solid', params: { speed: 1 } } }, 'speed is unknown'],
+  [{ sources: [{ generatorType: 'solid', params: { speed: 1 } }] }, 'speed is unknown'],
 ])('refuses the edit %j, which would not open again, and resets the screens', async (change, cause) => {
   const show = await startShow();
   const project = await show.openWritten('a', oneLamp());

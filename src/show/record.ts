@@ -26,7 +26,7 @@ export function storedRecord<T extends object>(storage: Storage, name: string, s
       const text = await storage.read(path);
       if (text === null) return { path, value: null, damage };
       try {
-        return { path, value: readFields(schema, readVersioned(text)), damage: null };
+        return { path, value: readFields(schema, readVersioned(text).fields), damage: null };
       } catch (error) {
         damage = `Dapple can’t read its ${path} and has left it as it is. ${messageOf(error)}`;
       }

@@ -41,7 +41,7 @@ export function sampleShow(videoUri: string | undefined): Project {
   return readProject(
     writeVersioned({
       project: { name: SAMPLE_NAME },
-      source: videoUri ? { videoUri } : { generatorType: 'noiseFire' },
+      sources: [videoUri ? { videoUri } : { generatorType: 'noiseFire' }],
       fixtures: [...tubes, panel, ...tungsten],
     }),
   );

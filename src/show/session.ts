@@ -18,8 +18,8 @@ interface Open {
   clips: Set<string>;
 }
 
-function noteClips({ project: { source }, clips }: Open): void {
-  for (const uri of [source?.videoUri, source?.optimizedUri]) if (uri) clips.add(uri);
+function noteClips({ project: { sources }, clips }: Open): void {
+  for (const uri of sources.flatMap((source) => [source.videoUri, source.optimizedUri])) if (uri) clips.add(uri);
 }
 
 /** The stored project that is open. Each edit goes to the player and is saved. */

@@ -8,11 +8,11 @@ import { startShow } from '../../test/support/show';
 it('frees only copies that no project uses, be it stored, damaged or one Undo away', async () => {
   const show = await startShow();
   const copy = (name) => putFile(join(show.home, 'optimized', name), '0123456789');
-  const using = (name) => ({ source: { videoUri: join(show.home, 'gone.mov'), optimizedUri: copy(name) } });
+  const using = (name) => ({ sources: [{ videoUri: join(show.home, 'gone.mov'), optimizedUri: copy(name) }] });
   putFile(join(show.home, 'projects/stored.dapple'), using('stored é.mov'));
   putFile(join(show.home, 'projects/damaged.dapple'), JSON.stringify(using('damaged.mov')).slice(0, -2));
   await show.openWritten('open', using('undone.mov'));
-  show.change({ source: null });
+  show.change({ sources: [] });
   await show.flush();
   show.change(using('unsaved.mov'));
   copy('writing.mov.partial');

@@ -11,10 +11,10 @@ import { toast } from './toast';
 const UNDO_DEPTH = 200;
 
 /** Undo covers what the Stage shows. It never changes the network settings out of the user's sight. */
-const stageOf = ({ fixtures, profiles, source, project }: Project) => ({
+const stageOf = ({ fixtures, profiles, sources, project }: Project) => ({
   fixtures,
   profiles,
-  source,
+  sources,
   grade: project.grade,
 });
 type Stage = ReturnType<typeof stageOf>;

@@ -49,7 +49,7 @@ function scriptFor(protocol: 'sacn' | 'artnet') {
     [{ type: 'blackout', on: true }, 2, { type: 'blackout', on: false }, { type: 'testRelease' }, 5],
     [change({ fixtures: [{ id: 'f1', startUniverse: 5, rotation: 12 }] }), 3],
     ...Object.keys(GENERATORS).map((generatorType) => [
-      change({ source: makeProject({ source: { generatorType } }).source }),
+      change({ sources: makeProject({ source: { generatorType } }).sources }),
       5,
     ]),
     [100, { type: 'takeControl' }, 3],

@@ -85,7 +85,7 @@ describe('dapple play', () => {
     ['gone.mov is missing', 'pro', { source: { videoUri: 'gone.mov' } }],
     ['only files on this computer', 'pro', { source: { videoUri: 'http://127.0.0.1:1/clip.mov' } }],
     ['Fixture 1 ("Key"): startUniverse', 'pro', { fixtures: [lampOn(0, 'Key')] }],
-    ['A newer Dapple', 'pro', { formatVersion: 2 }],
+    ['A newer Dapple', 'pro', { formatVersion: 3 }],
     ['output.protocol is "off"', 'pro', { output: { protocol: 'off' } }],
     ['no-such-adapter', 'pro', { output: { ifaceName: 'no-such-adapter' } }],
     ['Nothing to send', 'pro', { fixtures: [] }],
@@ -157,7 +157,10 @@ it('dapple demo plays its clip to this computer alone, from a data folder of its
     const demo = await startHost({ home }, 'demo');
     const link = await connect(demo.address);
     const { project } = await link.requests.attach();
-    expect(project).toMatchObject({ source: { kind: 'video' }, output: { protocol: 'sacn', targets: ['127.0.0.1'] } });
+    expect(project).toMatchObject({
+      sources: [{ kind: 'video' }],
+      output: { protocol: 'sacn', targets: ['127.0.0.1'] },
+    });
     await edit?.(link, project);
     await demo.stop();
   };

@@ -1,4 +1,4 @@
-// The files in test/samples are what released versions saved. They are never edited: a new field gets a new sample.
+// The files in test/samples are what each format holds. Once a format is released, its samples are never edited.
 import { cpSync, readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, it } from 'vitest';
@@ -6,6 +6,7 @@ import * as z from 'zod';
 
 import { projectSchema } from '../../src/model/schema/project';
 import { settingsSchema } from '../../src/model/schema/settings';
+import { readProject } from '../../src/show/projectText';
 import { tempFolder } from '../support/cli';
 import { startShow } from '../support/show';
 
@@ -18,13 +19,19 @@ it('opens everything in a data folder of format 1, whole', async () => {
   const versioned = (fields) => ({ formatVersion: 1, ...fields });
 
   const show = await startShow(home);
-  expect(await show.openProject('everyfield')).toMatchObject(stored('projects/everyfield.dapple'));
+  const { source, ...fields } = stored('projects/everyfield.dapple');
+  expect(await show.openProject('everyfield')).toMatchObject({ ...fields, formatVersion: 2, sources: [source] });
   expect(show.state.savedTo).toEqual(stored('links/everyfield.json').file);
   expect(versioned({ profiles: show.state.customProfiles })).toMatchObject(stored('profiles.json'));
   expect(versioned(show.state.settings)).toMatchObject(stored('settings.json'));
   expect(versioned(show.state.licence)).toMatchObject(stored('licence.json'));
   expect(show.engines[0].cid).toBe(stored('installation.json').cid);
   expect(show.notices()).toEqual([]);
+});
+
+it('opens a project of format 2, whole', () => {
+  const text = readFileSync(join(SAMPLES, 'format-2/projects/newfields.dapple'), 'utf8');
+  expect(readProject(text)).toMatchObject(JSON.parse(text));
 });
 
 it('has a sample of every field of a project and of the settings', () => {

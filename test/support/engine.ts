@@ -12,12 +12,15 @@ import { CHANNEL_ROLES, type ChannelRole, type ChannelType } from '../../src/mod
 import type { Tier } from '../../src/model/licence';
 import type { writtenFixtureSchema } from '../../src/model/schema/fixture';
 import { profileSchema, type channelSchema, type modeSchema } from '../../src/model/schema/profile';
-import { projectSchema } from '../../src/model/schema/project';
+import { projectSchema, type sourceSchema } from '../../src/model/schema/project';
 import type { Project } from '../../src/model/types';
 import { createRecordingTransport } from '../recordingTransport';
 
 export type FixtureDraft = Partial<z.input<typeof writtenFixtureSchema>>;
-export type Draft = Omit<z.input<typeof projectSchema>, 'fixtures'> & { fixtures?: FixtureDraft[] };
+export type Draft = Omit<z.input<typeof projectSchema>, 'fixtures'> & {
+  fixtures?: FixtureDraft[];
+  source?: z.input<typeof sourceSchema> | null;
+};
 
 /** A whole picture, or one colour (0–255) that fills it. */
 type Picture = Frame | Triple;
@@ -26,7 +29,7 @@ type Picture = Frame | Triple;
  * A project from as little as a person would write. Its source is a clip, its fixtures' ids are `f0`, `f1` and so on, and
  * they use its first profile, or else generic RGB.
  */
-export function makeProject(draft: Draft): Project {
+export function makeProject({ source = { videoUri: 'clip.mov' }, ...draft }: Draft): Project {
   const profiles = (draft.profiles ?? []).map((profile) => profileSchema.parse(profile));
   const usualId = profiles[0]?.id ?? 'bundled:generic/rgb';
   const fixtures = (draft.fixtures ?? [{}]).map(({ profileId = usualId, ...fixture }, at) => {
@@ -36,7 +39,7 @@ export function makeProject(draft: Draft): Project {
     const mode = profile.modes.find(({ name }) => name === fixture.modeName) ?? profile.modes[0];
     return { id: `f${at}`, name: profile.name, profileId, modeName: mode.name, ...defaultGrid(mode), ...fixture };
   });
-  return projectSchema.parse({ source: { videoUri: 'clip.mov' }, ...draft, profiles, fixtures });
+  return projectSchema.parse({ sources: source ? [source] : [], ...draft, profiles, fixtures });
 }
 
 const isRole = (word: string): word is ChannelRole => CHANNEL_ROLES.some((role) => role === word);

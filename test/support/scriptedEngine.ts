@@ -53,7 +53,7 @@ export function startScriptedEngine(project: Project, { onSend, emit }: Observer
   const engine = createEngine({ transport: createDmxTransport(sockets, CID), openFrames: movingPicture, emit });
   engine.command({ type: 'tier', tier: 'pro' });
   engine.command({ type: 'load', project });
-  if (project.source?.kind === 'video') engine.command({ type: 'media', media: null, aspect: WIDTH / HEIGHT });
+  if (project.sources[0]?.kind === 'video') engine.command({ type: 'media', media: null, aspect: WIDTH / HEIGHT });
   engine.command({ type: 'output', on: true });
   return {
     engine,

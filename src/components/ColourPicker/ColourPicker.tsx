@@ -62,7 +62,7 @@ function offerToKeep(keep: () => void): void {
 export function ColourPicker({ title, pick, reach, ofPicture, strip, channels, notes, tools, onClose }: Props) {
   const [over, setOver] = useState<'menu' | 'type' | 'eyedropper'>();
   const closeOver = () => setOver(undefined);
-  const hasSource = useProject(({ source }) => !!source);
+  const hasSource = useProject(({ sources }) => sources.length > 0);
   const isShort = useIsShort();
   useClipboardKeys(pick);
 

@@ -42,7 +42,7 @@ interface Props {
 export function FixturePicker({ fixture, patched: { mode, withheld, overlaps }, onClose }: Props) {
   const { id, name, primaries, dimmer, colour: picked } = fixture;
   const [before] = useState(() => new Map(currentProject().fixtures.map((each) => [each.id, each.colour])));
-  const firstUse = currentProject().source ? 'filter' : 'fixed';
+  const firstUse = currentProject().sources.length > 0 ? 'filter' : 'fixed';
   const pick = useNewPick(
     { colour: picked?.value ?? DAYLIGHT, isSet: !!picked, use: picked?.use ?? firstUse },
     ({ colour: value, isSet, use, others }, step) => {

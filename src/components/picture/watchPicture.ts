@@ -1,4 +1,5 @@
 import type { Frame } from '../../engine/frameSource';
+import { liveSource } from '../../model/sources';
 import { platform } from '../../services/platform';
 import { pictureOrigin } from '../../show/media/displayFeed';
 import { watchGeneratorPicture } from '../../stores/live';
@@ -13,7 +14,7 @@ export function watchPicture(listener: (frame: Frame) => void): () => void {
   let stopFrames: (() => void) | undefined;
 
   function follow(): void {
-    const next = pictureOrigin(currentProject().source, !!useShow.getState().media?.size);
+    const next = pictureOrigin(liveSource(currentProject()), !!useShow.getState().media?.size);
     if (next === origin) return;
     origin = next;
     stopFrames?.();

@@ -3,7 +3,7 @@ import { command, useShow } from '../../stores/show';
 import { IconButton } from '../kit/Button';
 
 export function PlayButton() {
-  const hasSource = useProject(({ source }) => source !== null);
+  const hasSource = useProject(({ sources }) => sources.length > 0);
   const playing = useShow(({ status }) => status?.playing ?? false) && hasSource;
   return (
     <IconButton

@@ -123,10 +123,10 @@ test('only Reaction diffusion needs Pro', () => {
 });
 
 test.each([
-  ['solid', { color: rgb(1, 2, 3) }, 'source.params.color is unknown: Solid takes colour.'],
-  ['solid', { colour: 3200 }, 'source.params.colour must be a colour.'],
-  ['chase', { speed: 9 }, 'source.params.speed must be a number from 0 to 8.'],
-  ['chase', { palette: [] }, 'source.params.palette must be a list of 1 to 8 colours.'],
+  ['solid', { color: rgb(1, 2, 3) }, 'Source 1: params.color is unknown: Solid takes colour.'],
+  ['solid', { colour: 3200 }, 'Source 1: params.colour must be a colour.'],
+  ['chase', { speed: 9 }, 'Source 1: params.speed must be a number from 0 to 8.'],
+  ['chase', { palette: [] }, 'Source 1: params.palette must be a list of 1 to 8 colours.'],
 ])('%s refuses %j', (type, params, message) => {
-  expect(() => checkGeneratorParams(sourceOf(type, params))).toThrow(message);
+  expect(() => checkGeneratorParams(sourceOf(type, params), 0)).toThrow(message);
 });

@@ -45,15 +45,15 @@ function requirement(param: Param, value: Source['params'][string]): string | nu
 }
 
 /** Refuses parameters that the source's generator does not declare, or not with such a value. */
-export function checkGeneratorParams(source: Chosen | null): void {
+export function checkGeneratorParams(source: Chosen, index: number): void {
   const generator = generatorOf(source);
-  if (!source || !generator) return;
+  if (!generator) return;
   const names = Object.keys(generator.params);
   for (const [name, value] of Object.entries(source.params)) {
     if (!names.includes(name))
-      throw new Fault(`source.params.${name} is unknown: ${generator.name} takes ${names.join(', ')}.`);
+      throw new Fault(`Source ${index + 1}: params.${name} is unknown: ${generator.name} takes ${names.join(', ')}.`);
     const wanted = requirement(generator.params[name], value);
-    if (wanted) throw new Fault(`source.params.${name} must be ${wanted}.`);
+    if (wanted) throw new Fault(`Source ${index + 1}: params.${name} must be ${wanted}.`);
   }
 }
 

@@ -1,6 +1,7 @@
 import JSON5 from 'json5';
 
 import { Fault } from '../fault';
+import { looseName } from '../schema/fields';
 import { FORMAT_VERSION } from '../schema/project';
 
 export const isObject = (value: unknown): value is Record<string, unknown> =>
@@ -15,8 +16,12 @@ function parse(text: string): unknown {
   }
 }
 
-/** The fields of a file in Dapple's format, apart from its version. */
-export function readVersioned(text: string): Record<string, unknown> {
+/** A field's key as this object spells it, in whatever letter case. */
+export const keyFor = (object: object, name: string): string =>
+  Object.keys(object).find((key) => looseName(key) === looseName(name)) ?? name;
+
+/** Parts a file in Dapple's format into its version and its other fields. A file that names no version is of the first. */
+export function readVersioned(text: string): { version: number; fields: Record<string, unknown> } {
   if (!text.trim()) throw new Fault('The file is empty.');
   let value: unknown;
   try {
@@ -28,13 +33,13 @@ export function readVersioned(text: string): Record<string, unknown> {
   }
   if (!isObject(value)) throw new Fault('The file is not one of Dapple’s.');
 
-  const { formatVersion = FORMAT_VERSION, ...fields } = value;
+  const { [keyFor(value, 'formatVersion')]: formatVersion = 1, ...fields } = value;
   const version = typeof formatVersion === 'string' ? Number(formatVersion) : formatVersion;
   if (typeof version === 'number' && version > FORMAT_VERSION) {
     throw new Fault(`A newer Dapple saved this file (formatVersion ${version}). Update Dapple to open it.`);
   }
-  if (version !== FORMAT_VERSION) throw new Fault(`formatVersion must be ${FORMAT_VERSION}.`);
-  return fields;
+  if (version !== 1 && version !== FORMAT_VERSION) throw new Fault(`formatVersion must be 1 or ${FORMAT_VERSION}.`);
+  return { version, fields };
 }
 
 export const writeVersioned = (fields: object): string =>

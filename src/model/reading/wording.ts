@@ -6,6 +6,7 @@ import { isObject } from './json';
 import type { Path } from './keys';
 
 const LISTS: Partial<Record<PropertyKey, string>> = {
+  sources: 'Source',
   fixtures: 'Fixture',
   profiles: 'Profile',
   mergeRules: 'Merge rule',

@@ -1,13 +1,13 @@
 import * as z from 'zod';
 
-import { MAX_CELLS, MAX_TARGETS, MAX_UNIVERSES, RANGES } from '../limits';
+import { MAX_CELLS, MAX_SOURCES, MAX_TARGETS, MAX_UNIVERSES, RANGES } from '../limits';
 import { parseTarget, TARGET_HINT } from '../target';
 import { colourSchema, gradeSchema, swatchSchema } from './colour';
 import { date, id, oneOf, wholeWithin } from './fields';
 import { fixtureSchema } from './fixture';
 import { profileSchema } from './profile';
 
-export const FORMAT_VERSION = 1;
+export const FORMAT_VERSION = 2;
 
 const optionalText = z.string().min(1).nullable().default(null);
 
@@ -74,11 +74,13 @@ export const projectSchema = z.object({
       createdAt: date,
       updatedAt: date,
       fileUri: optionalText,
+      /** The live source. Null takes the first. */
+      sourceId: optionalText,
       grade: gradeSchema.prefault({}),
       swatches: z.array(swatchSchema).default([]),
     })
     .prefault({}),
-  source: sourceSchema.nullable().default(null),
+  sources: z.array(sourceSchema).max(MAX_SOURCES, `can list at most ${MAX_SOURCES} sources`).default([]),
   fixtures: z.array(fixtureSchema).max(MAX_CELLS).default([]),
   profiles: z.array(profileSchema).default([]),
   output: outputSchema.prefault({}),

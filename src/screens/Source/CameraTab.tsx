@@ -7,6 +7,7 @@ import { Notice } from '../../components/kit/Notice';
 import { Busy, Empty } from '../../components/kit/Placeholder';
 import { Row } from '../../components/kit/Row';
 import { messageOf } from '../../model/fault';
+import { liveSource } from '../../model/sources';
 import { platform } from '../../services/platform';
 import type { CaptureDevice } from '../../show/api';
 import { CAMERA_DENIED } from '../../show/media/service';
@@ -30,7 +31,7 @@ function Refusal({ message }: { message: string }) {
 
 export function CameraTab() {
   const found = useCaptureDevices();
-  const source = useProject((project) => project.source);
+  const source = useProject(liveSource);
   const [opening, setOpening] = useState<string | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
 

@@ -9,6 +9,7 @@ import { Section } from '../../components/kit/Section';
 import { Slider } from '../../components/kit/Slider';
 import { generatorOf, isLocked } from '../../engine/generators';
 import { PALETTE_SIZE, type NumberParam, type PaletteParam, type Param } from '../../engine/generators/generator';
+import { liveSource, updateLiveSource } from '../../model/sources';
 import { edit, useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
 
@@ -70,12 +71,9 @@ function PaletteControl({ param, value: colours, onChange }: ControlProps<Palett
 }
 
 function Control({ name, param }: { name: string; param: Param }) {
-  const value = useProject(({ source }) => source?.params[name] ?? param.initial);
+  const value = useProject((project) => liveSource(project)?.params[name] ?? param.initial);
   const onChange = (next: Param['initial'], step?: object) =>
-    edit(
-      (old) => ({ ...old, source: old.source && { ...old.source, params: { ...old.source.params, [name]: next } } }),
-      step,
-    );
+    edit((old) => updateLiveSource(old, ({ params }) => ({ params: { ...params, [name]: next } })), step);
 
   if (typeof value === 'number') return param.kind === 'number' && <NumberControl {...{ param, value, onChange }} />;
   if (Array.isArray(value)) return param.kind === 'palette' && <PaletteControl {...{ param, value, onChange }} />;
@@ -86,8 +84,8 @@ function Control({ name, param }: { name: string; param: Param }) {
 export function GeneratorParams() {
   const navigation = useNavigation();
   const tier = useShow((store) => store.tier);
-  const generator = useProject(({ source }) => generatorOf(source));
-  const locked = useProject(({ source }) => isLocked(source, tier));
+  const generator = useProject((project) => generatorOf(liveSource(project)));
+  const locked = useProject((project) => isLocked(liveSource(project), tier));
   if (!generator) return null;
   return (
     <Section key={generator.name} title={`${generator.name} settings`} icon="options-outline">

@@ -10,6 +10,7 @@ import { PixelImage } from '../../components/picture/PixelImage';
 import type { PixelImageHandle } from '../../components/picture/pixelImageProps';
 import { createGeneratorSource, generatorOf, GENERATORS, isLocked } from '../../engine/generators';
 import { sourceSchema } from '../../model/schema/project';
+import { liveSource, putSource } from '../../model/sources';
 import type { Source } from '../../model/types';
 import { edit, useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
@@ -23,7 +24,7 @@ const STILL_AT_MS = 1000;
 function GeneratorTile({ name, source }: { name: string; source: Source }) {
   const navigation = useNavigation();
   const locked = useShow(({ tier }) => isLocked(source, tier));
-  const chosen = useProject((project) => generatorOf(project.source) === generatorOf(source));
+  const chosen = useProject((project) => generatorOf(liveSource(project)) === generatorOf(source));
   const image = useRef<PixelImageHandle>(null);
 
   useEffect(() => {
@@ -35,7 +36,7 @@ function GeneratorTile({ name, source }: { name: string; source: Source }) {
 
   function choose() {
     if (locked) navigation.navigate('Licence');
-    else if (!chosen) edit((project) => ({ ...project, source }));
+    else if (!chosen) edit((project) => putSource(project, { ...source, id: liveSource(project)?.id ?? source.id }));
   }
 
   return (

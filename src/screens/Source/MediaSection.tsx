@@ -4,6 +4,7 @@ import { Button } from '../../components/kit/Button';
 import { SwitchRow } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
+import { putSource } from '../../model/sources';
 import type { Source } from '../../model/types';
 import type { MediaState } from '../../show/api';
 import { edit } from '../../stores/project';
@@ -26,7 +27,7 @@ function factsOf({ phase, size, seconds }: MediaState): string {
 function ClipControls({ source, videoUri }: { source: Source; videoUri: string }) {
   const isOptimizing = useIsOptimizing();
   const canOptimize = useShow(({ media }) => media?.phase !== 'missing') && !isOptimizing;
-  const setLoop = (loop: boolean) => edit((project) => ({ ...project, source: { ...source, loop } }));
+  const setLoop = (loop: boolean) => edit((project) => putSource(project, { ...source, loop }));
   const playOriginal = () => chooseMedia({ kind: 'video', videoUri }).catch(toastFailure);
   return (
     <>

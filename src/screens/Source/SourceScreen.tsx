@@ -7,6 +7,7 @@ import { Empty } from '../../components/kit/Placeholder';
 import { LiveCard } from '../../components/picture/LiveCard';
 import { Panes } from '../../components/shell/Panes';
 import { Screen } from '../../components/shell/Screen';
+import { liveSource } from '../../model/sources';
 import type { Source } from '../../model/types';
 import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
@@ -38,7 +39,7 @@ function SourceTrouble() {
 }
 
 function SourceControls() {
-  const source = useProject((project) => project.source);
+  const source = useProject(liveSource);
   if (!source) {
     return (
       <Empty
@@ -52,7 +53,7 @@ function SourceControls() {
 }
 
 export function SourceScreen() {
-  const playingTab = useProject(({ source }) => tabOf(source?.kind));
+  const playingTab = useProject((project) => tabOf(liveSource(project)?.kind));
   const [tab, setTab] = useState(playingTab);
   const isTablet = useIsTablet();
   return (

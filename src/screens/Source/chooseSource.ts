@@ -2,7 +2,9 @@ import { create } from 'zustand';
 
 import { messageOf } from '../../model/fault';
 import { sourceSchema } from '../../model/schema/project';
+import { liveSource, putSource } from '../../model/sources';
 import type { Source } from '../../model/types';
+import { mediaKey } from '../../show/media/openSource';
 import { currentProject, edit } from '../../stores/project';
 import { show, useShow } from '../../stores/show';
 import { toast } from '../../stores/toast';
@@ -11,17 +13,19 @@ type MediaChoice = Pick<Source, 'kind'> & Partial<Pick<Source, 'videoUri' | 'opt
 
 /** Returns a check that the user has not since moved to another source or project. */
 function markChoice(): () => boolean {
-  const { project, source } = currentProject();
-  return () => currentProject().project.id === project.id && currentProject().source?.id === source?.id;
+  const playing = () => `${currentProject().project.id} ${mediaKey(liveSource(currentProject()))}`;
+  const before = playing();
+  return () => playing() === before;
 }
 
 /** Switches to a clip or camera once its first frame is ready. If it rejects or gives false, it has changed nothing. */
 export async function chooseMedia(choice: MediaChoice): Promise<boolean> {
   const isStillWanted = markChoice();
-  const source = sourceSchema.parse({ loop: currentProject().source?.loop, ...choice });
+  const { id, loop } = liveSource(currentProject()) ?? {};
+  const source = sourceSchema.parse({ id, loop, ...choice });
   await show().prepareSource(source);
   dismissOptimizeFailure();
-  return isStillWanted() && edit((project) => ({ ...project, source }));
+  return isStillWanted() && edit((project) => putSource(project, source));
 }
 
 /** What follows the transcode. A failure is kept, since nobody watches a long one to its end. */

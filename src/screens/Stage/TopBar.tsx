@@ -10,13 +10,14 @@ import { OutputSwitch } from '../../components/shell/OutputSwitch';
 import { PlayButton } from '../../components/shell/PlayButton';
 import { UniverseHealthList } from '../../components/UniverseHealthList';
 import { isSending } from '../../engine/status';
+import { liveSource, updateLiveSource } from '../../model/sources';
 import { edit, useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
 
 /** Only a clip has an end to loop from. */
 function LoopSwitch() {
-  const isClip = useProject(({ source }) => source?.kind === 'video');
-  const loop = useProject(({ source }) => source?.loop ?? true);
+  const isClip = useProject((project) => liveSource(project)?.kind === 'video');
+  const loop = useProject((project) => liveSource(project)?.loop ?? true);
   return (
     <IconButton
       role="switch"
@@ -25,7 +26,7 @@ function LoopSwitch() {
       icon="repeat"
       kind={isClip && loop ? 'primary' : 'quiet'}
       disabled={!isClip}
-      onPress={() => edit((project) => ({ ...project, source: project.source && { ...project.source, loop: !loop } }))}
+      onPress={() => edit((project) => updateLiveSource(project, () => ({ loop: !loop })))}
     />
   );
 }

@@ -1,7 +1,8 @@
 import type { Grade } from '../../colour/colour';
 import { UNWATCHED, type EngineEvent, type Watch } from '../../engine/messages';
 import type { Tier } from '../../model/licence';
-import type { Project } from '../../model/types';
+import { liveSource } from '../../model/sources';
+import type { Project, Source } from '../../model/types';
 import type { DisplaySetup, ExternalDisplay } from './service';
 
 interface Scene {
@@ -14,7 +15,7 @@ interface Scene {
 }
 
 /** A generator stays up until the clip or camera that replaces it has a frame. */
-export function pictureOrigin(source: Project['source'], hasDecoder: boolean): DisplaySetup['picture'] {
+export function pictureOrigin(source: Source | null, hasDecoder: boolean): DisplaySetup['picture'] {
   if (!source) return 'none';
   return source.kind !== 'generator' && hasDecoder ? 'decoder' : 'generator';
 }
@@ -22,7 +23,7 @@ export function pictureOrigin(source: Project['source'], hasDecoder: boolean): D
 function setupOf({ project, tier, hasDecoder }: Scene): DisplaySetup {
   const watermark = tier === 'none';
   const mode = watermark ? 'clean' : (project?.output.hdmiMode ?? 'off');
-  return { mode, watermark, picture: pictureOrigin(project?.source ?? null, hasDecoder) };
+  return { mode, watermark, picture: pictureOrigin(project && liveSource(project), hasDecoder) };
 }
 
 /** Keeps an external display in step with the show, and asks the engine for what it needs beside the screens' watch. */

@@ -13,8 +13,8 @@ const OPEN_MS = 100;
 const SETTLE_MS = 10;
 const UNWATCHED = { cells: false, picture: false, control: false, universes: [] };
 const wait = (milliseconds = OPEN_MS + SETTLE_MS) => vi.advanceTimersByTimeAsync(milliseconds);
-const withClip = (videoUri, more = {}) => projectSchema.parse({ source: { videoUri, ...more } });
-const withGenerator = (more = {}) => projectSchema.parse({ source: { generatorType: 'solid' }, ...more });
+const withClip = (videoUri, more = {}) => projectSchema.parse({ sources: [{ videoUri, ...more }] });
+const withGenerator = (more = {}) => projectSchema.parse({ sources: [{ generatorType: 'solid' }], ...more });
 
 function start() {
   const seen = { log: [], state: {}, open: new Set(), absent: new Set(), notice: vi.fn(), optimize: vi.fn() };
@@ -54,7 +54,7 @@ async function playing(project) {
 
 test('a prepared clip takes over at once, and the old one closes only after the engine has let go', async () => {
   const { runner, seen } = await playing(withClip('a'));
-  await Promise.all([runner.requests.prepareSource(withClip('/clips/b').source), wait()]);
+  await Promise.all([runner.requests.prepareSource(withClip('/clips/b').sources[0]), wait()]);
   runner.follow(withClip('/clips/b'));
   await wait(0);
   expect(seen.log).toEqual(['open /clips/b', 'play /clips/b']);
@@ -66,10 +66,10 @@ test('a prepared clip takes over at once, and the old one closes only after the 
 test('an unplayable clip, an unused preparation and a change of Loop leave the source playing', async () => {
   const { runner, seen } = await playing(withClip('a'));
   await Promise.all([
-    expect(runner.requests.prepareSource(withClip('bad').source)).rejects.toThrow(UNPLAYABLE),
+    expect(runner.requests.prepareSource(withClip('bad').sources[0])).rejects.toThrow(UNPLAYABLE),
     wait(),
   ]);
-  void runner.requests.prepareSource(withClip('b').source);
+  void runner.requests.prepareSource(withClip('b').sources[0]);
   runner.follow(withClip('a', { loop: false }));
   await wait(60_000);
   expect(seen.log).toEqual(['open b', 'close b']);
@@ -78,7 +78,7 @@ test('an unplayable clip, an unused preparation and a change of Loop leave the s
 
 test('choosing the playing clip again reads its file afresh', async () => {
   const { runner, seen } = await playing(withClip('a'));
-  await Promise.all([runner.requests.prepareSource(withClip('a').source), wait()]);
+  await Promise.all([runner.requests.prepareSource(withClip('a').sources[0]), wait()]);
   expect(seen.log).toEqual(['open a', 'play a', 'close a']);
 });
 
@@ -135,7 +135,7 @@ test('after any rush of changes, the last source plays and no other decoder is l
       let last = null;
       for (const [verb, uri, pause] of actions) {
         const project = uri ? withClip(uri) : withGenerator();
-        if (verb === 'prepare') void runner.requests.prepareSource(project.source);
+        if (verb === 'prepare') void runner.requests.prepareSource(project.sources[0]);
         else void runner[verb](project);
         if (verb !== 'prepare') last = uri;
         await wait(pause);

@@ -1,5 +1,6 @@
 import type { Watch } from '../../engine/messages';
 import type { Tier } from '../../model/licence';
+import { liveSource } from '../../model/sources';
 import type { Project } from '../../model/types';
 import type { ShowRequests, ShowState } from '../api';
 import { createDisplayFeed } from './displayFeed';
@@ -34,12 +35,12 @@ export function createMediaRunner<Media>(ports: MediaPorts<Media>) {
     /** Follows the engine's `load`. Resolves at the first frame, or rejects with what the state then says. */
     load(project: Project | null): Promise<void> {
       feed.update({ project, hasDecoder: false });
-      return sources.load(project?.source ?? null);
+      return sources.load(project && liveSource(project));
     },
     /** Follows the engine's `change`. */
     follow(project: Project): void {
       feed.update({ project });
-      sources.follow(project.source);
+      sources.follow(liveSource(project));
     },
     setTier: (tier: Tier) => feed.update({ tier }),
     /** Passes the screens' watch to the engine, with what the external display needs. */

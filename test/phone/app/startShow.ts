@@ -46,7 +46,7 @@ export async function startShow({ licensed = true } = {}) {
   async function setSource(draft) {
     const source = sourceSchema.parse(draft);
     await answer(requests.prepareSource(source));
-    await edit(() => ({ source }));
+    await edit(() => ({ sources: source ? [source] : [] }));
   }
 
   const importClip = (facts = {}, name = 'Drive.mov') =>

@@ -21,7 +21,9 @@ it('keeps projects, clips, the licence and the CID over a restart', async () => 
   device.frames = [];
 
   const { requests, link } = await startShow({ licensed: false });
-  const { source } = await answer(requests.openProject(id));
+  const {
+    sources: [source],
+  } = await answer(requests.openProject(id));
   link.command({ type: 'output', on: true });
   await pass(500);
   expect(source.videoUri).toBe('clips/Drive.mov');

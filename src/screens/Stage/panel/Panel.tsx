@@ -21,7 +21,7 @@ const TABS = [
 
 function SourcePrompt() {
   const navigation = useNavigation();
-  const hasSource = useProject(({ source }) => source !== null);
+  const hasSource = useProject(({ sources }) => sources.length > 0);
   if (hasSource) return null;
   return (
     <Notice
