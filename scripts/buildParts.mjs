@@ -1,29 +1,43 @@
 import { createHash } from 'node:crypto';
-import {
-  existsSync,
-  mkdirSync,
-  readdirSync,
-  readFileSync,
-  rmSync,
-  statSync,
-  symlinkSync,
-  writeFileSync,
-} from 'node:fs';
+import { existsSync, mkdirSync, readFileSync, rmSync, symlinkSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import settings from './buildSettings.cjs';
 import { EXPO, root, step } from './runProgram.mjs';
 
-const SHARED_INPUTS = ['package.json', 'package-lock.json', 'tsconfig.json', 'scripts', 'src'];
-const NEVER_BUILT = /^(phone|ios|android)$|\.(test|native)\.tsx?$/;
-const APP_SETTINGS = ['app.json', 'app.config.ts', 'babel.config.js', 'metro.config.js', 'tailwind.config.ts'];
+const BUILD_SETTINGS = ['package-lock.json', 'tsconfig.json', 'scripts/buildParts.mjs'];
+const APP_SETTINGS = ['app.json', 'assets/favicon.png', 'babel.config.js', 'metro.config.js'];
+const HOST_ENTRIES = { cli: settings.commandModule, worker: 'host/engine/worker.ts' };
+
+/**
+ * The entries, and every file of the project that they import.
+ * @param {string[]} entryPoints @param {string} licence @param {string[]} [resolveExtensions]
+ */
+async function importedBy(entryPoints, licence, resolveExtensions) {
+  const { build } = await import('esbuild');
+  const { metafile } = await build({
+    absWorkingDir: root,
+    entryPoints,
+    resolveExtensions,
+    alias: { '@dapple/licence': licence },
+    loader: { '.css': 'empty', '.png': 'empty', '.ttf': 'empty' },
+    packages: 'external',
+    platform: 'node',
+    bundle: true,
+    metafile: true,
+    outdir: 'build',
+    write: false,
+    logLevel: 'error',
+  }).catch(() => process.exit(1));
+  return Object.keys(metafile.inputs);
+}
 
 /** @param {string} folder @param {string} licence */
 async function bundleHost(folder, licence) {
   const { build } = await import('esbuild');
   await build({
     absWorkingDir: root,
-    entryPoints: { cli: settings.commandModule, worker: 'host/engine/worker.ts' },
+    entryPoints: HOST_ENTRIES,
     outdir: folder,
     outExtension: { '.js': '.cjs' },
     alias: { '@dapple/licence': licence },
@@ -37,10 +51,14 @@ async function bundleHost(folder, licence) {
   }).catch(() => process.exit(1));
 }
 
-/** @type {Record<string, { inputs: string[], output: string, make(): void | Promise<void> }>} */
+/** @type {Record<string, { inputs(): Promise<string[]>, output: string, make(): void | Promise<void> }>} */
 const PARTS = {
   web: {
-    inputs: ['App.tsx', 'index.ts', 'global.css', 'assets', 'entry', ...APP_SETTINGS],
+    async inputs() {
+      const extensions = ['.web.ts', '.ts', '.web.tsx', '.tsx', '.js', '.json'];
+      const code = await importedBy(['index.ts', 'tailwind.config.ts'], settings.licenceModule(), extensions);
+      return [...APP_SETTINGS, ...code];
+    },
     output: 'dist/web/index.html',
     make() {
       const env = { ...process.env, CI: '1', EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
@@ -51,13 +69,13 @@ const PARTS = {
     },
   },
   host: {
-    inputs: ['host', 'modules', 'dev', 'entry', settings.licenceModule()],
+    inputs: () => importedBy(Object.values(HOST_ENTRIES), settings.licenceModule()),
     output: 'dist/cli.cjs',
     make: () => bundleHost('dist', settings.licenceModule()),
   },
   /** The host with the scripted LicenceService. It stays out of dist/, and so out of the package. */
   'test-host': {
-    inputs: ['host', 'modules', 'dev', settings.licenceModule('test')],
+    inputs: () => importedBy(Object.values(HOST_ENTRIES), settings.licenceModule('test')),
     output: 'build/test-host/cli.cjs',
     async make() {
       const folder = path.join(root, 'build/test-host');
@@ -68,23 +86,10 @@ const PARTS = {
   },
 };
 
-/** @param {string} input @returns {string[]} */
-function filesOf(input) {
-  if (NEVER_BUILT.test(path.basename(input))) return [];
-  const stats = statSync(input, { throwIfNoEntry: false });
-  if (stats?.isDirectory())
-    return readdirSync(input)
-      .sort()
-      .flatMap((name) => filesOf(path.join(input, name)));
-  return stats ? [input] : [];
-}
-
-/** @param {string[]} inputs */
-function fingerprintOf(inputs) {
+/** @param {string[]} files */
+function fingerprintOf(files) {
   const hash = createHash('sha256');
-  for (const file of inputs.flatMap((input) => filesOf(path.resolve(root, input)))) {
-    hash.update(path.relative(root, file)).update(readFileSync(file));
-  }
+  for (const file of files.sort()) hash.update(file).update(readFileSync(path.resolve(root, file)));
   return hash.digest('hex');
 }
 
@@ -97,7 +102,7 @@ export async function build(names = ['web', 'host']) {
     }
     const { inputs, output, make } = PARTS[name];
     const stamp = path.join(root, 'build/stamps', name);
-    const fingerprint = fingerprintOf([...SHARED_INPUTS, ...inputs]);
+    const fingerprint = fingerprintOf([...BUILD_SETTINGS, ...(await inputs())]);
     if (existsSync(path.join(root, output)) && existsSync(stamp) && readFileSync(stamp, 'utf8') === fingerprint)
       continue;
     console.error(`Building ${name}…`);

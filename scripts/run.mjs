@@ -27,8 +27,6 @@ function closedNetwork() {
   return flags ? ['unshare', ...flags, ...inside] : [];
 }
 
-const packEngine = () => step(node, ['scripts/packEngine.mjs']);
-
 /** @param {string[]} args */
 async function dapple(...args) {
   installPrograms(['ffmpeg']);
@@ -39,7 +37,6 @@ async function dapple(...args) {
 /** @param {string[]} args */
 async function check(...args) {
   installPrograms(TEST_PROGRAMS);
-  packEngine();
   await build(['web', 'host', 'test-host']);
   handOver([...closedNetwork(), node, ...args]);
 }
@@ -47,7 +44,6 @@ async function check(...args) {
 /** @param {string} platform @param {string[]} args */
 function phone(platform, args) {
   process.env.EXPO_NO_TELEMETRY = '1';
-  packEngine();
   // Libraries are installed without their scripts, and Skia's puts its binaries where the native build looks.
   npm('exec', '--no', '--', 'install-skia');
   // Prebuild moves libraries into `dependencies`, which the installed command would then pull in.

@@ -3,12 +3,11 @@ import path from 'node:path';
 import { beforeAll, expect, it } from 'vitest';
 
 import { hasHermes } from '../support/hermes';
-import { packEngine, scratchFolder, tool } from './run';
+import { scratchFolder, tool } from './run';
 
 const scratch = scratchFolder();
 
 beforeAll(async () => {
-  await packEngine();
   const bytecode = hasHermes ? [] : ['--no-bytecode'];
   await tool('expo/bin/cli', [
     'export',

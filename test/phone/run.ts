@@ -24,5 +24,3 @@ export function scratchFolder() {
   afterAll(() => rmSync(folder, { recursive: true }));
   return folder;
 }
-
-export const packEngine = () => run(process.execPath, ['scripts/packEngine.mjs']);

@@ -15,6 +15,7 @@ module.exports = {
   testMatch: ['**/*.jest.{ts,tsx}'],
   testEnvironment: '<rootDir>/node_modules/@shopify/react-native-skia/jestEnv.js',
   testEnvironmentOptions: { customExportConditions: ['require', 'react-native'] },
+  globalSetup: '<rootDir>/test/phone/app/packEngine.mjs',
   setupFiles: [
     'react-native-gesture-handler/jestSetup',
     '<rootDir>/node_modules/@shopify/react-native-skia/jestSetup.js',

@@ -1,0 +1,1 @@
+export { packEngine as default } from '../../../scripts/packEngine.mjs';
