@@ -38,7 +38,7 @@ test('a failed purchase says why and keeps the tier, and a good one sends more u
   await expect.poll(() => wire.terminated.length).toBe(9);
 });
 
-test('a licence warns before it lapses, and ends its streams when it does', async () => {
+test('a licence warns before it lapses, and keeps sending until Output goes off', async () => {
   const { app, wire } = await openRig(LAMPS);
   const lapseIn = (ms) =>
     app.setLicence({ tier: 'pro', kind: 'quarter', expiresAt: new Date(Date.now() + ms).toISOString() });
@@ -48,7 +48,12 @@ test('a licence warns before it lapses, and ends its streams when it does', asyn
   await expect.poll(() => wire.levels(3, 1)).toEqual([255]);
 
   await lapseIn(3000);
+  await app.text('Licence has lapsed').waitFor();
+  expect(wire.terminated).toEqual([]);
+  await app.press('Output');
   await expect.poll(() => wire.terminated.length).toBe(9);
+  await app.text('Preview only').waitFor();
+  await app.press('Output');
   await app.text('No licence').waitFor();
   expect(app.saved().fixtures).toHaveLength(3);
 });

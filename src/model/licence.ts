@@ -29,6 +29,15 @@ export function tierAt(licence: Licence, now: number): Tier {
   return licence.expiresAt !== null && Date.parse(licence.expiresAt) <= now ? 'none' : licence.tier;
 }
 
+export const isBelow = (tier: Tier, other: Tier): boolean => TIERS[tier].universes < TIERS[other].universes;
+
+/** What a fall from one tier to a lower one means for the rig, as a sentence. */
+export function afterFall(from: Tier, to: Tier): string {
+  if (to === 'none') return 'Dapple previews but sends nothing.';
+  const { name, universes } = TIERS[to];
+  return `${name} sends ${universes} universes${from === 'pro' ? ', and Reaction diffusion stops' : ''}.`;
+}
+
 export function tierLimitMessage(tier: Tier): string {
   return `Tier allows ${TIERS[tier].universes} universes`;
 }

@@ -10,6 +10,13 @@ const LONGEST_QUOTE = 60;
 export const shorten = (text: string): string =>
   text.length > LONGEST_QUOTE ? `${text.slice(0, LONGEST_QUOTE)}…` : text;
 
+// Spelt out, because Hermes has no \p{…} classes.
+const DIRECTION_MARKS = /[\u061c\u200e\u200f\u202a-\u202e\u2066-\u2069]/g;
+const CONTROLS_AND_BREAKS = /[^ -~\u00a0-\u2027\u202a-\uffff]+/g;
+
+/** Users' text as one line that can only be read: no escape codes, and nothing that reorders what follows. */
+export const plainText = (text: string): string => text.replace(DIRECTION_MARKS, '').replace(CONTROLS_AND_BREAKS, ' ');
+
 /** The last part of a path from any system. */
 export const fileNameOf = (path: string): string => path.split(/[\\/]/).pop() ?? path;
 

@@ -50,8 +50,10 @@ interface StorageUse {
 
 export interface ShowState {
   licence: Licence;
-  /** The licence's tier, or `none` once it has lapsed. */
+  /** The tier in force. */
   tier: Tier;
+  /** Set while `tier` has lapsed but is kept for the take: the latest moment at which it ends. */
+  graceUntil: string | null;
   settings: Settings;
   customProfiles: Profile[];
   network: NetworkView;

@@ -32,7 +32,7 @@ export function createShow<Media>(ports: ShowPorts<Media>): Show {
   const reporter = createReporter();
   const preferences = createPreferences(ports, reporter);
   const player = createPlayer(ports, reporter);
-  const licensing = createLicensing(ports.licences, reporter, player.setTier);
+  const licensing = createLicensing(ports.licences, reporter, player);
   const shelf = createShelf(storage);
   const links = createLinks(ports);
   const session = createSession({ shelf, links, player, reporter });

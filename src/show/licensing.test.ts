@@ -16,7 +16,7 @@ async function sending(...options) {
   return show;
 }
 
-it('sends once a licence is bought, and stops when it lapses while running', async () => {
+it('sends once a licence is bought, and after a lapse until Output goes off', async () => {
   const show = await sending(homeWith('none'));
   await expect.poll(() => show.status()?.idle).toBe('noLicence');
   await show.purchase('player', 'quarter');
@@ -25,7 +25,13 @@ it('sends once a licence is bought, and stops when it lapses while running', asy
   const expiry = Date.parse(show.state.licence.expiresAt);
   expect((expiry - Date.now()) / 86_400_000).toBeCloseTo(91, -1);
   vi.setSystemTime(expiry);
-  await expect.poll(() => show.engines[0].transport.ended).toEqual([1]);
+  await expect.poll(() => show.state.graceUntil).not.toBeNull();
+  expect(show.engines[0].transport.ended).toEqual([]);
+  show.command({ type: 'output', on: false });
+  await expect.poll(() => show.state.tier).toBe('none');
+  show.command({ type: 'output', on: true });
+  await expect.poll(show.status).toMatchObject({ output: true, idle: 'noLicence' });
+  expect(show.engines[0].transport.ended).toEqual([1]);
   expect(show.notices()).toEqual(['The Player licence has lapsed. Dapple previews but sends nothing.']);
 });
 

@@ -13,6 +13,7 @@ export type Player = ReturnType<typeof createPlayer>;
 export function createPlayer<Media>(ports: ShowPorts<Media>, reporter: Reporter) {
   const { notice, setState } = reporter;
   let project: Project | null = null;
+  let isOutputOn = false;
 
   const engine = createEngineKeeper<Media>({
     notice,
@@ -44,6 +45,7 @@ export function createPlayer<Media>(ports: ShowPorts<Media>, reporter: Reporter)
     /** Output goes off. Resolves at the source's first frame, or rejects with why there is none. */
     load(next: Project | null): Promise<void> {
       project = next;
+      isOutputOn = false;
       engine.forgetLive();
       command({ type: 'load', project });
       return media.load(project);
@@ -54,9 +56,11 @@ export function createPlayer<Media>(ports: ShowPorts<Media>, reporter: Reporter)
       media.follow(changed);
     },
     command(live: LiveCommand): void {
+      if (live.type === 'output') isOutputOn = live.on;
       if (live.type === 'watch') media.watch(live.watch);
       else engine.commandLive(live);
     },
+    isOutputOn: () => isOutputOn,
     setTier(tier: Tier): void {
       command({ type: 'tier', tier });
       media.setTier(tier);

@@ -6,6 +6,7 @@ import { createListeners } from './listeners';
 export const INITIAL_STATE: ShowState = {
   licence: NO_LICENCE,
   tier: 'none',
+  graceUntil: null,
   settings: settingsSchema.parse({}),
   customProfiles: [],
   network: { interfaces: [], blocked: false },
