@@ -38,6 +38,8 @@ export interface FrameReader {
 export interface DecoderPort {
   /** A camera has no timeline: its newest frame is the one that is due. */
   readonly isCamera: boolean;
+  /** Whether the preview or the external display wants its frames. While neither does, a loop plays from memory. */
+  isWatched(): boolean;
   /**
    * Starts a reader whose first frame is the one that is on at `from` milliseconds, or any earlier one. Past the clip's
    * end, that is its last. A clip has up to three readers at once (playing, waiting at In, and replacing a failed one),
