@@ -49,6 +49,14 @@ export function findProgram(name) {
 
 export const findChromium = () => process.env.DAPPLE_CHROMIUM || BROWSERS.map(findProgram).find(Boolean);
 
+/** The words that run a command where its packets cannot leave the machine, if this system allows that. */
+export function closedNetwork() {
+  const inside = ['sh', '-c', '"$0" link set lo up && exec "$@"', findProgram('ip') ?? 'ip'];
+  const works = (/** @type {string[]} */ flags) => spawnSync('unshare', [...flags, ...inside, 'true']).status === 0;
+  const flags = process.platform === 'linux' && [['--net'], ['--net', '--map-root-user']].find(works);
+  return flags ? ['unshare', ...flags, ...inside] : [];
+}
+
 /**
  * Debian starts olad when it is installed and at every boot, and olad broadcasts on every network. The tests start their
  * own, on a closed one.

@@ -1,13 +1,14 @@
 // What package.json's scripts run. Each task first installs and builds what it lacks, so this imports no library.
-import { spawn, spawnSync } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { build } from './buildParts.mjs';
-import { findProgram, installPrograms, TEST_PROGRAMS } from './programs.mjs';
+import { closedNetwork, installPrograms, TEST_PROGRAMS } from './programs.mjs';
 import { EXPO, installLibraries, npm, root, step } from './runProgram.mjs';
 
 const node = process.execPath;
+const VITEST = ['node_modules/vitest/vitest.mjs', 'run'];
 
 /** Runs the task's own program, passes signals on to it, and takes its exit status. @param {string[]} command */
 function handOver([program, ...args]) {
@@ -17,14 +18,6 @@ function handOver([program, ...args]) {
     process.on(signal, () => process.platform === 'win32' || child.kill(signal));
   }
   child.on('exit', (status) => process.exit(status ?? 1));
-}
-
-/** The words that run a command where its packets cannot leave the machine, if this system allows that. */
-function closedNetwork() {
-  const inside = ['sh', '-c', '"$0" link set lo up && exec "$@"', findProgram('ip') ?? 'ip'];
-  const works = (/** @type {string[]} */ flags) => spawnSync('unshare', [...flags, ...inside, 'true']).status === 0;
-  const flags = process.platform === 'linux' && [['--net'], ['--net', '--map-root-user']].find(works);
-  return flags ? ['unshare', ...flags, ...inside] : [];
 }
 
 /** @param {string[]} args */
@@ -62,7 +55,8 @@ const TASKS = {
   start: (args) => dapple('start', ...args),
   demo: (args) => dapple('demo', ...args),
   build: (parts) => (parts.length > 0 ? build(parts) : build()),
-  test: (args) => check('node_modules/vitest/vitest.mjs', 'run', ...args),
+  test: (args) => check(...VITEST, ...args),
+  'test:unit': (args) => handOver([node, ...VITEST, '--project', 'unit', ...args]),
   bench: (args) => check('--import', 'tsx', 'bench/index.ts', ...args),
   endurance: (args) => check('--import', 'tsx', 'bench/endurance.ts', ...args),
   screenshots: (args) => check('--import', 'tsx', 'scripts/screenshots.ts', ...args),
