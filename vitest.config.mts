@@ -1,7 +1,7 @@
 import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
 
-import { closedPool } from './test/support/closedPool';
+import { closedPool } from './test/support/closedPool.mts';
 
 const ALL = '{src,modules,host,dev,scripts,entry}/**/*.test.ts';
 /** The tests that need a build, a browser, a system program or a fixed port. */
