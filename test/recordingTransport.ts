@@ -63,12 +63,14 @@ export function createRecordingTransport(): RecordingTransport {
         if (!transport.settings?.listen.universes.includes(universe)) continue;
         const levels = new Uint8Array(UNIVERSE_SIZE);
         levels.set(given);
-        listener({ universe, levels, length: given.length, sourceName });
+        listener({ universe, levels, length: given.length, sourceName, sources: 1 });
       }
     },
     maintain() {},
     destinations: () => transport.settings?.output.targets ?? [],
     health: () => ({ nic: null, sendFault: null, receiveFault: null, warning: null, unreachable: [] }),
+    sequences: () => new Uint32Array(0),
+    resume() {},
     close: endAll,
   };
   return transport;

@@ -58,7 +58,7 @@ export function startEngine(connectivity: Connectivity, cid: string, listener: E
       waiting.shift()?.();
     } else if (message.type === 'failed') {
       running = false;
-      unread.clear();
+      flush();
       for (const resolve of waiting.splice(0)) resolve();
       listener.onFailure(message.message);
     } else {

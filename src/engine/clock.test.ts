@@ -69,7 +69,7 @@ test.each([
       if (packet[length - 512] === 0) seen.dark++;
       sequence = packet[sequenceAt];
     },
-    emit: ({ status }) => seen.rates.add(Math.round(status.universes[0].rate)),
+    emit: ({ status }) => status && seen.rates.add(Math.round(status.universes[0].rate)),
   });
 
   const [uptime, hours] = [40 * 86_400_000, 12 * 3_600_000];

@@ -1,6 +1,7 @@
+import { Checkpoints } from './checkpoint';
 import { createClock } from './clock';
 import { LiveEvents } from './liveEvents';
-import { UNWATCHED, type EngineCommand } from './messages';
+import { UNWATCHED, type EngineCommand, type Resumption } from './messages';
 import type { Engine, EnginePorts } from './ports';
 import { Production, type Surroundings } from './production';
 
@@ -9,6 +10,8 @@ export function createEngine<Media>({ transport, openFrames, emit }: EnginePorts
   const clock = createClock();
   let production = new Production(null, around);
   let live = new LiveEvents(UNWATCHED, production, emit);
+  let checkpoints = new Checkpoints(production, transport, emit);
+  let busy = false;
   /** Whether the last tick left the cells' means ready for this one. */
   let prepared = false;
   let time = 0;
@@ -38,6 +41,8 @@ export function createEngine<Media>({ transport, openFrames, emit }: EnginePorts
         production.end();
         production = new Production(command.project, around);
         live = new LiveEvents(live.watch, production, emit);
+        checkpoints = new Checkpoints(production, transport, emit);
+        if (command.resume) resume(command.resume);
         break;
       case 'tier':
         around.tier = command.tier;
@@ -47,6 +52,9 @@ export function createEngine<Media>({ transport, openFrames, emit }: EnginePorts
         break;
       case 'media':
         production.picture.show(openFrames(command.media), command.aspect);
+        break;
+      case 'sourceMissing':
+        production.sourceMissing = true;
         break;
       case 'output':
         production.outputOn = command.on;
@@ -64,49 +72,79 @@ export function createEngine<Media>({ transport, openFrames, emit }: EnginePorts
     production.settle();
   }
 
+  function resume({ commands, checkpoint }: Resumption): void {
+    production.settle();
+    commands.forEach(obey);
+    if (checkpoint) checkpoints.resume(checkpoint);
+  }
+
+  function handle(command: EngineCommand<Media>): void {
+    const wasSending = production.sending;
+    const { awaitsPicture } = production.output;
+    obey(command);
+    const { project, sending, picture, input, output } = production;
+    // What was prepared before sending began may be black, or a locked generator's picture.
+    if (command.type === 'load' || (sending && !wasSending) || output.awaitsPicture !== awaitsPicture) prepared = false;
+    // The master and the grade return in the same frame.
+    if (command.type === 'takeControl') prepared = false;
+    if (command.type !== 'change') touch();
+
+    busy = sending || live.needsPicture() || picture.isMedia() || input.isListening();
+    clock.setRate(project && busy ? project.output.fps : null);
+  }
+
+  function touch(): void {
+    live.touchStatus();
+    checkpoints.touch();
+  }
+
+  function tick(now: number): number {
+    if (!clock.startTick(now)) return clock.deadline();
+    const { input, picture, rig, sending } = production;
+    // Levels are made only while the wire or a screen wants them.
+    const wanted = sending || live.needsPicture();
+    const { playing } = picture;
+    const masterBefore = input.control.master();
+    const awaited = input.awaited();
+
+    time = now;
+    transport.receive(now);
+    const master = input.control.master();
+    if (production.test.advance(now)) touch();
+    if (wanted && !prepared) production.prepare(now);
+    if (wanted) rig.render(master);
+    if (sending && clock.startFrame()) production.output.send(now);
+
+    transport.maintain(now);
+    input.expire(now);
+    checkpoints.publish(now, busy);
+    live.publish(now);
+    if (input.awaited() !== awaited) production.settle();
+
+    // A clip plays on unseen by the engine, because its preview follows it.
+    if (wanted) production.prepare(clock.deadline());
+    else if (picture.isMedia()) picture.advance(clock.deadline(), production.playback());
+    prepared = wanted;
+    // The next frame's levels are made now, unless a fade is under way and would only make them again.
+    if (wanted && master === masterBefore) rig.render(master);
+    if (picture.playing !== playing) touch();
+    return clock.deadline();
+  }
+
+  /** Whatever is thrown ends this engine, so the next one is first left the state as it stands. */
+  function guarded<Input, Result>(work: (input: Input) => Result, input: Input): Result {
+    try {
+      return work(input);
+    } catch (error) {
+      checkpoints.publishNow();
+      throw error;
+    }
+  }
+
   return {
-    command(command) {
-      const wasSending = production.sending;
-      obey(command);
-      // What was prepared before sending began may be black, or a locked generator's picture.
-      if (command.type === 'load' || (production.sending && !wasSending)) prepared = false;
-      if (command.type !== 'change') live.touchStatus();
-
-      const { project, sending, picture, input } = production;
-      const busy = sending || live.needsPicture() || picture.isMedia() || input.isListening();
-      clock.setRate(project && busy ? project.output.fps : null);
-    },
-
-    tick(now) {
-      if (!clock.startTick(now)) return clock.deadline();
-      const { input, picture, rig, sending } = production;
-      // Levels are made only while the wire or a screen wants them.
-      const wanted = sending || live.needsPicture();
-      const { playing } = picture;
-      const masterBefore = input.control.master();
-
-      time = now;
-      transport.receive(now);
-      const master = input.control.master();
-      if (production.test.advance(now)) live.touchStatus();
-      if (wanted && !prepared) production.prepare(now);
-      if (wanted) rig.render(master);
-      if (sending && clock.startFrame()) production.output.send(now);
-
-      transport.maintain(now);
-      input.expire(now);
-      live.publish(now);
-
-      // A clip plays on unseen by the engine, because its preview follows it.
-      if (wanted) production.prepare(clock.deadline());
-      else if (picture.isMedia()) picture.advance(clock.deadline(), input.control.playback());
-      prepared = wanted;
-      // The next frame's levels are made now, unless a fade is under way and would only make them again.
-      if (wanted && master === masterBefore) rig.render(master);
-      if (picture.playing !== playing) live.touchStatus();
-      return clock.deadline();
-    },
-
+    // A load that fails halfway has less to save than the show already holds.
+    command: (command) => (command.type === 'load' ? handle(command) : guarded(handle, command)),
+    tick: (now) => guarded(tick, now),
     close() {
       production.end();
       production = new Production(null, around);

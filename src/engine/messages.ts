@@ -2,6 +2,7 @@ import type { Grade } from '../colour/colour';
 import type { ProjectChange } from '../model/change';
 import type { Tier } from '../model/licence';
 import type { Project } from '../model/types';
+import type { Checkpoint } from './checkpoint';
 import type { Frame } from './frameSource';
 import type { NetworkView, SendResult, TransportHealth } from './transport';
 
@@ -34,19 +35,28 @@ export type LiveCommand =
   | { type: 'testRelease' }
   | { type: 'watch'; watch: Watch };
 
+/** What an engine that replaces a failed one carries on from. */
+export interface Resumption {
+  /** The switches and test values that are in force. */
+  commands: LiveCommand[];
+  checkpoint: Checkpoint | null;
+}
+
 /** `Media` is the platform's handle on a decoder whose first frame is ready. */
 export type EngineCommand<Media = unknown> =
   | LiveCommand
   /** Switches output off and forgets the last project's media, blackout, test values and console. */
-  | { type: 'load'; project: Project | null }
+  | { type: 'load'; project: Project | null; resume?: Resumption }
   | { type: 'change'; change: ProjectChange }
   | { type: 'tier'; tier: Tier }
   | { type: 'network'; network: NetworkView }
+  /** The source can't be opened. Until it has a frame, the universes of Test and merges are sent as over black. */
+  | { type: 'sourceMissing' }
   /** `aspect` is the picture's width over its height, as the Stage shows it. */
   | { type: 'media'; media: Media; aspect: number };
 
 /** Why nothing is sent even with Output on. */
-export type Idle = 'noLicence' | 'protocolOff' | 'lockedGenerator' | 'noPicture' | 'noUniverses';
+export type Idle = 'noLicence' | 'protocolOff' | 'lockedGenerator' | 'noPicture' | 'noUniverses' | 'awaitingConsole';
 
 export interface UniverseHealth {
   universe: number;
@@ -61,6 +71,9 @@ export interface UniverseHealth {
 
 export type InputState = 'off' | 'waiting' | 'live' | 'lost';
 
+/** A part of the grade that a console can set. */
+export type Override = Exclude<keyof Grade, 'exposure'>;
+
 export interface EngineStatus {
   output: boolean;
   idle: Idle | null;
@@ -69,14 +82,20 @@ export interface EngineStatus {
   playing: boolean;
   universes: UniverseHealth[];
   network: TransportHealth;
-  /** `master` is 0–1. */
-  input: { state: InputState; sourceName: string | null; master: number; playback: 'app' | 'cue' | 'stop' | 'play' };
+  /** `master` is 0–1. `overrides` lists what the console holds at other values than the app's. */
+  input: {
+    state: InputState;
+    sourceName: string | null;
+    master: number;
+    playback: 'app' | 'cue' | 'stop' | 'play';
+    overrides: Override[];
+  };
   merges: { universe: number; state: InputState; sourceName: string | null }[];
   test: { set: { universe: number; address: number }[]; chase: (Chase & { address: number }) | null };
 }
 
-/** Each comes at a bounded rate, when it changes or is first watched. A newer one replaces an unread one of its kind. */
-export type EngineEvent =
+/** For the screens. Each comes at a bounded rate, when it changes or is first watched. A newer one replaces an unread one of its kind. */
+export type LiveEvent =
   | { type: 'status'; status: EngineStatus }
   /** The fixtures, and each one's number of cells, in the `cells` events that follow. */
   | { type: 'cellLayout'; ids: string[]; counts: number[] }
@@ -87,3 +106,6 @@ export type EngineEvent =
   | { type: 'picture'; frame: Frame }
   /** The 16 control channels (null before the first packet), and the grade while a console overrides any of it. */
   | { type: 'control'; levels: Uint8Array | null; grade: Grade | null };
+
+/** A checkpoint is for the show alone. The newest must reach it even if the engine fails straight after. */
+export type EngineEvent = LiveEvent | { type: 'checkpoint'; checkpoint: Checkpoint };

@@ -97,6 +97,7 @@ describe('tiers', () => {
   test("count merges and tests after the fixtures' universes", () => {
     const run = startEngine({ fixtures: on(9), mergeRules: [{ universe: 3 }] }, PICTURE, 'player');
     run.command({ type: 'testSet', universe: 1, address: 1, value: 5 });
+    run.wait(1300);
     expect(universesOf(run)).toEqual([3, 9]);
     run.command({ type: 'tier', tier: 'artist' });
     expect(universesOf(run)).toEqual([1, 3, 9]);
@@ -124,6 +125,7 @@ describe('tiers', () => {
 test('a universe that Art-Net cannot address is never sent', () => {
   const draft = { fixtures: on(32768, 32769), mergeRules: [{ universe: 40000 }], output: { protocol: 'artnet' } };
   const run = startEngine(draft, PICTURE);
+  run.wait(4600);
   expect(universesOf(run)).toEqual([32768]);
   expect(run.status().universes).toMatchObject([{ universe: 32768, wireUniverse: 32767 }]);
 });
@@ -137,6 +139,18 @@ test("Blackout lies over merge and Test, and leaves fans and the console's own l
   expect([...next(run)[0].levels.subarray(0, 5)]).toEqual([255, 0, 99, 70, 0]);
   run.command({ type: 'blackout', on: false });
   expect(run.levels(5)).toEqual([99, 250, 99, 70, 99]);
+});
+
+test('of the edits to the project’s own fields, only a new name reaches the transport', () => {
+  const run = startEngine({}, PICTURE);
+  const { project } = run.project;
+  const { settings } = run.transport;
+  run.change({ project: { ...project, grade: { ...project.grade, gain: [0.5, 0.5, 0.5] } } });
+  expect(run.levels(3)).toEqual([100, 50, 25]);
+  expect(run.transport.settings).toBe(settings);
+  run.change({ project: { ...project, name: 'Night' } });
+  run.tick();
+  expect(run.transport.settings.sourceName).toBe('Dapple: Night');
 });
 
 test('health has the measured rate, and counts failed sends', () => {

@@ -17,6 +17,8 @@ export interface Route {
 }
 
 interface Stream {
+  /** The route's, except in a stream that renumbering has left behind. */
+  universe: number;
   route: Route;
   levels: Uint8Array;
   started: boolean;
@@ -31,6 +33,7 @@ interface Stream {
 }
 
 const createStream = (route: Route): Stream => ({
+  universe: route.universe,
   route,
   levels: new Uint8Array(UNIVERSE_SIZE),
   started: false,
@@ -42,23 +45,39 @@ const createStream = (route: Route): Stream => ({
   partingFrames: 0,
 });
 
+function streamOf(streams: readonly Stream[], universe: number): Stream | null {
+  for (let at = 0; at < streams.length; at++) if (streams[at].universe === universe) return streams[at];
+  return null;
+}
+
 /** Lays merge, Test and Blackout over the fixtures' levels, and keeps a stream going for each universe in use. */
 export class Output {
   blackout = false;
   /** Counts the changes in `health`. */
   changes = 0;
+  /** Counts the streams that have begun. */
+  starts = 0;
+  /** Whether a frame has left since sending began. */
+  hasSent = false;
+  /** Whether the fixtures' levels only stand in for a picture that is on its way. */
+  awaitsPicture = false;
 
   private streams: Stream[] = [];
   private parting: Stream[] = [];
+  private withheld: Stream[] = [];
 
   constructor(
     private readonly transport: DmxTransport,
     private readonly test: ChannelTest,
   ) {}
 
-  /** With `darken`, a universe that goes out of use gets its dark frames before its stream ends. */
-  route(routes: readonly Route[], darken: boolean): void {
-    const unused = new Map([...this.parting, ...this.streams].map((stream) => [stream.route.universe, stream]));
+  /**
+   * The `withheld` are shown on the screens and not sent. With `darken`, a universe that goes out of use gets its dark
+   * frames before its stream ends.
+   */
+  route(routes: readonly Route[], withheld: readonly Route[], darken: boolean): void {
+    const unused = new Map([...this.parting, ...this.streams].map((stream) => [stream.universe, stream]));
+    const wasParting = new Set(this.parting);
     this.streams = routes.map((route) => {
       const stream = unused.get(route.universe) ?? createStream(route);
       unused.delete(route.universe);
@@ -66,18 +85,29 @@ export class Output {
       stream.partingFrames = PARTING_FRAMES;
       return stream;
     });
+    this.withheld = withheld.map(createStream);
     this.parting = [...unused.values()].filter(({ started }) => started);
     if (!darken) this.end(this.parting.splice(0));
+    for (const stream of this.parting) if (!wasParting.has(stream)) this.compose(stream, true, true);
+  }
+
+  /** Before `route`: each port-address now has a universe number that is higher by this much, and keeps its stream. */
+  renumber(by: number): void {
+    for (const stream of [...this.streams, ...this.parting]) stream.universe += by;
+  }
+
+  isStreaming(universe: number): boolean {
+    return this.streams.some((stream) => stream.started && stream.universe === universe);
   }
 
   send(now: number): void {
     const { streams, parting } = this;
     for (let at = 0; at < streams.length; at++) {
       const stream = streams[at];
-      this.record(stream, this.transport.send(stream.route.universe, this.compose(stream, this.blackout)), now);
+      this.record(stream, this.transport.send(stream.universe, this.compose(stream, this.blackout, false)), now);
     }
     for (let at = parting.length - 1; at >= 0; at--) {
-      this.transport.send(parting[at].route.universe, this.compose(parting[at], true));
+      this.transport.send(parting[at].universe, parting[at].levels);
       if (--parting[at].partingFrames === 0) this.end(parting.splice(at, 1));
     }
   }
@@ -86,14 +116,12 @@ export class Output {
   stop(): void {
     this.end([...this.streams, ...this.parting.splice(0)].filter(({ started }) => started));
     this.streams = this.streams.map(({ route }) => createStream(route));
+    this.hasSent = false;
   }
 
   levelsOf(universe: number): Uint8Array {
-    const { streams } = this;
-    for (let at = 0; at < streams.length; at++) {
-      if (streams[at].route.universe === universe) return this.compose(streams[at], this.blackout);
-    }
-    return EMPTY_UNIVERSE.levels;
+    const stream = streamOf(this.streams, universe) ?? streamOf(this.withheld, universe);
+    return stream ? this.compose(stream, this.blackout, this.awaitsPicture) : EMPTY_UNIVERSE.levels;
   }
 
   health(): UniverseHealth[] {
@@ -102,10 +130,15 @@ export class Output {
     });
   }
 
-  private compose({ route: { universe, channels, merge }, levels }: Stream, blackout: boolean): Uint8Array {
+  private compose(
+    { route: { universe, channels, merge }, levels }: Stream,
+    blackout: boolean,
+    isPreview: boolean,
+  ): Uint8Array {
     const { kinds, dark } = channels;
     levels.set(channels.levels);
-    merge?.apply(levels, kinds);
+    if (isPreview) merge?.preview(levels, kinds);
+    else merge?.apply(levels, kinds);
     this.test.apply(universe, levels, channels, blackout);
     if (blackout) for (let slot = 0; slot < UNIVERSE_SIZE; slot++) if (kinds[slot] === LIGHT) levels[slot] = dark[slot];
     return levels;
@@ -115,14 +148,17 @@ export class Output {
     if (result !== 'ok') stream.faults++;
     if (result !== stream.result) this.changes++;
     stream.result = result;
+    // With one target unreachable, the frame still went to the others.
+    const hasLeft = result === 'ok' || result === 'unreachable';
+    if (hasLeft) this.hasSent = true;
     if (!stream.started) {
       stream.started = true;
+      this.starts++;
       stream.measuredAt = now;
       return;
     }
 
-    // With one target unreachable, the frame still went to the others.
-    if (result === 'ok' || result === 'unreachable') stream.frames++;
+    if (hasLeft) stream.frames++;
     const elapsed = now - stream.measuredAt;
     if (elapsed < RATE_WINDOW_MS) return;
     const rate = Math.round((10_000 * stream.frames) / elapsed) / 10;
@@ -133,6 +169,6 @@ export class Output {
   }
 
   private end(streams: Stream[]): void {
-    for (const { route } of streams) this.transport.end(route.universe);
+    for (const { universe } of streams) this.transport.end(universe);
   }
 }

@@ -25,10 +25,12 @@ export class Production {
   readonly picture = new Picture();
   readonly rig = new Rig();
   readonly input = new ConsoleInput();
-  readonly test = new ChannelTest((universe) => this.rig.channelsOf(universe));
+  readonly test = new ChannelTest(this.rig);
   readonly output: Output;
   outputOn = false;
   sending = false;
+  /** Whether the first frame is no longer just on its way. */
+  sourceMissing = false;
 
   private readonly table = new SummedTable();
   private sampledSerial = NaN;
@@ -36,6 +38,7 @@ export class Production {
   private patchPending = true;
   private unsettled = false;
   private idle: Idle | null = null;
+  private hasBegun = false;
 
   constructor(
     public project: Project | null,
@@ -50,9 +53,19 @@ export class Production {
     if (!before) return;
     const project = (this.project = applyChange(before, change));
     if (liveSource(project) !== liveSource(before)) this.picture.follow(liveSource(project));
+    if (
+      before.output.protocol === 'artnet' &&
+      project.output.protocol === 'artnet' &&
+      project.output !== before.output
+    ) {
+      this.output.renumber(before.output.artnetFirstUniverse - project.output.artnetFirstUniverse);
+    }
     this.patchPending ||= !samePatch(before, project);
     if (!this.patchPending) this.rig.edit(project.fixtures);
-    this.unsettled ||= this.patchPending || Boolean(change.project ?? change.input ?? change.mergeRules);
+    const isRenamed = project.project.name !== before.project.name;
+    this.unsettled ||= this.patchPending || isRenamed || Boolean(change.input ?? change.mergeRules);
+    // What a console overrides is shown against the app's grade.
+    if (project.input.enabled && project.project.grade !== before.project.grade) this.input.changes++;
     // Patching is slow, so it waits until the next frame has gone, unless the edit may forbid that frame.
     if (!this.sending || project.output !== before.output || liveSource(project) !== liveSource(before)) this.settle();
   }
@@ -76,25 +89,34 @@ export class Production {
     this.configure(project, this.outputOn && tier !== 'none' && project.output.protocol !== 'off');
 
     const routes = this.routes(project, TIERS[shownTier].universes);
-    this.idle = this.whyIdle(project, routes);
+    const ready = this.ready(routes);
+    this.idle = this.whyBarred(project) ?? this.whyWaiting(ready);
     const wasSending = this.sending;
     this.sending = this.outputOn && this.idle === null;
     // The last universe to go out of use still gets its dark frames.
-    this.sending ||= wasSending && this.outputOn && this.idle === 'noUniverses';
+    this.sending ||= wasSending && this.outputOn && ready.length === 0 && this.whyBarred(project) === null;
     if (wasSending && !this.sending) this.output.stop();
-    this.output.route(routes, sameTier);
+    const withheld = this.sending ? routes.filter((route) => !ready.includes(route)) : [];
+    this.output.awaitsPicture = !this.picture.isReady() && !this.sourceMissing;
+    this.output.route(this.sending ? ready : routes, withheld, sameTier);
   }
 
   /** Makes the picture and the cells' means for the tick at `time`. */
   prepare(time: number): void {
     const { picture, project } = this;
     if (this.unsettled) this.settle();
-    picture.advance(time, this.input.control.playback());
+    picture.advance(time, this.playback());
     if (!project) return;
     const isNewFrame = picture.serial !== this.sampledSerial;
     this.sampledSerial = picture.serial;
     const changed = this.table.update(picture.frame, isNewFrame, this.consoleGrade() ?? project.project.grade);
     this.rig.sample(this.table, picture.aspect, changed);
+  }
+
+  /** The console's playback. A clip that is to be sent from its first frame stands there while Dapple waits to send. */
+  playback(): EngineStatus['input']['playback'] {
+    this.hasBegun ||= this.picture.isReady() && this.idle !== 'awaitingConsole';
+    return this.hasBegun ? this.input.control.playback() : 'stop';
   }
 
   consoleGrade(): Grade | null {
@@ -110,7 +132,7 @@ export class Production {
       playing: this.picture.playing,
       universes: tier === 'none' ? [] : this.output.health(),
       network: transport.health(),
-      ...this.input.status(),
+      ...this.input.status(this.project?.project.grade),
       test: this.test.status(),
     };
   }
@@ -138,11 +160,25 @@ export class Production {
       .sort((a, b) => a.universe - b.universe);
   }
 
-  private whyIdle({ output }: Project, routes: Route[]): Idle | null {
+  /** The routes whose levels are known. A merged universe that began before its console was heard would send zeros. */
+  private ready(routes: Route[]): Route[] {
+    const tested = new Set(this.test.universes());
+    return routes.filter(({ universe, merge }) => {
+      if (merge?.feed.awaited && !this.output.isStreaming(universe)) return false;
+      return this.picture.isReady() || (this.sourceMissing && (merge !== null || tested.has(universe)));
+    });
+  }
+
+  private whyBarred({ output }: Project): Idle | null {
     if (this.around.tier === 'none') return 'noLicence';
     if (output.protocol === 'off') return 'protocolOff';
-    if (this.picture.isLocked(this.around.tier)) return 'lockedGenerator';
-    if (!this.picture.isReady()) return 'noPicture';
+    return this.picture.isLocked(this.around.tier) ? 'lockedGenerator' : null;
+  }
+
+  private whyWaiting(routes: Route[]): Idle | null {
+    if (routes.length === 0 && !this.picture.isReady()) return 'noPicture';
+    const isFirstFrame = !this.output.hasSent || routes.length === 0;
+    if (this.outputOn && isFirstFrame && this.input.awaited() > 0) return 'awaitingConsole';
     return routes.length === 0 ? 'noUniverses' : null;
   }
 
@@ -150,5 +186,8 @@ export class Production {
     const { transport, network } = this.around;
     const listen = { protocol: input.protocol, universes: this.input.universes() };
     transport.configure({ active, sourceName: `Dapple: ${project.name}`, output, listen, network });
+    const address = network.blocked ? null : (transport.health().nic?.address ?? null);
+    this.input.setReach({ address, answersPolls: active });
+    if (!active) this.output.hasSent = false;
   }
 }

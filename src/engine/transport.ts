@@ -34,6 +34,8 @@ export interface IncomingLevels {
   /** Slots from here on are absent, not 0. */
   length: number;
   sourceName: string;
+  /** How many sources are sending the universe, at any priority. */
+  sources: number;
 }
 
 export interface TransportHealth {
@@ -62,5 +64,9 @@ export interface DmxTransport {
   maintain(now: number): void;
   destinations(universe: number): string[];
   health(): TransportHealth;
+  /** Where each stream's sequence numbers stand, in a form that only `resume` reads. */
+  sequences(): Uint32Array;
+  /** Before the first send: carries on from a transport that failed, with numbers that its receivers accept. */
+  resume(sequences: Uint32Array): void;
   close(): void;
 }

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { alertsOf } from './alerts';
 
 function titles(idle, phase) {
-  const input = { state: 'off', master: 1, playback: 'app' };
+  const input = { state: 'off', master: 1, playback: 'app', overrides: [] };
   const status = { output: true, idle, input, merges: [], network: { unreachable: [] }, test: { set: [] } };
   const alerts = alertsOf({ status, media: { phase, name: 'drive.mov' }, licence: { expiresAt: null } });
   return [...alerts].map(({ title }) => title);

@@ -24,6 +24,11 @@ const IDLE: Record<Idle, Alert> = {
     remedy: 'Licence',
   },
   noPicture: { title: 'No picture yet', detail: 'Nothing is sent until the first frame is ready.', remedy: 'Source' },
+  awaitingConsole: {
+    title: 'Waiting for the console',
+    detail: 'Sending starts once its levels are heard, or in a few seconds without them.',
+    remedy: 'Input',
+  },
   noUniverses: { title: 'Nothing to send', detail: 'Add a fixture, or switch one’s Send on.', remedy: 'Library' },
 };
 
@@ -39,13 +44,20 @@ function mediaAlert(media: ShowState['media']): Alert | null {
   return { title: MEDIA_TITLES[media.phase], detail: media.message ?? media.name, remedy: 'Source' };
 }
 
-function* consoleAlerts({ input, merges }: EngineStatus): Generator<Alert> {
+function* consoleAlerts({ input, merges, playing }: EngineStatus): Generator<Alert> {
   if (input.state === 'lost' || merges.some(({ state }) => state === 'lost')) {
     yield { title: 'Input lost', detail: 'The console’s last values are held.', remedy: 'takeControl' };
   }
   if (input.master < 1) {
     const title = `Console master ${Math.floor(input.master * 100)}%`;
     yield { title, detail: 'A console holds the master down.', remedy: 'Input' };
+  }
+  if (input.overrides.length > 0) {
+    const title = `Console sets ${input.overrides.length > 2 ? 'the grade' : input.overrides.join(' and ')}`;
+    yield { title, detail: `A console’s values replace the app’s: ${input.overrides.join(', ')}.`, remedy: 'Input' };
+  }
+  if (input.playback === 'play' && !playing) {
+    yield { title: 'Console on Play', detail: 'Pause waits until the console hands playback back.', remedy: 'Input' };
   }
   if (input.playback === 'cue' || input.playback === 'stop') {
     const title = input.playback === 'cue' ? 'Cued by console' : 'Stopped by console';

@@ -1,10 +1,25 @@
+import type { Grade } from '../../colour/colour';
 import type { InputConfig, MergeRule } from '../../model/types';
 import type { EngineStatus } from '../messages';
 import type { IncomingLevels } from '../transport';
-import { Control } from './control';
-import { Merge } from './merge';
+import { Control, type SavedControl } from './control';
+import type { Feed } from './feed';
+import { Merge, type SavedMerge } from './merge';
 
-const INPUT_FIELDS = ['enabled', 'protocol', 'universe', 'startAddress'] as const;
+/** A console that stands still repeats sACN within a second. An Art-Net one may first have to find Dapple by a poll. */
+const WAIT_MS = { sacn: 1200, artnet: 4500 };
+
+export interface SavedInput {
+  control: SavedControl;
+  merges: SavedMerge[];
+}
+
+/** How a console can reach Dapple. */
+interface Reach {
+  /** That of the interface in use. */
+  address: string | null;
+  answersPolls: boolean;
+}
 
 /** Everything that consoles send: the control channels and the merged universes. */
 export class ConsoleInput {
@@ -15,25 +30,48 @@ export class ConsoleInput {
   changes = 0;
 
   private config: InputConfig | null = null;
+  private feeds: Feed[] = [];
+  private address: string | null = null;
+  private waitMs = Infinity;
 
   configure(config: InputConfig, rules: readonly MergeRule[]): void {
     const before = this.config;
     this.config = config;
-    if (config.protocol !== before?.protocol) this.merges = [];
-    if (INPUT_FIELDS.some((field) => config[field] !== before?.[field])) this.control = new Control();
+    if (before?.enabled && !config.enabled) {
+      this.control = new Control();
+      for (const merge of this.merges) merge.keepChannels();
+    }
+    this.control.listenAt(config);
 
     const modes = new Map(rules.map(({ universe, mode }) => [universe, mode]));
     this.merges = [...modes].flatMap(([universe, mode]) => {
       if (mode === 'off') return [];
-      const merge = this.mergeOf(universe) ?? new Merge(universe);
+      const merge = this.mergeOf(universe) ?? new Merge(universe, mode);
       merge.setMode(mode);
       return [merge];
     });
+    this.feeds = [...(config.enabled ? [this.control] : []), ...this.merges].map(({ feed }) => feed);
     this.changes++;
   }
 
+  /** Silence proves that there is no console only for as long as one could have reached Dapple in the same way. */
+  setReach({ address, answersPolls }: Reach): void {
+    const protocol = this.config?.protocol ?? 'sacn';
+    const waitMs = protocol === 'artnet' && !answersPolls ? Infinity : WAIT_MS[protocol];
+    if (address !== this.address || waitMs !== this.waitMs) for (const feed of this.feeds) feed.waitAgain();
+    this.address = address;
+    this.waitMs = waitMs;
+  }
+
   isListening(): boolean {
-    return this.config?.enabled === true || this.merges.length > 0;
+    return this.feeds.length > 0;
+  }
+
+  /** How many universes have neither been heard nor been listened to for long enough. */
+  awaited(): number {
+    let count = 0;
+    for (let at = 0; at < this.feeds.length; at++) if (this.feeds[at].awaited) count++;
+    return count;
   }
 
   universes(): number[] {
@@ -50,27 +88,30 @@ export class ConsoleInput {
   hear(incoming: IncomingLevels, now: number): void {
     const { config, control } = this;
     if (config?.enabled && incoming.universe === config.universe) {
-      if (control.take(incoming, config.startAddress)) this.changes++;
-      if (control.feed.hear(incoming.sourceName, now)) this.changes++;
+      if (!control.feed.isPartial(incoming) && control.take(incoming, config.startAddress)) this.changes++;
+      if (control.feed.hear(incoming, now)) this.changes++;
     }
     const merge = this.mergeOf(incoming.universe);
-    merge?.take(incoming);
-    if (merge?.feed.hear(incoming.sourceName, now)) this.changes++;
+    if (!merge) return;
+    if (!merge.feed.isPartial(incoming)) merge.take(incoming);
+    if (merge.feed.hear(incoming, now)) this.changes++;
   }
 
   expire(now: number): void {
-    if (this.control.feed.expire(now)) this.changes++;
-    for (let at = 0; at < this.merges.length; at++) if (this.merges[at].feed.expire(now)) this.changes++;
+    for (let at = 0; at < this.feeds.length; at++) if (this.feeds[at].advance(now, this.waitMs)) this.changes++;
   }
 
-  /** Only what is lost is let go. A console that is still sending would be back a frame later, with a flash between. */
+  /** Lets go of what is lost. A console that is still sending keeps its levels, even where a released master moves Dapple's. */
   takeControl(): void {
-    if (this.control.feed.state === 'lost') this.control = new Control();
-    for (const merge of this.merges) merge.release();
+    if (this.control.feed.state === 'lost') {
+      this.control.release();
+      for (const merge of this.merges) merge.keepChannels();
+    }
+    for (const merge of this.merges) if (merge.feed.state === 'lost') merge.release();
     this.changes++;
   }
 
-  status(): Pick<EngineStatus, 'input' | 'merges'> {
+  status(appGrade: Grade | undefined): Pick<EngineStatus, 'input' | 'merges'> {
     const { control } = this;
     return {
       input: {
@@ -78,8 +119,27 @@ export class ConsoleInput {
         sourceName: control.feed.sourceName,
         master: control.master(),
         playback: control.playback(),
+        overrides: appGrade ? control.overridden(appGrade) : [],
       },
       merges: this.merges.map(({ universe, feed }) => ({ universe, state: feed.state, sourceName: feed.sourceName })),
     };
+  }
+
+  /** Differs from the last tick's whenever `save` would. */
+  version(): number {
+    let version = this.changes;
+    for (let at = 0; at < this.merges.length; at++) version += this.merges[at].changes;
+    return version;
+  }
+
+  save(): SavedInput {
+    return { control: this.control.save(), merges: this.merges.map((merge) => merge.save()) };
+  }
+
+  resume({ control, merges }: SavedInput): void {
+    if (this.config?.enabled) this.control.resume(control);
+    for (const saved of merges) this.mergeOf(saved.universe)?.resume(saved);
+    const wasSwitchedOff = !this.config?.enabled && control.feed.state !== 'waiting';
+    if (wasSwitchedOff) for (const merge of this.merges) merge.keepChannels();
   }
 }

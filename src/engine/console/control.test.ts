@@ -7,7 +7,7 @@ const NEUTRAL = [0, 255, ...Array(10).fill(128), 128, 0, 128, 0];
 
 function start(draft = {}, picture = PICTURE) {
   const run = startEngine({ ...draft, input: { enabled: true, universe: 10, startAddress: 3 } }, picture);
-  run.tick();
+  while (run.transport.frames.length === 0) run.tick();
   /** `changes` are by offset, counted from 1. */
   const desk = (changes = {}, base = NEUTRAL) =>
     run.transport.script({ universe: 10, levels: [7, 7, ...base.map((level, at) => changes[at + 1] ?? level)] });
@@ -76,13 +76,19 @@ test('after 3 s of silence the input is lost and its values hold, until Take con
   expect(run.status().input.state).toBe('waiting');
   run.desk({ 1: 130, 2: 51, 10: 255 });
   run.wait(2950);
-  expect(run.status().input).toEqual({ state: 'live', sourceName: 'Console', master: 0.2, playback: 'stop' });
+  expect(run.status().input).toEqual({
+    state: 'live',
+    sourceName: 'Console',
+    master: 0.2,
+    playback: 'stop',
+    overrides: ['gain'],
+  });
   run.wait(150);
   expect(run.status().input.state).toBe('lost');
   expect(run.levels(3)).toEqual([40, 40, 10]);
   run.command({ type: 'takeControl' });
   expect(run.levels(3)).toEqual(PICTURE);
-  expect(run.status().input).toEqual({ state: 'waiting', sourceName: null, master: 1, playback: 'app' });
+  expect(run.status().input).toEqual({ state: 'waiting', sourceName: null, master: 1, playback: 'app', overrides: [] });
 });
 
 test('Take control does not flash a rig that a live console holds down', () => {

@@ -1,9 +1,10 @@
 import type { Grade } from '../../colour/colour';
 import { clamp } from '../../colour/maths';
 import { CONTROL_CHANNELS, RANGES } from '../../model/limits';
-import type { EngineStatus } from '../messages';
+import type { InputConfig } from '../../model/types';
+import type { EngineStatus, Override } from '../messages';
 import type { IncomingLevels } from '../transport';
-import { Feed } from './feed';
+import { Feed, type SavedFeed } from './feed';
 
 // Each function's offset from the start address.
 const PLAYBACK = 0;
@@ -18,6 +19,15 @@ const TILT = 14;
 /** One for each quarter of the playback channel. */
 const PLAYBACKS = ['app', 'cue', 'stop', 'play'] as const;
 
+const OVERRIDES: Override[] = ['gain', 'lift', 'gamma', 'saturation', 'pan', 'tilt'];
+
+export interface SavedControl {
+  feed: SavedFeed;
+  levels: Uint8Array;
+  taken: Uint8Array;
+  heardPlace: string;
+}
+
 /** The 16 channels with which a console drives playback, the master and the grade. */
 export class Control {
   readonly feed = new Feed();
@@ -25,6 +35,9 @@ export class Control {
   /** Which channels have been above 0 since their group was last all 0. A console sends 0 for what nobody patched. */
   private readonly taken = new Uint8Array(CONTROL_CHANNELS);
   private overrides = false;
+  /** The protocol, universe and address that are listened to, and those that the levels came from. */
+  private place = '';
+  private heardPlace = '';
   private readonly grade: Grade = {
     exposure: 0,
     saturation: 1,
@@ -39,16 +52,32 @@ export class Control {
     this.levels[MASTER] = 255;
   }
 
+  /** The values hold until the console is heard at its new place, so that an edit made in steps never flashes the rig. */
+  listenAt({ protocol, universe, startAddress }: InputConfig): void {
+    const place = `${protocol} ${universe}/${startAddress}`;
+    if (place !== this.place) this.feed.waitAgain();
+    this.place = place;
+  }
+
+  /** Forgets the console, and returns everything to the app. */
+  release(): void {
+    this.feed.forget();
+    this.levels.fill(0);
+    this.levels[MASTER] = 255;
+    this.takeGroups();
+  }
+
   /** Channels past the end of a short frame keep their values. Returns whether any changed. */
   take({ levels, length }: IncomingLevels, startAddress: number): boolean {
-    let changed = false;
+    if (length < startAddress) return false;
+    let changed = this.place !== this.heardPlace;
+    if (changed) this.taken.fill(0);
+    this.heardPlace = this.place;
     for (let offset = 0, slot = startAddress - 1; offset < CONTROL_CHANNELS && slot < length; offset++, slot++) {
       changed ||= this.levels[offset] !== levels[slot];
       this.levels[offset] = levels[slot];
     }
-    const grades = this.takeGroup(LIFT, PAN);
-    const aims = this.takeGroup(PAN, CONTROL_CHANNELS);
-    this.overrides = grades || aims;
+    this.takeGroups();
     return changed;
   }
 
@@ -74,6 +103,31 @@ export class Control {
     grade.pan = taken[PAN] || taken[PAN + 1] ? RANGES.pan.max * this.fineSwing(PAN) : app.pan;
     grade.tilt = taken[TILT] || taken[TILT + 1] ? RANGES.tilt.max * this.fineSwing(TILT) : app.tilt;
     return grade;
+  }
+
+  /** The parts of the grade that the console holds at other values than the app's. */
+  overridden(app: Grade): Override[] {
+    const grade = this.gradeOver(app);
+    return grade ? OVERRIDES.filter((part) => String(grade[part]) !== String(app[part])) : [];
+  }
+
+  save(): SavedControl {
+    const { levels, taken, heardPlace } = this;
+    return { feed: this.feed.save(), levels, taken, heardPlace };
+  }
+
+  resume({ feed, levels, taken, heardPlace }: SavedControl): void {
+    this.feed.resume(feed);
+    this.levels.set(levels);
+    this.taken.set(taken);
+    this.heardPlace = heardPlace;
+    this.takeGroups();
+  }
+
+  private takeGroups(): void {
+    const grades = this.takeGroup(LIFT, PAN);
+    const aims = this.takeGroup(PAN, CONTROL_CHANNELS);
+    this.overrides = grades || aims;
   }
 
   private takeGroup(first: number, end: number): boolean {

@@ -18,7 +18,7 @@ test('a rule that is off listens to nothing', () => {
   expect(start('off').after(255, 255, 255, 255)).toEqual([200, 100, 50, 0]);
 });
 
-test("LTP takes the side that changed last, and a stream's first packet is no change", () => {
+test("LTP takes the side that changed last, also during a dropout, and a stream's very first packet is no change", () => {
   const run = start('ltp');
   expect(run.after(1, 2, 3, 4)).toEqual([200, 100, 50, 4]);
   expect(run.after(0, 9, 3, 4)).toEqual([0, 9, 50, 4]);
@@ -27,7 +27,7 @@ test("LTP takes the side that changed last, and a stream's first packet is no ch
   run.show([200, 100, 50]);
   expect(run.levels(4)).toEqual([200, 9, 50, 5]);
   run.wait(3100);
-  expect(run.after(30, 9, 30, 5)).toEqual([200, 9, 50, 5]);
+  expect(run.after(30, 9, 3, 5)).toEqual([30, 9, 50, 5]);
 });
 
 test('a slot that a short frame lacked is no change either', () => {
@@ -53,13 +53,13 @@ test.each(['htp', 'ltp'])('in %s a lost side holds until Take control', (mode) =
   expect(run.levels(4)).toEqual([200, 100, 50, 0]);
 });
 
-test("Take control returns LTP channels from a live console, and leaves the console's own", () => {
+test('Take control leaves a console that is still sending its LTP channels', () => {
   const run = start('ltp');
   run.after(0, 0, 0, 7);
   run.after(5, 0, 0, 7);
   run.command({ type: 'takeControl' });
-  expect(run.levels(4)).toEqual([200, 100, 50, 7]);
-  expect(run.after(5, 0, 0, 7)).toEqual([200, 100, 50, 7]);
+  expect(run.levels(4)).toEqual([5, 100, 50, 7]);
+  expect(run.after(5, 0, 0, 7)).toEqual([5, 100, 50, 7]);
 });
 
 test('a universe with no fixtures passes the console on', () => {

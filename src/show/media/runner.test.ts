@@ -37,7 +37,8 @@ function start() {
   }
   const runner = createMediaRunner({
     service: { open, display, optimize: seen.optimize },
-    command: ({ type, media, watch }) => (type === 'watch' ? (seen.watch = watch) : seen.log.push(`play ${media}`)),
+    command: ({ type, media, watch }) =>
+      type === 'watch' ? (seen.watch = watch) : seen.log.push(media ? `play ${media}` : type),
     settled: () => new Promise((resolve) => setTimeout(resolve, SETTLE_MS)),
     setState: (changed) => Object.assign(seen.state, changed),
     notice: seen.notice,
@@ -102,7 +103,7 @@ test('a missing clip is asked for, and plays by itself when its drive returns', 
   expect(seen.state.media).toMatchObject({ phase: 'missing', message: 'a is missing', size: null });
   seen.absent.clear();
   await wait(3000);
-  expect(seen.log).toEqual(['open a', 'play a']);
+  expect(seen.log).toEqual(['sourceMissing', 'open a', 'play a']);
 });
 
 test('the original plays when its optimised copy is gone', async () => {

@@ -16,7 +16,13 @@ export function createMediaRunner<Media>(ports: MediaPorts<Media>) {
   const { service, setState } = ports;
   const feed = createDisplayFeed(service.display, (watch) => ports.command({ type: 'watch', watch }));
   const optimizer = createOptimizer(service, (optimizing) => setState({ optimizing }));
+  let isMissing = false;
+  const tellIfMissing = () => isMissing && ports.command({ type: 'sourceMissing' });
   const sources = createSourceSwitch(ports, (media) => {
+    const wasMissing = isMissing;
+    isMissing = media?.phase === 'missing' || media?.phase === 'failed';
+    // Later, so that a caller who gives up at this fault closes the engine before it has sent anything.
+    if (isMissing && !wasMissing) setTimeout(tellIfMissing, 0);
     setState({ media });
     feed.update({ hasDecoder: !!media?.size });
   });
@@ -49,6 +55,7 @@ export function createMediaRunner<Media>(ports: MediaPorts<Media>) {
     /** Gives a restarted engine the picture and the watch again. */
     resend(): void {
       sources.resend();
+      tellIfMissing();
       feed.resend();
     },
     async close(): Promise<void> {
