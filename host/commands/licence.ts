@@ -1,7 +1,17 @@
 import { createLicenceService } from '@dapple/licence';
 
 import { Fault } from '../../src/model/fault';
-import { LICENCE_KINDS, PAID_TIERS, tierAt, TIERS, type Licence } from '../../src/model/licence';
+import {
+  endOf,
+  LICENCE_KINDS,
+  PAID_TIERS,
+  purchaseAt,
+  purchasesOf,
+  tierAt,
+  TIERS,
+  type Licence,
+  type Purchase,
+} from '../../src/model/licence';
 import { quote } from '../../src/model/reading/wording';
 import { oneOf } from '../../src/model/schema/fields';
 import { fromStore } from '../../src/show/licensing';
@@ -10,13 +20,27 @@ import { say } from '../terminal';
 
 const service = () => createLicenceService(createStorage(dataFolder()));
 
+const dayOf = ({ expiresAt }: Purchase) => expiresAt?.slice(0, 'YYYY-MM-DD'.length);
+
+/** The tier that applies at `now`, and each lower one that outlasts it. */
+function terms(licence: Licence, now: number): string[] {
+  const purchase = purchaseAt(licence, now);
+  if (!purchase) return [];
+  const { name, universes } = TIERS[purchase.tier];
+  const until = purchase.expiresAt ? `, until ${dayOf(purchase)}` : '';
+  return [`${name} (${purchase.kind}): ${universes} universes${until}.`, ...terms(licence, endOf(purchase))];
+}
+
 function describe(licence: Licence): string {
-  if (licence.tier === 'none') return 'No licence (tier none): Dapple previews but sends nothing.';
-  const { name, universes } = TIERS[licence.tier];
-  const day = licence.expiresAt?.slice(0, 'YYYY-MM-DD'.length);
-  if (tierAt(licence, Date.now()) === 'none')
-    return `${name} (${licence.kind}) lapsed on ${day}: Dapple previews but sends nothing.`;
-  return `${name} (${licence.kind}): ${universes} universes${day ? `, until ${day}` : ''}.`;
+  const now = Date.now();
+  const [last] = purchasesOf(licence);
+  if (!last) return 'No licence (tier none): Dapple previews but sends nothing.';
+  const current = terms(licence, now);
+  if (current.length === 0) {
+    return `${TIERS[last.tier].name} (${last.kind}) lapsed on ${dayOf(last)}: Dapple previews but sends nothing.`;
+  }
+  const losesPro = current.length > 1 && tierAt(licence, now) === 'pro';
+  return `${current.join(' Then ')}${losesPro ? ' Reaction diffusion stops when Pro ends.' : ''}`;
 }
 
 function choose<const Values extends readonly [string, ...string[]]>(noun: string, values: Values, typed: string) {

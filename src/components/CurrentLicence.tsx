@@ -2,19 +2,26 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { Text } from './kit/Text';
-import { endsSoon, KIND_NAMES, TIERS } from '../model/licence';
+import { afterEnd, endOf, endsSoon, KIND_NAMES, purchasesOf, tierAt, TIERS } from '../model/licence';
 import { formatMoment } from '../model/words';
+import { graceDetail } from '../show/tierAlerts';
 import { useShow, type ShowStore } from '../stores/show';
 
-function describe({ licence, tier }: ShowStore): string {
-  const { expiresAt, kind } = licence;
-  if (tier !== 'none') {
-    if (!expiresAt) return KIND_NAMES[kind];
-    const until = `${KIND_NAMES[kind]}, until ${formatMoment(expiresAt)}.`;
-    return endsSoon(licence, Date.now()) ? `${until} It ends within a week: renew it to keep sending.` : until;
+function describe({ licence, tier, graceUntil }: ShowStore): string {
+  if (graceUntil) return graceDetail(tier, graceUntil);
+  const purchases = purchasesOf(licence);
+  const current = purchases.find((purchase) => purchase.tier === tier);
+  if (!current) {
+    const [last] = purchases;
+    const lapsed = last?.expiresAt ? `${TIERS[last.tier].name} ended on ${formatMoment(last.expiresAt)}. ` : '';
+    return `${lapsed}Preview only: nothing is sent, and HDMI is watermarked.`;
   }
-  const lapsed = expiresAt ? `${TIERS[licence.tier].name} ended on ${formatMoment(expiresAt)}. ` : '';
-  return `${lapsed}Preview only: nothing is sent, and HDMI is watermarked.`;
+  if (!current.expiresAt) return KIND_NAMES[current.kind];
+  const sentences = [`${KIND_NAMES[current.kind]}, until ${formatMoment(current.expiresAt)}.`];
+  if (tierAt(licence, endOf(current)) !== 'none') sentences.push(afterEnd(licence, current));
+  if (endsSoon(licence, Date.now()))
+    sentences.push(`${TIERS[tier].name} ends within a week: renew it to keep sending.`);
+  return sentences.join(' ');
 }
 
 /** The tier and its expiry, with a button beside them. */

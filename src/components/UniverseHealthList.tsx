@@ -1,7 +1,8 @@
+import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { UniverseHealth } from '../engine/messages';
-import type { SendResult } from '../engine/transport';
+import type { SendResult, TransportHealth } from '../engine/transport';
 import type { OutputConfig } from '../model/types';
 import { count } from '../model/words';
 import { useAlerts } from '../stores/alerts';
@@ -51,18 +52,9 @@ function HealthRow({ universe, wireUniverse, destinations, rate, result, faults 
   );
 }
 
-/** What each universe is on the wire, and whether it is leaving. */
-export function UniverseHealthList() {
-  const status = useShow((state) => state.status);
-  const cause = useAlerts().at(0);
-  if (!status?.output) {
-    return <Empty icon="power" title="Nothing is being sent" message="Switch Output on to see each universe here." />;
-  }
-  if (status.idle && cause) return <Empty icon="pause-circle-outline" title={cause.title} message={cause.detail} />;
-
-  const { sendFault, warning, unreachable } = status.network;
+function NetworkNotices({ sendFault, warning, unreachable }: TransportHealth) {
   return (
-    <View className="gap-2">
+    <>
       {!!sendFault && <Notice kind="error" message={sendFault} />}
       {!!warning && <Notice kind="warning" message={warning} />}
       {!sendFault && unreachable.length > 0 && (
@@ -71,6 +63,22 @@ export function UniverseHealthList() {
           message={`Packets don’t reach ${unreachable.join(', ')}. Check its address and cable.`}
         />
       )}
+    </>
+  );
+}
+
+/** What each universe is on the wire, and whether it is leaving. `notices` replace those about the network. */
+export function UniverseHealthList({ notices }: { notices?: ReactNode }) {
+  const status = useShow((state) => state.status);
+  const cause = useAlerts().at(0);
+  if (!status?.output) {
+    return <Empty icon="power" title="Nothing is being sent" message="Switch Output on to see each universe here." />;
+  }
+  if (status.idle && cause) return <Empty icon="pause-circle-outline" title={cause.title} message={cause.detail} />;
+
+  return (
+    <View className="gap-2">
+      {notices ?? <NetworkNotices {...status.network} />}
       <Text variant="caption" tone="muted">
         OK means that packets leave Dapple. Lamps don’t confirm them.
       </Text>

@@ -7,11 +7,16 @@ export type PaidTier = (typeof PAID_TIERS)[number];
 export type Tier = 'none' | PaidTier;
 export type LicenceKind = (typeof LICENCE_KINDS)[number];
 
-export interface Licence {
+export interface Purchase {
   tier: Tier;
   kind: LicenceKind;
   expiresAt: string | null;
+}
+
+/** The purchase that applied when the licence was verified, and the others that were made. */
+export interface Licence extends Purchase {
   verifiedAt: string;
+  others?: Purchase[];
 }
 
 export const TIERS: Record<Tier, { name: string; universes: number }> = {
@@ -24,12 +29,24 @@ export const TIERS: Record<Tier, { name: string; universes: number }> = {
 
 export const KIND_NAMES: Record<LicenceKind, string> = { quarter: '3 months', year: 'Yearly', lifetime: 'Lifetime' };
 
-/** The tier that a licence grants at `now`, in milliseconds since 1970. */
-export function tierAt(licence: Licence, now: number): Tier {
-  return licence.expiresAt !== null && Date.parse(licence.expiresAt) <= now ? 'none' : licence.tier;
+export const isBelow = (tier: Tier, other: Tier): boolean => TIERS[tier].universes < TIERS[other].universes;
+
+/** In milliseconds since 1970, like every `now` here. */
+export const endOf = ({ expiresAt }: Purchase): number => (expiresAt === null ? Infinity : Date.parse(expiresAt));
+
+/** The one that ends last comes first. */
+export function purchasesOf({ tier, kind, expiresAt, others = [] }: Licence): Purchase[] {
+  const all = [{ tier, kind, expiresAt }, ...others].filter((purchase) => purchase.tier !== 'none');
+  return all.sort((a, b) => (endOf(a) === endOf(b) ? 0 : endOf(b) - endOf(a)));
 }
 
-export const isBelow = (tier: Tier, other: Tier): boolean => TIERS[tier].universes < TIERS[other].universes;
+/** The purchase that applies: of the highest tier that is current, the one that ends last. */
+export function purchaseAt(licence: Licence, now: number): Purchase | undefined {
+  const current = purchasesOf(licence).filter((purchase) => now < endOf(purchase));
+  return current.find(({ tier }) => !current.some((other) => isBelow(tier, other.tier)));
+}
+
+export const tierAt = (licence: Licence, now: number): Tier => purchaseAt(licence, now)?.tier ?? 'none';
 
 /** What a fall from one tier to a lower one means for the rig, as a sentence. */
 export function afterFall(from: Tier, to: Tier): string {
@@ -44,7 +61,11 @@ export function tierLimitMessage(tier: Tier): string {
 
 const WARNING_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Whether the licence is in its last week. */
+/** Whether the tier is in its last week. */
 export function endsSoon(licence: Licence, now: number): boolean {
   return tierAt(licence, now) !== tierAt(licence, now + WARNING_MS);
 }
+
+/** What follows the end of a purchase, as a sentence. */
+export const afterEnd = (licence: Licence, purchase: Purchase): string =>
+  `Then ${afterFall(purchase.tier, tierAt(licence, endOf(purchase)))}`;

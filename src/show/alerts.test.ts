@@ -1,11 +1,12 @@
 import { expect, test } from 'vitest';
 
 import { alertsOf } from './alerts';
+import { NO_LICENCE } from './licenceService';
 
 function titles(idle, phase) {
   const input = { state: 'off', master: 1, playback: 'app', overrides: [] };
   const status = { output: true, idle, input, merges: [], network: { unreachable: [] }, test: { set: [] } };
-  const alerts = alertsOf({ status, media: { phase, name: 'drive.mov' }, licence: { expiresAt: null } });
+  const alerts = alertsOf({ status, media: { phase, name: 'drive.mov' }, licence: NO_LICENCE });
   return [...alerts].map(({ title }) => title);
 }
 

@@ -1,8 +1,8 @@
 import type { EngineStatus, Idle } from '../engine/messages';
 import { hasTestValues } from '../engine/status';
-import { endsSoon } from '../model/licence';
-import { formatMoment } from '../model/words';
+import type { Patch } from '../model/patch';
 import type { ShowState } from './api';
+import { licenceAlert, withheldAlerts } from './tierAlerts';
 
 /** The screen or command that deals with an alert. */
 export type Remedy =
@@ -13,6 +13,8 @@ export interface Alert {
   title: string;
   detail: string;
   remedy?: Remedy;
+  /** It changes no light for now, so the universe health stays green. */
+  isAdvice?: boolean;
 }
 
 const IDLE: Record<Idle, Alert> = {
@@ -65,10 +67,14 @@ function* consoleAlerts({ input, merges, playing }: EngineStatus): Generator<Ale
   }
 }
 
-type Watched = Pick<ShowState, 'media' | 'saveFault' | 'licence'> & { status: EngineStatus | null };
+type Watched = Pick<ShowState, 'media' | 'saveFault' | 'licence' | 'tier' | 'graceUntil'> & {
+  status: EngineStatus | null;
+  patch?: Patch;
+};
 
 /** Most urgent first. */
-export function* alertsOf({ status, media, saveFault, licence }: Watched): Generator<Alert> {
+export function* alertsOf(watched: Watched): Generator<Alert> {
+  const { status, media, saveFault, tier, patch } = watched;
   if (!status) return;
   const { network } = status;
   const trouble = mediaAlert(media);
@@ -79,10 +85,11 @@ export function* alertsOf({ status, media, saveFault, licence }: Watched): Gener
   yield* consoleAlerts(status);
   if (network.receiveFault) yield { title: 'Not receiving', detail: network.receiveFault, remedy: 'Input' };
   if (trouble && status.idle !== 'noPicture') yield trouble;
-  if (saveFault) yield { title: 'Save problem', detail: saveFault };
+  if (saveFault) yield { title: 'Save problem', detail: saveFault, isAdvice: true };
   if (hasTestValues(status)) {
     yield { title: 'Test values', detail: 'Test values lie over the picture.', remedy: 'testRelease' };
   }
+  if (patch) yield* withheldAlerts(status, patch, tier);
   if (status.output && network.unreachable.length > 0) {
     yield {
       title: 'Target unreachable',
@@ -91,8 +98,6 @@ export function* alertsOf({ status, media, saveFault, licence }: Watched): Gener
     };
   }
   if (status.output && network.warning) yield { title: 'Network warning', detail: network.warning, remedy: 'Output' };
-  if (licence.expiresAt && endsSoon(licence, Date.now())) {
-    const detail = `Sending stops on ${formatMoment(licence.expiresAt)} unless it is renewed.`;
-    yield { title: 'Licence ends soon', detail, remedy: 'Licence' };
-  }
+  const ending = licenceAlert(watched);
+  if (ending) yield ending;
 }

@@ -20,6 +20,6 @@ export interface LicenceService {
   listProducts(): Promise<Product[]>;
   purchase(tier: PaidTier, kind: LicenceKind): Promise<Licence>;
   restore(): Promise<Licence>;
-  /** Returns the function that unsubscribes. */
+  /** Tells of changes made elsewhere, such as a renewal. Returns the function that unsubscribes. */
   subscribe(listener: (licence: Licence) => void): () => void;
 }

@@ -39,7 +39,8 @@ function BlackoutSwitch() {
 export function Pill() {
   const navigation = useNavigation();
   const on = useOutputOn();
-  const alert = useAlerts().at(0);
+  const alerts = useAlerts();
+  const alert = alerts.at(0);
   const protocol = PROTOCOL_NAMES[useProject(({ output }) => output.protocol)];
   const summary = useShow(({ status, tier }) => {
     if (tier === 'none') return 'Preview only';
@@ -65,6 +66,7 @@ export function Pill() {
         </Text>
         <Text variant={alert ? 'tag' : 'caption'} tone={alert ? 'alarm' : 'muted'} numberOfLines={2}>
           {alert?.title ?? summary}
+          {alerts.length > 1 && ` +${alerts.length - 1}`}
         </Text>
       </Touch>
       <BlackoutSwitch />

@@ -11,8 +11,20 @@ import { Segments } from '../../components/kit/Segments';
 import { useAnswer } from '../../components/kit/useAnswer';
 import { Column } from '../../components/shell/Panes';
 import { Screen } from '../../components/shell/Screen';
-import { KIND_NAMES, LICENCE_KINDS, TIERS, type LicenceKind, type PaidTier } from '../../model/licence';
-import { count } from '../../model/words';
+import {
+  afterFall,
+  isBelow,
+  KIND_NAMES,
+  LICENCE_KINDS,
+  purchaseAt,
+  tierAt,
+  TIERS,
+  type Licence,
+  type LicenceKind,
+  type PaidTier,
+} from '../../model/licence';
+import { formatMoment } from '../../model/words';
+import { pause } from '../../show/waiting';
 import { show, useShow } from '../../stores/show';
 import { toast, toastFailure } from '../../stores/toast';
 import { CurrentLicence } from '../../components/CurrentLicence';
@@ -21,16 +33,27 @@ import { TierCard } from './TierCard';
 
 const TERMS = LICENCE_KINDS.map((value) => ({ value, label: KIND_NAMES[value] }));
 
+/** Renewals add up, so the buttons stay busy for long enough that a double tap buys once. */
+const DOUBLE_TAP_MS = 500;
+
 const listProducts = () => show().listProducts();
+
+function underHigherTier(licence: Licence, tier: PaidTier): string | null {
+  const higher = purchaseAt(licence, Date.now());
+  if (!higher?.expiresAt || !isBelow(tier, higher.tier)) return null;
+  const applies = `${TIERS[higher.tier].name} applies until ${formatMoment(higher.expiresAt)}`;
+  return `${applies}, and the time on ${TIERS[tier].name} runs meanwhile. For any that is left, ${afterFall(higher.tier, tier)}`;
+}
 
 export function LicenceScreen() {
   const isTablet = useIsTablet();
   const currentTier = useShow(({ tier }) => tier);
-  const isForLife = useShow(({ licence }) => licence.expiresAt === null);
+  const licence = useShow((state) => state.licence);
+  const tierForLife = tierAt(licence, Number.MAX_VALUE);
   const { answer: products, fault, refresh } = useAnswer(listProducts);
   const [term, setTerm] = useState<LicenceKind>('year');
   const [waitingFor, setWaitingFor] = useState<PaidTier | 'restore' | null>(null);
-  const [lower, setLower] = useState<PaidTier | null>(null);
+  const [lower, setLower] = useState<{ tier: PaidTier; message: string } | null>(null);
 
   async function request(what: PaidTier | 'restore') {
     setWaitingFor(what);
@@ -41,16 +64,25 @@ export function LicenceScreen() {
     } catch (error) {
       toastFailure(error);
     }
+    await pause(DOUBLE_TAP_MS);
     setWaitingFor(null);
   }
 
+  /** A tier below the one that applies changes nothing yet, so the buyer is asked first. */
+  function buy(tier: PaidTier) {
+    const message = underHigherTier(licence, tier);
+    if (message) setLower({ tier, message });
+    else void request(tier);
+  }
+
   function buyButton(tier: PaidTier) {
-    const owned = tier === currentTier && isForLife;
+    const isOwned = !isBelow(tierForLife, tier);
+    const owned = tier === tierForLife ? 'Yours for life' : `Included in ${TIERS[tierForLife].name}`;
     return {
-      label: owned ? 'Yours for life' : `${tier === currentTier ? 'Renew' : 'Get'} ${TIERS[tier].name}`,
+      label: isOwned ? owned : `${tier === currentTier ? 'Renew' : 'Get'} ${TIERS[tier].name}`,
       busy: waitingFor === tier,
-      disabled: owned || waitingFor !== null,
-      onPress: () => (TIERS[tier].universes < TIERS[currentTier].universes ? setLower(tier) : request(tier)),
+      disabled: isOwned || waitingFor !== null,
+      onPress: () => buy(tier),
     };
   }
 
@@ -90,9 +122,9 @@ export function LicenceScreen() {
       </Column>
       {lower && (
         <Dialog
-          title={`Change to ${TIERS[lower].name}?`}
-          message={`It sends ${count(TIERS[lower].universes, 'universe')}. Fixtures beyond them stay in your projects, but are not sent.`}
-          confirm={{ label: 'Change', onPress: () => request(lower) }}
+          title={`Get ${TIERS[lower.tier].name} as well?`}
+          message={lower.message}
+          confirm={{ label: 'Get', onPress: () => request(lower.tier) }}
           onClose={() => setLower(null)}
         />
       )}

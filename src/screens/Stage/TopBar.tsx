@@ -6,11 +6,15 @@ import { Icon } from '../../components/kit/Icon';
 import { Sheet } from '../../components/kit/Sheet';
 import { Text } from '../../components/kit/Text';
 import { Touch } from '../../components/kit/Touch';
+import { Alerts } from '../../components/shell/Alerts';
 import { OutputSwitch } from '../../components/shell/OutputSwitch';
 import { PlayButton } from '../../components/shell/PlayButton';
 import { UniverseHealthList } from '../../components/UniverseHealthList';
 import { isSending } from '../../engine/status';
 import { liveSource, updateLiveSource } from '../../model/sources';
+import { unsentUniverses } from '../../show/tierAlerts';
+import { useAlerts } from '../../stores/alerts';
+import { usePatch } from '../../stores/patch';
 import { edit, useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
 
@@ -34,11 +38,14 @@ function LoopSwitch() {
 function Health() {
   const [isOpen, setOpen] = useState(false);
   const status = useShow((state) => state.status);
+  const patch = usePatch();
+  const isHeldBack = useAlerts().some(({ isAdvice }) => !isAdvice);
   const universes = status?.universes ?? [];
   const sending = isSending(status);
   const ok = universes.filter(({ result }) => result === 'ok').length;
-  const isWell = ok === universes.length;
-  const reading = sending ? `${ok}/${universes.length} OK` : 'Idle';
+  const wanted = universes.length + (status ? unsentUniverses(status, patch).length : 0);
+  const isWell = ok === wanted && !isHeldBack;
+  const reading = sending ? `${ok}/${wanted} OK` : 'Idle';
   const fill = isWell ? 'bg-on' : 'bg-warning';
   const tone = sending ? 'ink' : 'muted';
   return (
@@ -55,7 +62,7 @@ function Health() {
       </Touch>
       {isOpen && (
         <Sheet title="Universe health" onClose={() => setOpen(false)}>
-          <UniverseHealthList />
+          <UniverseHealthList notices={<Alerts onRemedy={() => setOpen(false)} />} />
         </Sheet>
       )}
     </>
