@@ -3,7 +3,7 @@ import { Command, InvalidArgumentError } from 'commander';
 
 import { description, version } from '../package.json';
 import { messageOf } from '../src/model/fault';
-import { say } from './terminal';
+import { allPrinted, say } from './terminal';
 
 const LAST_PORT = 65535;
 /** The longest that a timer can wait. */
@@ -35,7 +35,8 @@ export function createProgram(): Command {
   program
     .command('play <project>')
     .description('play a project file with output on and no screen')
-    .option('--seconds <number>', 'end this long after output starts', seconds)
+    .option('--seconds <number>', 'end this long after the first frame', seconds)
+    .option('--wait', 'wait for a missing clip or network, as at boot')
     .action(async (path, options) => (await import('./commands/play')).run(path, options));
 
   program
@@ -83,8 +84,6 @@ export function createProgram(): Command {
   return program;
 }
 
-const drained = (stream: NodeJS.WriteStream) => new Promise((resolve) => stream.write('', resolve));
-
 export async function runProgram(program: Command): Promise<void> {
   // A reader that has seen enough, such as `head`, closes the pipe. A lost terminal must not stop a show.
   process.stdout.on('error', () => process.exit());
@@ -99,6 +98,6 @@ export async function runProgram(program: Command): Promise<void> {
     say(messageOf(error));
     process.exitCode = 1;
   }
-  await Promise.all([drained(process.stdout), drained(process.stderr)]);
+  await allPrinted();
   process.exit();
 }

@@ -1,8 +1,8 @@
 import { catalogue, fullName, isUnchecked, UNCHECKED_NOTE, type Lamp } from '../../src/fixtures/catalogue';
 import { describeSize } from '../../src/fixtures/describe';
 import { searchLamps } from '../../src/fixtures/search';
-import { count } from '../../src/model/words';
-import { printable, say } from '../terminal';
+import { count, plainText } from '../../src/model/words';
+import { say } from '../terminal';
 
 /** Past this many lamps, their modes would bury the list. */
 const MOST_WITH_MODES = 10;
@@ -30,5 +30,5 @@ export function run(words: string[], { json }: { json?: boolean }): void {
   if (json) return console.log(JSON.stringify(lamps.map(asJson)));
   if (lamps.length === 0) return say(`No lamp matches "${text}". Try fewer words.`);
   const lines = lamps.flatMap((lamp) => asLines(lamp, lamps.length <= MOST_WITH_MODES));
-  console.log(lines.map(printable).join('\n'));
+  console.log(lines.map(plainText).join('\n'));
 }

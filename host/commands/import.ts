@@ -5,9 +5,9 @@ import { describeRow, describeRows, fixturesOf, previewRows, type PreviewRow } f
 import { readPatchSheet } from '../../src/fixtures/csv/sheet';
 import { importFixtures } from '../../src/model/edits';
 import { Fault } from '../../src/model/fault';
-import { count } from '../../src/model/words';
+import { count, plainText } from '../../src/model/words';
 import { readCustomProfiles, readProjectFile, readSheetFile, writeProjectFile } from '../files';
-import { printable, say } from '../terminal';
+import { say } from '../terminal';
 
 function asJson({ line, name, universe, address, lamp, modeName, errors }: PreviewRow) {
   return { line, name, universe, address, profileId: lamp?.id ?? null, modeName, errors };
@@ -40,7 +40,7 @@ async function addRows(rows: PreviewRow[], projectPath: string): Promise<string>
 export async function run(csvPath: string, { into, json }: { into?: string; json?: boolean }): Promise<void> {
   const rows = await preview(csvPath);
   const outcome = into === undefined ? null : await addRows(rows, into);
-  console.log(json ? JSON.stringify({ rows: rows.map(asJson) }) : rows.flatMap(asLines).map(printable).join('\n'));
+  console.log(json ? JSON.stringify({ rows: rows.map(asJson) }) : rows.flatMap(asLines).map(plainText).join('\n'));
   if (!json) say(`${describeRows(rows)}.`);
   if (outcome) say(outcome);
 }

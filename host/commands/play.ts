@@ -2,21 +2,30 @@ import { setTimeout as sleep } from 'node:timers/promises';
 
 import { generatorOf, isLocked } from '../../src/engine/generators';
 import type { EngineStatus } from '../../src/engine/messages';
+import { formatSlot } from '../../src/model/address';
 import { Fault } from '../../src/model/fault';
 import { tierLimitMessage, TIERS, type Tier } from '../../src/model/licence';
-import { patchOf, type Withheld } from '../../src/model/patch';
+import { patchOf, type Patch, type Withheld } from '../../src/model/patch';
 import { liveSource } from '../../src/model/sources';
 import type { Project } from '../../src/model/types';
 import { count, PROTOCOL_NAMES, STOPPED_SENDING } from '../../src/model/words';
 import type { Show } from '../../src/show';
 import { alertsOf } from '../../src/show/alerts';
 import type { ShowState } from '../../src/show/api';
+import { MissingClip, MissingDevice } from '../../src/show/media/service';
 import { dataFolder } from '../disk/storage';
 import { readProjectFile } from '../files';
 import { createMedia, runShow } from '../show';
 import { say, showStatus } from '../terminal';
 
-/** Names the fixtures that are left out, and refuses a project of which nothing would be sent. */
+function nameOverlaps({ fixtures }: Project, patch: Patch): void {
+  const named = patch.fixtures.flatMap(({ overlaps, firstSlot }, at) =>
+    overlaps ? `${fixtures[at].name} (${formatSlot(firstSlot)})` : [],
+  );
+  if (named.length > 0) say(`These fixtures overlap, and the later in the list wins: ${named.join(', ')}`);
+}
+
+/** Names the fixtures that are left out or overlap, and refuses a project of which nothing would be sent. */
 function checkPlayable(project: Project, tier: Tier): void {
   const { output, fixtures, mergeRules } = project;
   const source = liveSource(project);
@@ -35,49 +44,72 @@ function checkPlayable(project: Project, tier: Tier): void {
   };
   nameWithheld('tier', tierLimitMessage(tier));
   nameWithheld('unaddressable', `${PROTOCOL_NAMES[output.protocol]} can’t address every universe`);
+  nameOverlaps(project, patch);
   if (patch.universes.length === 0 && mergeRules.every(({ mode }) => mode === 'off')) {
     throw new Fault('Nothing to send: the project has no fixture that can be sent.');
   }
 }
 
-/** Keeps the status line up to date and prints each alert as it begins. Rejects if sending cannot start. */
-function reportStatus(show: Show, { project, output }: Project, state: ShowState): Promise<never> {
-  const startedAt = performance.now();
+const lacksFirstFrame = (media: ShowState['media']) =>
+  !!media && ['opening', 'missing', 'failed'].includes(media.phase);
+
+/**
+ * Keeps the status line up to date and prints each alert as it begins. Resolves at the first frame on the wire, or
+ * rejects if the network can't take it and nobody asked to wait.
+ */
+function reportStatus(show: Show, project: Project, state: ShowState, wait: boolean): Promise<void> {
+  let patch = patchOf(project, state.tier);
+  let startedAt: number | null = null;
   let status: EngineStatus | null = null;
   let said = new Set<string>();
 
-  function refresh() {
-    if (!status) return;
-    const alerts = [...alertsOf({ ...state, status })];
-    for (const { title, detail } of alerts) if (!said.has(detail)) say(`${title}. ${detail}`);
-    said = new Set(alerts.map(({ detail }) => detail));
-
-    const { universes } = status;
+  function progress({ universes }: EngineStatus): string[] {
+    if (startedAt === null) return ['Waiting'];
     const seconds = Math.floor((performance.now() - startedAt) / 1000);
     const time = `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')}`;
     const rate = Math.round(universes[0]?.rate ?? 0);
-    const sending = `${count(universes.length, 'universe')}${rate > 0 ? ` at ${rate} Hz` : ''}`;
-    showStatus([time, sending, ...alerts.map(({ title }) => title)].join(' · '));
+    return [time, `${count(universes.length, 'universe')}${rate > 0 ? ` at ${rate} Hz` : ''}`];
+  }
+
+  function refresh() {
+    if (!status) return;
+    const { media } = state;
+    // A clip that is opening is no news, and one that can't be opened is the command's own fault unless it waits.
+    const isWaitingForClip = wait && (media?.phase === 'missing' || media?.phase === 'failed');
+    if (startedAt === null && !isWaitingForClip && (status.idle === 'noPicture' || lacksFirstFrame(media))) return;
+    const alerts = [...alertsOf({ ...state, status, patch })];
+    for (const { title, detail } of alerts) if (!said.has(detail)) say(`${title}. ${detail}`);
+    said = new Set(alerts.map(({ detail }) => detail));
+    showStatus([...progress(status), ...alerts.map(({ title }) => title)].join(' · '));
   }
 
   setInterval(refresh, 1000).unref();
-  return new Promise((_, reject) =>
+  return new Promise((resolve, reject) =>
     show.subscribe((event) => {
       if (event.type === 'state') state = { ...state, ...event.state };
-      if (event.type !== 'status' || !event.status.output) return;
-      if (!status) {
-        const { idle, network, universes } = event.status;
-        if (idle) return;
-        if (network.sendFault) return reject(new Fault(network.sendFault));
-        say(`Playing ${project.name}: ${count(universes.length, 'universe')} of ${PROTOCOL_NAMES[output.protocol]}.`);
+      else if (event.type === 'status') status = event.status.output ? event.status : null;
+      else return;
+      if (event.type === 'state' && event.state.tier) patch = patchOf(project, state.tier);
+
+      if (status && startedAt === null) {
+        const { idle, network, universes } = status;
+        if (!idle && network.sendFault && !wait) return reject(new Fault(network.sendFault));
+        if (!idle && !network.sendFault && !lacksFirstFrame(state.media)) {
+          startedAt = performance.now();
+          const protocol = PROTOCOL_NAMES[project.output.protocol];
+          say(`Playing ${project.project.name}: ${count(universes.length, 'universe')} of ${protocol}.`);
+          resolve();
+        }
       }
-      status = event.status;
       refresh();
     }),
   );
 }
 
-export async function run(path: string, { seconds }: { seconds?: number }): Promise<void> {
+export async function run(
+  path: string,
+  { seconds, wait = false }: { seconds?: number; wait?: boolean },
+): Promise<void> {
   const home = dataFolder();
   await runShow(home, createMedia(home), async (show) => {
     show.subscribe((event) => event.type === 'notice' && say(event.message));
@@ -85,9 +117,14 @@ export async function run(path: string, { seconds }: { seconds?: number }): Prom
     // The engine's thread is starting meanwhile.
     const project = await readProjectFile(path);
     checkPlayable(project, state.tier);
-    await show.play(project);
-    const failure = reportStatus(show, project, state);
-    await (seconds ? Promise.race([failure, show.settled().then(() => sleep(seconds * 1000))]) : failure);
+    await Promise.all([
+      reportStatus(show, project, state, wait),
+      show.play(project).catch((error) => {
+        // The show keeps looking for a clip or camera that is missing.
+        if (!(wait && (error instanceof MissingClip || error instanceof MissingDevice))) throw error;
+      }),
+    ]);
+    await (seconds ? sleep(seconds * 1000) : new Promise(() => null));
   });
   say(STOPPED_SENDING);
 }

@@ -12,7 +12,7 @@ import { dataFolder } from '../disk/storage';
 import { createPictureServer } from '../preview';
 import { serveApp } from '../server';
 import { createMedia, runShow } from '../show';
-import { say } from '../terminal';
+import { printResult, say } from '../terminal';
 
 export interface StartOptions {
   port?: number;
@@ -46,14 +46,14 @@ export async function startApp(home: string, options: StartOptions, prepare?: (s
   const pictures = createPictureServer(media);
   await runShow(home, { ...media, display: pictures.display }, async (show) => {
     await prepare?.(show);
-    const address = await serveApp({ show, port: options.port, upgrade: pictures.upgrade });
+    const { address, browserAddress } = await serveApp({ show, port: options.port, upgrade: pictures.upgrade });
     await writeFile(addressFile, address, { mode: 0o600 }).then(
       () => process.once('exit', () => rmSync(addressFile, { force: true })),
       () => null,
     );
-    console.log(address);
+    printResult(address);
     say('Dapple is running. Press Ctrl-C to quit.');
-    if (options.open) openBrowser(address);
+    if (options.open) openBrowser(browserAddress);
     await new Promise(() => null);
   }).finally(pictures.close);
 }

@@ -13,8 +13,9 @@ import { MAX_PROJECT_BYTES } from '../../src/model/limits';
 import { SHOW_PATH } from '../../src/services/wire';
 import type { Show } from '../../src/show';
 import { codeOf } from '../disk/faults';
-import { admit, LOOPBACK } from './guards';
+import { addressOf, admit, LOOPBACK } from './guards';
 import { createPages } from './pages';
+import { createTicket } from './ticket';
 
 /** Tried first, because a browser keeps its permissions, such as for the clean feed's window, by port. */
 const USUAL_PORT = 7360;
@@ -47,20 +48,24 @@ async function listen(server: Server, port: number | undefined): Promise<number>
   }
 }
 
-/** Serves the app on loopback, and resolves to its address, token and all. */
-export async function serveApp({ show, port, upgrade }: Options): Promise<string> {
+/** Serves the app on loopback. `address` holds the token, and `browserAddress` a ticket that leads there once. */
+export async function serveApp({ show, port, upgrade }: Options): Promise<{ address: string; browserAddress: string }> {
   const web = join(__dirname, 'web');
   if (!existsSync(web)) throw new Fault('The app has not been built. Run "npm run build".');
   const sendFile = sirv(web, { etag: true });
   const token = randomBytes(16).toString('hex');
+  const ticket = createTicket();
   const sockets = new WebSocketServer({ noServer: true, maxPayload: MAX_PROJECT_BYTES });
   const giveShow = createPages(show);
 
-  const server = createServer((request, response) => {
+  const server = createServer(async (request, response) => {
     HEADERS.forEach((value, name) => response.setHeader(name, value));
     const admitted = admit(request, token);
-    if (admitted instanceof URL) sendFile(request, response);
-    else response.writeHead(403, { 'Content-Type': 'text/plain; charset=utf-8' }).end(admitted);
+    if (admitted instanceof URL) return sendFile(request, response);
+    const address = addressOf(request);
+    if (address instanceof URL && (await ticket.redeem(address.searchParams.get('ticket'), request.socket))) {
+      response.writeHead(303, { Location: `/?token=${token}` }).end();
+    } else response.writeHead(403, { 'Content-Type': 'text/plain; charset=utf-8' }).end(admitted);
   });
   server.on('upgrade', (request, socket, head) => {
     socket.on('error', () => socket.destroy());
@@ -69,5 +74,6 @@ export async function serveApp({ show, port, upgrade }: Options): Promise<string
     else if (admitted.pathname !== SHOW_PATH) upgrade(request, socket, head);
     else sockets.handleUpgrade(request, socket, head, (page) => giveShow(page, admitted.searchParams));
   });
-  return `http://${LOOPBACK}:${await listen(server, port)}/?token=${token}`;
+  const origin = `http://${LOOPBACK}:${await listen(server, port)}`;
+  return { address: `${origin}/?token=${token}`, browserAddress: `${origin}/?ticket=${ticket.text}` };
 }

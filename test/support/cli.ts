@@ -1,18 +1,21 @@
 import { execFile, spawn } from 'node:child_process';
 import { mkdirSync, mkdtempSync, realpathSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
-import { dirname, join } from 'node:path';
+import { delimiter, dirname, join } from 'node:path';
 import { promisify } from 'node:util';
 
 import type { Licence, Tier } from '../../src/model/licence';
 
 const ROOT = join(__dirname, '../..');
+/** Stand-ins come first, so that no test opens this computer's browser or changes its power settings. */
+const PATH = `${join(__dirname, 'standIns')}${delimiter}${process.env.PATH}`;
 
 interface RunOptions {
   /** The data folder. Without one, a fresh one with no licence. */
   home?: string;
   env?: Record<string, string>;
-  input?: string;
+  /** Null leaves standard input open. */
+  input?: string | null;
   cwd?: string;
   /** Runs the build whose LicenceService is scripted. */
   scripted?: boolean;
@@ -58,12 +61,13 @@ export function spawnDapple(args: string[], options: RunOptions = {}) {
   const { home = tempFolder(), env, input, cwd, scripted, launcher = [] } = options;
   const command = join(ROOT, scripted ? 'build/test-host' : 'dist', 'cli.cjs');
   const [program, ...words] = [...launcher, process.execPath, command, ...args];
-  const child = spawn(program, words, { cwd, env: { ...process.env, DAPPLE_HOME: home, ...env } });
+  const child = spawn(program, words, { cwd, env: { ...process.env, PATH, DAPPLE_HOME: home, ...env } });
   leftovers.push(() => child.kill('SIGKILL'));
   const output = { stdout: '', stderr: '' };
   child.stdout.setEncoding('utf8').on('data', (text) => (output.stdout += text));
   child.stderr.setEncoding('utf8').on('data', (text) => (output.stderr += text));
-  child.stdin.on('error', () => null).end(input);
+  child.stdin.on('error', () => null);
+  if (input !== null) child.stdin.end(input);
   const ended = new Promise<typeof output & { status: number | null }>((resolve) =>
     child.once('close', (status) => resolve({ status, ...output })),
   );
