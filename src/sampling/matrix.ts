@@ -1,4 +1,4 @@
-import type { Matrix, Planar } from './frame';
+import type { Matrix, Yuv } from './frame';
 
 /** Red's and blue's shares of luma. */
 const WEIGHTS: Record<Matrix, { red: number; blue: number }> = {
@@ -6,8 +6,6 @@ const WEIGHTS: Record<Matrix, { red: number; blue: number }> = {
   rec709: { red: 0.2126, blue: 0.0722 },
   rec2020: { red: 0.2627, blue: 0.0593 },
 };
-
-export type Yuv = Exclude<Planar, { layout: 'gbr' }>;
 
 /** From a frame's samples to code values of 0–1: each colour is `luma` × (Y − `black`), plus its part of U and V. */
 export interface YuvMatrix {

@@ -1,8 +1,8 @@
+import { markStops } from './band';
 import { cellsIn, GRID_LENGTH } from './grids';
 
 /** The picture is read in tiles: a stripe of rows, by one of this many runs of columns. */
 export const TILES_ACROSS = 30;
-const NARROWEST_TILE = 16;
 export const STRIPE_ROWS = 32;
 
 /** A large rotated cell is followed in steps of this share of its shorter side, which errs by under a code value. */
@@ -34,6 +34,10 @@ export class Outline {
   /** For each stripe, the most rows that its rotated cells allow to be summed together. */
   steps = new Int32Array(0);
 
+  /** For each stripe, `stopWords` words with a bit for each column edge next to an upright cell's side. */
+  stops = new Int32Array(0);
+  stopWords = 0;
+
   private count = 0;
   /** The Stage's corner and size, and then the grid in hand, in pixels. */
   private readonly stage = { x: 0.5, y: 0.5, width: 0, height: 0 };
@@ -50,13 +54,13 @@ export class Outline {
     this.lastColumn = (Math.ceil(stage.x) + width - 1) | 0;
     this.firstRow = Math.max(Math.floor(stage.y), 0) | 0;
     this.lastRow = (Math.min(Math.ceil(stage.y), 0) + height - 1) | 0;
-    this.tileWidth = Math.max(Math.ceil((width + 1) / TILES_ACROSS), NARROWEST_TILE) | 0;
+    this.tileWidth = Math.ceil((width + 1) / TILES_ACROSS) | 0;
     // A single cell has the most sides for its number.
-    this.clear(4 * cellsIn(grids), height);
+    this.clear(4 * cellsIn(grids), width, height);
     for (let at = 0; at < grids.length; at += GRID_LENGTH) this.addGrid(grids, at);
   }
 
-  private clear(sides: number, height: number): void {
+  private clear(sides: number, width: number, height: number): void {
     if (this.nextSide.length < sides) {
       this.sides = new Float64Array(SIDE.length * sides);
       this.nextSide = new Int32Array(sides);
@@ -67,7 +71,11 @@ export class Outline {
       this.tiles = new Int32Array(Math.ceil(height / STRIPE_ROWS));
       this.steps = new Int32Array(this.tiles.length);
     }
+    this.stopWords = ((width + 1) >> 5) + 1;
+    const words = this.stopWords * this.tiles.length;
+    if (this.stops.length < words) this.stops = new Int32Array(words);
     this.count = 0;
+    this.stops.fill(0);
     this.firstSide.fill(-1);
     this.tiles.fill(0);
     this.steps.fill(STRIPE_ROWS);
@@ -95,7 +103,7 @@ export class Outline {
     for (let row = 0; row < rows; row++) {
       for (let col = 0; col <= cols; col++) this.addSide(col, row, col, row + 1, step);
     }
-    if (upright) return this.cover(0, 0, cols, rows, STRIPE_ROWS);
+    if (upright) return this.cover(0, 0, cols, rows, step);
     for (let row = 0; row < rows; row++) {
       for (let col = 0; col < cols; col++) this.cover(col, row, 1, 1, step);
     }
@@ -131,7 +139,7 @@ export class Outline {
     if (top - row > 1e-9) cuts[row + 1] = 1;
   }
 
-  /** Marks the tiles under a block of the grid's cells. */
+  /** Marks the tiles under a block of the grid's cells, and an upright block's stops. */
   private cover(col: number, row: number, cols: number, rows: number, step: number): void {
     const { tiles, steps, tileWidth, lastColumn, firstRow, lastRow } = this;
     const { x, y, colX, colY, rowX, rowY } = this.grid;
@@ -145,7 +153,16 @@ export class Outline {
     const bottom = (Math.min(Math.max(centreY + reachY, firstRow), lastRow) / STRIPE_ROWS) | 0;
     for (let stripe = top; stripe <= bottom; stripe++) {
       tiles[stripe] |= (2 << right) - (1 << left);
-      if (step < steps[stripe]) steps[stripe] = step;
+      if (step > 0 && step < steps[stripe]) steps[stripe] = step;
+    }
+    if (step > 0) return;
+    // One of colX and rowX is 0, according to the quarter turn.
+    for (let line = 0, lines = colX === 0 ? rows : cols; line <= lines; line++) {
+      const column = Math.min(Math.max(x + line * (colX + rowX), 0), lastColumn) | 0;
+      for (let stripe = top; stripe <= bottom; stripe++) {
+        const stop = 32 * stripe * this.stopWords + column;
+        markStops(this.stops, stop, stop + 1);
+      }
     }
   }
 }

@@ -1,44 +1,52 @@
 import type { Grade } from '../colour/colour';
-import { gradeColour, changesColour } from '../colour/grade';
-import { clamp } from '../colour/maths';
-import type { Band } from './band';
-import { chromaShiftX, chromaShiftY, type PixelFrame } from './frame';
-import { matrixOf } from './matrix';
+import { WIDEST_FRAME } from './band';
+import { resetExactTones } from './exactTones';
+import { chromaShiftX, chromaShiftY, frameBytes, type FrameFormat } from './frame';
+import { GradeTable } from './gradeTable';
 
-/** Carries the band's sums on from the entry `at`, over the picture's columns from `from` up to `to`. */
-export function readPixels(frame: PixelFrame, grade: Grade, band: Band, from: number, to: number, at: number): void {
-  const { width, height, planar, pixels } = frame;
-  const { above, below } = band;
-  const matrix = planar && planar.layout !== 'gbr' ? matrixOf(planar) : null;
-  const [shiftX, shiftY] = planar ? [chromaShiftX(planar), chromaShiftY(planar)] : [0, 0];
-  const chromaWidth = (width + shiftX) >> shiftX;
-  const chromaSize = chromaWidth * ((height + shiftY) >> shiftY);
-  const bits = planar?.bits ?? 8;
-  const full = 2 ** bits - 1;
-  const graded = changesColour(grade);
-  const sample = (index: number) => (bits > 8 ? pixels[2 * index] + 256 * pixels[2 * index + 1] : pixels[index]);
-  const sums = [0, 1, 2].map((colour) => below[at + colour] - above[at + colour]);
-  for (let x = from; x < to; x++) {
-    for (let y = band.top; y < band.bottom; y++) {
-      const pixel = y * width + x;
-      const chroma = width * height + (y >> shiftY) * chromaWidth + (x >> shiftX);
-      let r = sample(planar ? chroma + chromaSize : 4 * pixel) / full;
-      let g = sample(planar ? pixel : 4 * pixel + 1) / full;
-      let b = sample(planar ? chroma : 4 * pixel + 2) / full;
-      if (matrix) {
-        const luma = (sample(pixel) - matrix.black) * matrix.luma;
-        const u = sample(chroma) - matrix.neutral;
-        const v = sample(chroma + chromaSize) - matrix.neutral;
-        r = clamp(luma + matrix.redV * v, 0, 1);
-        g = clamp(luma + matrix.greenU * u + matrix.greenV * v, 0, 1);
-        b = clamp(luma + matrix.blueU * u, 0, 1);
-      }
-      if (graded) [r, g, b] = gradeColour(grade, [r, g, b]);
-      sums[0] += r;
-      sums[1] += g;
-      sums[2] += b;
-    }
-    at += 3;
-    for (let colour = 0; colour < 3; colour++) below[at + colour] = above[at + colour] + sums[colour];
+/** Reads frames of one format into the band. Each pixel is converted, clipped and graded before it is added. */
+export abstract class PixelReader {
+  /** What a full colour adds. */
+  abstract readonly full: number;
+  readonly table: GradeTable;
+
+  protected bytes: DataView = new DataView(new ArrayBuffer(0));
+  protected readonly bits: number;
+  protected readonly shiftX: number;
+  protected readonly shiftY: number;
+  /** In samples: the first plane's size, and the width and size of each of the others. */
+  protected readonly lumaSize: number;
+  protected readonly chromaWidth: number;
+  protected readonly chromaSize: number;
+
+  private readonly views = new WeakMap<Uint8Array, DataView>();
+
+  constructor(
+    readonly format: FrameFormat,
+    steps: number,
+  ) {
+    const { width, height, planar } = format;
+    if (width > WIDEST_FRAME) throw new RangeError(`A frame can be at most ${WIDEST_FRAME} pixels wide.`);
+    this.table = new GradeTable(steps);
+    this.bits = planar?.bits ?? 8;
+    this.shiftX = planar ? chromaShiftX(planar) : 0;
+    this.shiftY = planar ? chromaShiftY(planar) : 0;
+    this.lumaSize = width * height;
+    this.chromaWidth = (width + this.shiftX) >> this.shiftX;
+    this.chromaSize = this.chromaWidth * ((height + this.shiftY) >> this.shiftY);
   }
+
+  load(pixels: Uint8Array, grade: Grade): void {
+    if (pixels.length < frameBytes(this.format)) throw new RangeError('A frame has too few bytes for its size.');
+    this.bytes = this.views.get(pixels) ?? new DataView(pixels.buffer, pixels.byteOffset, pixels.length);
+    this.views.set(pixels, this.bytes);
+    this.table.update(grade);
+    resetExactTones(grade, this.table.steps);
+  }
+
+  /**
+   * Adds the rows from `top` up to `bottom` to the runs between the stops `from` and `to`. A stop's column in the picture
+   * is `shift` more than its own.
+   */
+  abstract add(top: number, bottom: number, from: number, to: number, shift: number): void;
 }

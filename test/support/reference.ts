@@ -1,7 +1,7 @@
 // From picture to colours, the plain slow way. It shares no arithmetic with the engine.
 import type { Grade } from '../../src/colour/colour';
-import type { Frame } from '../../src/engine/frameSource';
-import type { Fixture } from '../../src/model/types';
+import type { PixelFrame } from '../../src/sampling/frame';
+import type { Placement } from '../../src/sampling/grids';
 
 type Point = [x: number, y: number];
 
@@ -15,6 +15,29 @@ export function graded(bytes: number[], { exposure, lift, gamma, gain, saturatio
     .map((byte) => encode(within(decode(byte / 255) * 2 ** exposure)))
     .map((value, at) => within(gain[at] * (value + lift[at] * (1 - value))) ** (1 / gamma[at]));
   return toned.map((value) => within(luma(toned) + saturation * (value - luma(toned))));
+}
+
+const MATRICES = { rec601: [0.299, 0.587, 0.114], rec709: [0.2126, 0.7152, 0.0722], rec2020: [0.2627, 0.678, 0.0593] };
+
+/** A pixel's red, green and blue, from 0 to 255 and not rounded. */
+function colourAt({ width, height, pixels, planar }: PixelFrame, x: number, y: number): number[] {
+  if (!planar) return [0, 1, 2].map((colour) => pixels[4 * (y * width + x) + colour]);
+  const { layout, bits } = planar;
+  const [across, down] = { yuv420: [2, 2], yuv422: [2, 1], yuv444: [1, 1], gbr: [1, 1] }[layout];
+  const [wide, high] = [Math.ceil(width / across), Math.ceil(height / down)];
+  const inSecond = width * height + Math.floor(y / down) * wide + Math.floor(x / across);
+  const [first, second, third] = [y * width + x, inSecond, inSecond + wide * high].map((at) =>
+    bits > 8 ? pixels[2 * at] + 256 * pixels[2 * at + 1] : pixels[at],
+  );
+  const largest = 2 ** bits - 1;
+  if (planar.layout === 'gbr') return [third, first, second].map((sample) => (255 * sample) / largest);
+
+  const byte = 2 ** (bits - 8);
+  const bright = planar.fullRange ? first / largest : (first / byte - 16) / 219;
+  const [cb, cr] = [second, third].map((sample) => (sample - 128 * byte) / (planar.fullRange ? largest : 224 * byte));
+  const [kr, kg, kb] = MATRICES[planar.matrix];
+  const [r, b] = [bright + 2 * (1 - kr) * cr, bright + 2 * (1 - kb) * cb];
+  return [r, (bright - kr * r - kb * b) / kg, b].map((value) => 255 * within(value));
 }
 
 /** The part of a polygon on one side of a line across an axis. */
@@ -45,13 +68,16 @@ function strips(size: number, shift: number, pixelAt: (place: number) => number)
   }));
 }
 
-/** Each cell's mean, 0–1, in reading order: its outline is cut against every pixel in turn. */
-export function cellMeans(
-  { width, height, pixels }: Frame,
-  aspect: number,
-  grade: Grade,
-  fixture: Fixture,
-): number[][] {
+/** The strips that a polygon reaches along an axis. */
+function reached(all: ReturnType<typeof strips>, polygon: Point[], axis: 0 | 1) {
+  const places = polygon.map((point) => point[axis]);
+  const [least, most] = [Math.min(...places), Math.max(...places)];
+  return all.filter(({ start, end }) => end > least && start < most);
+}
+
+/** Each cell's mean, 0–1, in reading order: its outline is cut against each pixel in turn. */
+export function cellMeans(frame: PixelFrame, aspect: number, grade: Grade, fixture: Placement): number[][] {
+  const { width, height } = frame;
   const { rect, pixelCols, pixelRows } = fixture;
   const columns = strips(width, (grade.pan * width) / 360, (x) => (x + width) % width);
   const rows = strips(height, (-grade.tilt * height) / 180, (y) => within(y, 0, height - 1));
@@ -69,13 +95,11 @@ export function cellMeans(
     const [col, row] = [cell % pixelCols, Math.floor(cell / pixelCols)];
     const outline = [corner(col, row), corner(col + 1, row), corner(col + 1, row + 1), corner(col, row + 1)];
     const mean = [0, 0, 0];
-    for (const y of rows) {
+    for (const y of reached(rows, outline, 1)) {
       const band = cut(cut(outline, 1, y.start, 1), 1, y.end, -1);
-      for (const x of band.length > 0 ? columns : []) {
+      for (const x of reached(columns, band, 0)) {
         const share = areaOf(cut(cut(band, 0, x.start, 1), 0, x.end, -1)) / areaOf(outline);
-        const at = 4 * (y.pixel * width + x.pixel);
-        if (share !== 0)
-          graded([...pixels.subarray(at, at + 3)], grade).forEach((value, colour) => (mean[colour] += share * value));
+        graded(colourAt(frame, x.pixel, y.pixel), grade).forEach((value, colour) => (mean[colour] += share * value));
       }
     }
     return mean;

@@ -1,0 +1,216 @@
+// The hottest loops on a computer. They keep to 32-bit integers, and `| 0` spares V8 its check for overflow.
+import type { Grade } from '../colour/colour';
+import * as band from './band';
+import * as exactTones from './exactTones';
+import type { FrameFormat, Yuv } from './frame';
+import { GRADE_AT } from './gradeTable';
+import { matrixOf, type YuvMatrix } from './matrix';
+import { PixelReader } from './pixelReader';
+
+// V8 folds a module's own constants into its loops, but not those that it imports.
+const { NEXT_STOP, SUMS } = band;
+const { EXACT_TONES, STEP, exactSlot, steepestRise } = exactTones;
+const { imul, round } = Math;
+
+const FULL = 0xffff;
+/** Luma is scaled to this depth, where each of its values has a step of the grade table to itself. */
+const TABLE_BITS = 12;
+/** The bits after the point in saturation's factors. */
+const MIX_BITS = 13;
+
+/** Where each colour's part of `TONES` starts, and where black lies in it. YUV reaches far below black and above full. */
+const GREEN_AT = 0x4000;
+const BLUE_AT = 2 * GREEN_AT;
+const BLACK_AT = 0x1800;
+/** Each step's clipped tone, or `STEEP`. */
+const TONES = new Int32Array(3 * GREEN_AT);
+/** It turns the sum of a whole run of two rows negative. */
+const STEEP = -2 * band.LONGEST_RUN * FULL;
+
+function addRun(stop: number, red: number, green: number, blue: number): void {
+  const at = imul(3, stop);
+  SUMS[at] += red;
+  SUMS[(at + 1) | 0] += green;
+  SUMS[(at + 2) | 0] += blue;
+}
+
+const exactTone = (colour: number, place: number) => (FULL * EXACT_TONES[exactSlot(colour, place)] + 0.5) | 0;
+
+/** To 0…FULL, with no branch for grain to make unpredictable. */
+const clip = (value: number) => ((value & ~(value >> 31)) | ((FULL - value) >> 31)) & FULL;
+
+/** Nearly all video: YUV of up to 12 bits, in which two pixels side by side share their chroma. */
+export class VideoReader extends PixelReader {
+  readonly full = FULL;
+
+  private readonly matrix: YuvMatrix;
+  /** The matrix in places; each colour's place in its tones where Y, U and V are 0; and black's. */
+  private readonly places = { redV: 0, greenU: 0, greenV: 0, blueU: 0, red: 0, green: 0, blue: 0, black: 0 };
+  private readonly mix = { saturation: 0, redGrey: 0, greenGrey: 0, blueGrey: 0 };
+
+  static reads({ layout, bits }: Yuv): boolean {
+    return layout !== 'yuv444' && bits <= TABLE_BITS;
+  }
+
+  constructor(format: FrameFormat, yuv: Yuv) {
+    const matrix = matrixOf(yuv);
+    super(format, round(2 ** (TABLE_BITS - yuv.bits) / matrix.luma));
+    this.matrix = matrix;
+  }
+
+  override load(pixels: Uint8Array, grade: Grade): void {
+    super.load(pixels, grade);
+    this.loadMatrix(this.loadTones());
+    const { mix } = this;
+    const { values } = this.table;
+    mix.saturation = round(values[GRADE_AT.saturation] * (1 << MIX_BITS)) | 0;
+    mix.redGrey = round(values[GRADE_AT.grey] * (1 << MIX_BITS)) | 0;
+    mix.blueGrey = round(values[GRADE_AT.grey + 2] * (1 << MIX_BITS)) | 0;
+    // Green takes what rounding left over, so that a grey stays exactly as it is.
+    mix.greenGrey = (1 << MIX_BITS) - mix.saturation - mix.redGrey - mix.blueGrey;
+  }
+
+  add(top: number, bottom: number, from: number, to: number, shift: number): void {
+    const inSquares = this.shiftY === 1 && this.bits === 8 && this.mix.saturation === 1 << MIX_BITS;
+    for (let row = top; row < bottom; row++) {
+      if (!inSquares || (row & 1) === 1 || row + 1 === bottom) {
+        this.addRow(row, from, to, shift);
+        continue;
+      }
+      for (let stop = from; (stop = this.addSquares(row, stop, to, shift)) < to; stop = NEXT_STOP[stop]) {
+        this.addRow(row, stop, NEXT_STOP[stop], shift);
+        this.addRow(row + 1, stop, NEXT_STOP[stop], shift);
+      }
+      row++;
+    }
+  }
+
+  /** Returns whether any step is steep. */
+  private loadTones(): boolean {
+    const { values, steps } = this.table;
+    const steepest = steepestRise(values[GRADE_AT.saturation]);
+    let anySteep = false;
+    for (let start = 0, from = GRADE_AT.tones; start < TONES.length; start += GREEN_AT, from += steps + 1) {
+      const black = start + BLACK_AT;
+      TONES.fill(round(FULL * values[from]), start, black + 1);
+      TONES.fill(round(FULL * values[from + steps]), black + steps, start + GREEN_AT);
+      for (let step = 1; step <= steps; step++) {
+        const steep = values[from + step] - values[from + step - 1] > steepest;
+        TONES[black + step] = steep ? STEEP : FULL * values[from + step] + 0.5;
+        anySteep ||= steep;
+      }
+    }
+    return anySteep;
+  }
+
+  private loadMatrix(anySteep: boolean): void {
+    const { matrix, places } = this;
+    const full = STEP * this.table.steps;
+    places.redV = round(full * matrix.redV) | 0;
+    places.greenU = round(full * matrix.greenU) | 0;
+    places.greenV = round(full * matrix.greenV) | 0;
+    places.blueU = round(full * matrix.blueU) | 0;
+    // A place takes the nearest step. Taking the next one instead keeps black, which is common, out of a steep step.
+    places.black = BLACK_AT * STEP + (anySteep ? STEP - 1 : STEP >> 1);
+    const origin = places.black - round(full * matrix.luma * matrix.black);
+    places.red = (origin - matrix.neutral * places.redV) | 0;
+    places.green = (origin - matrix.neutral * (places.greenU + places.greenV)) | 0;
+    places.blue = (origin - matrix.neutral * places.blueU) | 0;
+  }
+
+  /** 8-bit 4:2:0, two rows at a time. It returns the stop that it reached: `to`, or the one before a steep tone. */
+  private addSquares(row: number, from: number, to: number, shift: number): number {
+    const { bytes } = this;
+    const { redV, greenU, greenV, blueU, red, green, blue } = this.places;
+    const upper = imul(row, this.format.width);
+    const lower = (upper + this.format.width) | 0;
+    const us = (this.lumaSize + imul(row >> 1, this.chromaWidth)) | 0;
+    const vs = (us + this.chromaSize) | 0;
+    for (let stop = from; stop < to; stop = NEXT_STOP[stop]) {
+      let redSum = 0;
+      let greenSum = 0;
+      let blueSum = 0;
+      for (let x = (stop + shift) | 0, end = (NEXT_STOP[stop] + shift) | 0; x < end; x = (x + 1) | 0) {
+        const u = bytes.getUint8((us + (x >> 1)) | 0);
+        const v = bytes.getUint8((vs + (x >> 1)) | 0);
+        const r = (red + imul(redV, v)) >>> 16;
+        const g = ((green + imul(greenU, u) + imul(greenV, v)) >>> 16) + GREEN_AT;
+        const b = ((blue + imul(blueU, u)) >>> 16) + BLUE_AT;
+        const above = bytes.getUint16((upper + x) | 0, true);
+        const below = bytes.getUint16((lower + x) | 0, true);
+        let one = (above & 255) << 4;
+        let other = (below & 255) << 4;
+        redSum = (redSum + TONES[r + one] + TONES[r + other]) | 0;
+        greenSum = (greenSum + TONES[g + one] + TONES[g + other]) | 0;
+        blueSum = (blueSum + TONES[b + one] + TONES[b + other]) | 0;
+        if ((x & 1) === 1 || (x = (x + 1) | 0) === end) continue;
+        one = (above >> 8) << 4;
+        other = (below >> 8) << 4;
+        redSum = (redSum + TONES[r + one] + TONES[r + other]) | 0;
+        greenSum = (greenSum + TONES[g + one] + TONES[g + other]) | 0;
+        blueSum = (blueSum + TONES[b + one] + TONES[b + other]) | 0;
+      }
+      if ((redSum | greenSum | blueSum) < 0) return stop;
+      addRun(NEXT_STOP[stop], redSum, greenSum, blueSum);
+    }
+    return to;
+  }
+
+  private addRow(row: number, from: number, to: number, shift: number): void {
+    const { bytes } = this;
+    const { redV, greenU, greenV, blueU, red, green, blue, black } = this.places;
+    const { saturation, redGrey, greenGrey, blueGrey } = this.mix;
+    const largest = (1 << this.bits) - 1;
+    const scale = STEP << (TABLE_BITS - this.bits);
+    const ys = imul(row, this.format.width);
+    const us = (this.lumaSize + imul(row >> this.shiftY, this.chromaWidth)) | 0;
+    const vs = (us + this.chromaSize) | 0;
+    const left = (from + shift) | 0;
+    let redPart = 0;
+    let greenPart = 0;
+    let bluePart = 0;
+    for (let stop = from, x = left; stop < to;) {
+      let redSum = 0;
+      let greenSum = 0;
+      let blueSum = 0;
+      stop = NEXT_STOP[stop];
+      for (const end = (stop + shift) | 0; x < end; x = (x + 1) | 0) {
+        if ((x & 1) === 0 || x === left) {
+          const u = sampleAt(bytes, (us + (x >> 1)) | 0, largest);
+          const v = sampleAt(bytes, (vs + (x >> 1)) | 0, largest);
+          redPart = (red + imul(redV, v)) | 0;
+          greenPart = (green + imul(greenU, u) + imul(greenV, v)) | 0;
+          bluePart = (blue + imul(blueU, u)) | 0;
+        }
+        const luma = imul(sampleAt(bytes, (ys + x) | 0, largest), scale);
+        let r = TONES[(luma + redPart) >>> 16];
+        let g = TONES[((luma + greenPart) >>> 16) + GREEN_AT];
+        let b = TONES[((luma + bluePart) >>> 16) + BLUE_AT];
+        if ((r | g | b) < 0) {
+          if (r < 0) r = exactTone(0, (luma + redPart - black) | 0) | 0;
+          if (g < 0) g = exactTone(1, (luma + greenPart - black) | 0) | 0;
+          if (b < 0) b = exactTone(2, (luma + bluePart - black) | 0) | 0;
+        }
+        if (saturation !== 1 << MIX_BITS) {
+          const grey = imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b) + (1 << (MIX_BITS - 1));
+          r = (imul(saturation, r) + grey) >> MIX_BITS;
+          g = (imul(saturation, g) + grey) >> MIX_BITS;
+          b = (imul(saturation, b) + grey) >> MIX_BITS;
+          if (((r | g | b) & ~FULL) !== 0) {
+            r = clip(r);
+            g = clip(g);
+            b = clip(b);
+          }
+        }
+        redSum = (redSum + r) | 0;
+        greenSum = (greenSum + g) | 0;
+        blueSum = (blueSum + b) | 0;
+      }
+      addRun(stop, redSum, greenSum, blueSum);
+    }
+  }
+}
+
+/** A damaged file can set a deep sample's spare bits, which would lead outside the tones. */
+const sampleAt = (bytes: DataView, at: number, largest: number) =>
+  largest === 255 ? bytes.getUint8(at) : bytes.getUint16(at << 1, true) & largest;
