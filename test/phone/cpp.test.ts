@@ -6,20 +6,11 @@ import { copyFileSync, mkdirSync, readdirSync } from 'node:fs';
 import path from 'node:path';
 import { beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
+import { compile, STRICT } from './compile';
 import { root, run, scratchFolder } from './run';
 
 const scratch = scratchFolder();
 const [frames, sockets] = ['frames', 'sockets'].map((name) => path.join(scratch, name));
-const STRICT = ['-std=c++20', '-Wall', '-Wextra', '-Werror'];
-
-function compile(program: string, module: string, sources: string[]) {
-  const cpp = `modules/${module}/cpp`;
-  const files = [`test/phone/cpp/${path.basename(program)}.cpp`, ...sources.map((name) => `${cpp}/${name}.cpp`)];
-  const sanitizers = ['-fsanitize=address,undefined', '-fno-sanitize-recover=all'];
-  // A position-independent program can land on the sanitizer's own memory, and then never starts.
-  if (process.platform === 'linux') sanitizers.push('-no-pie');
-  return run('g++', [...STRICT, ...sanitizers, '-pthread', '-I', cpp, ...files, '-o', program]);
-}
 
 beforeAll(() =>
   Promise.all([
