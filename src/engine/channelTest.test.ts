@@ -49,3 +49,15 @@ test('the chase runs at its speed, and a new speed carries on from the same chan
   run.wait(2100);
   expect(run.levels(512, 2).indexOf(255) + 1).toBe(33);
 });
+
+test('the chase shows over a white picture, through the dimmer of its own fixture only', () => {
+  const lamp = lampOf(['dimmer', 'red', 'green', { type: 'fan', defaultValue: 40 }]);
+  const run = startEngine({ ...lamp, fixtures: [{}, { startAddress: 5 }, { startUniverse: 2 }] }, [255, 255, 255]);
+  run.command({ type: 'testChase', chase: { universe: 1, stepsPerSecond: 0 } });
+  expect(run.levels(8)).toEqual([255, 0, 0, 40, 0, 0, 0, 40]);
+  run.command({ type: 'testStep', by: 1 });
+  expect(run.levels(8)).toEqual([255, 255, 0, 40, 0, 0, 0, 40]);
+  expect(run.levels(4, 2)).toEqual([255, 255, 255, 40]);
+  run.command({ type: 'testSet', universe: 1, address: 7, value: 9 });
+  expect(run.levels(8)).toEqual([255, 255, 0, 40, 0, 0, 9, 40]);
+});

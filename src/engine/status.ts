@@ -2,6 +2,10 @@ import type { EngineStatus } from './messages';
 
 export const isSending = (status: EngineStatus | null): boolean => !!status?.output && !status.idle;
 
+/** Whether the picture is moving: a console's playback lies over the app's own Play. */
+export const isPlaying = ({ input, playing }: EngineStatus): boolean =>
+  input.playback === 'app' ? playing : input.playback === 'play';
+
 export const hasTestValues = ({ test }: EngineStatus): boolean => !!test.chase || test.set.length > 0;
 
 export const isListening = ({ input, merges }: EngineStatus): boolean => input.state !== 'off' || merges.length > 0;

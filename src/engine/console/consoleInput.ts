@@ -9,6 +9,9 @@ import { Merge, type SavedMerge } from './merge';
 /** A console that stands still repeats sACN within a second. An Art-Net one may first have to find Dapple by a poll. */
 const WAIT_MS = { sacn: 1200, artnet: 4500 };
 
+/** Time enough for the app's master and grade to reach the levels once a console's have been released. */
+const HANDOVER_MS = 250;
+
 export interface SavedInput {
   control: SavedControl;
   merges: SavedMerge[];
@@ -33,13 +36,15 @@ export class ConsoleInput {
   private feeds: Feed[] = [];
   private address: string | null = null;
   private waitMs = Infinity;
+  /** When the control channels were released, for as long as the handover lasts. NaN until the next tick. */
+  private releasedAt: number | null = null;
 
   configure(config: InputConfig, rules: readonly MergeRule[]): void {
     const before = this.config;
     this.config = config;
     if (before?.enabled && !config.enabled) {
       this.control = new Control();
-      for (const merge of this.merges) merge.keepChannels();
+      this.handOver(NaN);
     }
     this.control.listenAt(config);
 
@@ -97,15 +102,21 @@ export class ConsoleInput {
     if (merge.feed.hear(incoming, now)) this.changes++;
   }
 
+  /** After each tick's frame. */
   expire(now: number): void {
+    this.control.catchUp();
+    if (this.releasedAt !== null) {
+      const since = Number.isNaN(this.releasedAt) ? now : this.releasedAt;
+      this.handOver(now - since < HANDOVER_MS ? since : null);
+    }
     for (let at = 0; at < this.feeds.length; at++) if (this.feeds[at].advance(now, this.waitMs)) this.changes++;
   }
 
-  /** Lets go of what is lost. A console that is still sending keeps its levels, even where a released master moves Dapple's. */
+  /** Lets go of what is lost. A console that is still sending keeps its levels. */
   takeControl(): void {
     if (this.control.feed.state === 'lost') {
       this.control.release();
-      for (const merge of this.merges) merge.keepChannels();
+      this.handOver(NaN);
     }
     for (const merge of this.merges) if (merge.feed.state === 'lost') merge.release();
     this.changes++;
@@ -140,6 +151,12 @@ export class ConsoleInput {
     if (this.config?.enabled) this.control.resume(control);
     for (const saved of merges) this.mergeOf(saved.universe)?.resume(saved);
     const wasSwitchedOff = !this.config?.enabled && control.feed.state !== 'waiting';
-    if (wasSwitchedOff) for (const merge of this.merges) merge.keepChannels();
+    if (wasSwitchedOff) this.handOver(NaN);
+  }
+
+  /** What releasing the master and grade does to Dapple's own levels takes no LTP channel from a console. */
+  private handOver(releasedAt: number | null): void {
+    this.releasedAt = releasedAt;
+    for (const merge of this.merges) merge.keepChannels();
   }
 }

@@ -35,6 +35,8 @@ export class Control {
   /** Which channels have been above 0 since their group was last all 0. A console sends 0 for what nobody patched. */
   private readonly taken = new Uint8Array(CONTROL_CHANNELS);
   private overrides = false;
+  /** The most that the master may be in this tick's frame. */
+  private masterLimit = 255;
   /** The protocol, universe and address that are listened to, and those that the levels came from. */
   private place = '';
   private heardPlace = '';
@@ -73,16 +75,25 @@ export class Control {
     let changed = this.place !== this.heardPlace;
     if (changed) this.taken.fill(0);
     this.heardPlace = this.place;
+    const masterBefore = this.levels[MASTER];
     for (let offset = 0, slot = startAddress - 1; offset < CONTROL_CHANNELS && slot < length; offset++, slot++) {
-      changed ||= this.levels[offset] !== levels[slot];
+      if (this.levels[offset] === levels[slot]) continue;
+      changed = true;
       this.levels[offset] = levels[slot];
+      // This tick's picture is already graded. A master that rose ahead of its cue's grade would flash the old one.
+      if (offset >= LIFT) this.masterLimit = masterBefore;
     }
     this.takeGroups();
     return changed;
   }
 
   master(): number {
-    return this.levels[MASTER] / 255;
+    return Math.min(this.levels[MASTER], this.masterLimit) / 255;
+  }
+
+  /** After a tick's frame has gone. */
+  catchUp(): void {
+    this.masterLimit = 255;
   }
 
   playback(): EngineStatus['input']['playback'] {
