@@ -13,6 +13,7 @@ const LAYERS = [
   'services',
   'show',
   'engine',
+  'protocol',
   'sampling',
   'fixtures',
   'model',

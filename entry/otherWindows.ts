@@ -1,6 +1,6 @@
 import { startCleanFeed } from '../src/components/picture/cleanFeed';
 import { isFeedWindow } from '../src/components/picture/feedWindow';
-import { socketUrlsOf } from '../src/services/hostLink';
+import { socketUrlsOf } from '../src/services/hostConnection';
 
 /** Starts the clean feed, if this page was opened for that and not for the app. */
 export function startOtherWindow(): boolean {

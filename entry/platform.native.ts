@@ -5,7 +5,7 @@ import { TurboModuleRegistry } from 'react-native';
 
 import { Fault } from '../src/model/fault';
 import type { Platform } from '../src/services/platform';
-import type { ShowRequests } from '../src/show/api';
+import type { ShowRequests } from '../src/show/requests';
 import type * as Phone from './phone/phonePlatform';
 
 const NEEDS_A_BUILD =
@@ -17,7 +17,7 @@ function withoutNativeModules(): Platform {
   const refuse = () => Promise.reject(new Fault(NEEDS_A_BUILD));
   const requests = new Proxy({} as ShowRequests, { get: () => refuse });
   return {
-    link: { requests, change: ignore, command: ignore, subscribe: () => ignore },
+    show: { requests, subscribe: () => ignore },
     files: { by: 'system', pick: refuse },
     onConnection(listener) {
       listener({ state: 'unavailable', message: NEEDS_A_BUILD });

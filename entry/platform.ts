@@ -1,8 +1,8 @@
-import { linkToHost, socketUrlsOf } from '../src/services/hostLink';
+import { connectToHost, socketUrlsOf } from '../src/services/hostConnection';
 import type { Platform } from '../src/services/platform';
 import { createPreview } from '../src/services/preview';
 
 export function createPlatform(): Platform {
   const socketUrl = socketUrlsOf(location.href);
-  return { ...linkToHost(socketUrl), onPreview: createPreview(socketUrl) };
+  return { ...connectToHost(socketUrl), onPreview: createPreview(socketUrl) };
 }

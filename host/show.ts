@@ -39,7 +39,7 @@ export async function runShow(
     watchNetwork,
     licences: createLicenceService(storage),
     randomUuid: randomUUID,
-    startEngine: (cid, listener) => startWorker(isFirstSender ? cid : spareCid, listener),
+    startEngine: (cid, ...listeners) => startWorker(isFirstSender ? cid : spareCid, ...listeners),
   });
 
   const quit = new Promise((resolve) => QUIT_SIGNALS.forEach((signal) => process.on(signal, resolve)));

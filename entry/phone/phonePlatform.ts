@@ -10,10 +10,13 @@ import { places } from '../../modules/places/places';
 import { createStorage } from '../../modules/places/storage';
 import { createPhoneMedia } from '../../modules/video/phone';
 import type { Platform } from '../../src/services/platform';
+import { createShowClient } from '../../src/services/showClient';
 import { createShow } from '../../src/show';
+import { REQUESTS } from '../../src/show/requests';
+import { servePage } from '../../src/show/servePage';
 import { toast, toastFailure } from '../../src/stores/toast';
-import { startEngine, type PhoneEngineLink } from './engineLink';
 import { followLifecycle } from './lifecycle';
+import { startRuntime } from './startRuntime';
 
 /** On a phone the show runs beside the screens, so it is always connected. */
 export function createPhonePlatform(): Platform {
@@ -21,18 +24,21 @@ export function createPhonePlatform(): Platform {
   const network = createNetworkWatch(createUdp(), connectivity, toast);
   const media = createPhoneMedia();
   const storage = createStorage();
-  let engine: PhoneEngineLink | undefined;
-  const renewSockets = () => engine?.renewSockets();
 
   const show = createShow({
     storage,
     places,
     media,
     licences: createLicenceService(storage),
-    startEngine: (cid, listener) => (engine = startEngine(connectivity, cid, listener)),
+    startEngine: (cid, receive) => startRuntime(connectivity, cid, receive),
     watchNetwork: network.watch,
     randomUuid: randomUUID,
   });
+
+  const { renewSockets } = show;
+  const client = createShowClient((message) => served.receive(message));
+  // As over a socket, the show's messages never reach a store in the middle of the edit that caused them.
+  const served = servePage(show, REQUESTS, (message) => void Promise.resolve(message).then(client.receive));
 
   connectivity.watch(renewSockets);
   show.subscribe((event) => event.type === 'status' && network.hear(event.status));
@@ -46,7 +52,7 @@ export function createPhonePlatform(): Platform {
   );
 
   return {
-    link: show,
+    show: client,
     files: { by: 'system', pick },
     onConnection(listener) {
       listener({ state: 'connected' });

@@ -47,4 +47,9 @@ export const places: Places = {
     const near = relative(dirname(file.uri), videoUri);
     return near.startsWith('..') || isAbsolute(near) ? videoUri : near.split(sep).join('/');
   },
+  stampOfClip: (videoUri) =>
+    stat(videoUri).then(
+      ({ size, mtimeMs }) => `${size} ${mtimeMs}`,
+      () => null,
+    ),
 };

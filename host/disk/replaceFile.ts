@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { access, constants, readdir, realpath, rename, rm, stat, writeFile } from 'node:fs/promises';
-import { basename, dirname, join } from 'node:path';
+import { dirname, join } from 'node:path';
 
 import { nullIfAbsent } from './faults';
 
@@ -14,7 +14,7 @@ export async function replaceFile(path: string, text: string): Promise<void> {
   const old = await stat(target).catch(nullIfAbsent);
   // A rename would replace a file that its owner has made read-only.
   if (old) await access(target, constants.W_OK);
-  const temporary = join(dirname(target), `.${basename(target)}.${randomBytes(4).toString('hex')}${UNFINISHED}`);
+  const temporary = join(dirname(target), `.dapple-${randomBytes(8).toString('hex')}${UNFINISHED}`);
   try {
     await writeFile(temporary, text, { flag: 'wx', mode: old?.mode, flush: true });
     await rename(temporary, target);

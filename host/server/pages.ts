@@ -1,17 +1,26 @@
 import type { WebSocket } from 'ws';
 
-import { messageOf } from '../../src/model/fault';
-import { pack, REPLACED } from '../../src/services/wire';
+import { HOST_REQUESTS, pack, REPLACED, unpack, type HostRequests } from '../../src/services/wire';
 import type { Show } from '../../src/show';
-import { listFolder } from './listing';
-import { createOutbox } from './outbox';
-import { callRequest, readPageMessage } from './pageMessages';
+import { servePage } from '../../src/show/servePage';
+import { pickPath } from '../disk/places';
+import { listFolder, pickOfKind } from './listing';
 
 const POLICY_VIOLATION = 1008;
 
+/** A page names files by their paths, and may open only the kinds that Dapple reads. */
+const requestsForPages = ({ requests }: Show): HostRequests => ({
+  ...requests,
+  listFolder,
+  importProject: ({ uri }) => requests.importProject(pickOfKind(uri, 'project')),
+  importClip: (place, { uri }) => requests.importClip(place, pickOfKind(uri, 'clip')),
+  readSheet: ({ uri }) => requests.readSheet(pickOfKind(uri, 'sheet')),
+  saveToFolder: (id, { uri }) => requests.saveToFolder(id, pickPath(uri)),
+});
+
 /** Returns the function that gives the show to a page. One page has it at a time: the newest. */
 export function createPages(show: Show): (socket: WebSocket, query: URLSearchParams) => void {
-  const requests = { ...show.requests, listFolder };
+  const requests = requestsForPages(show);
   let current: { page: string | null; leave(code?: number): void } | null = null;
 
   return (socket, query) => {
@@ -21,15 +30,13 @@ export function createPages(show: Show): (socket: WebSocket, query: URLSearchPar
     if (current && current.page !== page && query.has('resume')) return socket.close(REPLACED);
     current?.leave(REPLACED);
 
-    const outbox = createOutbox((message) => socket.send(pack(message)));
-    const unsubscribe = show.subscribe(outbox.event);
+    const served = servePage({ ...show, requests }, HOST_REQUESTS, (message) => socket.send(pack(message)));
     const self = {
       page,
       leave(code?: number) {
         if (current !== self) return;
         current = null;
-        unsubscribe();
-        show.detach();
+        served.leave();
         socket.close(code);
       },
     };
@@ -37,17 +44,11 @@ export function createPages(show: Show): (socket: WebSocket, query: URLSearchPar
 
     socket.on('close', () => self.leave());
     socket.on('message', (bytes: Buffer) => {
-      if (current !== self) return;
-      const message = readPageMessage(bytes);
-      if (!message) return self.leave(POLICY_VIOLATION);
-      if (message.type === 'seen') return outbox.seen();
-      if (message.type === 'change') return show.change(message.change);
-      if (message.type === 'command') return show.command(message.command);
-      const { id, name, args } = message;
-      callRequest(requests, name, args).then(
-        (value) => outbox.answer({ type: 'result', id, value }),
-        (error) => outbox.answer({ type: 'failure', id, message: messageOf(error) }),
-      );
+      try {
+        if (current === self) served.receive(unpack(bytes));
+      } catch {
+        self.leave(POLICY_VIOLATION);
+      }
     });
   };
 }

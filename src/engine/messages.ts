@@ -2,38 +2,14 @@ import type { Grade } from '../colour/colour';
 import type { ProjectChange } from '../model/change';
 import type { Tier } from '../model/licence';
 import type { Project } from '../model/types';
+import type { Chase, LiveCommand, Watch } from '../protocol/liveCommands';
 import type { Checkpoint } from './checkpoint';
 import type { Frame } from './frameSource';
 import type { NetworkView, SendResult, TransportHealth } from './transport';
 
-/** What the visible screens show live. Status needs no subscription. */
-export interface Watch {
-  cells: boolean;
-  /** A generator's frames. Clips and cameras reach the screen without the engine. */
-  picture: boolean;
-  control: boolean;
-  universes: number[];
-}
+export type { Chase, LiveCommand, Watch };
 
 export const UNWATCHED: Watch = { cells: false, picture: false, control: false, universes: [] };
-
-export interface Chase {
-  universe: number;
-  /** At 0, the chase moves only by `testStep`. */
-  stepsPerSecond: number;
-}
-
-/** Commands that the screens give directly. None of them is saved. */
-export type LiveCommand =
-  | { type: 'output'; on: boolean }
-  | { type: 'blackout'; on: boolean }
-  | { type: 'play'; on: boolean }
-  | { type: 'takeControl' }
-  | { type: 'testSet'; universe: number; address: number; value: number | null }
-  | { type: 'testChase'; chase: Chase | null }
-  | { type: 'testStep'; by: 1 | -1 }
-  | { type: 'testRelease' }
-  | { type: 'watch'; watch: Watch };
 
 /** What an engine that replaces a failed one carries on from. */
 export interface Resumption {

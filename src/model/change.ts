@@ -4,7 +4,8 @@ import type { Fixture, Project } from './types';
  * What an edit changed, small enough to cross to the show and the engine on every frame of a drag. Applying it keeps the
  * identity of everything that it leaves alone, so both can skip work with `===`.
  */
-export interface ProjectChange extends Partial<Omit<Project, 'fixtures'>> {
+export interface ProjectChange extends Partial<Omit<Project, 'project' | 'fixtures'>> {
+  project?: Partial<Project['project']>;
   /** A new fixture whole, or the changed fields of a known one. */
   fixtures?: (Partial<Fixture> & Pick<Fixture, 'id'>)[];
   /** Every fixture's id, when any was added, removed or moved. */
@@ -21,8 +22,9 @@ const byId = <T extends Pick<Fixture, 'id'>>(fixtures: T[]) =>
   new Map(fixtures.map((fixture) => [fixture.id, fixture]));
 
 export function changeBetween(before: Project, after: Project): ProjectChange {
-  const { fixtures, ...sections } = changedFields(before, after);
+  const { project, fixtures, ...sections } = changedFields(before, after);
   const change: ProjectChange = sections;
+  if (project) change.project = changedFields(before.project, project);
   if (!fixtures) return change;
 
   const known = byId(before.fixtures);
@@ -37,7 +39,8 @@ export function changeBetween(before: Project, after: Project): ProjectChange {
   return change;
 }
 
-export function applyChange(project: Project, { fixtures: changed, order, ...sections }: ProjectChange): Project {
+export function applyChange(project: Project, { fixtures: changed, order, ...others }: ProjectChange): Project {
+  const sections = { ...others, project: others.project ? { ...project.project, ...others.project } : project.project };
   if (!changed && !order) return { ...project, ...sections };
   const pending = byId(changed ?? []);
   const edited = project.fixtures.map((fixture) => {

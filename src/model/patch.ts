@@ -122,7 +122,7 @@ export function patchOf(project: Patchable, tier: Tier): Patch {
   };
 }
 
-const PATCH_FIELDS = [
+export const PATCH_FIELDS = [
   'id',
   'profileId',
   'modeName',

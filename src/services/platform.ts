@@ -1,10 +1,12 @@
 import type { Frame } from '../engine/frameSource';
-import type { Picked, ShowLink } from '../show/api';
+import type { Picked } from '../show/api';
+import type { ShowClient } from './showClient';
 
 /** `replaced`: a newer page took over the show. `unavailable` does not mend by itself, and its message says what to do. */
 export type Connection = { state: 'connecting' | 'connected' | 'replaced' } | { state: 'unavailable'; message: string };
 
-export type PickKind = 'clip' | 'libraryClip' | 'sheet' | 'project' | 'folder';
+export const PICK_KINDS = ['clip', 'libraryClip', 'sheet', 'project', 'folder'] as const;
+export type PickKind = (typeof PICK_KINDS)[number];
 
 export interface FolderListing {
   folder: Picked;
@@ -22,7 +24,7 @@ type FileChooser =
 
 /** What differs between a phone and a computer. The entry point installs one before the first screen. */
 export interface Platform {
-  link: ShowLink;
+  show: ShowClient;
   files: FileChooser;
   /** Calls back at once with the current state. Like each `on…`, it returns the function that unsubscribes. */
   onConnection(listener: (connection: Connection) => void): () => void;

@@ -1,33 +1,25 @@
-// What crosses the WebSocket between a page and the host, as MessagePack.
+// The pipe between a page and the host: a WebSocket that carries MessagePack.
 import { Decoder, Encoder } from '@msgpack/msgpack';
+import * as z from 'zod';
 
-import type { LiveCommand } from '../engine/messages';
-import type { ProjectChange } from '../model/change';
-import type { ShowEvent, ShowRequests } from '../show/api';
-import type { FolderListing, PickKind } from './platform';
+import type { Message } from '../protocol/rpc';
+import { REQUESTS, takes, type FunctionsOf } from '../show/requests';
+import { PICK_KINDS, type FolderListing } from './platform';
 
 export const SHOW_PATH = '/show';
 /** The close code of a page that a newer one has taken over from. */
 export const REPLACED = 4000;
 
-export interface HostRequests extends ShowRequests {
-  listFolder(folder: string | null, kind: PickKind): Promise<FolderListing>;
-}
+/** A page cannot see the computer's files, so the host lists them. */
+export const HOST_REQUESTS = {
+  ...REQUESTS,
+  listFolder: takes(z.string().nullable(), z.enum(PICK_KINDS)).gives<FolderListing>(),
+};
 
-export type PageMessage =
-  | { type: 'request'; id: number; name: keyof HostRequests; args: unknown[] }
-  | { type: 'change'; change: ProjectChange }
-  | { type: 'command'; command: LiveCommand }
-  /** The page has dealt with one `events` message. */
-  | { type: 'seen' };
-
-export type HostMessage =
-  | { type: 'events'; events: ShowEvent[] }
-  | { type: 'result'; id: number; value: unknown }
-  | { type: 'failure'; id: number; message: string };
+export type HostRequests = FunctionsOf<typeof HOST_REQUESTS>;
 
 const encoder = new Encoder({ ignoreUndefined: true });
 const decoder = new Decoder({ maxArrayLength: 100_000 });
 
-export const pack = (message: PageMessage | HostMessage): Uint8Array => encoder.encode(message);
-export const unpack = (bytes: ArrayBuffer | Uint8Array): unknown => decoder.decode(bytes);
+export const pack = (message: Message) => encoder.encode(message) as Uint8Array<ArrayBuffer>;
+export const unpack = (bytes: ArrayBuffer | Uint8Array) => decoder.decode(bytes) as Message;

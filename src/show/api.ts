@@ -1,10 +1,8 @@
-import type { EngineEvent, LiveCommand } from '../engine/messages';
+import type { EngineEvent } from '../engine/messages';
 import type { NetworkView } from '../engine/transport';
-import type { ProjectChange } from '../model/change';
-import type { Licence, LicenceKind, PaidTier, Tier } from '../model/licence';
+import type { Licence, Tier } from '../model/licence';
 import type { Settings } from '../model/schema/settings';
-import type { Profile, Project, Source } from '../model/types';
-import type { Product } from './licenceService';
+import type { Profile, Project } from '../model/types';
 
 export interface ProjectSummary {
   id: string;
@@ -37,15 +35,35 @@ export interface MediaState {
   /** The picture's size as shown, once known. */
   size: { width: number; height: number } | null;
   seconds: number | null;
+  /** Whether it is the optimized copy that plays. */
+  isOptimized: boolean;
 }
 
 /** In bytes. */
-interface StorageUse {
+export interface StorageUse {
   projects: number;
   clips: number;
   optimized: number;
   /** Copies of clips that no project uses. */
   unused: number;
+}
+
+/** How a project stands with the file outside Dapple's storage that it is also saved to. */
+export interface LinkState {
+  file: Picked;
+  /** Why the file may not hold the project as it is. */
+  fault: string | null;
+  /** Whether that fault has kept edits from reaching the file. */
+  isBehind: boolean;
+}
+
+/** The open project as the show has it. */
+export interface Snapshot {
+  project: Project | null;
+  /** Counts every change to a project, by a page or by the show. */
+  revision: number;
+  /** The last edit that the show had received by then. */
+  lastEditId: string | null;
 }
 
 export interface ShowState {
@@ -58,77 +76,22 @@ export interface ShowState {
   customProfiles: Profile[];
   network: NetworkView;
   media: MediaState | null;
-  /** A running pre-optimize's progress, 0–1. */
+  /** A running pre-optimize's progress, 0–1. At 1 the copy is about to take over. */
   optimizing: number | null;
+  /** Why the last pre-optimize failed. It is kept, since nobody watches a long one to its end. */
+  optimizeFault: string | null;
   /** Whether a clean feed has a display to go to. */
   displayConnected: boolean;
-  /** The file outside Dapple's storage that the open project is also saved to. */
-  savedTo: Picked | null;
-  /** Why the last save failed, or went only to the app's own storage. */
+  /** By project id. */
+  links: Partial<Record<string, LinkState>>;
+  /** Why the open project's last save failed, or went only to the app's own storage. */
   saveFault: string | null;
 }
 
 export type ShowEvent =
   | EngineEvent
   | { type: 'state'; state: Partial<ShowState> }
-  /** The show refused an edit, and the screens go back to its copy of the project. */
-  | { type: 'project'; project: Project }
+  /** The show has opened, closed or itself changed the project. A page's own edits are only answered. */
+  | ({ type: 'project' } & Snapshot)
   /** Something that happened once, such as an interruption of output. */
   | { type: 'notice'; message: string };
-
-/** What the screens can ask of the show. A request that fails rejects with a message for the user. */
-export interface ShowRequests {
-  /** Everything that a page needs to take over a running show. The engine's status follows as an event. */
-  attach(): Promise<{ state: ShowState; project: Project | null }>;
-
-  /** Newest first. */
-  listProjects(): Promise<ProjectSummary[]>;
-  /** These three store a new project and return its id. */
-  createProject(): Promise<string>;
-  createSample(): Promise<string>;
-  /** Edits are saved back to the file. A file that is already a project here gives that project's id. */
-  importProject(file: Picked): Promise<string>;
-  /** Opens with Output off. Opening the project that is already open changes nothing. */
-  openProject(id: string): Promise<Project>;
-  /** For the open project, the screens' copy takes the new name by an edit as well. */
-  renameProject(id: string, name: string): Promise<void>;
-  duplicateProject(id: string): Promise<void>;
-  /** Closes the project first, if it is the open one. */
-  deleteProject(id: string): Promise<void>;
-  /** Writes the open project into a folder and keeps saving it there. `savedTo` follows; an edit cannot set it. */
-  saveToFolder(folder: Picked): Promise<void>;
-  /** Leaves the outside file as it is. */
-  stopSavingToFolder(): Promise<void>;
-
-  /** Returns the `videoUri` for a picked clip: in place on a computer, a kept copy on a phone. */
-  importClip(file: Picked): Promise<string>;
-  /** Resolves once a clip's or camera's first frame is ready. The edit that follows then switches with no gap. */
-  prepareSource(source: Source): Promise<void>;
-  listCaptureDevices(): Promise<CaptureDevice[]>;
-  /** Returns the copy's `optimizedUri`, or null if cancelled. */
-  optimizeClip(videoUri: string): Promise<string | null>;
-  cancelOptimize(): Promise<void>;
-
-  readSheet(file: Picked): Promise<string>;
-  saveProfile(profile: Profile): Promise<void>;
-  deleteProfile(id: string): Promise<void>;
-
-  listProducts(): Promise<Product[]>;
-  purchase(tier: PaidTier, kind: LicenceKind): Promise<void>;
-  restore(): Promise<void>;
-
-  changeSettings(settings: Partial<Settings>): Promise<void>;
-  measureStorage(): Promise<StorageUse>;
-  freeStorage(): Promise<void>;
-}
-
-/** The one boundary between the screens and the show: direct on a phone, across a WebSocket on a computer. */
-export interface ShowLink {
-  requests: ShowRequests;
-  /** Hands over an edit of the open project. */
-  change(change: ProjectChange): void;
-  /** Goes straight to the engine and waits for nothing. */
-  command(command: LiveCommand): void;
-  /** Returns the function that unsubscribes. */
-  subscribe(listener: (event: ShowEvent) => void): () => void;
-}

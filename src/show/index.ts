@@ -1,25 +1,34 @@
-import { UNWATCHED } from '../engine/messages';
+import { UNWATCHED, type LiveCommand } from '../engine/messages';
 import type { Project } from '../model/types';
-import type { ShowLink } from './api';
+import type { ShowEvent } from './api';
+import { createDocument } from './document/document';
+import { createLinks } from './document/links';
+import { projectRequests } from './document/projects';
+import { createShelf } from './document/shelf';
 import { createLicensing } from './licensing';
-import { createLinks } from './links';
-import { createPlayer } from './player';
+import { createPlayback } from './playback';
 import type { ShowPorts } from './ports';
 import { createPreferences } from './preferences';
-import { projectRequests } from './projects';
 import { readSheet } from './projectText';
 import { createReporter } from './reporter';
-import { createSession } from './session';
-import { createShelf } from './shelf';
+import type { ShowRequests } from './requests';
+import { createSourceJobs } from './sourceJobs';
 import { storageRequests } from './storageUse';
+import { watchClips } from './watchClips';
 
 /** The show as its platform sees it. */
-export interface Show extends ShowLink {
+export interface Show {
+  requests: ShowRequests;
+  command(command: LiveCommand): void;
+  /** Returns the function that unsubscribes. */
+  subscribe(listener: (event: ShowEvent) => void): () => void;
   /** Runs a project that is never saved, with Output on. Resolves at its first frame, before which nothing is sent. */
   play(project: Project): Promise<void>;
   /** Resolves once the engine has handled every command so far. */
   settled(): Promise<void>;
-  /** The screens have gone. The show goes on, and its notices wait for the next `attach`. */
+  /** For a phone, whose sockets die in the background and when the network changes. */
+  renewSockets(): void;
+  /** The screens have gone. The show goes on without their trial, and its notices wait for the next `attach`. */
   detach(): void;
   /** Saves now, as before the app is suspended. Rejects if edits could not be saved. */
   flush(): Promise<void>;
@@ -30,50 +39,62 @@ export interface Show extends ShowLink {
 export function createShow<Media>(ports: ShowPorts<Media>): Show {
   const { storage, places, media } = ports;
   const reporter = createReporter();
+  const { notice } = reporter;
   const preferences = createPreferences(ports, reporter);
-  const player = createPlayer(ports, reporter);
-  const licensing = createLicensing(ports.licences, reporter, player);
-  const shelf = createShelf(storage);
-  const links = createLinks(ports);
-  const session = createSession({ shelf, links, player, reporter });
-  const started = Promise.all([preferences.cid().then(player.start), preferences.load(), licensing.refresh()]);
+  const shelf = createShelf(storage, notice);
+  const document = createDocument(shelf, reporter);
+  const links = createLinks(ports, document, reporter);
+  const playback = createPlayback(ports, document, reporter);
+  const licensing = createLicensing(ports.licences, reporter, playback);
+  const jobs = createSourceJobs({ media, document, playback, reporter });
+  const stopWatchingClips = watchClips({ places, document, choose: jobs.choose, notice });
+  const started = Promise.all([preferences.cid().then(playback.start), preferences.load(), licensing.refresh()]);
+
+  // Saving outside can change the project, by moving it to a new file.
+  const flush = () => Promise.allSettled([document.flush(), links.flush()]).then(document.flush);
 
   return {
     requests: {
-      ...player.requests,
+      ...jobs.requests,
       ...licensing.requests,
       ...preferences.requests,
-      ...projectRequests({ places, media, shelf, links, session }),
-      ...storageRequests(storage, () => session.current()?.clips ?? []),
+      ...projectRequests({ places, media, shelf, links, document, notice }),
+      ...storageRequests(storage, document),
+      command: async (command) => playback.command(command),
+      edit: document.edit,
+      tryOut: async (projectId, change) => void (document.ifOpen(projectId) && document.tryOut(change)),
+      listCaptureDevices: () => media.listCaptureDevices(),
       readSheet: (file) => readSheet(places, file),
       async attach() {
         await started;
         // Another process, such as `dapple licence buy`, may have changed the licence.
         void licensing.refresh();
-        const status = player.status();
+        const status = playback.status();
         if (status) reporter.emit({ type: 'status', status });
         reporter.setAttended(true);
-        return { state: reporter.state(), project: session.current()?.project ?? null };
+        return { state: reporter.state(), ...document.snapshot() };
       },
     },
-    change: session.change,
-    command: player.command,
+    command: playback.command,
     subscribe: reporter.subscribe,
-    flush: session.flush,
-    settled: player.settled,
+    settled: playback.settled,
+    renewSockets: playback.renewSockets,
+    flush,
     async play(project) {
       await started;
-      const firstFrame = player.load(project);
-      player.command({ type: 'output', on: true });
-      await firstFrame;
+      document.openUnstored(project);
+      playback.command({ type: 'output', on: true });
+      await playback.firstFrame();
     },
     detach() {
       reporter.setAttended(false);
-      player.command({ type: 'watch', watch: UNWATCHED });
+      document.tryOut(null);
+      playback.command({ type: 'watch', watch: UNWATCHED });
     },
     async close() {
       licensing.close();
-      await player.close().finally(session.flush);
+      stopWatchingClips();
+      await Promise.all([playback.close(), jobs.requests.cancelOptimize()]).finally(flush).finally(links.close);
     },
   };
 }

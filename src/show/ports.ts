@@ -1,5 +1,5 @@
-import type { EngineCommand, EngineEvent } from '../engine/messages';
 import type { NetworkView } from '../engine/transport';
+import type { Send } from '../protocol/rpc';
 import type { Picked } from './api';
 import type { LicenceService } from './licenceService';
 import type { MediaService } from './media/service';
@@ -40,24 +40,18 @@ export interface Places {
   resolveClip(file: Picked, written: string): string;
   /** The reverse: how a project file names a clip. */
   referToClip(file: Picked, videoUri: string): string;
+  /** Text that changes whenever a clip's file does, or null while it is missing. A phone's kept copies never change. */
+  stampOfClip?(videoUri: string): Promise<string | null>;
 }
 
-export interface EngineListener {
-  onEvent(event: EngineEvent): void;
-  /** The engine's thread did not run for this long, as when the process is suspended. */
-  onStall(ms: number): void;
-  /** The engine threw. It has been dropped, with no goodbye packets, and the show starts another. */
-  onFailure(message: string): void;
+export interface Thread {
+  send: Send;
+  /** Ends the thread, on a platform where it does not end by itself. */
+  end?(): Promise<unknown>;
 }
 
-/** A running engine on its own thread, with its clock. */
-export interface EngineLink<Media> {
-  command(command: EngineCommand<Media>): void;
-  /** Resolves once the engine has handled every command so far, or has failed. */
-  settled(): Promise<void>;
-  /** Resolves once the goodbye packets have left. */
-  close(): Promise<void>;
-}
+/** Starts a thread that calls `runEngineThread`. `cid` is this installation's sACN identity, as a UUID. */
+export type StartThread = (cid: string, receive: Send, onCrash: (error: unknown) => void) => Thread;
 
 /** What a platform hands the show. */
 export interface ShowPorts<Media> {
@@ -65,8 +59,7 @@ export interface ShowPorts<Media> {
   places: Places;
   licences: LicenceService;
   media: MediaService<Media>;
-  /** `cid` is this installation's sACN identity, as a UUID. */
-  startEngine(cid: string, listener: EngineListener): EngineLink<Media>;
+  startEngine: StartThread;
   /** Calls back with the first view as soon as it is known. Returns the function that stops watching. */
   watchNetwork(listener: (network: NetworkView) => void): () => void;
   randomUuid(): string;

@@ -4,10 +4,10 @@ import { messageOf } from '../model/fault';
 import { profileSchema } from '../model/schema/profile';
 import { settingsSchema } from '../model/schema/settings';
 import type { Profile } from '../model/types';
-import type { ShowRequests } from './api';
 import type { ShowPorts, Storage } from './ports';
 import { storedRecord, type StoredRecord } from './record';
 import type { Reporter } from './reporter';
+import type { ShowRequests } from './requests';
 
 export const customProfilesIn = (storage: Storage) =>
   storedRecord(storage, 'profiles', z.object({ profiles: z.array(profileSchema) }));

@@ -28,9 +28,12 @@ function withClips(project: Project, rename: (uri: string) => string): Project {
   return { ...project, sources };
 }
 
-export async function readOutside(places: Places, file: Picked, maxBytes: number): Promise<string> {
+export const notFound = ({ name }: Picked): Fault =>
+  new Fault(`${name} was not found. Check its name and that its drive is connected.`);
+
+async function readOutside(places: Places, file: Picked, maxBytes: number): Promise<string> {
   const text = await places.read(file, maxBytes);
-  if (text === null) throw new Fault(`${file.name} was not found. Check its name and that its drive is connected.`);
+  if (text === null) throw notFound(file);
   return text;
 }
 

@@ -12,8 +12,9 @@ export const INITIAL_STATE: ShowState = {
   network: { interfaces: [], blocked: false },
   media: null,
   optimizing: null,
+  optimizeFault: null,
   displayConnected: false,
-  savedTo: null,
+  links: {},
   saveFault: null,
 };
 

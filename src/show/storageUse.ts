@@ -1,6 +1,7 @@
 import { MAX_PROJECT_BYTES } from '../model/limits';
-import type { ShowRequests } from './api';
+import type { Document } from './document/document';
 import { FOLDERS, type Storage, type StoredFile } from './ports';
+import type { ShowRequests } from './requests';
 
 const ABANDONED_MS = 60_000;
 
@@ -17,11 +18,17 @@ const spellingsOf = (name: string) => [
   encodeURIComponent(name),
 ];
 
-/** `openClips` are those that the open project uses or can get back by Undo. */
 export function storageRequests(
   storage: Storage,
-  openClips: () => Iterable<string>,
+  document: Document,
 ): Pick<ShowRequests, 'measureStorage' | 'freeStorage'> {
+  /** Every clip that the open project has used since it was opened: Undo can bring any of them back. */
+  const openClips = new Set<string | null>();
+  document.onLive(({ isOpening }) => {
+    if (isOpening) openClips.clear();
+    for (const source of document.live()?.sources ?? []) openClips.add(source.videoUri).add(source.optimizedUri);
+  });
+
   const list = async (folder: string) =>
     (await storage.list(folder)).map((file) => ({ ...file, path: `${folder}/${file.name}` }));
 
@@ -38,7 +45,7 @@ export function storageRequests(
       if (text === undefined) return [];
       keepNamedIn(text ?? '');
     }
-    keepNamedIn([...openClips()].join('\n'));
+    keepNamedIn([...openClips].join('\n'));
     return unused;
   }
 

@@ -2,7 +2,7 @@ import { messageOf } from '../model/fault';
 import { platform, type Connection } from '../services/platform';
 import type { ShowEvent } from '../show/api';
 import { publishLive, sendWatch } from './live';
-import { adoptProject } from './project';
+import { adoptSnapshot, dropEdits, resendEdits } from './project';
 import { show, useShow } from './show';
 import { toast } from './toast';
 
@@ -10,17 +10,19 @@ function onEvent(event: ShowEvent): void {
   if (event.type === 'state') useShow.setState(event.state);
   else if (event.type === 'status') useShow.setState({ status: event.status });
   else if (event.type === 'notice') toast(event.message);
-  else if (event.type === 'project') adoptProject(event.project);
+  else if (event.type === 'project') adoptSnapshot(event);
   else publishLive(event);
 }
 
 async function onConnection(connection: Connection): Promise<void> {
+  if (connection.state === 'replaced') dropEdits();
   if (connection.state !== 'connected') return useShow.setState({ connection });
   const before = useShow.getState().connection;
   try {
-    const { state, project } = await show().attach();
+    const { state, ...snapshot } = await show().attach();
     useShow.setState(state);
-    adoptProject(project);
+    adoptSnapshot(snapshot);
+    resendEdits();
     sendWatch();
   } catch (error) {
     connection = { state: 'unavailable', message: messageOf(error) };
@@ -30,6 +32,6 @@ async function onConnection(connection: Connection): Promise<void> {
 
 /** Keeps the stores in step with the show, until the returned function is called. */
 export function connectStores(): () => void {
-  const stops = [platform().link.subscribe(onEvent), platform().onConnection(onConnection)];
+  const stops = [platform().show.subscribe(onEvent), platform().onConnection(onConnection)];
   return () => stops.forEach((stop) => stop());
 }

@@ -1,14 +1,23 @@
+// The screens' replica of the show's project, the edits that are still on their way to it, and undo.
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { changeBetween } from '../model/change';
-import { Fault } from '../model/fault';
+import { applyChange, changeBetween } from '../model/change';
+import { Fault, messageOf } from '../model/fault';
+import { keepIdentity } from '../model/keepIdentity';
+import { newId } from '../model/schema/fields';
 import { projectSchema } from '../model/schema/project';
 import type { Project } from '../model/types';
-import { platform } from '../services/platform';
-import { toast } from './toast';
+import { ConnectionLost } from '../services/showClient';
+import type { Snapshot } from '../show/api';
+import { applyChecked } from '../show/document/checkChange';
+import type { Edit } from '../show/requests';
+import { show } from './show';
+import { toast, toastFailure } from './toast';
 
 const UNDO_DEPTH = 200;
+
+type Recipe = (project: Project) => Project;
 
 /** Undo covers what the Stage shows. It never changes the network settings out of the user's sight. */
 const stageOf = ({ fixtures, profiles, sources, project }: Project) => ({
@@ -19,22 +28,21 @@ const stageOf = ({ fixtures, profiles, sources, project }: Project) => ({
 });
 type Stage = ReturnType<typeof stageOf>;
 
-interface ProjectStore {
-  /** An empty project while none is open, so that screens on their way out still have one to read. */
-  project: Project;
-  isOpen: boolean;
+interface History {
   past: Stage[];
   future: Stage[];
-  lastStep: object | undefined;
+  /** The step that is still open to more edits, and how things stood before it. */
+  open?: { step: object; before: History };
 }
 
-const CLOSED: ProjectStore = {
-  project: projectSchema.parse({}),
-  isOpen: false,
-  past: [],
-  future: [],
-  lastStep: undefined,
-};
+interface ProjectStore {
+  /** What the screens show. An empty project while none is open, so that screens on their way out have one to read. */
+  project: Project;
+  isOpen: boolean;
+  history: History;
+}
+
+const CLOSED: ProjectStore = { project: projectSchema.parse({}), isOpen: false, history: { past: [], future: [] } };
 
 export const useProjectStore = create<ProjectStore>(() => CLOSED);
 
@@ -42,60 +50,154 @@ export const useProject = <T>(select: (project: Project) => T): T => useProjectS
 
 export const currentProject = (): Project => useProjectStore.getState().project;
 
-/** Starts editing the project that the show has open. */
-export function adoptProject(project: Project | null): void {
-  useProjectStore.setState(project ? { ...CLOSED, project, isOpen: true } : CLOSED);
+/** As an edit's step, this makes it a trial: lamps and screens show it, but it is not saved. It replaces the last one. */
+export const TRIAL = {};
+
+let replica = { project: CLOSED.project, revision: 0 };
+/** Each with how things stood before it, for undo to go on from if it is refused. */
+let pending: { edit: Edit; before: Pick<ProjectStore, 'project' | 'history'> }[] = [];
+/** The replica with the pending edits made. */
+let edited = CLOSED.project;
+let trial: Recipe | null = null;
+
+/** A recipe that throws a Fault has its message shown, and gives null. */
+function attempt(recipe: Recipe): Project | null {
+  try {
+    return recipe(edited);
+  } catch (error) {
+    if (!(error instanceof Fault)) throw error;
+    toast(error.message);
+    return null;
+  }
 }
 
-function commit(next: Partial<ProjectStore> & { project: Project }): void {
-  platform().link.change(changeBetween(currentProject(), next.project));
-  useProjectStore.setState(next);
+function publish(state: Partial<ProjectStore> = {}): void {
+  const project = (trial && attempt(trial)) ?? edited;
+  if (trial) show().tryOut(project.project.id, changeBetween(edited, project)).catch(toastFailure);
+  useProjectStore.setState({ ...state, project });
+}
+
+function withStep(history: History, before: Project, after: Project, step?: object): History {
+  const { past, future, open } = history;
+  if (shallow(stageOf(before), stageOf(after)) || (step && step === open?.step)) return history;
+  return {
+    past: [...past.slice(1 - UNDO_DEPTH), stageOf(before)],
+    future: [],
+    open: step && { step, before: { past, future } },
+  };
+}
+
+/** Makes the pending edits again on the replica. One that no longer fits is left out, as the show will refuse it. */
+function rebase(): void {
+  let { project } = replica;
+  for (const { edit } of pending) {
+    try {
+      if (edit.projectId === project.project.id) project = applyChecked(project, edit.change);
+    } catch {}
+  }
+  edited = keepIdentity(edited, project);
+}
+
+function send(own: (typeof pending)[number]): void {
+  const { edit } = own;
+  /** False if the edit is for a project that has closed, or a snapshot has already accounted for it. */
+  function settle(): boolean {
+    const wasPending = pending.includes(own);
+    pending = pending.filter((each) => each !== own);
+    return wasPending && edit.projectId === replica.project.project.id;
+  }
+  function onRefused(error: unknown) {
+    if (error instanceof ConnectionLost) return;
+    toast(`That edit could not be made. ${messageOf(error)}`);
+    if (!settle()) return;
+    for (const later of pending) later.before = own.before;
+    rebase();
+    publish({ history: withStep(own.before.history, keepIdentity(edited, own.before.project), edited) });
+  }
+  show()
+    .edit(edit)
+    .then((revision) => {
+      if (settle()) replica = { project: applyChange(replica.project, edit.change), revision };
+    }, onRefused);
+}
+
+function commit(project: Project, history: History): void {
+  const state = useProjectStore.getState();
+  if (!state.isOpen) return;
+  const change = changeBetween(edited, project);
+  const own = {
+    edit: { id: newId(), projectId: project.project.id, revision: replica.revision, change },
+    before: { project: edited, history: state.history },
+  };
+  pending.push(own);
+  edited = project;
+  send(own);
+  publish({ history });
+}
+
+/** Takes the show's project. What the show itself changed on the Stage, such as a new clip, becomes an undo step. */
+export function adoptSnapshot({ project, revision, lastEditId }: Snapshot): void {
+  const before = edited;
+  const isSame = project?.project.id === before.project.id;
+  pending = pending.slice(pending.findIndex(({ edit }) => edit.id === lastEditId) + 1);
+  replica = { project: project ?? CLOSED.project, revision };
+  if (!isSame) trial = null;
+  rebase();
+  publish({
+    isOpen: !!project,
+    history: isSame ? withStep(useProjectStore.getState().history, before, edited) : CLOSED.history,
+  });
+}
+
+/** After a reconnection and its snapshot, sends the edits that the show never received. */
+export const resendEdits = (): void => pending.forEach(send);
+
+/** Another page has the show, and must not be surprised by these when this one takes it back. */
+export function dropEdits(): void {
+  pending = [];
 }
 
 /**
  * Changes the project, the lamps and the saved file. Edits in a row with the same `step`, such as one drag's, undo
  * together. If the recipe throws a Fault, its message is shown, nothing changes, and the result is false.
  */
-export function edit(recipe: (project: Project) => Project, step?: object): boolean {
-  const { project: before, past, lastStep } = useProjectStore.getState();
-  let project: Project;
-  try {
-    project = recipe(before);
-  } catch (error) {
-    if (!(error instanceof Fault)) throw error;
-    toast(error.message);
-    return false;
+export function edit(recipe: Recipe, step?: object): boolean {
+  if (step === TRIAL) {
+    trial = recipe;
+    publish();
+    return true;
   }
-  if (project === before) return true;
-  if (shallow(stageOf(before), stageOf(project)) || (step && step === lastStep)) commit({ project });
-  else commit({ project, past: [...past.slice(1 - UNDO_DEPTH), stageOf(before)], future: [], lastStep: step });
-  return true;
+  const project = attempt(recipe);
+  if (project && project !== edited)
+    commit(project, withStep(useProjectStore.getState().history, edited, project, step));
+  return project !== null;
 }
 
-function restore({ grade, ...stage }: Stage, history: Pick<ProjectStore, 'past' | 'future'>): void {
-  const project = currentProject();
-  commit({
-    project: { ...project, ...stage, project: { ...project.project, grade } },
-    ...history,
-    lastStep: undefined,
-  });
+export function endTrial(): void {
+  if (!trial) return;
+  trial = null;
+  show().tryOut(edited.project.id, null).catch(toastFailure);
+  publish();
+}
+
+function restore({ grade, ...stage }: Stage, history: History): void {
+  commit({ ...edited, ...stage, project: { ...edited.project, grade } }, history);
 }
 
 export function undo(): void {
-  const { project, past, future } = useProjectStore.getState();
+  const { past, future } = useProjectStore.getState().history;
   const stage = past.at(-1);
-  if (stage) restore(stage, { past: past.slice(0, -1), future: [...future, stageOf(project)] });
+  if (stage) restore(stage, { past: past.slice(0, -1), future: [...future, stageOf(edited)] });
 }
 
 export function redo(): void {
-  const { project, past, future } = useProjectStore.getState();
+  const { past, future } = useProjectStore.getState().history;
   const stage = future.at(-1);
-  if (stage) restore(stage, { past: [...past, stageOf(project)], future: future.slice(0, -1) });
+  if (stage) restore(stage, { past: [...past, stageOf(edited)], future: future.slice(0, -1) });
 }
 
-/** Takes back the edits of `step`, if they are the latest, and leaves nothing to redo. */
+/** Takes back the edits of `step`, if they are the latest, and leaves Undo and Redo as they were before it. */
 export function cancelStep(step: object): void {
-  const { past, lastStep } = useProjectStore.getState();
-  const stage = past.at(-1);
-  if (stage && lastStep === step) restore(stage, { past: past.slice(0, -1), future: [] });
+  const { past, open } = useProjectStore.getState().history;
+  if (open?.step === step) restore(past[past.length - 1], open.before);
 }

@@ -3,8 +3,9 @@ import { create } from 'zustand';
 import type { EngineStatus, LiveCommand } from '../engine/messages';
 import type { Settings } from '../model/schema/settings';
 import { platform, type Connection } from '../services/platform';
-import type { ShowRequests, ShowState } from '../show/api';
+import type { ShowState } from '../show/api';
 import { INITIAL_STATE } from '../show/reporter';
+import type { ShowRequests } from '../show/requests';
 import { toastFailure } from './toast';
 
 export interface ShowStore extends ShowState {
@@ -21,9 +22,9 @@ export const useShow = create<ShowStore>(() => ({
   status: null,
 }));
 
-export const show = (): ShowRequests => platform().link.requests;
+export const show = (): ShowRequests => platform().show.requests;
 
-export const command = (live: LiveCommand): void => platform().link.command(live);
+export const command = (live: LiveCommand): void => void show().command(live).catch(toastFailure);
 
 export function changeSettings(changed: Partial<Settings>): void {
   useShow.setState(({ settings }) => ({ settings: { ...settings, ...changed } }));

@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 
 import { messageOf } from '../model/fault';
+import { ConnectionLost } from '../services/showClient';
 
 interface Toast {
   message: string;
@@ -25,4 +26,7 @@ export function toast(message: string, action?: Toast['action']): void {
   timer = setTimeout(dismissToast, BASE_MS + message.length * READING_MS_PER_CHARACTER);
 }
 
-export const toastFailure = (error: unknown): void => toast(messageOf(error));
+/** A lost connection gets no toast: it has the whole screen. */
+export function toastFailure(error: unknown): void {
+  if (!(error instanceof ConnectionLost)) toast(messageOf(error));
+}

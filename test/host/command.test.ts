@@ -8,7 +8,7 @@ import manifest from '../../package.json';
 import { OUTCOME_FILE } from '../licence';
 import { homeWith, putFile, putLicence, runDapple, spawnDapple, startHost, tempFolder } from '../support/cli';
 import { frameNumber, numberedClip } from '../support/clips';
-import { connect } from '../support/link';
+import { connect } from '../support/connect';
 import { LAMP_LEVELS, oneLamp } from '../support/oneLamp';
 import { startReceiver } from '../support/receiver';
 

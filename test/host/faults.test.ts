@@ -5,7 +5,7 @@ import { expect, it, onTestFinished } from 'vitest';
 
 import { putFile, startHost, tempFolder } from '../support/cli';
 import { frameNumber, numberedClip } from '../support/clips';
-import { connect } from '../support/link';
+import { connect } from '../support/connect';
 import { dimLamp, oneLamp } from '../support/oneLamp';
 import { startReceiver } from '../support/receiver';
 import { canMakeSmallDisk, HAS_SIGNALS, MISHAPS, moreFramesAt, seenBy, smallDiskAt } from './watching';

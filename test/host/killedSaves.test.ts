@@ -9,7 +9,7 @@ import { expect, it } from 'vitest';
 import { formatProject } from '../../src/model/projectFile';
 import { readProject } from '../../src/show/projectText';
 import { putFile, startHost, tempFolder } from '../support/cli';
-import { connect } from '../support/link';
+import { connect } from '../support/connect';
 
 const LANES = 4;
 const KILLS_PER_LANE = 50;

@@ -21,7 +21,7 @@ it('opens everything in a data folder of format 1, whole', async () => {
   const show = await startShow(home);
   const { source, ...fields } = stored('projects/everyfield.dapple');
   expect(await show.openProject('everyfield')).toMatchObject({ ...fields, formatVersion: 2, sources: [source] });
-  expect(show.state.savedTo).toEqual(stored('links/everyfield.json').file);
+  expect(show.state.links.everyfield.file).toEqual(stored('links/everyfield.json').file);
   expect(versioned({ profiles: show.state.customProfiles })).toMatchObject(stored('profiles.json'));
   expect(versioned(show.state.settings)).toMatchObject(stored('settings.json'));
   expect(versioned(show.state.licence)).toMatchObject(stored('licence.json'));

@@ -5,7 +5,7 @@ globalThis.play = ({ startEngineThread }, { steps, until }) => {
   const sockets = {};
   let lastDescriptor = 2;
   let picture = { serial: 1, rgb: [0, 0, 0] };
-  const log = { sent: [], posted: [], calls: [] };
+  const log = { sent: [], posted: [], answers: [], calls: [] };
   const note =
     (name) =>
     (...args) =>
@@ -56,12 +56,14 @@ globalThis.play = ({ startEngineThread }, { steps, until }) => {
 
   globalThis.setTimeout = (job) => jobs.push(job);
   const natives = { clock, udp, connectivity: { pin: (descriptor, name) => note('pin')(name) }, sharesGroups: false };
-  const send = startEngineThread(natives, '00112233-4455-4677-8899-aabbccddeeff', (message) =>
-    log.posted.push(JSON.parse(JSON.stringify(message))),
+  const deliver = startEngineThread(natives, '00112233-4455-4677-8899-aabbccddeeff', (message) =>
+    message.name ? log.posted.push(JSON.parse(JSON.stringify(message.args[0]))) : log.answers.push(message),
   );
+  const send = (command) => deliver({ name: 'command', args: [command] });
 
   const actions = {
     send,
+    ask: (name) => deliver({ name, args: [], id: 1 }),
     showClip(rgb) {
       picture = { serial: picture.serial + 1, rgb };
       if (picture.serial === 2) send({ type: 'media', media, aspect: 1 });

@@ -11,7 +11,7 @@ import { readProject } from '../../src/show/projectText';
 import { OUTCOME_FILE, type StoreOutcome } from '../licence';
 import { putFile, putLicence, startHost, tempFolder } from './cli';
 import { createGestures } from './gestures';
-import { connect } from './link';
+import { connect } from './connect';
 
 export { pointIn } from './gestures';
 

@@ -8,14 +8,14 @@ import { createNodeMedia } from '../../modules/video/node';
 import { openFrames } from '../../modules/video/node/openFrames';
 import type { SharedFrames } from '../../modules/video/node/sharedFrames';
 import { createEngine } from '../../src/engine';
-import { messageOf } from '../../src/model/fault';
+import { runEngineThread } from '../../src/engine/thread';
 import { createShow } from '../../src/show';
-import type { ShowEvent, ShowState } from '../../src/show/api';
 import { FOLDERS, type ShowPorts } from '../../src/show/ports';
 import { readProject } from '../../src/show/projectText';
 import { createLicenceService } from '../licence';
 import { createRecordingTransport, type RecordingTransport } from '../recordingTransport';
 import { homeWith, putFile } from './cli';
+import { operate } from './operator';
 
 const TICK_MS = 25;
 
@@ -35,38 +35,36 @@ export async function startShow(home = homeWith('pro'), replaced: Partial<ShowPo
     media: { ...media, sampleClip: undefined },
     randomUuid: randomUUID,
     watchNetwork: () => () => null,
-    startEngine(cid, { onEvent, onFailure }) {
+    startEngine(cid, receive) {
       const transport = createRecordingTransport();
-      const engine = createEngine({ transport, openFrames, emit: (event) => onEvent(structuredClone(event)) });
       engines.push({ cid, transport });
       let deadline = 0;
-      const timer = setInterval(() => {
-        try {
-          deadline = engine.tick(deadline);
-        } catch (error) {
-          clearInterval(timer);
-          onFailure(messageOf(error));
-        }
-      }, TICK_MS);
-      const close = async () => {
-        clearInterval(timer);
-        engine.close();
-      };
-      return { command: engine.command, settled: async () => undefined, close };
+      const send = runEngineThread({
+        // It ticks at its own pace, and is never so near a deadline that a command must wait.
+        clock: {
+          now: () => deadline - TICK_MS,
+          at(time, job) {
+            deadline = time;
+            setTimeout(job, TICK_MS);
+          },
+        },
+        send: (message) => receive(structuredClone(message)),
+        createEngine: (emit) => createEngine({ transport, openFrames, emit }),
+      });
+      return { send };
     },
     ...replaced,
   });
   onTestFinished(() => show.close().catch(() => undefined));
 
-  const events: ShowEvent[] = [];
-  const state: Partial<ShowState> = {};
-  show.subscribe((event) => (event.type === 'state' ? Object.assign(state, event.state) : events.push(event)));
-  Object.assign(state, (await show.requests.attach()).state);
+  const { events, state, change, openProject } = await operate(show);
 
   const pathOf = (id: string) => `${FOLDERS.projects}/${id}.dapple`;
   return {
-    ...show,
     ...show.requests,
+    ...show,
+    change,
+    openProject,
     home,
     storage,
     engines,
@@ -80,7 +78,7 @@ export async function startShow(home = homeWith('pro'), replaced: Partial<ShowPo
     /** Stores a project as a person may write it, and opens it. */
     async openWritten(id: string, written: object) {
       putFile(join(home, pathOf(id)), written);
-      return show.requests.openProject(id);
+      return openProject(id);
     },
   };
 }

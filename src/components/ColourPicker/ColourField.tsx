@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { View } from 'react-native';
+import { create } from 'zustand';
 
 import type { Colour } from '../../colour/colour';
 import { shortfallOf, type Reach } from '../../colour/reach';
@@ -39,16 +40,29 @@ function PicturePicker({ label, colour, onChange, onClose }: Props & { onClose()
   return <ColourPicker title={label} pick={pick} reach={PICTURE} ofPicture notes={notes} onClose={onClose} />;
 }
 
+const useOpened = create<{ field?: Props }>(() => ({}));
+const close = () => useOpened.setState({ field: undefined });
+
+/** Shows the picker for a screen's colour fields. It stands apart from them, since they move when a tablet turns. */
+export function ColourFieldHost() {
+  const { field } = useOpened();
+  useEffect(() => close, []);
+  return field && <PicturePicker {...field} onClose={close} />;
+}
+
 /** A generator's colour, as a row whose swatch opens the picker. */
 export function ColourField(props: Props) {
-  const [open, setOpen] = useState(false);
   return (
     <View className="grow flex-row items-center gap-2">
       <Text variant="label" className="flex-1">
         {props.label}
       </Text>
-      <SwatchTile label={props.label} colour={props.colour} className="w-44" onPress={() => setOpen(true)} />
-      {open && <PicturePicker {...props} onClose={() => setOpen(false)} />}
+      <SwatchTile
+        label={props.label}
+        colour={props.colour}
+        className="w-44"
+        onPress={() => useOpened.setState({ field: props })}
+      />
     </View>
   );
 }

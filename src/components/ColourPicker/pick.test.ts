@@ -1,25 +1,30 @@
 import { beforeEach, expect, test } from 'vitest';
 
-import { makeProject } from '../../../test/support/engine';
+import { LAMP_LEVELS, oneLamp } from '../../../test/support/oneLamp';
+import { openPage } from '../../../test/support/page';
+import { startShow } from '../../../test/support/show';
 import { DAYLIGHT } from '../../colour/adjust';
 import { updateFixtures } from '../../model/edits';
-import { installPlatform } from '../../services/platform';
-import { adoptProject, currentProject, edit, useProjectStore } from '../../stores/project';
+import { currentProject, edit, redo, undo, useProjectStore } from '../../stores/project';
 import { useToast } from '../../stores/toast';
 import { createPick } from './pick';
 import { deleteSwatch, saveSwatch } from './swatchLists';
 
-const editKey = (fields, step) => edit((project) => updateFixtures(project, ['key'], fields), step);
+const editKey = (fields, step) => edit((project) => updateFixtures(project, ['lamp'], fields), step);
 const key = () => currentProject().fixtures[0];
-const undoSteps = () => useProjectStore.getState().past.length;
+const undoSteps = () => useProjectStore.getState().history.past.length;
 const swatchNames = () => currentProject().project.swatches.map(({ name }) => name);
 
+let show;
+let page;
 let pick;
 const setKelvin = (kelvin) => pick.adjust(() => ({ ...DAYLIGHT, kelvin }));
 
-beforeEach(() => {
-  installPlatform({ link: { change() {} } });
-  adoptProject(makeProject({ fixtures: [{ id: 'key', profileId: 'bundled:generic/rgb' }] }));
+beforeEach(async () => {
+  show = await startShow();
+  await show.openWritten('a', oneLamp());
+  page = openPage(show);
+  await page.settle();
   pick = createPick({ colour: DAYLIGHT, isSet: false }, ({ colour, use, isSet }, step) =>
     editKey({ colour: isSet ? { use, value: colour } : null }, step),
   );
@@ -46,6 +51,27 @@ test('Cancel restores the colour without losing another edit that came between',
   setKelvin(4300);
   pick.cancel();
   expect(key()).toMatchObject({ colour: null, dimmer: 0.5 });
+});
+
+test('Cancel leaves Redo as it was', () => {
+  editKey({ dimmer: 0.5 });
+  undo();
+  setKelvin(3200);
+  pick.cancel();
+  redo();
+  expect(key()).toMatchObject({ colour: null, dimmer: 0.5 });
+});
+
+test('the lamp follows a colour that is saved only by Done, and that goes when the page does', async () => {
+  show.command({ type: 'output', on: true });
+  setKelvin(3200);
+  editKey({ name: 'Saved meanwhile' });
+  await page.settle();
+  await expect.poll(show.levels).toEqual([255, 190, 122]);
+  await show.flush();
+  expect((await show.saved('a')).fixtures).toMatchObject([{ name: 'Saved meanwhile', colour: null }]);
+  show.detach();
+  await expect.poll(show.levels).toEqual(LAMP_LEVELS);
 });
 
 test('under Blind not even comparing moves the lamp', () => {

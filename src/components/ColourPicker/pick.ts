@@ -1,9 +1,9 @@
-import { createContext, useContext, useLayoutEffect, useState } from 'react';
+import { createContext, useContext, useEffect, useLayoutEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 
 import type { Colour } from '../../colour/colour';
 import type { FixtureColour } from '../../model/types';
-import { cancelStep, useProjectStore } from '../../stores/project';
+import { endTrial, TRIAL } from '../../stores/project';
 
 export type Use = FixtureColour['use'];
 
@@ -16,28 +16,17 @@ export interface Draft {
   others: ReadonlySet<string>;
 }
 
-/** Writes a draft into the project. `step` is the same object for the whole visit. */
+/** Writes a draft into the project, by one `edit` with this step. Until Done that is only a trial. */
 type Apply = (draft: Draft, step: object) => void;
 
 /** One visit to the picker. It is a store so that a drag draws only the parts that it changes. */
 export function createPick(start: Partial<Draft> & Pick<Draft, 'colour'>, apply: Apply) {
   const opened: Draft = { isSet: true, use: 'fixed', others: new Set(), ...start };
   const store = createStore(() => ({ ...opened, blind: false, isChanged: false }));
-  const step = {};
-  let written = false;
-  let interrupted = false;
-
-  const noteInterruption = () => (interrupted ||= written && useProjectStore.getState().lastStep !== step);
-
-  function write(draft: Draft): void {
-    noteInterruption();
-    apply(draft, step);
-    written ||= useProjectStore.getState().lastStep === step;
-  }
 
   function follow(): void {
     const { blind, isChanged } = store.getState();
-    if (isChanged && !blind) write(store.getState());
+    if (isChanged && !blind) apply(store.getState(), TRIAL);
   }
 
   function change(changed: Partial<Draft>): void {
@@ -57,14 +46,14 @@ export function createPick(start: Partial<Draft> & Pick<Draft, 'colour'>, apply:
     setBlind,
     adjust: (recipe: (colour: Colour) => Colour) => change({ colour: recipe(store.getState().colour), isSet: true }),
     compare(held: boolean) {
-      if (written && !store.getState().blind) write(held ? opened : store.getState());
+      if (held && !store.getState().blind) endTrial();
+      else follow();
     },
-    commit: () => setBlind(false),
-    cancel() {
-      // Once another edit lies among this visit's, taking back the last step would no longer take back all of them.
-      if (noteInterruption()) write(opened);
-      else cancelStep(step);
+    commit() {
+      if (store.getState().isChanged) apply(store.getState(), {});
+      endTrial();
     },
+    cancel: endTrial,
     applyWith: (latest: Apply) => void (apply = latest),
   };
 }
@@ -74,6 +63,8 @@ export type ColourPick = ReturnType<typeof createPick>;
 export function useNewPick(start: Parameters<typeof createPick>[0], apply: Apply): ColourPick {
   const [pick] = useState(() => createPick(start, apply));
   useLayoutEffect(() => pick.applyWith(apply));
+  // However the picker goes, as when its screen is left, the colour that was never confirmed goes with it.
+  useEffect(() => pick.cancel, [pick]);
   return pick;
 }
 

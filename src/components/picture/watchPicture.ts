@@ -1,7 +1,7 @@
 import type { Frame } from '../../engine/frameSource';
 import { liveSource } from '../../model/sources';
 import { platform } from '../../services/platform';
-import { pictureOrigin } from '../../show/media/displayFeed';
+import { pictureOrigin } from '../../show/playback/displayFeed';
 import { watchGeneratorPicture } from '../../stores/live';
 import { currentProject, useProjectStore } from '../../stores/project';
 import { useShow } from '../../stores/show';

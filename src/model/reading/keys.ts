@@ -19,6 +19,18 @@ export type Path = readonly PropertyKey[];
 /** The data model's links between records, which one file has no need of, and people's notes. */
 const IGNORED = /^(id|projectId|sourceId|outputConfigId|inputConfigId|comment|notes?|[$_/#].*)$/;
 
+const NOTE_KEY = /"(comment|notes?|[$_/#][^"\\]*)"\s*:/;
+
+/** Whether a file has comments or notes, which reading skips and so saving would drop. */
+export function hasNotes(text: string): boolean {
+  try {
+    JSON.parse(text);
+    return NOTE_KEY.test(text);
+  } catch {
+    return true;
+  }
+}
+
 const choicesOf = (shape: Shape): Shape[] => (shape.anyOf ?? shape.oneOf)?.flatMap(choicesOf) ?? [shape];
 
 function suggestion(key: string, known: string[]): string {

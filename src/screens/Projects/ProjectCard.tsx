@@ -6,6 +6,7 @@ import { Icon } from '../../components/kit/Icon';
 import { Text } from '../../components/kit/Text';
 import { Touch } from '../../components/kit/Touch';
 import { useOutputOn } from '../../components/shell/OutputSwitch';
+import { PROJECT_EXTENSION } from '../../model/projectFile';
 import { count, formatMoment } from '../../model/words';
 import type { ProjectSummary } from '../../show/api';
 import { useShow } from '../../stores/show';
@@ -14,15 +15,18 @@ import { useOpenId } from './useOpenId';
 
 interface Props {
   project: ProjectSummary;
+  /** Another project has its name, so its file's name tells them apart. */
+  hasNamesake: boolean;
   busy: boolean;
   onOpen(): void;
   onOptions(): void;
 }
 
-export function ProjectCard({ project: { id, name, updatedAt, fixtureCount, fault }, busy, onOpen, onOptions }: Props) {
+export function ProjectCard({ project, hasNamesake, busy, onOpen, onOptions }: Props) {
+  const { id, name, updatedAt, fixtureCount, fault } = project;
   const isOpen = useOpenId() === id;
   const outputOn = useOutputOn();
-  const savedTo = useShow((show) => show.savedTo);
+  const link = useShow(({ links }) => links[id]);
   const border = isOpen ? 'border-accent' : 'border-outline';
   return (
     <View
@@ -51,9 +55,14 @@ export function ProjectCard({ project: { id, name, updatedAt, fixtureCount, faul
           <Text variant="caption" tone={fault ? 'alarm' : 'muted'}>
             {fault ?? `${count(fixtureCount, 'fixture')} · ${formatMoment(updatedAt)}`}
           </Text>
-          {isOpen && savedTo && (
+          {hasNamesake && (
             <Text variant="caption" tone="muted">
-              {`Also saved to ${savedTo.name}`}
+              {id + PROJECT_EXTENSION}
+            </Text>
+          )}
+          {link && (
+            <Text variant="caption" tone={link.fault ? 'alarm' : 'muted'}>
+              {link.fault ? `Saved on this device only. ${link.fault}` : `Also saved to ${link.file.name}`}
             </Text>
           )}
           {isOpen && (

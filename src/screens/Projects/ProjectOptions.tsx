@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { Dialog, NameDialog } from '../../components/kit/Dialog';
 import { MenuSheet } from '../../components/kit/MenuSheet';
 import { useOutputOn } from '../../components/shell/OutputSwitch';
-import type { ProjectSummary } from '../../show/api';
-import { adoptProject, edit } from '../../stores/project';
+import type { LinkState, ProjectSummary } from '../../show/api';
 import { show, useShow } from '../../stores/show';
 import { toastFailure } from '../../stores/toast';
 import { useOpenId } from './useOpenId';
@@ -17,23 +16,20 @@ interface Props {
   onSaveToFolder(id: string): Promise<void>;
 }
 
+function aboutFile(link?: LinkState): string {
+  if (!link) return '';
+  if (link.isBehind) return `${link.file.name} is behind: the latest edits are on this device only. `;
+  return link.fault ? `This may be the only copy. ${link.fault} ` : `${link.file.name} stays in its folder. `;
+}
+
 export function ProjectOptions({ project, onClose, onChanged, onSaveToFolder }: Props) {
   const openId = useOpenId();
   const outputOn = useOutputOn();
-  const savedTo = useShow((state) => state.savedTo);
+  const links = useShow((state) => state.links);
+  const link = project && links[project.id];
   const [renaming, setRenaming] = useState<ProjectSummary | null>(null);
   const [deleting, setDeleting] = useState<ProjectSummary | null>(null);
   const finish = (request: Promise<void>) => void request.catch(toastFailure).then(onChanged);
-
-  async function rename(id: string, name: string) {
-    await show().renameProject(id, name);
-    if (id === openId) edit((open) => ({ ...open, project: { ...open.project, name } }));
-  }
-
-  async function remove(id: string) {
-    await show().deleteProject(id);
-    if (id === openId) adoptProject(null);
-  }
 
   return (
     <>
@@ -49,12 +45,12 @@ export function ProjectOptions({ project, onClose, onChanged, onSaveToFolder }: 
               disabled: !!project.fault,
               onPress: () => finish(show().duplicateProject(project.id)),
             },
-            project.id === openId && savedTo
+            link
               ? {
                   label: 'Stop saving there',
-                  detail: savedTo.name,
+                  detail: link.file.name,
                   icon: 'unlink-outline',
-                  onPress: () => finish(show().stopSavingToFolder()),
+                  onPress: () => finish(show().stopSavingToFolder(project.id)),
                 }
               : {
                   label: 'Save to a folder…',
@@ -70,15 +66,15 @@ export function ProjectOptions({ project, onClose, onChanged, onSaveToFolder }: 
         <NameDialog
           title="Rename project"
           name={renaming.name}
-          onSave={(name) => finish(rename(renaming.id, name))}
+          onSave={(name) => finish(show().renameProject(renaming.id, name))}
           onClose={() => setRenaming(null)}
         />
       )}
       {deleting && (
         <Dialog
           title={`Delete “${deleting.name}”?`}
-          message={`${deleting.id === openId && outputOn ? 'Its output will stop. ' : ''}This can’t be undone.`}
-          confirm={{ label: 'Delete', kind: 'danger', onPress: () => finish(remove(deleting.id)) }}
+          message={`${deleting.id === openId && outputOn ? 'Its output will stop. ' : ''}${aboutFile(links[deleting.id])}This can’t be undone.`}
+          confirm={{ label: 'Delete', kind: 'danger', onPress: () => finish(show().deleteProject(deleting.id)) }}
           onClose={() => setDeleting(null)}
         />
       )}

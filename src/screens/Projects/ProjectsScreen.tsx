@@ -36,10 +36,8 @@ export function ProjectsScreen() {
   async function saveToFolder(id: string) {
     const folder = await pick('folder');
     if (!folder) return;
-    open(id, async () => {
-      await show().saveToFolder(folder);
-      toast(`Saved in ${folder.name}. Every change is saved there too.`);
-    });
+    await show().saveToFolder(id, folder);
+    toast(`Saved in ${folder.name}. Every change is saved there too.`);
   }
 
   const createButton = {
@@ -78,6 +76,7 @@ export function ProjectsScreen() {
           <View className="p-1.5" style={{ width: `${100 / columns}%` }}>
             <ProjectCard
               project={item}
+              hasNamesake={projects.some(({ id, name }) => name === item.name && id !== item.id)}
               busy={busy === item.id}
               onOpen={() => open(item.id)}
               onOptions={() => setChosen(item)}

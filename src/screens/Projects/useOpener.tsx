@@ -3,7 +3,7 @@ import { useRef, useState } from 'react';
 
 import { Dialog } from '../../components/kit/Dialog';
 import { isSending } from '../../engine/status';
-import { adoptProject, currentProject } from '../../stores/project';
+import { currentProject } from '../../stores/project';
 import { show, useShow } from '../../stores/show';
 import { toastFailure } from '../../stores/toast';
 import { useOpenId } from './useOpenId';
@@ -13,7 +13,6 @@ interface Opening {
   control: string;
   /** Resolves to the id of the project to open. */
   store(): Promise<string>;
-  onOpen(): Promise<void>;
 }
 
 /** Opens projects on the Stage, asking first where that would stop live output. */
@@ -23,15 +22,14 @@ export function useOpener(onFailure: () => void) {
   const [busy, setBusy] = useState<string | null>(null);
   const [asked, setAsked] = useState<Opening | null>(null);
   const isRunning = useRef(false);
-  const showStage = async () => navigation.navigate('Stage');
 
-  async function run({ control, store, onOpen }: Opening) {
+  async function run({ control, store }: Opening) {
     if (isRunning.current) return;
     isRunning.current = true;
     setBusy(control);
     try {
-      adoptProject(await show().openProject(await store()));
-      await onOpen();
+      await show().openProject(await store());
+      navigation.navigate('Stage');
     } catch (error) {
       toastFailure(error);
       onFailure();
@@ -40,20 +38,20 @@ export function useOpener(onFailure: () => void) {
     setBusy(null);
   }
 
-  function openNew(control: string, store: Opening['store'], onOpen = showStage) {
+  function openNew(control: string, store: Opening['store']) {
     // The system can hand over a file while any screen is showing.
     navigation.navigate('Projects', undefined, { pop: true });
     const { status } = useShow.getState();
-    if (isSending(status)) setAsked({ control, store, onOpen });
-    else void run({ control, store, onOpen });
+    if (isSending(status)) setAsked({ control, store });
+    else void run({ control, store });
   }
 
   return {
     busy,
     openNew,
-    open(id: string, onOpen = showStage) {
-      if (id === openId) onOpen().catch(toastFailure);
-      else openNew(id, async () => id, onOpen);
+    open(id: string) {
+      if (id === openId) navigation.navigate('Stage');
+      else openNew(id, async () => id);
     },
     question: asked && (
       <Dialog

@@ -14,7 +14,7 @@ import { CAMERA_DENIED } from '../../show/media/service';
 import { isTabletScreen } from '../../show/media/sizes';
 import { useProject } from '../../stores/project';
 import { FIXED } from '../../theme/tokens';
-import { chooseMedia } from './chooseSource';
+import { chooseSource } from './chooseSource';
 import { useCaptureDevices } from './useCaptureDevices';
 
 const ON_A_COMPUTER =
@@ -38,7 +38,7 @@ export function CameraTab() {
   async function choose({ id, kind }: CaptureDevice): Promise<void> {
     setOpening(id);
     setRefusal(null);
-    await chooseMedia({ kind, deviceId: id }).catch((error: unknown) => setRefusal(messageOf(error)));
+    await chooseSource({ kind, deviceId: id }).catch((error: unknown) => setRefusal(messageOf(error)));
     setOpening(null);
   }
 

@@ -10,10 +10,12 @@ import { PixelImage } from '../../components/picture/PixelImage';
 import type { PixelImageHandle } from '../../components/picture/pixelImageProps';
 import { createGeneratorSource, generatorOf, GENERATORS, isLocked } from '../../engine/generators';
 import { sourceSchema } from '../../model/schema/project';
-import { liveSource, putSource } from '../../model/sources';
+import { liveSource } from '../../model/sources';
 import type { Source } from '../../model/types';
-import { edit, useProject } from '../../stores/project';
+import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
+import { toastFailure } from '../../stores/toast';
+import { chooseSource } from './chooseSource';
 
 const TILES = Object.entries(GENERATORS).map(([generatorType, { name }]) => ({
   name,
@@ -36,7 +38,7 @@ function GeneratorTile({ name, source }: { name: string; source: Source }) {
 
   function choose() {
     if (locked) navigation.navigate('Licence');
-    else if (!chosen) edit((project) => putSource(project, { ...source, id: liveSource(project)?.id ?? source.id }));
+    else chooseSource(source).catch(toastFailure);
   }
 
   return (

@@ -10,7 +10,7 @@ import type { MediaState } from '../../show/api';
 import { edit } from '../../stores/project';
 import { useShow } from '../../stores/show';
 import { toastFailure } from '../../stores/toast';
-import { chooseMedia, preOptimize, useIsOptimizing } from './chooseSource';
+import { chooseSource, preOptimize, useIsOptimizing } from './chooseSource';
 
 function formatLength(seconds: number): string {
   if (seconds < 60) return `${Number(seconds.toFixed(seconds < 1 ? 2 : 1))} s`;
@@ -26,13 +26,14 @@ function factsOf({ phase, size, seconds }: MediaState): string {
 
 function ClipControls({ source, videoUri }: { source: Source; videoUri: string }) {
   const isOptimizing = useIsOptimizing();
+  const isOptimized = useShow(({ media }) => media?.isOptimized);
   const canOptimize = useShow(({ media }) => media?.phase !== 'missing') && !isOptimizing;
   const setLoop = (loop: boolean) => edit((project) => putSource(project, { ...source, loop }));
-  const playOriginal = () => chooseMedia({ kind: 'video', videoUri }).catch(toastFailure);
+  const playOriginal = () => chooseSource({ kind: 'video', videoUri }).catch(toastFailure);
   return (
     <>
       <SwitchRow label="Loop" value={source.loop} onChange={setLoop} />
-      {source.optimizedUri ? (
+      {isOptimized ? (
         <Button label="Play the original" icon="arrow-undo-outline" onPress={playOriginal} />
       ) : (
         canOptimize && <Button label="Pre-optimize" icon="flash-outline" onPress={() => preOptimize(videoUri)} />
@@ -45,7 +46,7 @@ function ClipControls({ source, videoUri }: { source: Source; videoUri: string }
 export function MediaSection({ source }: { source: Source }) {
   const media = useShow((state) => state.media);
   const videoUri = source.kind === 'video' ? source.videoUri : null;
-  const clipTitle = source.optimizedUri ? 'Optimized clip' : 'Clip';
+  const clipTitle = media?.isOptimized ? 'Optimized clip' : 'Clip';
   return (
     <Section title={videoUri ? clipTitle : 'Live input'} icon={videoUri ? 'film-outline' : 'videocam-outline'}>
       {media && (

@@ -7,14 +7,14 @@ import { Notice } from '../../components/kit/Notice';
 import { Text } from '../../components/kit/Text';
 import { show, useShow } from '../../stores/show';
 import { toastFailure } from '../../stores/toast';
-import { dismissOptimizeFailure, useOptimizeOutcome } from './chooseSource';
+
+const cancel = () => show().cancelOptimize().catch(toastFailure);
 
 export function OptimizeProgress() {
   const progress = useShow(({ optimizing }) => optimizing);
-  const { isChanging, failure } = useOptimizeOutcome();
-  if (failure)
-    return <Notice kind="error" message={failure} action={{ label: 'Dismiss', onPress: dismissOptimizeFailure }} />;
-  if (isChanging) return <Notice message="The copy is ready, and takes over in a moment." />;
+  const failure = useShow(({ optimizeFault }) => optimizeFault);
+  if (failure) return <Notice kind="error" message={failure} action={{ label: 'Dismiss', onPress: cancel }} />;
+  if (progress === 1) return <Notice message="The copy is ready, and takes over in a moment." />;
   if (progress === null) return null;
   return (
     <Card className="flex-row items-center">
@@ -22,7 +22,7 @@ export function OptimizeProgress() {
         <Text variant="label">Pre-optimizing {Math.round(progress * 100)}%</Text>
         <Meter label="Pre-optimizing" value={progress} />
       </View>
-      <Button label="Cancel" onPress={() => show().cancelOptimize().catch(toastFailure)} />
+      <Button label="Cancel" onPress={cancel} />
     </Card>
   );
 }

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 
+import { ColourFieldHost } from '../../components/ColourPicker/ColourField';
 import { DotTabs } from '../../components/kit/DotTabs';
 import { Notice } from '../../components/kit/Notice';
 import { Empty } from '../../components/kit/Placeholder';
@@ -78,6 +79,7 @@ export function SourceScreen() {
         <SourceTrouble />
         {TABS.map(({ value, Choices }) => value === tab && <Choices key={value} />)}
       </Panes>
+      <ColourFieldHost />
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import { messageOf } from '../../model/fault';
 import { platform } from '../../services/platform';
 import { UNPLAYABLE } from '../../show/media/service';
 import { show, useShow } from '../../stores/show';
-import { chooseMedia, preOptimize, useIsOptimizing } from './chooseSource';
+import { preOptimize, sourcePlace, useIsOptimizing } from './chooseSource';
 
 type Origin = 'clip' | 'libraryClip';
 
@@ -26,16 +26,14 @@ export function VideoTab() {
   const isOptimizing = useIsOptimizing();
 
   async function importFrom(origin: Origin): Promise<void> {
-    let videoUri: string | undefined;
     try {
       const file = await pick(origin);
       if (!file) return;
       setStep({ at: 'opening', origin });
-      videoUri = await show().importClip(file);
-      await chooseMedia({ kind: 'video', videoUri });
-      setStep({ at: 'prompt', videoUri });
+      const clip = await show().importClip(sourcePlace(), file);
+      setStep(clip && (clip.fault ? { at: 'refused', message: clip.fault, ...clip } : { at: 'prompt', ...clip }));
     } catch (error) {
-      setStep({ at: 'refused', message: messageOf(error), videoUri });
+      setStep({ at: 'refused', message: messageOf(error) });
     }
   }
 

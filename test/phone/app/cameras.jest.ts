@@ -28,7 +28,7 @@ describe('cameras', () => {
   });
 
   it('hold the last frame while unplugged and return by themselves, but take a pause for no fault', async () => {
-    const { setSource, seen, link } = await startShow();
+    const { setSource, seen, command } = await startShow();
     setScreen(820, 1180);
     device.cameras = [DONGLE];
     await setSource({ kind: 'uvc' });
@@ -41,7 +41,7 @@ describe('cameras', () => {
     await pass(4000);
     expect(seen.state.media.phase).toBe('ready');
 
-    link.command({ type: 'play', on: false });
+    command({ type: 'play', on: false });
     await pass(500);
     const { count } = device.made.Frames[0];
     await pass(4000);
@@ -78,14 +78,14 @@ describe('when the screen turns', () => {
   });
 
   it('a paused camera keeps its frame and its shape until it plays again', async () => {
-    const { setSource, seen, link } = await startShow();
+    const { setSource, seen, command } = await startShow();
     await setSource({ kind: 'camera' });
-    link.command({ type: 'play', on: false });
+    command({ type: 'play', on: false });
     await pass(100);
     device.screenTurns = 1;
     await pass(1000);
     expect([lastLevels(), seen.state.media.size.width]).toEqual([[7, 8, 1], 1080]);
-    link.command({ type: 'play', on: true });
+    command({ type: 'play', on: true });
     await pass(600);
     expect([lastLevels(), seen.state.media.size.width]).toEqual([[7, 8, 0], 1920]);
   });

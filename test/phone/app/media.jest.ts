@@ -67,7 +67,7 @@ describe('clips', () => {
     const whole = new Uint8Array(readFileSync(join(folder, 'a.mov')));
     rmSync(folder, { recursive: true });
 
-    const { importClip, setSource, requests } = await startShow();
+    const { importClip, setSource, optimizeClip } = await startShow();
     const videoUri = await importClip();
     const file = new File(Paths.document, videoUri);
     file.write(whole);
@@ -75,7 +75,7 @@ describe('clips', () => {
     for (const length of [whole.length - 1, whole.length >> 1]) {
       file.write(whole.slice(0, length));
       await expect(setSource({ videoUri })).rejects.toThrow(UNPLAYABLE);
-      await expect(answer(requests.optimizeClip(videoUri))).rejects.toThrow('Drive.mov is cut short');
+      await expect(answer(optimizeClip(videoUri))).rejects.toThrow('Drive.mov is cut short');
     }
     expect(device.made.Player).toBeUndefined();
   });
@@ -87,11 +87,14 @@ describe('clips', () => {
     [480, 640, 'bt709'],
     [3840, 2160, 'bt709'],
   ])('of %i×%i that name no matrix are played and converted as %s', async (width, height, matrix) => {
-    const { importClip, setSource, requests } = await startShow();
+    const { importClip, setSource, optimizeClip } = await startShow();
     const videoUri = await importClip({ storedSize: { width, height }, size: { width: 16, height: 9 } });
     await setSource({ videoUri });
-    await answer(requests.optimizeClip(videoUri));
-    expect([device.made.Player[0].untagged, device.made.Transcoder.at(-1).untagged]).toEqual([matrix, matrix]);
+    await answer(optimizeClip(videoUri));
+    expect([device.made.Player[0].untagged, device.made.Transcoder.find(({ untagged }) => untagged).untagged]).toEqual([
+      matrix,
+      matrix,
+    ]);
   });
 
   it('restart when the player stalls without saying so, but not during a long frame', async () => {
@@ -131,10 +134,8 @@ describe('pre-optimise', () => {
   const leftovers = () => [...namesIn('optimized'), ...namesIn('unfinished', Paths.cache)];
 
   it('makes an upright copy of at most 1080p, with progress', async () => {
-    const { importClip, requests, seen } = await startShow();
-    const optimizing = requests.optimizeClip(
-      await importClip({ size: { width: 3840, height: 2160 }, quarterTurns: 1 }),
-    );
+    const { importClip, optimizeClip, seen } = await startShow();
+    const optimizing = optimizeClip(await importClip({ size: { width: 3840, height: 2160 }, quarterTurns: 1 }));
     await pass(500);
     expect(seen.state.optimizing).toBe(0.5);
     const copy = new File(Paths.document, await answer(optimizing));
@@ -144,28 +145,28 @@ describe('pre-optimise', () => {
 
   it('is how ProRes comes to play on Android', async () => {
     jest.replaceProperty(Platform, 'OS', 'android');
-    const { importClip, setSource, requests } = await startShow();
+    const { importClip, setSource, optimizeClip } = await startShow();
     const videoUri = await importClip({ playable: false, proRes: true });
     await expect(setSource({ videoUri })).rejects.toThrow(UNPLAYABLE);
-    await setSource({ videoUri, optimizedUri: await answer(requests.optimizeClip(videoUri)) });
+    await setSource({ videoUri, optimizedUri: await answer(optimizeClip(videoUri)) });
     expect(lastLevels()).toEqual([200, 100, 50]);
   });
 
   it('leaves no file when cancelled, failed, out of room or killed', async () => {
-    const { importClip, requests } = await startShow();
+    const { importClip, optimizeClip, requests } = await startShow();
     const videoUri = await importClip();
-    const optimizing = requests.optimizeClip(videoUri);
+    const optimizing = optimizeClip(videoUri);
     await pass(500);
     await answer(requests.cancelOptimize());
     expect([await optimizing, device.made.Transcoder[0].cancelled]).toEqual([null, true]);
 
     device.transcodeError = 'Cannot Decode';
-    await expect(answer(requests.optimizeClip(videoUri))).rejects.toThrow('can’t be converted');
+    await expect(answer(optimizeClip(videoUri))).rejects.toThrow('can’t be converted');
     device.transcodeError = 'Disk Full';
-    await expect(answer(requests.optimizeClip(videoUri))).rejects.toThrow('no room');
+    await expect(answer(optimizeClip(videoUri))).rejects.toThrow('no room');
     expect(leftovers()).toEqual([]);
 
-    void requests.optimizeClip(videoUri);
+    void optimizeClip(videoUri);
     await pass(500);
     jest.clearAllTimers();
     expect(leftovers()).toHaveLength(1);

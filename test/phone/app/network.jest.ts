@@ -8,15 +8,15 @@ const goTo = (...states: string[]) =>
   states.forEach((state) => device.appStateListeners.forEach((listener) => listener(state)));
 
 it('keeps the screen and Wi-Fi awake only while output is on', async () => {
-  const { link } = await startShow();
+  const { command } = await startShow();
   expect(device).toMatchObject({ awake: true, wifiHeld: true });
-  link.command({ type: 'output', on: false });
+  command({ type: 'output', on: false });
   await pass(500);
   expect(device).toMatchObject({ awake: false, wifiHeld: false });
 });
 
 it('says that output was interrupted after a spell in the background, and opens its sockets again', async () => {
-  const { link } = await startShow();
+  const { command } = await startShow();
   const { socketsOpened } = device;
   goTo('inactive', 'active');
   expect(useToast.getState().toast).toBeNull();
@@ -26,7 +26,7 @@ it('says that output was interrupted after a spell in the background, and opens 
   await pass(100);
   expect(device.socketsOpened).toBeGreaterThan(socketsOpened);
 
-  link.command({ type: 'output', on: false });
+  command({ type: 'output', on: false });
   await pass(10_000);
   goTo('background', 'active');
   expect(useToast.getState().toast).toBeNull();
@@ -81,10 +81,10 @@ it.each([
 });
 
 it('never probes the network with Output off', async () => {
-  const { link } = await startShow();
+  const { command } = await startShow();
   Object.assign(device, { sendResult: 'unreachable', refusesNetwork: true });
   await pass(4000);
-  link.command({ type: 'output', on: false });
+  command({ type: 'output', on: false });
   await pass(200);
   device.probes = [];
   await pass(5000);

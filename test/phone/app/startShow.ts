@@ -2,9 +2,9 @@ import { jest } from '@jest/globals';
 import { Directory, Paths } from 'expo-file-system';
 
 import { createPlatform } from '../../../entry/platform';
-import { changeBetween } from '../../../src/model/change';
-import { sourceSchema } from '../../../src/model/schema/project';
+import { importClip as keepClip } from '../../../modules/video/phone/clipFiles';
 import { makeProject } from '../../support/engine';
+import { operate } from '../../support/operator';
 import { putClip } from './device';
 
 export const pass = (ms: number) => jest.advanceTimersByTimeAsync(ms);
@@ -26,35 +26,42 @@ export function namesIn(folder: string, parent = Paths.document) {
 /** The phone's platform with no screens: a new project with one RGB fixture, and Output on. */
 export async function startShow({ licensed = true } = {}) {
   const platform = createPlatform();
-  const { link } = platform;
-  const { requests } = link;
-  const seen = { status: null, state: (await answer(requests.attach())).state };
-  link.subscribe((event) => {
-    if (event.type === 'status') seen.status = event.status;
-    if (event.type === 'state') seen.state = { ...seen.state, ...event.state };
-  });
+  const { requests, state, events, change, command, openProject } = await answer(operate(platform.show));
+  const seen = {
+    state,
+    get status() {
+      return events.findLast(({ type }) => type === 'status')?.status;
+    },
+  };
   if (licensed) await answer(requests.purchase('pro', 'lifetime'));
-  let project = await answer(requests.createProject().then(requests.openProject));
+  const projectId = await answer(requests.createProject());
+  await answer(openProject(projectId));
+  const place = { projectId, sourceId: 'first' };
+  const project = async () => (await requests.attach()).project;
 
   async function edit(recipe) {
-    const next = { ...project, ...recipe(project) };
-    link.change(changeBetween(project, next));
-    project = next;
+    await answer(change(recipe(await project())));
     await pass(1500);
   }
 
   async function setSource(draft) {
-    const source = sourceSchema.parse(draft);
-    await answer(requests.prepareSource(source));
-    await edit(() => ({ sources: source ? [source] : [] }));
+    await answer(requests.chooseSource(projectId, { id: place.sourceId, ...draft }));
+    await pass(1500);
   }
 
-  const importClip = (facts = {}, name = 'Drive.mov') =>
-    answer(requests.importClip(putClip(Paths.cache.uri + name, facts)));
+  /** Keeps a copy of a new clip, without playing it. */
+  const importClip = (facts = {}, name = 'Drive.mov') => answer(keepClip(putClip(Paths.cache.uri + name, facts)));
   const playClip = async (facts = {}) => setSource({ videoUri: await importClip(facts) });
 
+  /** Resolves to the copy that then plays, if any, or rejects with the failure that the screen would show. */
+  async function optimizeClip(videoUri: string) {
+    await requests.optimizeClip(place, videoUri);
+    if (state.optimizeFault) throw new Error(state.optimizeFault);
+    return (await project()).sources[0]?.optimizedUri ?? null;
+  }
+
   const { fixtures, profiles } = makeProject({});
-  link.command({ type: 'output', on: true });
+  command({ type: 'output', on: true });
   await edit(() => ({ fixtures, profiles }));
-  return { platform, link, requests, seen, edit, setSource, importClip, playClip };
+  return { platform, requests, place, seen, command, openProject, edit, setSource, importClip, playClip, optimizeClip };
 }

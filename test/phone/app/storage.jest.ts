@@ -20,11 +20,11 @@ it('keeps projects, clips, the licence and the CID over a restart', async () => 
   jest.clearAllTimers();
   device.frames = [];
 
-  const { requests, link } = await startShow({ licensed: false });
+  const { openProject, command } = await startShow({ licensed: false });
   const {
     sources: [source],
-  } = await answer(requests.openProject(id));
-  link.command({ type: 'output', on: true });
+  } = await answer(openProject(id));
+  command({ type: 'output', on: true });
   await pass(500);
   expect(source.videoUri).toBe('clips/Drive.mov');
   expect(lastLevels()).toEqual([200, 100, 50]);
@@ -50,7 +50,7 @@ it('says that the device is full, and keeps the last save and the source', async
   await show.edit(renamed('Kept'));
   const full = ['write', 'move'].map((method) => jest.spyOn(File.prototype, method).mockImplementation(diskFull));
   await show.edit(renamed('Lost'));
-  const importing = answer(show.requests.importClip({ uri: `${Paths.cache.uri}Big.mov`, name: 'Big.mov' }));
+  const importing = answer(show.requests.importClip(show.place, { uri: `${Paths.cache.uri}Big.mov`, name: 'Big.mov' }));
   await expect(importing).rejects.toThrow('Big.mov was not saved. The device is full.');
   full.forEach((spy) => spy.mockRestore());
 
@@ -79,9 +79,9 @@ it('opens a project from Files, and refuses one past the limit unread', async ()
 });
 
 it('keeps saving to a chosen folder, and saves locally with a warning once it is lost', async () => {
-  const { platform, requests, edit, seen } = await startShow();
-  const fileUri = await answer(platform.files.pick('folder').then(requests.saveToFolder));
-  await edit(({ project }) => ({ project: { ...project, fileUri, name: 'There' } }));
+  const { platform, requests, place, edit, seen } = await startShow();
+  await answer(platform.files.pick('folder').then((folder) => requests.saveToFolder(place.projectId, folder)));
+  await edit(renamed('There'));
   expect(Object.values(device.folder)).toEqual([expect.stringContaining('"There"')]);
 
   device.folder = null;

@@ -1,0 +1,67 @@
+import { Fault } from '../../model/fault';
+import type { Source } from '../../model/types';
+import { fileNameOf } from '../../model/words';
+import type { MediaState } from '../api';
+import type { Decoder, DecoderHealth, MediaService } from '../media/service';
+
+export interface OpenSource<Media> {
+  source: Source;
+  decoder: Decoder<Media>;
+  state(): MediaState;
+}
+
+/** The same for two sources that one decoder serves. Null where none is needed. */
+export function mediaKey(source: Source | null): string | null {
+  if (!source || source.kind === 'generator') return null;
+  const { kind, videoUri, optimizedUri, deviceId } = source;
+  return JSON.stringify(kind === 'video' ? [kind, videoUri, optimizedUri] : [kind, deviceId]);
+}
+
+export function mediaName({ kind, videoUri }: Source): string {
+  if (kind === 'video') return fileNameOf(videoUri ?? '');
+  return kind === 'uvc' ? 'UVC input' : 'Camera';
+}
+
+function healthMessage(health: DecoderHealth, { kind, optimizedUri }: Source, name: string): string | null {
+  if (health === 'ready') return null;
+  if (kind !== 'video') return `No signal from ${name}. The last frame is held until it returns.`;
+  if (health === 'interrupted') return `${name} can’t be read. The last frame is held while Dapple tries again.`;
+  return `${name} decodes more slowly than it plays. ${optimizedUri ? 'Close other apps' : 'Pre-optimize it'}.`;
+}
+
+/** Opens a clip, by its optimized copy where that still plays, or a camera. Resolves at the first frame. */
+export async function openSource<Media>(
+  service: MediaService<Media>,
+  source: Source,
+  listener: { onChange(): void; notice(message: string): void },
+  resume: boolean,
+): Promise<OpenSource<Media>> {
+  const { kind, videoUri, optimizedUri, deviceId } = source;
+  const isLive = kind === 'camera' || kind === 'uvc';
+  let phase: DecoderHealth = 'ready';
+  try {
+    const input = isLive ? { kind, deviceId } : { kind: 'video' as const, uri: optimizedUri ?? videoUri ?? '', resume };
+    const decoder = await service.open(input, (health) => {
+      phase = health;
+      listener.onChange();
+    });
+    const name = isLive ? decoder.name : mediaName(source);
+    return {
+      source,
+      decoder,
+      state: () => ({
+        phase,
+        message: healthMessage(phase, source, name),
+        name,
+        size: decoder.size,
+        seconds: decoder.seconds,
+        isOptimized: !isLive && optimizedUri !== null,
+      }),
+    };
+  } catch (error) {
+    if (isLive || !optimizedUri || !(error instanceof Fault)) throw error;
+    const original = await openSource(service, { ...source, optimizedUri: null }, listener, resume);
+    listener.notice(`The optimized copy of ${mediaName(source)} is gone or damaged, so the original plays.`);
+    return original;
+  }
+}
