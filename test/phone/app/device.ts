@@ -68,7 +68,7 @@ export function cloneDeep(value) {
 /** Worklets take only plain data, buffers and native objects, and send an object seen before as it was then. */
 export function freezeAsSent(value) {
   if (typeof value !== 'object' || !value || natives.has(value)) return value;
-  if (value instanceof ArrayBuffer) return value.slice(0);
+  if (value instanceof ArrayBuffer || ArrayBuffer.isView(value)) return value.slice(0);
   if (!Array.isArray(value) && Object.getPrototypeOf(value) !== Object.prototype) throw new Error('Cannot copy it.');
   Object.values(value).forEach(freezeAsSent);
   return Object.freeze(value);
