@@ -29,8 +29,6 @@ function bundle(entry) {
     format: 'iife',
     globalName: 'packed',
     target: 'es2020',
-    // The Hermes that runs the tests has generators, but no async arrow functions.
-    supported: { 'async-await': false },
     // Plain assignments, where defined class fields would each cost a call.
     tsconfigRaw: { compilerOptions: { useDefineForClassFields: false, alwaysStrict: true } },
     metafile: true,
