@@ -1,5 +1,3 @@
-const path = require('node:path');
-
 const { getDefaultConfig } = require('expo/metro-config');
 const { withNativeWind } = require('nativewind/metro');
 
@@ -13,8 +11,6 @@ const config = getDefaultConfig(__dirname);
 config.resolver.resolveRequest = (context, name, platform) =>
   context.resolveRequest(context, name === '@dapple/licence' ? licenceModule() : name, platform);
 // NativeWind copies this into the cache's key, where an absolute path would give each clone a cold cache.
-config.transformerPath = path
-  .relative(path.join(__dirname, 'node_modules'), config.transformerPath)
-  .replaceAll('\\', '/');
+config.transformerPath = config.transformerPath.replaceAll('\\', '/').split('/node_modules/').pop();
 
 module.exports = withNativeWind(config, { input: './global.css', configPath: './tailwind.config.ts', inlineRem: 16 });

@@ -4,6 +4,7 @@ const { join } = require('node:path');
 const { withDangerousMod, withEntitlementsPlist, withInfoPlist, withPlugins } = require('expo/config-plugins');
 
 const { bundleTranscodePage } = require('./transcodePage');
+const { withSetUp } = require('./withSetUp');
 
 /** Signing fails with this entitlement until Apple has granted it, so a build asks for it. */
 const withMulticast = (config) =>
@@ -34,4 +35,4 @@ const withTranscodePage = (config) =>
     },
   ]);
 
-module.exports = (config) => withPlugins(config, [withMulticast, withFeedScene, withTranscodePage]);
+module.exports = (config) => withPlugins(config, [withSetUp, withMulticast, withFeedScene, withTranscodePage]);

@@ -2,7 +2,7 @@
 import { spawn } from 'node:child_process';
 import { createSocket } from 'node:dgram';
 import { on, once } from 'node:events';
-import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, rmSync, statSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
@@ -13,6 +13,7 @@ import { npm, root } from './runProgram.mjs';
 const SACN_PORT = 5568;
 const FIRST_LEVEL = 126;
 const TIME_LIMIT_MS = 180_000;
+const SIZE_LIMIT_MB = 20;
 
 const scratch = mkdtempSync(path.join(tmpdir(), 'dapple-install-'));
 process.once('exit', () => rmSync(scratch, { recursive: true, force: true }));
@@ -51,11 +52,20 @@ async function checkDemo(prefix) {
   }
 }
 
+/** Every library is bundled, so an install that pulls one in is far larger. @param {string} prefix */
+function checkSize(prefix) {
+  const files = readdirSync(prefix, { recursive: true, withFileTypes: true }).filter((entry) => entry.isFile());
+  const megabytes = files.reduce((sum, file) => sum + statSync(path.join(file.parentPath, file.name)).size, 0) / 1e6;
+  if (megabytes > SIZE_LIMIT_MB) throw new Error(`The install takes ${megabytes} MB; the limit is ${SIZE_LIMIT_MB}.`);
+  return megabytes.toFixed(1);
+}
+
 npm('pack', '--silent', '--pack-destination', scratch);
 const sources = { tarball: path.join(scratch, readdirSync(scratch)[0]), git: `git+${pathToFileURL(root)}` };
 for (const [name, source] of Object.entries(sources)) {
   const prefix = path.join(scratch, name);
   npm('install', '--global', '--prefix', prefix, source);
+  const megabytes = checkSize(prefix);
   await checkDemo(prefix);
-  console.log(`Installed from ${name}: dapple demo serves the app and sends sACN.`);
+  console.log(`Installed from ${name}, in ${megabytes} MB: dapple demo serves the app and sends sACN.`);
 }

@@ -1,11 +1,9 @@
 // What package.json's scripts run. Each task first installs and builds what it lacks, so this imports no library.
 import { spawn } from 'node:child_process';
-import { readFileSync, writeFileSync } from 'node:fs';
-import path from 'node:path';
 
 import { build } from './buildParts.mjs';
 import { closedNetwork, installPrograms, TEST_PROGRAMS } from './programs.mjs';
-import { EXPO, installLibraries, npm, root, step } from './runProgram.mjs';
+import { EXPO, installLibraries, root, step } from './runProgram.mjs';
 
 const node = process.execPath;
 const VITEST = ['node_modules/vitest/vitest.mjs', 'run'];
@@ -37,16 +35,7 @@ async function check(...args) {
 /** @param {string} platform @param {string[]} args */
 function phone(platform, args) {
   process.env.EXPO_NO_TELEMETRY = '1';
-  // Libraries are installed without their scripts, and Skia's puts its binaries where the native build looks.
-  npm('exec', '--no', '--', 'install-skia');
-  // Prebuild moves libraries into `dependencies`, which the installed command would then pull in.
-  const manifest = path.join(root, 'package.json');
-  const original = readFileSync(manifest);
-  const restore = () => writeFileSync(manifest, original);
-  process.once('exit', restore);
   step(node, [EXPO, 'prebuild', '--clean', '--no-install', '--platform', platform]);
-  process.off('exit', restore);
-  restore();
   handOver([node, EXPO, `run:${platform}`, ...args]);
 }
 
