@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
 
 import { closedPool } from './test/support/closedPool.mts';
 
@@ -12,12 +13,23 @@ const SYSTEM = [
   ALL.replace('.test', '.system.test'),
 ];
 
+/** In a new clone Vitest starts the largest files first, and these small ones would then run on alone at the end. */
+const SLOWEST = /test\/(phone\/(bundles|app)|everyScreen)\.test/;
+
+class SlowestFirst extends BaseSequencer {
+  override async sort(files: TestSpecification[]) {
+    const rank = ({ moduleId }: TestSpecification) => (SLOWEST.test(moduleId) ? 0 : 1);
+    return (await super.sort(files)).sort((a, b) => rank(a) - rank(b));
+  }
+}
+
 export default defineConfig({
   test: {
     setupFiles: ['test/support/seed.ts', 'test/support/tidy.ts'],
     testTimeout: 180_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 30_000 } },
+    sequence: { sequencer: SlowestFirst },
     projects: [
       {
         extends: true,
@@ -38,6 +50,8 @@ export default defineConfig({
           pool: closedPool,
           // They spend part of their time waiting, so one more than the cores. Sharing one network, they take turns.
           maxWorkers: closedPool ? availableParallelism() + 1 : 1,
+          // A shared machine can stall for longer than a frame or a toast lasts. The report marks each second try.
+          retry: process.env.CI ? 1 : 0,
           sequence: { groupOrder: 1 },
         },
       },
