@@ -44,6 +44,14 @@ describe('dapple import', () => {
     expect(profiles[1].modes).toHaveLength(1);
   });
 
+  it('keeps a hand-written project’s comments in a copy beside it', async () => {
+    const text = '{ /* Ask before changing */ }';
+    const project = fileOf('show.dapple', text);
+    const { stderr } = await runDapple(['import', fileOf('patch.csv', SHEET), '--into', project]);
+    expect(stderr).toContain('kept as you wrote it in show (as written).dapple');
+    expect(readFileSync(join(project, '../show (as written).dapple'), 'utf8')).toBe(text);
+  });
+
   it.each([
     ['Dear crew\nThe call is at six.', 'not a patch sheet'],
     ['Channel,Type\n1,Dimmer', 'No column'],

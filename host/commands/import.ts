@@ -6,7 +6,7 @@ import { readPatchSheet } from '../../src/fixtures/csv/sheet';
 import { importFixtures } from '../../src/model/edits';
 import { Fault } from '../../src/model/fault';
 import { count, plainText } from '../../src/model/words';
-import { readCustomProfiles, readProjectFile, readSheetFile, writeProjectFile } from '../files';
+import { changeProjectFile, readCustomProfiles, readSheetFile } from '../files';
 import { say } from '../terminal';
 
 function asJson({ line, name, universe, address, lamp, modeName, errors }: PreviewRow) {
@@ -31,9 +31,10 @@ async function preview(csvPath: string): Promise<PreviewRow[]> {
 }
 
 async function addRows(rows: PreviewRow[], projectPath: string): Promise<string> {
-  const project = await readProjectFile(projectPath);
   const fixtures = fixturesOf(rows, true);
-  if (fixtures.length > 0) await writeProjectFile(projectPath, importFixtures(project, fixtures));
+  await changeProjectFile(projectPath, (project) =>
+    fixtures.length > 0 ? importFixtures(project, fixtures) : project,
+  );
   return `Added ${count(fixtures.length, 'fixture')} to ${projectPath}.`;
 }
 

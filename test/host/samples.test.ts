@@ -29,6 +29,31 @@ it('opens everything in a data folder of format 1, whole', async () => {
   expect(show.notices()).toEqual([]);
 });
 
+it.each([1, undefined])(
+  'sends the bytes that 0.1.0 sent, for a project whose formatVersion is %s',
+  async (formatVersion) => {
+    const stored = JSON.parse(readFileSync(join(SAMPLES, 'format-1/projects/everyfield.dapple'), 'utf8'));
+    const source = { generatorType: 'solid', params: { colour: { model: 'rgb', r: 200, g: 100, b: 50 } } };
+    const fixtures = stored.fixtures.map((fixture) => ({ ...fixture, send: true }));
+    const show = await startShow();
+    await show.openWritten('a', { ...stored, formatVersion, source, fixtures, input: {}, mergeRules: [] });
+    show.command({ type: 'output', on: true });
+
+    const lit = (universe) =>
+      [...(show.engines[0].transport.last(universe) ?? [])]
+        .flatMap((level, slot) => (level ? `${slot + 1}@${level}` : []))
+        .join(' ');
+    // Recorded from the wire under 0.1.0's `dapple play`.
+    await expect
+      .poll(() => [1, 3, 4].map(lit))
+      .toEqual([
+        '1@230 2@230 3@53 4@116 5@255',
+        '500@255 501@255 506@16 507@31 509@21',
+        '1@30 2@41 4@38 5@10 6@26 8@12 9@90',
+      ]);
+  },
+);
+
 it('opens a project of format 2, whole', () => {
   const text = readFileSync(join(SAMPLES, 'format-2/projects/newfields.dapple'), 'utf8');
   expect(readProject(text)).toMatchObject(JSON.parse(text));

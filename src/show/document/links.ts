@@ -3,7 +3,6 @@ import * as z from 'zod';
 import { Fault } from '../../model/fault';
 import { keepIdentity } from '../../model/keepIdentity';
 import { MAX_PROJECT_BYTES } from '../../model/limits';
-import { PROJECT_EXTENSION } from '../../model/projectFile';
 import { readVersioned, writeVersioned } from '../../model/reading/json';
 import { hasNotes } from '../../model/reading/keys';
 import type { Project } from '../../model/types';
@@ -15,8 +14,7 @@ import { pickedSchema } from '../requests';
 import { unlessSlow } from '../waiting';
 import { createAutosave, type Autosave } from './autosave';
 import type { Document } from './document';
-import { fileStem } from './fileName';
-import { notesKept } from './shelf';
+import { freeFile, keepAsWritten } from './newFiles';
 
 const linkSchema = z.object({
   file: pickedSchema,
@@ -58,14 +56,6 @@ export function createLinks(
     if (JSON.stringify(state) !== JSON.stringify(links[id])) reporter.setState({ links: { ...links, [id]: state } });
   }
 
-  /** Never names a file that is already there. */
-  async function freeFile(folder: Picked, stem: string): Promise<Picked> {
-    for (let number = 1; ; number++) {
-      const file = places.inside(folder, `${stem}${number > 1 ? ` ${number}` : ''}${PROJECT_EXTENSION}`);
-      if ((await places.read(file, MAX_PROJECT_BYTES)) === null) return file;
-    }
-  }
-
   async function write(file: Picked, project: Project): Promise<Link> {
     const text = outsideText(places, file, project);
     await places.write(file, text);
@@ -78,15 +68,11 @@ export function createLinks(
     const wasChanged = found !== text;
     if (!hasNotes(found) && (!wasChanged || saysTheSame(found, outsideText(places, file, project)))) return file;
     const folder = places.folderOf(file);
-    const stem = wasChanged
-      ? fileStem(project.project.name)
-      : `${fileStem(file.name.replace(/\.\w+$/, ''))} (as written)`;
-    const beside = folder && (await freeFile(folder, stem));
-    if (beside && !wasChanged) {
-      await places.write(beside, found);
-      reporter.notice(notesKept(file.name, beside.name));
+    if (folder && !wasChanged) {
+      reporter.notice(await keepAsWritten(places, folder, file, found));
       return file;
     }
+    const beside = folder && (await freeFile(places, folder, project.project.name));
     const kept = beside ? `as ${beside.name}` : 'on this device only';
     reporter.notice(`${file.name} was changed elsewhere, so both are kept. This project now saves ${kept}.`);
     return beside;
@@ -188,7 +174,7 @@ export function createLinks(
     recall: async (id: string): Promise<Link | undefined> => (await recall(id))?.link,
     async saveInto(id: string, folder: Picked): Promise<void> {
       const project = await document.read(id);
-      await set(id, await write(await freeFile(folder, fileStem(project.project.name)), project));
+      await set(id, await write(await freeFile(places, folder, project.project.name), project));
     },
     /** Checks the file of a project of this date, and has it catch up. Resolves to what is wrong with it, or null. */
     async check({ id, updatedAt }: { id: string; updatedAt: string }): Promise<string | null> {

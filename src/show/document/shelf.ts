@@ -8,6 +8,7 @@ import type { ProjectSummary } from '../api';
 import { FOLDERS, type Storage, type StoredFile } from '../ports';
 import { readProject, withDetails } from '../projectText';
 import { tooBig } from '../tooBig';
+import { AS_WRITTEN, notesKept } from './newFiles';
 
 /** The projects in Dapple's storage. A project's id is its file's name, so a file that is copied in is one more. */
 export interface Shelf {
@@ -36,9 +37,6 @@ function freeAmong(taken: string[], name: string): string {
   for (let number = 2; taken.includes(free); number++) free = `${name} ${number}`;
   return free;
 }
-
-export const notesKept = (name: string, copyName: string): string =>
-  `Dapple doesn’t save comments or notes, so ${name} is kept as you wrote it in ${copyName}.`;
 
 export function summaryOf({ project: { id, name, updatedAt }, fixtures }: Project): ProjectSummary {
   return { id, name, updatedAt, fixtureCount: fixtures.length, fault: null };
@@ -84,7 +82,7 @@ export function createShelf(storage: Storage, notice: (message: string) => void)
     if (text === null || (!wasChanged && (last?.isOwn || !hasNotes(text)))) return;
 
     const taken = (await files()).map(idOf);
-    const copy = freeAmong(taken, `${id} (${wasChanged ? 'changed elsewhere' : 'as written'})`);
+    const copy = freeAmong(taken, id + (wasChanged ? ' (changed elsewhere)' : AS_WRITTEN));
     await storage.write(pathOf(copy), text);
     // If the save then fails, the next try needs no second copy.
     known.set(id, { text, isOwn: true });
