@@ -1,3 +1,5 @@
+import type { Grade } from '../colour/colour';
+import { RANGES } from '../model/limits';
 import * as band from './band';
 import * as exactTones from './exactTones';
 import { isYuv, type FrameFormat } from './frame';
@@ -10,13 +12,14 @@ const { NEXT_STOP, SUMS } = band;
 const { EXACT_TONES, STEP, exactSlot, steepestRise } = exactTones;
 const { tones: TONES_AT } = GRADE_AT;
 
-const BYTE_STEPS = 255;
 const FINE_STEPS = 4096;
+/** Full lies just within the last step. */
+const LAST_PLACE = FINE_STEPS * STEP - 1;
 
 const clip = (value: number) => (value > 1 ? 1 : value > 0 ? value : 0);
 
 function toneBetweenSteps(table: Float64Array, colour: number, value: number, steepest: number): number {
-  const place = (value * (FINE_STEPS * STEP - 1)) | 0;
+  const place = (value * LAST_PLACE) | 0;
   const at = TONES_AT + colour * (FINE_STEPS + 1) + (place >> 16);
   const past = place & (STEP - 1);
   const rise = table[at + 1] - table[at];
@@ -28,11 +31,29 @@ export class GeneralReader extends PixelReader {
   readonly full = 1;
 
   private readonly matrix: YuvMatrix | null;
+  /** For RGB, a tone for each value that a sample can have: red's, then green's, then blue's. */
+  private readonly tones: Float64Array;
+  private revision = 0;
 
   constructor(format: FrameFormat) {
     const { planar } = format;
-    super(format, isYuv(planar) || (planar?.bits ?? 8) > 8 ? FINE_STEPS : BYTE_STEPS);
+    const count = 1 << (planar?.bits ?? 8);
+    const hasOwnSteps = !isYuv(planar) && count <= FINE_STEPS;
+    super(format, hasOwnSteps ? count - 1 : FINE_STEPS);
     this.matrix = isYuv(planar) ? matrixOf(planar) : null;
+    this.tones = hasOwnSteps ? this.table.values.subarray(TONES_AT) : new Float64Array(this.matrix ? 0 : 3 * count);
+  }
+
+  override load(pixels: Uint8Array, grade: Grade): void {
+    super.load(pixels, grade);
+    const { tones, bits } = this;
+    const { values, steps, revision } = this.table;
+    if (steps !== FINE_STEPS || revision === this.revision) return;
+    this.revision = revision;
+    const largest = (1 << bits) - 1;
+    const steepest = steepestRise(RANGES.saturation.max);
+    for (let at = 0; at < tones.length; at++)
+      tones[at] = toneBetweenSteps(values, at >> bits, (at & largest) / largest, steepest);
   }
 
   add(top: number, bottom: number, from: number, to: number, shift: number): void {
@@ -40,8 +61,8 @@ export class GeneralReader extends PixelReader {
   }
 
   private addRow(row: number, from: number, to: number, shift: number): void {
-    const { bytes, bits, matrix, shiftX, chromaSize } = this;
-    const { values, steps } = this.table;
+    const { bytes, bits, matrix, tones, shiftX, chromaSize } = this;
+    const { values } = this.table;
     const packed = this.format.planar ? 0 : 1;
     const changesColour = values[GRADE_AT.changesColour] | 0;
     const saturation = values[GRADE_AT.saturation];
@@ -49,7 +70,11 @@ export class GeneralReader extends PixelReader {
     const greenGrey = values[GRADE_AT.grey + 1];
     const blueGrey = values[GRADE_AT.grey + 2];
     const steepest = steepestRise(saturation);
-    const scale = 1 / ((1 << bits) - 1);
+    // As a mask, it keeps a damaged file's spare bits within the tones.
+    const largest = (1 << bits) - 1;
+    const scale = 1 / largest;
+    const greenAt = 1 << bits;
+    const blueAt = 2 << bits;
     const firstPlane = row * this.format.width;
     const secondPlane = this.lumaSize + (row >> this.shiftY) * this.chromaWidth;
     for (let stop = from, x = (from + shift) | 0; stop < to;) {
@@ -81,28 +106,26 @@ export class GeneralReader extends PixelReader {
         }
 
         let red, green, blue;
-        if (steps === BYTE_STEPS) {
-          red = values[TONES_AT + r];
-          green = values[TONES_AT + 256 + g];
-          blue = values[TONES_AT + 512 + b];
-        } else {
-          if (matrix === null) {
-            red = scale * r;
-            green = scale * g;
-            blue = scale * b;
-          } else {
-            const luma = matrix.luma * (g - matrix.black);
-            const u = b - matrix.neutral;
-            const v = r - matrix.neutral;
-            red = clip(luma + matrix.redV * v);
-            green = clip(luma + matrix.greenU * u + matrix.greenV * v);
-            blue = clip(luma + matrix.blueU * u);
-          }
+        if (matrix !== null) {
+          const luma = matrix.luma * (g - matrix.black);
+          const u = b - matrix.neutral;
+          const v = r - matrix.neutral;
+          red = clip(luma + matrix.redV * v);
+          green = clip(luma + matrix.greenU * u + matrix.greenV * v);
+          blue = clip(luma + matrix.blueU * u);
           if (changesColour === 1) {
             red = toneBetweenSteps(values, 0, red, steepest);
             green = toneBetweenSteps(values, 1, green, steepest);
             blue = toneBetweenSteps(values, 2, blue, steepest);
           }
+        } else if (changesColour === 1) {
+          red = tones[r & largest];
+          green = tones[greenAt | (g & largest)];
+          blue = tones[blueAt | (b & largest)];
+        } else {
+          red = scale * r;
+          green = scale * g;
+          blue = scale * b;
         }
         if (saturation !== 1) {
           const grey = redGrey * red + greenGrey * green + blueGrey * blue;

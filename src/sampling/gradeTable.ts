@@ -18,6 +18,8 @@ export const GRADE_AT = {
 /** A grade, with its pan and tilt, as the flat numbers that a loop over pixels reads. */
 export class GradeTable {
   readonly values: Float64Array;
+  /** Counts the changes in the tones. */
+  revision = 0;
 
   /** Each colour's exposure, lift, gamma and gain. */
   private readonly known = new Float64Array(12).fill(NaN);
@@ -53,5 +55,6 @@ export class GradeTable {
     known[at + 3] = gain[colour];
     const black = GRADE_AT.tones + colour * (steps + 1);
     for (let step = 0; step <= steps; step++) values[black + step] = gradeTone(grade, colour, step / steps);
+    this.revision++;
   }
 }

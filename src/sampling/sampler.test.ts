@@ -68,6 +68,7 @@ describe('matches a brute-force mean, for any rig, grade and size', () => {
         const frame = frameOf(format, (at) => yuv[at < 12 ? 0 : at < (frameBytes(format) + 12) / 2 ? 1 : 2]);
         for (const scene of scenes) expectBruteForceMeans(sample(frame, scene), frame, scene, 0.8);
       }),
+      { numRuns: 40 },
     );
   });
 

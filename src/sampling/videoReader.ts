@@ -22,7 +22,7 @@ const MIX_BITS = 13;
 const GREEN_AT = 0x4000;
 const BLUE_AT = 2 * GREEN_AT;
 const BLACK_AT = 0x1800;
-/** Each step's clipped tone, or `STEEP`. */
+/** Each step's clipped tone, or `STEEP`. V8 takes it as a constant only where a loop has given it a local name. */
 const TONES = new Int32Array(3 * GREEN_AT);
 /** It turns the sum of a whole run of two rows negative. */
 const STEEP = -2 * band.LONGEST_RUN * FULL;
@@ -34,7 +34,10 @@ function addRun(stop: number, red: number, green: number, blue: number): void {
   SUMS[(at + 2) | 0] += blue;
 }
 
-const exactTone = (colour: number, place: number) => (FULL * EXACT_TONES[exactSlot(colour, place)] + 0.5) | 0;
+/** The pixels that a row's loop put aside, since a call would slow it: each one's stop, and its three places. */
+const STEEP_PIXELS = new Int32Array(4 * band.WIDEST_FRAME);
+
+const mixed = (saturation: number, tone: number, grey: number) => (imul(saturation, tone) + grey) >> MIX_BITS;
 
 /** To 0…FULL, with no branch for grain to make unpredictable. */
 const clip = (value: number) => ((value & ~(value >> 31)) | ((FULL - value) >> 31)) & FULL;
@@ -71,17 +74,17 @@ export class VideoReader extends PixelReader {
   }
 
   add(top: number, bottom: number, from: number, to: number, shift: number): void {
-    const inSquares = this.shiftY === 1 && this.bits === 8 && this.mix.saturation === 1 << MIX_BITS;
-    for (let row = top; row < bottom; row++) {
-      if (!inSquares || (row & 1) === 1 || row + 1 === bottom) {
-        this.addRow(row, from, to, shift);
-        continue;
+    if (this.mix.saturation !== 1 << MIX_BITS) {
+      for (let row = top; row < bottom; row++) this.addSlowly(row, from, to, shift);
+      return;
+    }
+    for (let row = top, rows = 1; row < bottom; row += rows) {
+      rows = this.shiftY === 1 && this.bits === 8 && (row & 1) === 0 && row + 1 < bottom ? 2 : 1;
+      for (let stop = from; stop < to; stop = NEXT_STOP[stop]) {
+        stop = rows === 2 ? this.addSquares(row, stop, to, shift) : this.addPairs(row, stop, to, shift);
+        if (stop === to) break;
+        for (let y = row; y < row + rows; y++) this.addSlowly(y, stop, NEXT_STOP[stop], shift);
       }
-      for (let stop = from; (stop = this.addSquares(row, stop, to, shift)) < to; stop = NEXT_STOP[stop]) {
-        this.addRow(row, stop, NEXT_STOP[stop], shift);
-        this.addRow(row + 1, stop, NEXT_STOP[stop], shift);
-      }
-      row++;
     }
   }
 
@@ -96,7 +99,7 @@ export class VideoReader extends PixelReader {
       TONES.fill(round(FULL * values[from + steps]), black + steps, start + GREEN_AT);
       for (let step = 1; step <= steps; step++) {
         const steep = values[from + step] - values[from + step - 1] > steepest;
-        TONES[black + step] = steep ? STEEP : FULL * values[from + step] + 0.5;
+        TONES[black + step] = steep ? STEEP : (FULL * values[from + step] + 0.5) | 0;
         anySteep ||= steep;
       }
     }
@@ -121,6 +124,7 @@ export class VideoReader extends PixelReader {
   /** 8-bit 4:2:0, two rows at a time. It returns the stop that it reached: `to`, or the one before a steep tone. */
   private addSquares(row: number, from: number, to: number, shift: number): number {
     const { bytes } = this;
+    const tones = TONES;
     const { redV, greenU, greenV, blueU, red, green, blue } = this.places;
     const upper = imul(row, this.format.width);
     const lower = (upper + this.format.width) | 0;
@@ -140,15 +144,16 @@ export class VideoReader extends PixelReader {
         const below = bytes.getUint16((lower + x) | 0, true);
         let one = (above & 255) << 4;
         let other = (below & 255) << 4;
-        redSum = (redSum + TONES[r + one] + TONES[r + other]) | 0;
-        greenSum = (greenSum + TONES[g + one] + TONES[g + other]) | 0;
-        blueSum = (blueSum + TONES[b + one] + TONES[b + other]) | 0;
+        redSum = (redSum + tones[r + one] + tones[r + other]) | 0;
+        greenSum = (greenSum + tones[g + one] + tones[g + other]) | 0;
+        blueSum = (blueSum + tones[b + one] + tones[b + other]) | 0;
+        // A run can start or end in the middle of a pair.
         if ((x & 1) === 1 || (x = (x + 1) | 0) === end) continue;
         one = (above >> 8) << 4;
         other = (below >> 8) << 4;
-        redSum = (redSum + TONES[r + one] + TONES[r + other]) | 0;
-        greenSum = (greenSum + TONES[g + one] + TONES[g + other]) | 0;
-        blueSum = (blueSum + TONES[b + one] + TONES[b + other]) | 0;
+        redSum = (redSum + tones[r + one] + tones[r + other]) | 0;
+        greenSum = (greenSum + tones[g + one] + tones[g + other]) | 0;
+        blueSum = (blueSum + tones[b + one] + tones[b + other]) | 0;
       }
       if ((redSum | greenSum | blueSum) < 0) return stop;
       addRun(NEXT_STOP[stop], redSum, greenSum, blueSum);
@@ -156,9 +161,71 @@ export class VideoReader extends PixelReader {
     return to;
   }
 
-  private addRow(row: number, from: number, to: number, shift: number): void {
+  /** The same for one row of any depth. */
+  private addPairs(row: number, from: number, to: number, shift: number): number {
     const { bytes } = this;
-    const { redV, greenU, greenV, blueU, red, green, blue, black } = this.places;
+    const tones = TONES;
+    const { redV, greenU, greenV, blueU, red, green, blue } = this.places;
+    const largest = (1 << this.bits) - 1;
+    const scale = 1 << (TABLE_BITS - this.bits);
+    const ys = imul(row, this.format.width);
+    const us = (this.lumaSize + imul(row >> this.shiftY, this.chromaWidth)) | 0;
+    const vs = (us + this.chromaSize) | 0;
+    for (let stop = from; stop < to; stop = NEXT_STOP[stop]) {
+      let redSum = 0;
+      let greenSum = 0;
+      let blueSum = 0;
+      for (let x = (stop + shift) | 0, end = (NEXT_STOP[stop] + shift) | 0; x < end; x = (x + 1) | 0) {
+        const u = sampleAt(bytes, (us + (x >> 1)) | 0, largest);
+        const v = sampleAt(bytes, (vs + (x >> 1)) | 0, largest);
+        const r = (red + imul(redV, v)) >>> 16;
+        const g = ((green + imul(greenU, u) + imul(greenV, v)) >>> 16) + GREEN_AT;
+        const b = ((blue + imul(blueU, u)) >>> 16) + BLUE_AT;
+        let luma = imul(sampleAt(bytes, (ys + x) | 0, largest), scale);
+        redSum = (redSum + tones[(r + luma) | 0]) | 0;
+        greenSum = (greenSum + tones[(g + luma) | 0]) | 0;
+        blueSum = (blueSum + tones[(b + luma) | 0]) | 0;
+        if ((x & 1) === 1 || (x = (x + 1) | 0) === end) continue;
+        luma = imul(sampleAt(bytes, (ys + x) | 0, largest), scale);
+        redSum = (redSum + tones[(r + luma) | 0]) | 0;
+        greenSum = (greenSum + tones[(g + luma) | 0]) | 0;
+        blueSum = (blueSum + tones[(b + luma) | 0]) | 0;
+      }
+      if ((redSum | greenSum | blueSum) < 0) return stop;
+      addRun(NEXT_STOP[stop], redSum, greenSum, blueSum);
+    }
+    return to;
+  }
+
+  /** One row with any grade: for saturation and steep tones. */
+  private addSlowly(row: number, from: number, to: number, shift: number): void {
+    const { saturation, redGrey, greenGrey, blueGrey } = this.mix;
+    for (let at = 0, end = this.addAllButSteep(row, from, to, shift); at < end; at += 4) {
+      const r = this.toneAt(0, STEEP_PIXELS[at + 1]);
+      const g = this.toneAt(1, STEEP_PIXELS[at + 2]);
+      const b = this.toneAt(2, STEEP_PIXELS[at + 3]);
+      const grey = (imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b)) | 0;
+      addRun(
+        STEEP_PIXELS[at],
+        clip(mixed(saturation, r, grey)),
+        clip(mixed(saturation, g, grey)),
+        clip(mixed(saturation, b, grey)),
+      );
+    }
+  }
+
+  private toneAt(colour: number, place: number): number {
+    const tone = TONES[(place >>> 16) + colour * GREEN_AT];
+    return tone >= 0 ? tone : (FULL * EXACT_TONES[exactSlot(colour, (place - this.places.black) | 0)] + 0.5) | 0;
+  }
+
+  /** Returns how much of `STEEP_PIXELS` it filled. */
+  private addAllButSteep(row: number, from: number, to: number, shift: number): number {
+    const steepPixels = STEEP_PIXELS;
+    let filled = 0;
+    const { bytes } = this;
+    const tones = TONES;
+    const { redV, greenU, greenV, blueU, red, green, blue } = this.places;
     const { saturation, redGrey, greenGrey, blueGrey } = this.mix;
     const largest = (1 << this.bits) - 1;
     const scale = STEP << (TABLE_BITS - this.bits);
@@ -183,19 +250,21 @@ export class VideoReader extends PixelReader {
           bluePart = (blue + imul(blueU, u)) | 0;
         }
         const luma = imul(sampleAt(bytes, (ys + x) | 0, largest), scale);
-        let r = TONES[(luma + redPart) >>> 16];
-        let g = TONES[((luma + greenPart) >>> 16) + GREEN_AT];
-        let b = TONES[((luma + bluePart) >>> 16) + BLUE_AT];
+        let r = tones[(luma + redPart) >>> 16];
+        let g = tones[((luma + greenPart) >>> 16) + GREEN_AT];
+        let b = tones[((luma + bluePart) >>> 16) + BLUE_AT];
         if ((r | g | b) < 0) {
-          if (r < 0) r = exactTone(0, (luma + redPart - black) | 0) | 0;
-          if (g < 0) g = exactTone(1, (luma + greenPart - black) | 0) | 0;
-          if (b < 0) b = exactTone(2, (luma + bluePart - black) | 0) | 0;
+          steepPixels[filled++] = stop;
+          steepPixels[filled++] = luma + redPart;
+          steepPixels[filled++] = luma + greenPart;
+          steepPixels[filled++] = luma + bluePart;
+          continue;
         }
         if (saturation !== 1 << MIX_BITS) {
-          const grey = imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b) + (1 << (MIX_BITS - 1));
-          r = (imul(saturation, r) + grey) >> MIX_BITS;
-          g = (imul(saturation, g) + grey) >> MIX_BITS;
-          b = (imul(saturation, b) + grey) >> MIX_BITS;
+          const grey = (imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b)) | 0;
+          r = mixed(saturation, r, grey);
+          g = mixed(saturation, g, grey);
+          b = mixed(saturation, b, grey);
           if (((r | g | b) & ~FULL) !== 0) {
             r = clip(r);
             g = clip(g);
@@ -208,6 +277,7 @@ export class VideoReader extends PixelReader {
       }
       addRun(stop, redSum, greenSum, blueSum);
     }
+    return filled;
   }
 }
 
