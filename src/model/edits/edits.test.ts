@@ -156,7 +156,7 @@ describe('grids and modes', () => {
     ]);
   });
 
-  it('keeps a grid through a change of mode where it can, and drops set channel values', () => {
+  it('keeps a grid through a change of mode where it can, and drops another lamp’s channel values', () => {
     const added = addFixtures(EMPTY, { ...RGB, grid: grid(6, 3) });
     const project = updateFixtures(added, [firstId(added)], { channelValues: { 1: 9 } });
     const changed = (kind) => changeMode(project, firstId(project), kind).fixtures[0];

@@ -1,4 +1,4 @@
-import { cellCount, checkCellCap, defaultGrid, hasFixedCells, type Grid } from '../cells';
+import { cellCount, checkCellCap, hasFixedCells, type Grid } from '../cells';
 import { Fault } from '../fault';
 import { checkChannelCap } from '../footprint';
 import { profileAndMode } from '../patch';
@@ -6,7 +6,7 @@ import { fixtureSchema } from '../schema/fixture';
 import type { Fixture, Mode, Profile, Project } from '../types';
 import { count } from '../words';
 import { checked } from './check';
-import { carry, chosenMode, withFixtures, type ModeChoice } from './profiles';
+import { withFixtures } from './profiles';
 import { findFixture } from './update';
 
 export function checkGrid(profile: Profile, mode: Mode, grid: Grid): void {
@@ -21,7 +21,7 @@ export function checkGrid(profile: Profile, mode: Mode, grid: Grid): void {
 }
 
 /** Cells that are only rearranged keep their dimmers in order. Otherwise each keeps its column and row. */
-function regridded(fixture: Fixture, { pixelCols, pixelRows }: Grid): Fixture {
+export function regridded(fixture: Fixture, { pixelCols, pixelRows }: Grid): Fixture {
   const cells = pixelCols * pixelRows;
   if (fixture.cellDimmers.length === 0 || cells === cellCount(fixture)) return { ...fixture, pixelCols, pixelRows };
   const cellDimmers = Array.from({ length: cells }, (_, at) => {
@@ -31,7 +31,7 @@ function regridded(fixture: Fixture, { pixelCols, pixelRows }: Grid): Fixture {
   return { ...fixture, pixelCols, pixelRows, cellDimmers };
 }
 
-function withReplaced(project: Project, replacement: Fixture, profiles?: Profile[]): Project {
+export function withReplaced(project: Project, replacement: Fixture, profiles?: Profile[]): Project {
   const fixtures = project.fixtures.map((fixture) => (fixture.id === replacement.id ? replacement : fixture));
   checkCellCap(fixtures);
   return withFixtures(project, fixtures, profiles);
@@ -50,20 +50,4 @@ export function changeGrid(project: Project, id: string, sides: Partial<Grid>): 
   if (grid.pixelCols === fixture.pixelCols && grid.pixelRows === fixture.pixelRows) return project;
   checkGrid(profile, mode, grid);
   return withReplaced(project, regridded(fixture, grid));
-}
-
-/** The fixture keeps its name, address, place and colour, and its grid unless the mode has a number of its own. */
-export function changeMode(project: Project, id: string, choice: ModeChoice & { grid?: Grid }): Project {
-  const fixture = findFixture(project, id);
-  if (!fixture) return project;
-  const mode = chosenMode(choice);
-  const setsCells = mode.cellCount > 1 || mode.pixelChannels.length === 0 || hasFixedCells(choice.profile, mode);
-  const grid = choice.grid ?? (setsCells && mode.cellCount !== cellCount(fixture) ? defaultGrid(mode) : fixture);
-  checkGrid(choice.profile, mode, grid);
-
-  const { profiles, profileId } = carry(project.profiles, choice);
-  if (profileId === fixture.profileId && mode.name === fixture.modeName) return changeGrid(project, id, grid);
-  // Channel values go by index, and would land on other functions in the new mode.
-  const replacement = { ...regridded(fixture, grid), profileId, modeName: mode.name, channelValues: {} };
-  return withReplaced(project, replacement, profiles);
 }

@@ -2,6 +2,7 @@
 // made throws a Fault. An id that the project does not hold changes nothing.
 export { addFixtures, duplicateFixture, importFixtures, restoreFixture, type ImportedFixture } from './add';
 export { moveToFreeAddress } from './addresses';
-export { changeGrid, changeMode } from './grid';
+export { changeGrid } from './grid';
+export { carryOver, changeMode, hasFreeGrid } from './mode';
 export { libraryIdOf } from './profiles';
 export { findFixture, removeFixture, reorderFixture, updateFixtures, type FixtureFields } from './update';

@@ -1,20 +1,29 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { View } from 'react-native';
 
 import { NumberField } from '../../components/keypad/NumberField';
 import { Button } from '../../components/kit/Button';
+import { Notice } from '../../components/kit/Notice';
 import { usePictureAspect } from '../../components/picture/usePictureAspect';
 import { isOwn, type Lamp } from '../../fixtures/catalogue';
-import { defaultGrid, hasFixedCells, type Grid } from '../../model/cells';
-import { addFixtures, changeMode } from '../../model/edits';
+import { defaultGrid, type Grid } from '../../model/cells';
+import { addFixtures, carryOver, changeMode, hasFreeGrid } from '../../model/edits';
 import { RANGES } from '../../model/limits';
 import type { Fixture } from '../../model/types';
-import { edit } from '../../stores/project';
+import { edit, useProject } from '../../stores/project';
+import { CHIPS } from '../../theme/tokens';
 import { ModeList, modeOrFirst } from '../../components/library/ModeList';
+
+/** What has been chosen for a lamp. The screen holds it, since turning a tablet moves it between a pane and a sheet. */
+export interface Choices extends Partial<Grid> {
+  modeName?: string;
+  quantity?: number;
+}
 
 interface Props {
   lamp: Lamp;
+  choices: Choices;
+  onChoose(changed: Choices): void;
   /** The fixture that takes the chosen mode, where none is to be added. */
   replacing: Fixture | undefined;
   /** Called before leaving the screen. */
@@ -22,22 +31,23 @@ interface Props {
 }
 
 /** Chooses a lamp's mode, and puts it on the Stage. */
-export function AddLamp({ lamp, replacing, onLeave }: Props) {
+export function AddLamp({ lamp, choices, onChoose, replacing, onLeave }: Props) {
   const navigation = useNavigation();
   const aspect = usePictureAspect();
-  const [modeName, setModeName] = useState(replacing?.modeName);
-  const [quantity, setQuantity] = useState(1);
-  const [sides, setSides] = useState<Partial<Grid>>({});
+  const profiles = useProject((project) => project.profiles);
+  const { modeName = replacing?.modeName, quantity = 1, ...sides } = choices;
 
   const mode = modeOrFirst(lamp, modeName);
   const choice = { profile: lamp.profile(), modeName: mode.name };
-  const isGridFree = !hasFixedCells(choice.profile, mode) && mode.pixelChannels.length > 0;
-  const grid = { ...defaultGrid(mode), ...(isGridFree && sides) };
+  const isGridFree = hasFreeGrid(choice.profile, mode);
+  const kept = replacing && carryOver({ profiles }, replacing, choice);
+  const dropped = kept?.dropped.map(({ name, type }) => name || CHIPS[type].name).join(', ');
+  const grid = { ...(kept?.grid ?? defaultGrid(mode)), ...(isGridFree && sides) };
 
   function confirm() {
     const isDone = edit((project) =>
       replacing
-        ? changeMode(project, replacing.id, choice)
+        ? changeMode(project, replacing.id, { ...choice, grid })
         : addFixtures(project, { ...choice, grid, count: quantity, aspect }),
     );
     if (!isDone) return;
@@ -53,26 +63,34 @@ export function AddLamp({ lamp, replacing, onLeave }: Props) {
   const field = { range: RANGES.cells, className: 'flex-1' };
   return (
     <View className="shrink gap-3">
-      <ModeList lamp={lamp} mode={mode} onChange={setModeName} />
+      <ModeList lamp={lamp} mode={mode} onChange={(name) => onChoose({ modeName: name })} />
+      {!!dropped && <Notice kind="warning" message={`This mode won’t keep the values set by hand for ${dropped}.`} />}
       {isOwn(lamp) && <Button label="Edit profile" onPress={editProfile} />}
       <View className="flex-row items-end gap-2">
-        {!replacing && isGridFree && (
+        {isGridFree && (
           <>
             <NumberField
               {...field}
               label="Columns"
               value={grid.pixelCols}
-              onChange={(pixelCols) => setSides((old) => ({ ...old, pixelCols }))}
+              onChange={(pixelCols) => onChoose({ pixelCols })}
             />
             <NumberField
               {...field}
               label="Rows"
               value={grid.pixelRows}
-              onChange={(pixelRows) => setSides((old) => ({ ...old, pixelRows }))}
+              onChange={(pixelRows) => onChoose({ pixelRows })}
             />
           </>
         )}
-        {!replacing && <NumberField {...field} label="Quantity" value={quantity} onChange={setQuantity} />}
+        {!replacing && (
+          <NumberField
+            {...field}
+            label="Quantity"
+            value={quantity}
+            onChange={(count) => onChoose({ quantity: count })}
+          />
+        )}
         <View className="flex-1">
           <Button kind="primary" label={replacing ? 'Use this mode' : 'Add'} onPress={confirm} />
         </View>

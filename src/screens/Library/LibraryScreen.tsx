@@ -14,7 +14,7 @@ import { libraryIdOf } from '../../model/edits';
 import { useProject } from '../../stores/project';
 import { useIsShort } from '../../theme/useIsShort';
 import { useIsTablet } from '../../theme/useIsTablet';
-import { AddLamp } from './AddLamp';
+import { AddLamp, type Choices } from './AddLamp';
 import { LampList } from '../../components/library/LampList';
 import { useCatalogue } from '../../components/library/useCatalogue';
 
@@ -24,10 +24,25 @@ export function LibraryScreen({ route, navigation }: NativeStackScreenProps<Rout
   const lamps = useCatalogue();
   const replacing = useProject(({ fixtures }) => fixtures.find(({ id }) => id === route.params?.replaceFor));
   const [lampId, setLampId] = useState(replacing && libraryIdOf(replacing.profileId));
+  const [choices, setChoices] = useState<Choices>({});
+
+  function pick(id: string | undefined) {
+    if (id !== lampId) setChoices({});
+    setLampId(id);
+  }
 
   const lamp = lamps.find(({ id }) => id === lampId);
-  const close = () => setLampId(undefined);
-  const modes = lamp && <AddLamp key={lamp.id} lamp={lamp} replacing={replacing} onLeave={close} />;
+  const close = () => pick(undefined);
+  const modes = lamp && (
+    <AddLamp
+      key={lamp.id}
+      lamp={lamp}
+      choices={choices}
+      onChoose={(changed) => setChoices((old) => ({ ...old, ...changed }))}
+      replacing={replacing}
+      onLeave={close}
+    />
+  );
   const footer = (
     <>
       <Button
@@ -50,7 +65,7 @@ export function LibraryScreen({ route, navigation }: NativeStackScreenProps<Rout
   return (
     <Screen title={replacing ? `Profile for ${replacing.name}` : 'Fixture library'} footer={footer}>
       <View className="flex-1 flex-row gap-4 px-4">
-        <LampList lamps={lamps} chosenId={lampId} onPick={setLampId} />
+        <LampList lamps={lamps} chosenId={lampId} onPick={pick} />
         {hasPane && (
           <View className="w-pane">
             {lamp ? (
