@@ -91,6 +91,7 @@ it('sets a name, an undriven channel, the white mix and the primaries', async ()
   const profiles = [{ id: 'par', name: 'Par', modes: [{ channels, pixelChannels: [0, 1, 2, 3] }] }];
   await openEditor([255, 60, 60], { profileId: 'par' }, { profiles });
   await app.page.getByRole('textbox', { name: 'Name' }).fill(' Back light ');
+  await app.page.keyboard.press('Enter');
   await expect.poll(() => saved().name).toBe('Back light');
 
   await app.page.getByRole('img', { name: '1/4 White, 60' }).waitFor();

@@ -19,6 +19,8 @@ function within(name: string, text: string, min: number, max: number): number {
 
 const percent = (name: string, text: string) => round(within(name, text, 0, 100) / 100, 12);
 
+const hexColour = (digits: string) => rgbColour(map3([0, 2, 4], (at) => parseInt(digits.slice(at, at + 2), 16)));
+
 const NUMBER = String.raw`([+-]?(?:\d+(?:\.\d+)?|\.\d+)(?:e[+-]?\d+)?)`;
 const GEL = `([+-])(${GELS.map(({ typed }) => typed).join('|')})`;
 /** A signed percentage is a tint, as lamps show it, so an intensity has no sign. */
@@ -35,10 +37,7 @@ const FORMS: Form[] = [
     // Without its #, six digits could be anything.
     pattern: /^(?:#|0x|(?=.{6}$)(?=.*[a-f]))([\da-f]{6}|[\da-f]{3})$/,
     example: '#FFB46B',
-    read([digits]) {
-      const full = digits.length === 3 ? digits.replace(/./g, '$&$&') : digits;
-      return rgbColour(map3([0, 2, 4], (at) => parseInt(full.slice(at, at + 2), 16)));
-    },
+    read: ([digits]) => hexColour(digits.length === 3 ? digits.replace(/./g, '$&$&') : digits),
   },
   {
     pattern: new RegExp(`^(?:rgb ?)?${NUMBER} ${NUMBER} ${NUMBER}$`),
@@ -117,4 +116,10 @@ export function parseColour(text: string, intensity = 1): Parsed {
     }
   }
   return { problem: NO_COLOUR };
+}
+
+/** Exactly six hex digits, with or without their #. Three could be a number, a word or half of the six. */
+export function parseHex(text: string): Colour | undefined {
+  const digits = /^#?([\da-f]{6})$/i.exec(text.trim())?.[1];
+  return digits ? hexColour(digits) : undefined;
 }

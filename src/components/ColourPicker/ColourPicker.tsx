@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { Reach } from '../../colour/reach';
@@ -11,6 +11,7 @@ import { Sheet } from '../kit/Sheet';
 import { SheetFooter } from '../shell/SheetFrame';
 import { copyColour } from './clipboard';
 import { Eyedropper } from './Eyedropper';
+import { EnterHex } from './HexField';
 import { PickContext, useDraft, usePick, type ColourPick } from './pick';
 import { Readouts } from './Readouts';
 import { rememberColour } from './swatchLists';
@@ -64,6 +65,7 @@ export function ColourPicker({ title, pick, reach, ofPicture, strip, channels, n
   const closeOver = () => setOver(undefined);
   const hasSource = useProject(({ sources }) => sources.length > 0);
   const isShort = useIsShort();
+  const enterHex = useRef<() => boolean>(null);
   useClipboardKeys(pick);
 
   function keep() {
@@ -73,6 +75,7 @@ export function ColourPicker({ title, pick, reach, ofPicture, strip, channels, n
   }
 
   function done() {
+    if (enterHex.current?.() === false) return;
     keep();
     onClose();
   }
@@ -133,9 +136,11 @@ export function ColourPicker({ title, pick, reach, ofPicture, strip, channels, n
             </View>
             {isShort && <SheetFooter>{footer}</SheetFooter>}
           </View>
-          <Tabs reach={reach}>
-            <IconButton label="Eyedropper, paste and copy" icon="eyedrop-outline" onPress={() => setOver('menu')} />
-          </Tabs>
+          <EnterHex value={enterHex}>
+            <Tabs reach={reach}>
+              <IconButton label="Eyedropper, paste and copy" icon="eyedrop-outline" onPress={() => setOver('menu')} />
+            </Tabs>
+          </EnterHex>
         </View>
         {over === 'menu' && <MenuSheet title="Other ways in" items={menu} onClose={closeOver} />}
         {over === 'type' && <TypeSheet onClose={closeOver} />}

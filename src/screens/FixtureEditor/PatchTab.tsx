@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
 import { editFixture, useFixtureField } from '../../components/fixture/editFixture';
@@ -20,23 +20,24 @@ import { count } from '../../model/words';
 import { usePatch } from '../../stores/patch';
 import { GridSection } from './GridSection';
 
-/** Each letter is saved as it is typed, and one visit to the field undoes as one. */
+/** The name is saved when it is entered, or when the field or the screen is left. */
 function NameField({ id }: { id: string }) {
   const name = useFixtureField(id, 'name');
-  const [typing, setTyping] = useState<{ text: string; step: { name: string } } | null>(null);
-  function type(text: string) {
-    const step = typing?.step ?? { name };
-    setTyping({ text, step });
-    editFixture(id, { name: text.trim() || step.name }, step);
+  const [typed, setTyped] = useState<string>();
+  function save() {
+    if (typed?.trim()) editFixture(id, { name: typed.trim() });
+    setTyped(undefined);
   }
+  const saveOnLeaving = useEffectEvent(save);
+  useEffect(() => () => saveOnLeaving(), []);
   return (
     <TextField
       label="Name"
-      value={typing?.text ?? name}
-      error={typing?.text.trim() === '' ? 'A fixture needs a name.' : null}
+      value={typed ?? name}
+      error={typed?.trim() === '' ? 'A fixture needs a name.' : null}
       returnKeyType="done"
-      onChangeText={type}
-      onBlur={() => setTyping(null)}
+      onChangeText={setTyped}
+      onBlur={save}
     />
   );
 }

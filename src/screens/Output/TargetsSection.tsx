@@ -2,10 +2,12 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { Button, IconButton } from '../../components/kit/Button';
+import { Dialog } from '../../components/kit/Dialog';
 import { Notice } from '../../components/kit/Notice';
 import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
 import { TextField } from '../../components/kit/TextField';
+import { useOutputOn } from '../../components/shell/OutputSwitch';
 import { parseTarget } from '../../model/target';
 import { changeOutput } from '../../stores/networkSettings';
 import { useProject } from '../../stores/project';
@@ -35,6 +37,14 @@ export function TargetsSection() {
   const onWifi = useShow(({ status }) => status?.network.nic?.kind === 'wifi');
   const [entry, setEntry] = useState<{ text: string; error?: string }>({ text: '' });
   const toEveryone = protocol === 'artnet' ? 'broadcast' : 'multicast';
+  const isOn = useOutputOn();
+  const [asking, setAsking] = useState(false);
+
+  function remove(target: string) {
+    const rest = targets.filter((other) => other !== target);
+    if (isOn && rest.length === 0) setAsking(true);
+    else changeOutput({ targets: rest });
+  }
 
   function add() {
     const result = addTargets(targets, entry.text);
@@ -54,11 +64,7 @@ export function TargetsSection() {
         <Notice message={`Wi-Fi loses ${toEveryone} packets. Add targets, or use Ethernet.`} />
       )}
       {[...new Set(targets)].map((target) => (
-        <TargetRow
-          key={target}
-          target={target}
-          onRemove={() => changeOutput({ targets: targets.filter((other) => other !== target) })}
-        />
+        <TargetRow key={target} target={target} onRemove={() => remove(target)} />
       ))}
       <View className="flex-row items-start gap-2">
         <TextField
@@ -74,6 +80,15 @@ export function TargetsSection() {
         />
         <Button label="Add" icon="add" kind="primary" className="mt-5" onPress={add} />
       </View>
+      {asking && (
+        <Dialog
+          title="Send to the whole network?"
+          message={`Output is on, and with no targets levels go by ${toEveryone} to every node on these universes. To change a target, add the new one first.`}
+          cancelLabel="Keep target"
+          confirm={{ label: `Use ${toEveryone}`, kind: 'warning', onPress: () => changeOutput({ targets: [] }) }}
+          onClose={() => setAsking(false)}
+        />
+      )}
     </Section>
   );
 }
