@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import type { Locator, Page } from 'playwright-core';
 
 export interface Point {
@@ -12,6 +13,17 @@ const LONG_PRESS_MS = 900;
 /** A finger that lifts while moving makes a fling, and Chromium spends the next tap on stopping it. */
 const REST_MS = 150;
 
+/** Dates each touch `lateBy` ms later. Taps at machine speed then count as deliberate, and no test waits between them. */
+const UNHURRIED = `{
+  globalThis.lateBy = 5000;
+  const { get } = Object.getOwnPropertyDescriptor(Event.prototype, 'timeStamp');
+  void Object.defineProperty(PointerEvent.prototype, 'timeStamp', {
+    configurable: true,
+    get() { return get.call(this) + lateBy; },
+  });
+}`;
+const QUICK_TAP = { heldMs: 50, everyMs: 160 };
+
 /** The point that lies these fractions across and down an element. */
 export async function pointIn(element: Locator, across = 0.5, down = 0.5): Promise<Point> {
   await element.scrollIntoViewIfNeeded();
@@ -25,6 +37,8 @@ const pointOf = async (place: Place) => ('x' in place ? place : pointIn(place));
 /** Real input events, from a finger or the mouse. */
 export async function createGestures(page: Page, isTouch: boolean) {
   const session = await page.context().newCDPSession(page);
+  await page.addInitScript(UNHURRIED);
+  await page.evaluate(UNHURRIED);
   const touch = (type: 'touchStart' | 'touchMove' | 'touchEnd', ...points: Point[]) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints: points.map((point, id) => ({ ...point, id })) });
 
@@ -46,8 +60,37 @@ export async function createGestures(page: Page, isTouch: boolean) {
     },
   };
 
+  /** Taps in a hurry. The events carry their own times, so load cannot slow them. */
+  async function quickTaps(...points: Point[]): Promise<void> {
+    const start = Date.now();
+    for (const [at, point] of points.entries()) {
+      for (const isDown of [true, false]) {
+        const due = start + at * QUICK_TAP.everyMs + (isDown ? 0 : QUICK_TAP.heldMs);
+        await setTimeout(Math.max(0, due - Date.now()));
+        const timestamp = due / 1000;
+        await (isTouch
+          ? session.send('Input.dispatchTouchEvent', {
+              type: isDown ? 'touchStart' : 'touchEnd',
+              touchPoints: isDown ? [point] : [],
+              timestamp,
+            })
+          : session.send('Input.dispatchMouseEvent', {
+              type: isDown ? 'mousePressed' : 'mouseReleased',
+              ...point,
+              button: 'left',
+              clickCount: at + 1,
+              timestamp,
+            }));
+        if (at === 0 && isDown) await page.evaluate('lateBy = 0');
+      }
+    }
+    await page.evaluate(UNHURRIED);
+  }
+
   return {
     pointer,
+    quickTaps,
+    doubleTap: (place: Place) => pointOf(place).then((point) => quickTaps(point, { x: point.x + 3, y: point.y - 2 })),
     /** One event of any number of fingers. */
     touch,
     async drag(from: Place, to: Place | { dx: number; dy: number }, steps = 10): Promise<void> {
@@ -58,6 +101,12 @@ export async function createGestures(page: Page, isTouch: boolean) {
         const along = step / steps;
         await pointer.move({ x: start.x + (end.x - start.x) * along, y: start.y + (end.y - start.y) * along });
       }
+      await pointer.up();
+    },
+    /** Lifts as soon as `until` appears, which is soon enough for the browser to count it as a tap too. */
+    async quickLongPress(place: Place, until: Locator): Promise<void> {
+      await pointer.down(await pointOf(place));
+      while ((await until.count()) === 0) await setTimeout(5);
       await pointer.up();
     },
     /** Holds until `until` appears, or else for a fixed time. */

@@ -39,16 +39,18 @@ interface Props {
 
 export function Keypad({ spec, firstKey, onDone, onNext }: Props) {
   const old = { text: spec.display ? '' : String(round(spec.value, spec.decimals)), fresh: true };
-  const [entry, setEntry] = useState(firstKey ? pressKey(old, firstKey) : old);
+  const [typed, setTyped] = useState(firstKey ? pressKey(old, firstKey) : undefined);
+  const entry = typed ?? old;
   const isShort = useIsShort();
   const [tabbed, setTabbed] = useState(false);
   const { value, error } = readEntry(entry, spec);
 
   function press(key: string) {
-    if (key !== 'Set' && key !== 'Next') return setEntry((typed) => pressKey(typed, key));
+    if (key !== 'Set' && key !== 'Next') return setTyped((before) => pressKey(before ?? old, key));
     if (value === undefined) return;
     // An untouched entry is the old value rounded for display, which must not replace it.
     if (!entry.fresh) spec.onChange(value);
+    setTyped(undefined);
     (key === 'Set' ? onDone : onNext)?.();
   }
 

@@ -31,7 +31,6 @@ function OpenKeypad({ scope }: { scope: StoreApi<Scope> }) {
   return (
     <SheetFrame title={open.spec.label} onClose={close}>
       <Keypad
-        key={open.id}
         spec={open.spec}
         firstKey={open.firstKey}
         onDone={close}

@@ -30,6 +30,7 @@ export function Button({ label, icon, kind = 'plain', busy, disabled, className,
   const { palette } = useTheme();
   return (
     <Touch
+      meaning={label}
       aria-busy={busy}
       disabled={disabled || busy}
       className={clsx('flex-row items-center justify-center gap-2 rounded-card border-2 px-3 py-1', box, className)}

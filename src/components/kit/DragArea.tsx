@@ -2,6 +2,8 @@ import { createContext, memo, useContext, useLayoutEffect, useState } from 'reac
 import { Platform, View, type LayoutChangeEvent, type ViewProps } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
+import { noteTouch, useTouchGuard, type Admit } from './touchGuard';
+
 /** Where a finger or the mouse is, in points from the area's top left. It may lie outside the area. */
 export interface DragPoint {
   x: number;
@@ -28,12 +30,13 @@ interface Props extends ViewProps, Handlers {
 
 const SLOP = 4;
 
-function createTracker(sideways: boolean) {
+function createTracker(sideways: boolean, admit: Admit) {
   // The worklets Babel plugin copies the variables that a gesture callback uses, so what changes lives in an object.
   const now: { handlers?: Handlers; last?: DragPoint; width: number; height: number } = { width: 1, height: 1 };
 
   const move = ({ x, y }: { x: number; y: number }) => {
     const { last, width, height } = now;
+    if (!last && !admit()) return;
     now.last = {
       x,
       y,
@@ -65,10 +68,14 @@ function createTracker(sideways: boolean) {
           pan
             .activeOffsetX([-SLOP, SLOP])
             .failOffsetY([-SLOP * 3, SLOP * 3])
+            .onBegin(noteTouch)
             .onStart(move),
           tap,
         )
-      : pan.minDistance(0).onBegin(move),
+      : pan.minDistance(0).onBegin((point) => {
+          noteTouch(point);
+          move(point);
+        }),
     report: (latest: Handlers) => void (now.handlers = latest),
     measure(event: LayoutChangeEvent) {
       now.width = event.nativeEvent.layout.width;
@@ -105,7 +112,8 @@ const Detector = memo(function Detector({ tracker, sideways }: Tracked & Pick<Pr
 
 /** The surface of a slider, pad, wheel or curve. A tap is a drag of one point. */
 export function DragArea({ onDrag, onRelease, sideways = false, onLayout, ...props }: Props) {
-  const [tracker] = useState(() => createTracker(sideways));
+  const admit = useTouchGuard();
+  const [tracker] = useState(() => createTracker(sideways, admit));
   useLayoutEffect(() => tracker.report({ onDrag, onRelease, onLayout }));
   return (
     <SurfaceProps value={props}>

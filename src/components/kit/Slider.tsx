@@ -21,7 +21,7 @@ export interface Scale {
 export interface SliderProps extends Omit<NumberSpec, 'onChange'> {
   /** What −, + and an arrow key add. */
   increment: number;
-  /** `step` is the same object throughout one drag. */
+  /** `step` is the same object throughout one drag, or while one key is held. */
   onChange(value: number, step?: object): void;
   scale?: Scale;
   /** Values that a drag catches on. */
@@ -80,7 +80,7 @@ export function Slider({
     if (taken !== value || spec.display) onChange(taken, step);
   }
 
-  const nudge = (steps: number) => set(value + steps * increment);
+  const nudge = (steps: number, step?: object) => set(value + steps * increment, step);
   const latestNudge = useRef(nudge);
   useLayoutEffect(() => void (latestNudge.current = nudge));
 
@@ -116,7 +116,7 @@ export function Slider({
           aria-valuemax={Math.ceil(range.max)}
           aria-valuenow={Math.round(value)}
           aria-valuetext={formatNumber(spec)}
-          {...nudgeProps((right, up) => nudge(right + up))}
+          {...nudgeProps((right, up, step) => nudge(right + up, step))}
           onDrag={onDrag}
           className="h-target flex-1 overflow-hidden rounded-field border-2 border-edge bg-well"
         >

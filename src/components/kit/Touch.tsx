@@ -2,6 +2,8 @@ import clsx from 'clsx';
 import type { KeyboardEvent } from 'react';
 import { Platform, Pressable, type PressableProps } from 'react-native';
 
+import { guarded, NOTES_TOUCHES, useTouchGuard } from './touchGuard';
+
 /** In a browser, Pressable answers the space bar only for buttons. */
 const SPACE_PRESSES = Platform.OS === 'web' && {
   onKeyDown(event: KeyboardEvent<HTMLElement>) {
@@ -11,14 +13,25 @@ const SPACE_PRESSES = Platform.OS === 'web' && {
   },
 };
 
+interface Props extends PressableProps {
+  /** For one that can turn into another in place, as Preview turns into Import. */
+  meaning?: string;
+}
+
 /** Anything that can be tapped: thumb-sized, and visibly pressed or disabled. Its own `min-` classes beat any given. */
-export function Touch({ className, role = 'button', ...props }: PressableProps) {
+export function Touch({ className, role = 'button', meaning, ...props }: Props) {
+  const admit = useTouchGuard(meaning);
   return (
     <Pressable
       role={role}
       className={clsx('min-h-target min-w-target active:opacity-60', props.disabled && 'opacity-40', className)}
       {...(role !== 'button' && SPACE_PRESSES)}
+      {...NOTES_TOUCHES}
       {...props}
+      onPress={guarded(admit, props.onPress)}
+      onPressIn={guarded(admit, props.onPressIn)}
+      onLongPress={guarded(admit, props.onLongPress)}
+      onPointerUp={guarded(admit, props.onPointerUp)}
     />
   );
 }

@@ -11,8 +11,13 @@ const ARROWS: Partial<Record<string, [right: number, up: number]>> = {
 const SHIFT_STEPS = 10;
 const ADJUST = [{ name: 'increment' }, { name: 'decrement' }];
 
-/** View props that let arrow keys, or a phone's screen reader, move a control by whole steps. */
-export function nudgeProps(nudge: (right: number, up: number) => void) {
+let keyStep = {};
+
+/**
+ * View props that let arrow keys, or a phone's screen reader, move a control by whole steps. `step` is the same object
+ * for as long as a key is held, for `edit` to make one undo step of.
+ */
+export function nudgeProps(nudge: (right: number, up: number, step?: object) => void) {
   if (Platform.OS !== 'web') {
     return {
       accessible: true,
@@ -28,7 +33,8 @@ export function nudgeProps(nudge: (right: number, up: number) => void) {
       if (!arrow) return;
       event.preventDefault();
       const steps = event.shiftKey ? SHIFT_STEPS : 1;
-      nudge(arrow[0] * steps, arrow[1] * steps);
+      if (!event.repeat) keyStep = {};
+      nudge(arrow[0] * steps, arrow[1] * steps, keyStep);
     },
   };
 }

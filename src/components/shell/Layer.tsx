@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../theme/useTheme';
+import { guarded, NOTES_TOUCHES, useTouchGuard } from '../kit/touchGuard';
 import { InLayer } from './cover';
 import { Toasts } from './Toasts';
 
@@ -30,6 +31,7 @@ const STAYS_A_DIALOG: object = Platform.OS === 'web' ? { accessibilityRole: 'dia
 export function Layer({ label, dim, toastsLow, onClose, onPressOutside, className, children }: Props) {
   const { variables } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
+  const admit = useTouchGuard();
   const [visible, setVisible] = useState(Platform.OS !== 'ios');
   useEffect(() => {
     const timer = setTimeout(() => setVisible(true), IOS_DISMISSAL_MS);
@@ -53,7 +55,8 @@ export function Layer({ label, dim, toastsLow, onClose, onPressOutside, classNam
             tabIndex={-1}
             className={clsx('absolute inset-0 web:outline-none', dim && 'bg-black/60')}
             onStartShouldSetResponder={() => true}
-            onResponderRelease={onPressOutside}
+            onResponderRelease={guarded(admit, onPressOutside)}
+            {...NOTES_TOUCHES}
           />
           <KeyboardAvoidingView
             behavior="padding"

@@ -47,7 +47,7 @@ export function Trackball({ turn, size, onChange }: Props) {
       aria-valuemax={RANGES.pan.max}
       aria-valuenow={Math.round(turn.pan)}
       aria-valuetext={`Pan ${turn.pan}°, tilt ${turn.tilt}°`}
-      {...nudgeProps((right, up) => report(turned(turn, right, up)))}
+      {...nudgeProps((right, up, step) => report(turned(turn, right, up), step))}
       onDrag={onDrag}
       className="rounded-full"
     >

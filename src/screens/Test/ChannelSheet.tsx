@@ -38,7 +38,6 @@ export function ChannelSheet({ universe, channel, onMove }: Props) {
         At <LiveLevel address={address} /> · {describeOwner(channel)}
       </Text>
       <Keypad
-        key={address}
         spec={{ label: 'Level', value: 0, display: '–', range: RANGES.level, onChange: set }}
         onDone={close}
         onNext={address < RANGES.address.max ? () => onMove(address + 1) : undefined}

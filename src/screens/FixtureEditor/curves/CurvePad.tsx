@@ -41,6 +41,8 @@ export function CurvePad({ label, height, points, colour, others, selected, onSe
   const { palette } = useTheme();
   const [size, measure] = useSize();
   const hold = useRef<Hold>(null);
+  /** Where the touch began, until it turns out to be a drag. */
+  const tapAt = useRef<DragPoint>(null);
   const [across, down] = [(size?.width ?? 0) - 2 * INSET, height - 2 * INSET];
   const xOf = (x: number) => INSET + x * across;
   const yOf = (y: number) => INSET + (1 - y) * down;
@@ -65,11 +67,18 @@ export function CurvePad({ label, height, points, colour, others, selected, onSe
 
   function onDrag(touch: DragPoint) {
     const held = hold.current;
-    if (touch.first) hold.current = take(touch);
-    else if (held && 'index' in held) {
+    if (touch.first) {
+      tapAt.current = touch;
+      hold.current = take(touch);
+      return;
+    }
+    // A finger rolls a little as it taps, and selecting a point must not move it.
+    if (tapAt.current && Math.hypot(touch.x - tapAt.current.x, touch.y - tapAt.current.y) <= TAP_SLOP) return;
+    tapAt.current = null;
+    if (held && 'index' in held) {
       const { x, y } = valueAt(touch);
       onMove(held.index, { x: x + held.offset.x, y: y + held.offset.y }, touch.step);
-    } else if (held && Math.hypot(touch.x - held.tap.x, touch.y - held.tap.y) > TAP_SLOP) hold.current = null;
+    } else hold.current = null;
   }
 
   function trace(curve: readonly CurvePoint[]) {
@@ -89,7 +98,7 @@ export function CurvePad({ label, height, points, colour, others, selected, onSe
         aria-valuemax={100}
         aria-valuenow={Math.round(100 * y)}
         aria-valuetext={`Point ${selected + 1} of ${points.length}: in ${Math.round(100 * x)}%, out ${Math.round(100 * y)}%`}
-        {...nudgeProps((right, up) => onMove(selected, { x: x + right * NUDGE, y: y + up * NUDGE }))}
+        {...nudgeProps((right, up, step) => onMove(selected, { x: x + right * NUDGE, y: y + up * NUDGE }, step))}
         onDrag={onDrag}
         onRelease={() => hold.current && 'tap' in hold.current && onAdd(valueAt(hold.current.tap))}
         onLayout={measure}

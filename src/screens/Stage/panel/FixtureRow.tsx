@@ -47,7 +47,7 @@ function Grip({
 }: Pick<Props, 'patched' | 'place' | 'onMove'> & { name: string }) {
   const places = useProject(({ fixtures }) => fixtures.length);
   const to = useRef(place);
-  const moveTo = (next: number) => edit((project) => reorderFixture(project, id, next));
+  const moveTo = (next: number, step?: object) => edit((project) => reorderFixture(project, id, next), step);
 
   function onDrag({ y, height, first }: DragPoint) {
     const next = place + Math.round((y - height / 2) / ROW_HEIGHT);
@@ -62,7 +62,7 @@ function Grip({
       aria-valuemin={1}
       aria-valuemax={places}
       aria-valuenow={place + 1}
-      {...nudgeProps((right, up) => moveTo(place + right - up))}
+      {...nudgeProps((right, up, step) => moveTo(place + right - up, step))}
       onDrag={onDrag}
       onRelease={() => {
         onMove(null);

@@ -4,6 +4,7 @@ import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
 import { editFixture } from '../../../components/fixture/editFixture';
 import { nudgeProps } from '../../../components/kit/keys';
+import { noteTouch, useTouchGuard, type Admit } from '../../../components/kit/touchGuard';
 import { useSelection } from '../../../stores/selection';
 import { moved } from './geometry';
 import { Touches, type Surface } from './touches';
@@ -12,23 +13,26 @@ import { useMouse } from './useMouse';
 /** A finger that strays less than this is still tapping or holding. */
 const SLOP = 6;
 
-function gestureFor(touches: Touches) {
+function gestureFor(touches: Touches, admit: Admit) {
   const drag = Gesture.Pan()
     .runOnJS(true)
     .maxPointers(1)
     .minDistance(SLOP)
-    .onBegin((at) => touches.press(at))
+    .onBegin((at) => {
+      noteTouch(at);
+      if (admit()) touches.press(at);
+    })
     .onStart((to) => touches.dragTo(to, { x: 0, y: 0 }))
     .onChange((to) => touches.dragTo(to, { x: to.changeX, y: to.changeY }))
     .onFinalize((_, finished) => (finished ? touches.release() : touches.abandon()));
   const hold = Gesture.LongPress()
     .runOnJS(true)
     .maxDistance(SLOP)
-    .onStart((at) => touches.hold(at));
+    .onStart((at) => admit() && touches.hold(at));
   const tap = Gesture.Tap()
     .runOnJS(true)
     .maxDistance(SLOP)
-    .onStart((at) => touches.tap(at));
+    .onStart((at) => admit() && touches.tap(at));
   const pinch = Gesture.Pinch()
     .runOnJS(true)
     .onStart(() => touches.abandon())
@@ -46,13 +50,14 @@ function gestureFor(touches: Touches) {
 export function TouchSurface(surface: Surface) {
   const view = useRef<View>(null);
   const [touches] = useState(() => new Touches(surface));
-  const [gesture] = useState(() => gestureFor(touches));
+  const admit = useTouchGuard();
+  const [gesture] = useState(() => gestureFor(touches, admit));
   useLayoutEffect(() => touches.report(surface));
   useMouse(view, touches);
 
-  function nudge(right: number, up: number) {
+  function nudge(right: number, up: number, step?: object) {
     const { id } = useSelection.getState();
-    if (id) editFixture(id, (fixture) => ({ rect: moved(fixture, surface.picture, { x: right, y: -up }) }));
+    if (id) editFixture(id, (fixture) => ({ rect: moved(fixture, surface.picture, { x: right, y: -up }) }), step);
   }
 
   return (

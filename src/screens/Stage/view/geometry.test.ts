@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { boxOf, cornerAt, CORNERS, fixtureAt, moved, pointOn, resized } from './geometry';
+import { boxOf, cornerAt, CORNERS, fixtureAt, handleAt, moved, pointOn, resized } from './geometry';
 import { FITTED, panned, pictureBox, zoomed } from './viewport';
 
 const PICTURE = { x: 10, y: 20, width: 800, height: 400 };
@@ -17,6 +17,15 @@ function cornerOf(fixture, { x, y }) {
 }
 
 describe('dragging', () => {
+  it('leaves a neighbour its own touches, but not the handle itself or a fixture that lies under it', () => {
+    const [tube, neighbour, wall] = [placed(0.1, 0.4, 0.4, 0.02), placed(0.1, 0.42, 0.4, 0.05), placed(0, 0, 1, 1)];
+    const corner = { x: 1, y: 1 };
+    const { x, y } = cornerOf(tube, corner);
+    expect(handleAt(tube, [tube, neighbour], PICTURE, { x: x - 4, y: y + 10 })).toBeUndefined();
+    expect(handleAt(tube, [tube, neighbour], PICTURE, { x: x - 2, y: y + 3 })).toEqual(corner);
+    expect(handleAt(tube, [tube, wall], PICTURE, { x: x - 4, y: y + 10 })).toEqual(corner);
+  });
+
   it('keeps the corner under the finger and the opposite one still, at any rotation', () => {
     fc.assert(
       fc.property(fc.integer({ min: -360, max: 360 }), corners, pulls(40), (rotation, corner, by) => {

@@ -25,6 +25,8 @@ export const CORNERS: readonly Point[] = [
 export const SMALLEST = 0.005;
 
 const HANDLE_INSET = 10;
+/** Of a handle as it is drawn. */
+const HANDLE_RADIUS = 6;
 /** However small a fixture is, a touch this near its centre moves it. */
 const MOVING_RADIUS = 12;
 
@@ -89,6 +91,22 @@ export function cornerAt(box: Box, touch: Point): Point | undefined {
   };
   if (Math.hypot(x, y) < MOVING_RADIUS || !isOnHandle(x, box.halfWidth) || !isOnHandle(y, box.halfHeight)) return;
   return { x: x < 0 ? -1 : 1, y: y < 0 ? -1 : 1 };
+}
+
+/** The selected fixture's touched corner. Beyond the handle as it is drawn, a neighbour that is nearer takes the touch. */
+export function handleAt<T extends Placed>(selected: T, fixtures: readonly T[], picture: PictureBox, touch: Point) {
+  const box = boxOf(selected, picture);
+  const corner = cornerAt(box, touch);
+  if (!corner) return;
+  const handle = pointOn(box, corner.x * box.halfWidth, corner.y * box.halfHeight);
+  const miss = Math.min(missOf(box, touch), Math.hypot(touch.x - handle.x, touch.y - handle.y) - HANDLE_RADIUS);
+  const isNearer = (other: T) => {
+    const otherBox = boxOf(other, picture);
+    // A fixture that the selected one lies on surrounds all of its handles.
+    const isUnder = areaOf(other) >= areaOf(selected) && missOf(otherBox, box) === 0;
+    return !isUnder && missOf(otherBox, touch) < miss;
+  };
+  return fixtures.some(isNearer) ? undefined : corner;
 }
 
 const isLevel = (rotation: number) => rotation % 180 === 0;

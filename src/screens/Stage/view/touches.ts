@@ -3,7 +3,7 @@ import { findFixture } from '../../../model/edits';
 import type { Fixture } from '../../../model/types';
 import { cancelStep, currentProject } from '../../../stores/project';
 import { select, useSelection } from '../../../stores/selection';
-import { boxOf, cornerAt, fixtureAt, moved, resized } from './geometry';
+import { fixtureAt, handleAt, moved, resized } from './geometry';
 import type { PictureBox, Point } from './viewport';
 
 export interface Surface {
@@ -44,7 +44,7 @@ export class Touches {
 
   private handleAt(at: Point) {
     const selected = selectedFixture();
-    return selected && cornerAt(boxOf(selected, this.surface.picture), at);
+    return selected && handleAt(selected, currentProject().fixtures, this.surface.picture, at);
   }
 
   tap(at: Point): void {
