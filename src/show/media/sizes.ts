@@ -4,6 +4,7 @@ export interface Size {
 }
 
 const ANALYSIS_PIXELS = 256 * 144;
+const MOST_SAMPLED_PIXELS = 2_300_000;
 const PREVIEW_PIXELS = 768 * 432;
 const PREVIEW_MIN_WIDTH = 640;
 const COPY_PIXELS = 1920 * 1080;
@@ -23,6 +24,12 @@ export const analysisSize = (size: Size): Size => shrink(size, scaleFor(size, AN
 /** The size of the frames that the screens show. Nothing is enlarged. */
 export const previewSize = (size: Size): Size =>
   shrink(size, Math.max(scaleFor(size, PREVIEW_PIXELS), PREVIEW_MIN_WIDTH / size.width));
+
+/** The size at which a source is sampled: its own, divided by the smallest whole factor that makes it small enough. */
+export function sampledSize({ width, height }: Size): Size {
+  const factor = Math.ceil(Math.sqrt((width * height) / MOST_SAMPLED_PIXELS));
+  return { width: Math.ceil(width / factor), height: Math.ceil(height / factor) };
+}
 
 /** The size of an optimized copy: even on both sides, as 4:2:0 needs. */
 export const copySize = (size: Size): Size => shrink(size, scaleFor(size, COPY_PIXELS), 2);
