@@ -17,7 +17,7 @@ export function PictureView() {
   const picture = useSkiaImage();
   const tones = useSkiaImage();
   const bounds = useBounds();
-  const adjustment = useSharedValue({ shift: [0, 0], saturation: 1 });
+  const adjustment = useSharedValue({ shift: [0, 0], saturation: 1, grey: [0, 0, 0] });
   const uniforms = useDerivedValue(() => ({ ...adjustment.get(), size: [bounds.get().width, bounds.get().height] }));
 
   useLivePicture(
@@ -27,7 +27,7 @@ export function PictureView() {
         grade(grade: Grade) {
           const tables = gradeTablesOf(grade);
           tones.draw(tables.tones, TONE_STEPS, 1);
-          adjustment.set({ shift: tables.shift, saturation: tables.saturation });
+          adjustment.set({ shift: tables.shift, saturation: tables.saturation, grey: tables.grey });
         },
       }),
       [picture, tones, adjustment],

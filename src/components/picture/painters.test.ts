@@ -20,12 +20,9 @@ const pixels = Uint8Array.from(rgba(colourAt));
 let browser, page, skia;
 beforeAll(async () => {
   skia = await loadSkia();
-  browser = await chromium.launch({
-    executablePath: findChromium(),
-    args: ['--use-angle=swiftshader', '--enable-unsafe-swiftshader'],
-  });
+  browser = await chromium.launch({ executablePath: findChromium() });
   page = await browser.newPage();
-  const contents = "export * from './paintWithWebGl'; export * from './paintWithCanvas';";
+  const contents = "export * from './paintWithCanvas';";
   const bundle = buildSync({
     stdin: { contents, resolveDir: __dirname },
     bundle: true,
@@ -37,21 +34,21 @@ beforeAll(async () => {
 afterAll(() => browser?.close());
 
 const inChromium =
-  (painter, frame = { width, height, pixels }) =>
+  (frame = { width, height, pixels }) =>
   (tables) =>
     page.evaluate(
-      ({ painter, frame, tables }) => {
+      ({ frame, tables }) => {
         const { width, height } = frame;
         const canvas = new OffscreenCanvas(width, height);
-        window.painters[painter](canvas).paint(frame, tables);
+        window.painters.paintWithCanvas(canvas)(frame, tables);
         const copy = new OffscreenCanvas(width, height).getContext('2d');
         copy.drawImage(canvas, 0, 0);
         return [...copy.getImageData(0, 0, width, height).data];
       },
-      { painter, frame, tables },
+      { frame, tables },
     );
 
-function inSkia({ tones, shift, saturation }) {
+function inSkia({ tones, shift, saturation, grey }) {
   const { AlphaType, ColorSpace, ColorType, FilterMode, MipmapMode, TileMode } = skia;
   const info = {
     width,
@@ -69,7 +66,7 @@ function inSkia({ tones, shift, saturation }) {
   ];
   const paint = new skia.Paint();
   paint.setShader(
-    skia.RuntimeEffect.Make(PICTURE_SHADER).makeShaderWithChildren([width, height, ...shift, saturation], children),
+    skia.RuntimeEffect.Make(PICTURE_SHADER).makeShaderWithChildren([width, height, ...shift, saturation, ...grey], children),
   );
   const canvas = skia.MakeSurface(width, height).getCanvas();
   canvas.drawPaint(paint);
@@ -77,8 +74,7 @@ function inSkia({ tones, shift, saturation }) {
 }
 
 describe.each([
-  ['WebGL', inChromium('paintWithWebGl')],
-  ['a plain canvas', inChromium('paintWithCanvas')],
+  ['a browser’s canvas', inChromium()],
   ['the phone’s Skia shader', inSkia],
 ])('%s', (_, draw) => {
   test.each([
@@ -101,7 +97,7 @@ describe.each([
   });
 });
 
-describe.each(['paintWithWebGl', 'paintWithCanvas'])('%s', (painter) => {
+describe('a browser’s canvas', () => {
   test.each([
     { yuv: [0, 128, 128], rgb: [0, 0, 0] },
     { yuv: [26, 128, 128], rgb: [26, 26, 26] },
@@ -111,7 +107,7 @@ describe.each(['paintWithWebGl', 'paintWithCanvas'])('%s', (painter) => {
     { yuv: [14, 223, 119], rgb: [0, 0, 191] },
   ])('draws Rec.709 planes of $yuv as $rgb, and grades them', async ({ yuv, rgb }) => {
     const planes = yuv.flatMap((value, plane) => Array((width * height) / (plane ? 4 : 1)).fill(value));
-    const draw = inChromium(painter, { width, height, pixels: Uint8Array.from(planes), isI420: true });
+    const draw = inChromium({ width, height, pixels: Uint8Array.from(planes), isI420: true });
     for (const gain of [1, 0.5]) {
       const drawn = await draw(gradeTablesOf(gradeSchema.parse({ gain: [gain, gain, gain] })));
       expect(
