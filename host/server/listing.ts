@@ -11,7 +11,8 @@ import { failWith } from '../disk/faults';
 import { pickPath } from '../disk/places';
 import { entriesOf } from '../disk/storage';
 
-const CLIP = { noun: 'a clip', extensions: ['.mov', '.mp4', '.m4v', '.mkv', '.webm', '.avi', '.mxf'] };
+const VIDEOS = ['.mov', '.mp4', '.m4v', '.mkv', '.webm', '.avi', '.mxf', '.ts', '.mts', '.m2ts', '.gif'];
+const CLIP = { noun: 'a clip', extensions: [...VIDEOS, '.png', '.jpg', '.jpeg'] };
 const KINDS: Record<PickKind, { noun: string; extensions: string[] }> = {
   clip: CLIP,
   libraryClip: CLIP,

@@ -20,7 +20,8 @@ const table = new GradeTable(TONE_STEPS - 1);
 
 export function gradeTablesOf(grade: Grade): GradeTables {
   const values = table.update(grade);
-  const toneAt = (colour: number, step: number) => Math.round(255 * values[GRADE_AT.tones + colour * TONE_STEPS + step]);
+  const toneAt = (colour: number, step: number) =>
+    Math.round(255 * values[GRADE_AT.tones + colour * TONE_STEPS + step]);
   return {
     tones: Uint8Array.from({ length: TONE_STEPS * 4 }, (_, at) => (at % 4 === 3 ? 255 : toneAt(at % 4, at >> 2))),
     saturation: values[GRADE_AT.saturation],

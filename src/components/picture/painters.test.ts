@@ -66,7 +66,10 @@ function inSkia({ tones, shift, saturation, grey }) {
   ];
   const paint = new skia.Paint();
   paint.setShader(
-    skia.RuntimeEffect.Make(PICTURE_SHADER).makeShaderWithChildren([width, height, ...shift, saturation, ...grey], children),
+    skia.RuntimeEffect.Make(PICTURE_SHADER).makeShaderWithChildren(
+      [width, height, ...shift, saturation, ...grey],
+      children,
+    ),
   );
   const canvas = skia.MakeSurface(width, height).getCanvas();
   canvas.drawPaint(paint);

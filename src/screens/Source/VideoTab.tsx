@@ -19,6 +19,9 @@ type Step =
   | { at: 'prompt'; videoUri: string }
   | { at: 'refused'; message: string; videoUri?: string };
 
+/** One frame gains nothing by pre-optimizing. */
+const STILL = /\.(png|jpe?g)$/i;
+
 export function VideoTab() {
   const { pick, sheet } = useFilePicker();
   const [step, setStep] = useState<Step | null>(null);
@@ -31,7 +34,8 @@ export function VideoTab() {
       if (!file) return;
       setStep({ at: 'opening', origin });
       const clip = await show().importClip(sourcePlace(), file);
-      setStep(clip && (clip.fault ? { at: 'refused', message: clip.fault, ...clip } : { at: 'prompt', ...clip }));
+      if (clip?.fault) setStep({ at: 'refused', message: clip.fault, ...clip });
+      else setStep(clip && !STILL.test(clip.videoUri) ? { at: 'prompt', ...clip } : null);
     } catch (error) {
       setStep({ at: 'refused', message: messageOf(error) });
     }
@@ -58,7 +62,7 @@ export function VideoTab() {
         <Notice
           kind="error"
           message={step.message}
-          action={step.videoUri && step.message === UNPLAYABLE ? optimizeAction(step.videoUri) : undefined}
+          action={step.videoUri && step.message.startsWith(UNPLAYABLE) ? optimizeAction(step.videoUri) : undefined}
         />
       )}
       <View className="gap-1">
@@ -75,6 +79,7 @@ export function VideoTab() {
         </View>
         <Text variant="caption" tone="muted" className="text-center">
           ProRes, H.264 or H.265, in .mov, .mp4 or .m4v
+          {platform().files.by !== 'system' && '\nAlso PNG, JPEG, GIF, WebM and MPEG-TS'}
         </Text>
       </View>
       {sheet}
