@@ -1,10 +1,10 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
-import { chromium, type Browser } from 'playwright-core';
+import { type Browser } from 'playwright-core';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
 import { bundleTranscodePage } from '../../plugins/transcodePage';
-import { findChromium } from '../../scripts/programs.mjs';
+import { launchBrowser } from '../support/browser';
 import { asYuv, ffmpeg, paintedClip, tagged } from '../support/clips';
 import { run, scratchFolder } from './run';
 
@@ -20,7 +20,7 @@ let html: string;
 
 beforeAll(async () => {
   html = `<script>${bundleTranscodePage()}</script>`;
-  browser = await chromium.launch({ executablePath: findChromium(), args: ['--disable-gpu', '--disable-quic'] });
+  browser = await launchBrowser();
 });
 afterAll(() => browser.close());
 

@@ -1,14 +1,14 @@
 import axe, { type AxeResults } from 'axe-core';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { chromium, type Locator } from 'playwright-core';
+import type { Locator } from 'playwright-core';
 
-import { findChromium } from '../../scripts/programs.mjs';
 import type { Licence, Tier } from '../../src/model/licence';
 import type { Settings } from '../../src/model/schema/settings';
 import type { Project } from '../../src/model/types';
 import { readProject } from '../../src/show/projectText';
 import { OUTCOME_FILE, type StoreOutcome } from '../licence';
+import { launchBrowser } from './browser';
 import { putFile, putLicence, startHost, tempFolder } from './cli';
 import { createGestures } from './gestures';
 import { connect } from './connect';
@@ -41,7 +41,6 @@ export interface AppOptions {
 }
 
 const PROJECT_ID = 'test';
-const BROWSER_FLAGS = ['--disable-quic', '--disable-sync', '--disable-gpu'];
 const KEY_NAMES: Record<string, string> = { '-': 'Change sign', '.': 'Decimal point' };
 const PRESSABLE = ['switch', 'tab', 'radio', 'checkbox', 'menuitem', 'link'] as const;
 
@@ -66,7 +65,7 @@ export async function openApp(options: AppOptions = {}) {
 
   let host = await start();
   const isTouch = input === 'touch';
-  const browser = await chromium.launch({ executablePath: findChromium(), args: BROWSER_FLAGS });
+  const browser = await launchBrowser();
   const context = await browser.newContext({ viewport: SIZES[size], hasTouch: isTouch, deviceScaleFactor: scale });
   context.setDefaultTimeout(45_000);
   const errors: string[] = [];
