@@ -222,6 +222,7 @@ export class VideoReader extends PixelReader {
   /** Returns how much of `STEEP_PIXELS` it filled. */
   private addAllButSteep(row: number, from: number, to: number, shift: number): number {
     const steepPixels = STEEP_PIXELS;
+    const nextStop = NEXT_STOP;
     let filled = 0;
     const { bytes } = this;
     const tones = TONES;
@@ -232,48 +233,45 @@ export class VideoReader extends PixelReader {
     const ys = imul(row, this.format.width);
     const us = (this.lumaSize + imul(row >> this.shiftY, this.chromaWidth)) | 0;
     const vs = (us + this.chromaSize) | 0;
-    const left = (from + shift) | 0;
-    let redPart = 0;
-    let greenPart = 0;
-    let bluePart = 0;
-    for (let stop = from, x = left; stop < to;) {
+    for (let stop = from | 0; stop < to;) {
       let redSum = 0;
       let greenSum = 0;
       let blueSum = 0;
-      stop = NEXT_STOP[stop];
-      for (const end = (stop + shift) | 0; x < end; x = (x + 1) | 0) {
-        if ((x & 1) === 0 || x === left) {
-          const u = sampleAt(bytes, (us + (x >> 1)) | 0, largest);
-          const v = sampleAt(bytes, (vs + (x >> 1)) | 0, largest);
-          redPart = (red + imul(redV, v)) | 0;
-          greenPart = (green + imul(greenU, u) + imul(greenV, v)) | 0;
-          bluePart = (blue + imul(blueU, u)) | 0;
-        }
-        const luma = imul(sampleAt(bytes, (ys + x) | 0, largest), scale);
-        let r = tones[(luma + redPart) >>> 16];
-        let g = tones[((luma + greenPart) >>> 16) + GREEN_AT];
-        let b = tones[((luma + bluePart) >>> 16) + BLUE_AT];
-        if ((r | g | b) < 0) {
-          steepPixels[filled++] = stop;
-          steepPixels[filled++] = luma + redPart;
-          steepPixels[filled++] = luma + greenPart;
-          steepPixels[filled++] = luma + bluePart;
-          continue;
-        }
-        if (saturation !== 1 << MIX_BITS) {
-          const grey = (imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b)) | 0;
-          r = mixed(saturation, r, grey);
-          g = mixed(saturation, g, grey);
-          b = mixed(saturation, b, grey);
+      let x = (stop + shift) | 0;
+      stop = nextStop[stop];
+      for (const end = (stop + shift) | 0; x < end;) {
+        const u = sampleAt(bytes, (us + (x >> 1)) | 0, largest);
+        const v = sampleAt(bytes, (vs + (x >> 1)) | 0, largest);
+        const redPart = (red + imul(redV, v)) | 0;
+        const greenPart = (green + imul(greenU, u) + imul(greenV, v)) | 0;
+        const bluePart = (blue + imul(blueU, u)) | 0;
+        do {
+          const luma = imul(sampleAt(bytes, (ys + x) | 0, largest), scale);
+          const redTone = tones[(luma + redPart) >>> 16];
+          const greenTone = tones[((luma + greenPart) >>> 16) + GREEN_AT];
+          const blueTone = tones[((luma + bluePart) >>> 16) + BLUE_AT];
+          const grey = (imul(redGrey, redTone) + imul(greenGrey, greenTone) + imul(blueGrey, blueTone)) | 0;
+          let r = mixed(saturation, redTone, grey);
+          let g = mixed(saturation, greenTone, grey);
+          let b = mixed(saturation, blueTone, grey);
           if (((r | g | b) & ~FULL) !== 0) {
             r = clip(r);
             g = clip(g);
             b = clip(b);
           }
-        }
-        redSum = (redSum + r) | 0;
-        greenSum = (greenSum + g) | 0;
-        blueSum = (blueSum + b) | 0;
+          if ((redTone | greenTone | blueTone) < 0) {
+            steepPixels[filled] = stop;
+            steepPixels[filled + 1] = luma + redPart;
+            steepPixels[filled + 2] = luma + greenPart;
+            steepPixels[filled + 3] = luma + bluePart;
+            filled = (filled + 4) | 0;
+          } else {
+            redSum = (redSum + r) | 0;
+            greenSum = (greenSum + g) | 0;
+            blueSum = (blueSum + b) | 0;
+          }
+          x = (x + 1) | 0;
+        } while ((x & 1) === 1 && x < end);
       }
       addRun(stop, redSum, greenSum, blueSum);
     }
