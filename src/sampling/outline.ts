@@ -11,6 +11,9 @@ const STEPS_PER_SIDE = 128;
 /** The numbers of one side. It runs down from (x0, y0) to (x1, y1), and `sign` is −1 where that reversed it. */
 export const SIDE = { x0: 0, y0: 1, x1: 2, y1: 3, step: 4, sign: 5, length: 6 } as const;
 
+/** A shift of whole pixels, but for rounding, must leave no sliver of another pixel to go on beyond the Stage's edge. */
+const snap = (pixels: number) => (Math.abs(pixels - Math.round(pixels)) < 1e-9 ? Math.round(pixels) : pixels);
+
 /**
  * The cells' sides on one frame, in pixels, listed by the row where each starts. Columns count from `leftColumn` and
  * wrap, so that a pan never cuts a cell in two. The first and last columns and rows go on for ever.
@@ -46,9 +49,10 @@ export class Outline {
   /** `left` and `top` place the Stage in the picture, as shares of its size. */
   trace(grids: Float64Array, width: number, height: number, left: number, top: number): void {
     const { stage } = this;
-    this.leftColumn = (Math.floor(left * width) % width) | 0;
-    stage.x = (left * width) % 1;
-    stage.y = top * height;
+    const stageLeft = snap(left * width);
+    this.leftColumn = (stageLeft % width) | 0;
+    stage.x = stageLeft % 1;
+    stage.y = snap(top * height);
     stage.width = width;
     stage.height = height;
     this.lastColumn = (Math.ceil(stage.x) + width - 1) | 0;

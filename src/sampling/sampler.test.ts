@@ -45,7 +45,7 @@ const reds = (values: number[]) => values.filter((_, at) => at % 3 === 0);
 describe('matches a brute-force mean, for any rig, grade and size', () => {
   test.each<[string, fc.Arbitrary<Planar | undefined>, number]>([
     ['8-bit RGB', fc.constantFrom(undefined, { layout: 'gbr', bits: 8 }), 0.05],
-    ['deep RGB', fc.constantFrom(10, 16).map((bits) => ({ layout: 'gbr', bits })), 0.8],
+    ['deep RGB', fc.constantFrom(10, 15, 16).map((bits) => ({ layout: 'gbr', bits })), 0.8],
     ['8-bit 4:2:0', anyYuv(['yuv420'], [8]), 0.8],
     ['other YUV', anyYuv(['yuv420', 'yuv422', 'yuv444'], [8, 9, 10, 12, 16]), 0.8],
   ])('in %s', (_, anyPlanar, within) => {
@@ -127,6 +127,15 @@ describe('a 1080p clip', () => {
         .flat(),
     );
   });
+});
+
+test('continues the Stage’s own edge pixels after any pan of whole pixels', () => {
+  const frame = frameOf({ width: 100, height: 1 }, (at) => at >> 2);
+  const beyond = [-0.5, 1].map((x) => ({ rect: { x, y: 0, w: 0.5, h: 1 } }));
+  for (let pixels = -50; pixels <= 50; pixels++) {
+    const edges = reds(toBytes(sample(frame, sceneOf(beyond, { pan: 3.6 * pixels }))));
+    expect(edges).toEqual([(100 - pixels) % 100, (199 - pixels) % 100]);
+  }
 });
 
 test('refuses a frame that is too short for its size', () => {

@@ -76,6 +76,17 @@ it('gives the same means as the TypeScript loop at 1080p, where large rotated ce
   sampleInCpp(jobs).forEach((means, at) => expectSameMeans(means, sample(frame, jobs[at].scene)));
 });
 
+it('continues the Stage’s own edge pixels after any pan of whole pixels', () => {
+  const frame = paint(100, 1);
+  const beyond = [-0.5, 1].map((x) => ({ rect: { x, y: 0, w: 0.5, h: 1 } }));
+  const jobs = Array.from({ length: 101 }, (_, at) => ({
+    frame,
+    storage: PLAIN,
+    scene: sceneOf(beyond, { pan: 3.6 * (at - 50) }),
+  }));
+  sampleInCpp(jobs).forEach((means, at) => expectSameMeans(means, sample(frame, jobs[at].scene)));
+});
+
 it('averages a source of over 2.3 million pixels before it grades it', () => {
   const middle = (x: number, y: number) => (noiseAt(y * 1024 + x) & 0x7f7f7f) + 0x404040;
   const frame = paint(2048, 1152, (x, y) => middle(x >> 1, y >> 1) + ((x + y) % 2 ? 0x404040 : -0x404040));

@@ -58,7 +58,8 @@ const areaOf = (polygon: Point[]) =>
   }, 0);
 
 /** One axis of the Stage in strips that each show one pixel. The outer two reach far beyond it. */
-function strips(size: number, shift: number, pixelAt: (place: number) => number) {
+function strips(size: number, roughShift: number, pixelAt: (place: number) => number) {
+  const shift = Number(roughShift.toFixed(10));
   const inner = Array.from({ length: size }, (_, at) => at + shift - Math.floor(shift));
   const edges = [0, ...inner.filter((edge) => edge > 0), size];
   return edges.slice(1).map((end, at) => ({
