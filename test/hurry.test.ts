@@ -6,7 +6,7 @@ import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { readProject } from '../src/show/projectText';
 import { openApp, pointIn } from './support/app';
 import { putFile, tempFolder } from './support/cli';
-import { connect } from './support/link';
+import { connect } from './support/connect';
 import { LAMP_LEVELS, oneLamp } from './support/oneLamp';
 import { startReceiver } from './support/receiver';
 
@@ -314,6 +314,16 @@ describe('until it is confirmed', () => {
     await type('#010203');
     await app.press('Done');
     await expectWire([...LAMP_LEVELS, 1, 2, 3]);
+  });
+
+  it('a tick in “Apply to…” changes no lamp, and a lamp with no colour clears no other', async () => {
+    await goLive([KEY, FILL], BOTH);
+    await press(/^Colour of Fill/, 'Apply to…', /^All fixtures/, 'Close', 'Done');
+    const pickForAll = [/^Colour of Key/, 'Apply to…', /^All fixtures/, 'Pick for 2 fixtures'];
+    await press(...pickForAll, 'Done', ...pickForAll);
+    await expectSteady(BOTH);
+    await press(/^Use: /, /^None/);
+    await expectWire([...LAMP_LEVELS, ...LAMP_LEVELS]);
   });
 
   it('a name is not saved, and a tap that selects a curve’s point does not move it', async () => {

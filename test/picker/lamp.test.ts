@@ -101,8 +101,8 @@ test('one colour goes to twelve fixtures, and an unticked one gets its own back'
 
   await app.press('Apply to…');
   await app.press(/^Tube 12 /);
-  await app.expectWire([...times(11, DAYLIGHT), ...TUNGSTEN]);
   await app.press('Pick for 11 fixtures');
+  await app.expectWire([...times(11, DAYLIGHT), ...TUNGSTEN]);
   await app.press('Close');
   await app.expectWire(times(12, TUNGSTEN));
 });

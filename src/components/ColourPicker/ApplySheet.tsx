@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { fullName } from '../../fixtures/catalogue';
@@ -9,12 +10,15 @@ import { Button } from '../kit/Button';
 import { Empty } from '../kit/Placeholder';
 import { CheckRow } from '../kit/Row';
 import { Sheet } from '../kit/Sheet';
+import { Text } from '../kit/Text';
 import { useDraft, usePick } from './pick';
 
-/** Ticks the other fixtures that take the same colour. */
+/** Ticks the other fixtures that take the same colour. The ticks count once its button is pressed. */
 export function ApplySheet({ fixtureId, onClose }: { fixtureId: string; onClose(): void }) {
   const { change } = usePick();
-  const ticked = useDraft(({ others }) => others);
+  const chosen = useDraft(({ others }) => others);
+  const isSet = useDraft((draft) => draft.isSet);
+  const [ticked, setTicked] = useState(chosen);
   const byId = usePatch((patch) => patch.byId);
   const others = useProject(({ fixtures }) => fixtures).filter(({ id }) => id !== fixtureId);
 
@@ -28,7 +32,7 @@ export function ApplySheet({ fixtureId, onClose }: { fixtureId: string; onClose(
     onChange(on: boolean) {
       const next = new Set(ticked);
       for (const { id } of fixtures) next[on ? 'add' : 'delete'](id);
-      change({ others: next });
+      setTicked(next);
     },
   });
 
@@ -37,6 +41,11 @@ export function ApplySheet({ fixtureId, onClose }: { fixtureId: string; onClose(
   const wholeTypes = [...types].filter(([, { length }]) => length > 1 && length < others.length);
   const groups = (
     <View className="mb-1 border-b border-outline pb-1">
+      <Text variant="caption" tone="muted">
+        {isSet
+          ? 'Those you tick take this colour with the button below.'
+          : 'Those you tick keep their own colours until you pick one.'}
+      </Text>
       <CheckRow label="All fixtures" detail={count(others.length, 'other')} {...tickOf(others)} />
       {wholeTypes.map(([type, alike]) => (
         <CheckRow key={type} label={`Every ${type}`} detail={count(alike.length, 'other')} {...tickOf(alike)} />
@@ -48,7 +57,10 @@ export function ApplySheet({ fixtureId, onClose }: { fixtureId: string; onClose(
       kind="primary"
       label={`Pick for ${count(ticked.size + 1, 'fixture')}`}
       className="flex-1"
-      onPress={onClose}
+      onPress={() => {
+        if (ticked !== chosen) change({ others: ticked });
+        onClose();
+      }}
     />
   );
 

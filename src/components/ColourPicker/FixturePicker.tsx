@@ -45,11 +45,12 @@ export function FixturePicker({ fixture, patched: { mode, withheld, overlaps }, 
   const firstUse = currentProject().sources.length > 0 ? 'filter' : 'fixed';
   const pick = useNewPick(
     { colour: picked?.value ?? DAYLIGHT, isSet: !!picked, use: picked?.use ?? firstUse },
-    ({ colour: value, isSet, use, others }, step) => {
+    ({ colour: value, isSet, use, others, cleared }, step) => {
       const colour = isSet ? { use, value } : null;
+      const follows = (other: string) => others.has(other) && (isSet || cleared?.has(other));
       // A fixture that is unticked again gets its own colour back.
       const fieldsOf = (each: Fixture) => ({
-        colour: each.id === id || others.has(each.id) ? colour : before.get(each.id),
+        colour: each.id === id || follows(each.id) ? colour : before.get(each.id),
       });
       edit((project) => updateFixtures(project, [...before.keys()], fieldsOf), step);
     },

@@ -14,6 +14,8 @@ export interface Draft {
   use: Use;
   /** The ids of the fixtures ticked in "Apply to…". */
   others: ReadonlySet<string>;
+  /** Those that were ticked when "None" was chosen. The rest keep their own colours until one is picked. */
+  cleared?: ReadonlySet<string>;
 }
 
 /** Writes a draft into the project, by one `edit` with this step. Until Done that is only a trial. */
