@@ -112,6 +112,8 @@ async function run(steps) {
       if (pulled.size > 0) await show.wait(3100);
       show.command({ type: 'takeControl' });
       pulled.forEach((universe) => model.release(universe));
+      // A tap that dies with the engine releases nothing, and "Input lost" goes on asking for one.
+      await show.wait(50);
     },
     dim({ dimmer }) {
       show.change({ fixtures: ['ltp', 'htp'].map((id) => ({ id, dimmer })) });

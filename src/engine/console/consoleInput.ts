@@ -92,7 +92,7 @@ export class ConsoleInput {
 
   hear(incoming: IncomingLevels, now: number): void {
     const { config, control } = this;
-    if (config?.enabled && incoming.universe === config.universe) {
+    if (config?.enabled && incoming.universe === config.universe && incoming.length >= config.startAddress) {
       if (!control.feed.isPartial(incoming) && control.take(incoming, config.startAddress)) this.changes++;
       if (control.feed.hear(incoming, now)) this.changes++;
     }

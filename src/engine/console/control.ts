@@ -71,7 +71,6 @@ export class Control {
 
   /** Channels past the end of a short frame keep their values. Returns whether any changed. */
   take({ levels, length }: IncomingLevels, startAddress: number): boolean {
-    if (length < startAddress) return false;
     let changed = this.place !== this.heardPlace;
     if (changed) this.taken.fill(0);
     this.heardPlace = this.place;
