@@ -29,15 +29,27 @@ function heldRuns(compiled: readonly CompiledFixture[]): Map<string, Float64Arra
   return runs;
 }
 
+function layOut(compiled: readonly CompiledFixture[]) {
+  const byLine = heldRuns(compiled);
+  const runs = [...byLine.values()];
+  const values = new Float64Array(runs.reduce((sum, { length }) => sum + length, 0));
+  const held: HeldValues = { index: [...byLine.keys()].join('\n'), values };
+  return { signals: compiled.map(({ signals }) => signals), runs, held };
+}
+
+/** A layout lasts until a fixture is compiled again, so that saving makes no garbage. */
+const layouts = new WeakMap<readonly CompiledFixture[], ReturnType<typeof layOut>>();
+
+/** The result is reused. */
 export function saveHeld(compiled: readonly CompiledFixture[]): HeldValues {
-  const runs = heldRuns(compiled);
-  const values = new Float64Array([...runs.values()].reduce((sum, { length }) => sum + length, 0));
-  let at = 0;
-  runs.forEach((run) => {
-    values.set(run, at);
-    at += run.length;
-  });
-  return { index: [...runs.keys()].join('\n'), values };
+  let layout = layouts.get(compiled);
+  if (!layout?.signals.every((signals, at) => signals === compiled[at].signals)) {
+    layout = layOut(compiled);
+    layouts.set(compiled, layout);
+  }
+  const { runs, held } = layout;
+  for (let run = 0, at = 0; run < runs.length; at += runs[run++].length) held.values.set(runs[run], at);
+  return held;
 }
 
 /** A fixture whose cells have changed since starts afresh, as it does after that edit anyway. */

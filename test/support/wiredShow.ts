@@ -4,10 +4,10 @@ import { onTestFinished, vi } from 'vitest';
 import { createDmxTransport } from '../../modules/dmx-transport/src';
 import type { DatagramListener, Sockets } from '../../modules/dmx-transport/src/socket';
 import { openFrames } from '../../modules/video/node/openFrames';
-import type { SharedFrames } from '../../modules/video/node/sharedFrames';
 import { createEngine } from '../../src/engine';
+import { runEngineThread } from '../../src/engine/thread';
 import type { NetworkInterface } from '../../src/engine/transport';
-import type { ShowPorts } from '../../src/show/ports';
+import type { StartThread } from '../../src/show/ports';
 import { LO, WIFI } from './fakeNetwork';
 import { artDmxPacket, decodeLevels, PORTS, sacnPacket, type DecodedLevels, type WireProtocol } from './packets';
 import { startShow } from './show';
@@ -51,36 +51,25 @@ export async function startWiredShow(written: object, interfaces = [LO, WIFI]) {
     },
   };
 
-  const startEngine: ShowPorts<SharedFrames>['startEngine'] = (cid, { onEvent, onFailure }) => {
+  const startEngine: StartThread = (cid, receive, onCrash) => {
     let isAlive = true;
-    function kill() {
-      if (isAlive) queueMicrotask(() => onFailure('boom'));
+    const end = async () => {
       isAlive = false;
       open.clear();
-    }
-    function guard(job: () => void) {
-      try {
-        if (isAlive) job();
-      } catch {
-        kill();
-      }
-    }
-    engine = { throws: false, kill };
-    const { tick, command, close } = createEngine({
-      transport: createDmxTransport(sockets, cid),
-      openFrames,
-      emit(event) {
-        const copy = structuredClone(event);
-        queueMicrotask(() => onEvent(copy));
-      },
-    });
-    const loop = () => guard(() => setTimeout(loop, Math.ceil(tick(performance.now()) - performance.now())));
-    setTimeout(loop);
-    return {
-      command: (each) => queueMicrotask(() => guard(() => command(each))),
-      settled: async () => undefined,
-      close: async () => guard(close),
     };
+    engine = { throws: false, kill: () => void (isAlive && end().then(() => onCrash(new Error('out of memory')))) };
+    const deliver = runEngineThread({
+      clock: {
+        now: () => performance.now(),
+        at: (time, job) => setTimeout(() => isAlive && job(), Math.ceil(time - performance.now())),
+      },
+      send(message) {
+        const copy = structuredClone(message);
+        queueMicrotask(() => receive(copy));
+      },
+      createEngine: (emit) => createEngine({ transport: createDmxTransport(sockets, cid), openFrames, emit }),
+    });
+    return { send: (message) => queueMicrotask(() => isAlive && deliver(message)), end };
   };
 
   const show = await startShow(undefined, {
@@ -113,12 +102,14 @@ export async function startWiredShow(written: object, interfaces = [LO, WIFI]) {
     /** The packets that a receiver would drop as late or doubled. */
     outOfSequence() {
       const last = new Map<string, number>();
-      return packets.filter(({ protocol, to, wireUniverse, sequence }) => {
-        const stream = `${protocol} ${to} ${wireUniverse}`;
-        const ahead = ((sequence - (last.get(stream) ?? sequence - 1)) << 24) >> 24;
-        last.set(stream, sequence);
-        return ahead > -20 && ahead <= 0;
-      });
+      return packets
+        .filter(({ protocol, to, wireUniverse, sequence }) => {
+          const stream = `${protocol} ${to} ${wireUniverse}`;
+          const ahead = ((sequence - (last.get(stream) ?? sequence - 1)) << 24) >> 24;
+          last.set(stream, sequence);
+          return ahead > -20 && ahead <= 0;
+        })
+        .map(({ time, wireUniverse, sequence }) => ({ time, wireUniverse, sequence }));
     },
 
     /** A console. Its universes are those on the wire. */
