@@ -12,8 +12,9 @@ function run(engine, isListening = false) {
   const send = runEngineThread({
     clock: createNodeClock(() => isListening),
     send() {},
-    createEngine: () => ({ close() {}, ...engine }),
+    createEngine: () => ({ close() {}, command() {}, ...engine }),
   });
+  send({ name: 'command', args: [{ type: 'load', label: 'start' }] });
   return (name, ...args) => send({ name, args });
 }
 
@@ -45,5 +46,5 @@ it.each([
   repatch('late');
   tell('command', { label: 'blue', type: 'change', change });
   vi.advanceTimersByTime(6);
-  expect(log).toEqual(['tick', 'early', 'red', 'load', 'off', 'tick', 'late', 'blue']);
+  expect(log).toEqual(['start', 'tick', 'early', 'red', 'load', 'off', 'tick', 'late', 'blue']);
 });

@@ -54,11 +54,15 @@ function quietMsFor(command: EngineCommand): number {
   return QUIET_MS.quickEdit + fixtures.length * QUIET_MS.perFixture;
 }
 
-/** Starts an engine and ticks it at its deadlines. Returns the function that takes the show's messages. */
+/**
+ * Starts an engine and ticks it at its deadlines. Returns the function that takes the show's messages. The ticks begin
+ * with the first `load`: before it, a new engine would report an empty state over that of the one that it replaces.
+ */
 export function runEngineThread<Media>({ clock, send, createEngine, sockets }: ThreadPorts<Media>): Send {
   const waiting: EngineCommand<Media>[] = [];
   let deadline = clock.now();
   let isRunning = true;
+  let isLoaded = false;
 
   function guard(job: () => void): void {
     try {
@@ -82,9 +86,18 @@ export function runEngineThread<Media>({ clock, send, createEngine, sockets }: T
     clock.at(deadline, guardedTick);
   }
 
+  function setUp(command: EngineCommand<Media>): void {
+    engine.command(command);
+    if (command.type !== 'load') return;
+    isLoaded = true;
+    deadline = clock.now();
+    clock.at(deadline, guardedTick);
+  }
+
   const guardedTick = () => guard(tick);
   const show = createRpc<EngineListener, EngineRequests<Media>>(send, {
     command(command) {
+      if (!isLoaded) return guard(() => setUp(command));
       const quietMs = quietMsFor(command);
       // Commands keep their order, so only an urgent one hurries those that wait before it.
       const isHeldUp = waiting.length > 0 && quietMs > 0;
@@ -100,7 +113,5 @@ export function runEngineThread<Media>({ clock, send, createEngine, sockets }: T
     },
   });
   const engine = createEngine((event) => show.tell('onEvent', event));
-
-  clock.at(deadline, guardedTick);
   return show.receive;
 }

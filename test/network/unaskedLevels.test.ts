@@ -79,7 +79,7 @@ const anyStep = fc.record({
     action('dim', { dimmer: oneOf(0, 0.5, 1) }),
     action('blackout'),
     action('test', { universe: oneOf(LTP, HTP), value: oneOf(3, 254) }),
-    action('restart', { part: oneOf('output', 'network', 'screens') }),
+    action('restart', { part: oneOf('output', 'sockets', 'network', 'screens') }),
   ),
   /** They begin straight after the action, often before it has reached the wire. */
   faults: fc.array(fc.record({ how: oneOf('throw', 'kill'), afterMs: oneOf(0, 10, 30, 60, 300) }), { maxLength: 2 }),
@@ -125,6 +125,7 @@ async function run(steps) {
       model.tested = model.tested ? null : { universe, value };
     },
     async restart({ part }) {
+      if (part === 'sockets') show.renewSockets();
       if (part === 'network') show.connect([LO, (isOnEthernet = !isOnEthernet) ? ETHERNET : WIFI]);
       if (part === 'output') [false, true].forEach((on) => show.command({ type: 'output', on }));
       if (part !== 'screens') return;

@@ -78,12 +78,12 @@ globalThis.play = ({ startEngineThread }, { steps, until }) => {
       Object.values(sockets).forEach((socket) => (socket.dead = true));
     },
   };
-  while (now < until && jobs.length > 0) {
+  do {
     while (steps.length > 0 && steps[0][0] <= now) {
       const step = steps.shift();
       actions[step[1]](step[2]);
     }
     jobs.shift()();
-  }
+  } while (now < until && jobs.length > 0);
   return Object.assign(log, { openSockets: Object.keys(sockets).length, running: jobs.length > 0 });
 };

@@ -59,7 +59,7 @@ export function putClip(uri: string, facts = {}) {
 }
 
 export function cloneDeep(value) {
-  if (value instanceof Uint8Array) return value.slice();
+  if (ArrayBuffer.isView(value)) return value.slice();
   if (Array.isArray(value)) return value.map(cloneDeep);
   if (typeof value !== 'object' || !value) return value;
   return Object.fromEntries(Object.entries(value).map(([key, inner]) => [key, cloneDeep(inner)]));
