@@ -9,6 +9,7 @@ const LINGER_MS = 1500;
 interface PictureListener {
   onFrame(frame: PageFrame, aspect: number): void;
   onMessage?(message: FeedMessage): void;
+  onLost?(): void;
 }
 
 let serial = 0;
@@ -29,7 +30,7 @@ async function decode({ width, height, encoding, bytes }: ReturnType<typeof read
 }
 
 /** Receives the host's pictures, reconnecting as needed, until the returned function is called. */
-export function receivePictures(url: string, { onFrame, onMessage }: PictureListener): () => void {
+export function receivePictures(url: string, { onFrame, onMessage, onLost }: PictureListener): () => void {
   let socket: WebSocket;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let delivered: Promise<void> | undefined;
@@ -45,7 +46,10 @@ export function receivePictures(url: string, { onFrame, onMessage }: PictureList
   function connect(): void {
     socket = new WebSocket(url);
     socket.binaryType = 'arraybuffer';
-    socket.onclose = () => (retry = setTimeout(connect, RECONNECT_MS));
+    socket.onclose = () => {
+      onLost?.();
+      retry = setTimeout(connect, RECONNECT_MS);
+    };
     socket.onmessage = ({ data }: MessageEvent<ArrayBuffer | string>) => {
       if (typeof data === 'string') return onMessage?.(JSON.parse(data));
       delivered = deliver(socket, readImage(data));

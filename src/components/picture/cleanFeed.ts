@@ -4,6 +4,7 @@ import { receivePictures } from '../../services/preview';
 import { FEED_PATH } from '../../services/previewWire';
 import { WATERMARK, type DisplaySetup } from '../../show/media/service';
 import { FIXED, RADII, SIZES } from '../../theme/tokens';
+import { followAppAddress } from './feedWindow';
 import { mountPictureCanvas } from './pictureCanvas';
 
 function add<Tag extends 'div' | 'button'>(tag: Tag, style: Partial<CSSStyleDeclaration>, text = '') {
@@ -36,6 +37,41 @@ function addFullScreenButton(): void {
   };
 }
 
+/** By Dapple's button, or by the browser's own, such as F11. */
+const fillsScreen = () => !!document.fullscreenElement || matchMedia('(display-mode: fullscreen)').matches;
+
+/** Returns the switch for the words on a held picture. A full screen may be on camera, so there only the title tells. */
+function addHeldNote(): (isHeld: boolean) => void {
+  const note = add(
+    'div',
+    {
+      top: '16px',
+      translate: '-50% 0',
+      width: 'min(80vw, 420px)',
+      padding: '12px 16px',
+      borderRadius: `${RADII.card}px`,
+      background: FIXED.black,
+      color: FIXED.white,
+      font: '14px/20px system-ui',
+      textAlign: 'center',
+    },
+    'Dapple stopped, so the last frame is held. Start Dapple and open the project in this browser, and the feed carries on.',
+  );
+  note.role = 'status';
+  let isHeld = false;
+  function refresh(): void {
+    document.title = isHeld ? 'Held: Dapple clean feed' : 'Dapple clean feed';
+    note.hidden = !isHeld || fillsScreen();
+  }
+  addEventListener('resize', refresh);
+  document.addEventListener('fullscreenchange', refresh);
+  refresh();
+  return (held) => {
+    isHeld = held;
+    refresh();
+  };
+}
+
 function keepAwake(): void {
   // A browser may refuse, as on a low battery, and drops the lock whenever the window is hidden.
   const ask = () => document.hidden || navigator.wakeLock?.request('screen').catch(() => undefined);
@@ -44,7 +80,6 @@ function keepAwake(): void {
 }
 
 export function startCleanFeed(socketUrl: (path: string) => string): void {
-  document.title = 'Dapple clean feed';
   document.body.replaceChildren();
   document.body.style.background = document.documentElement.style.background = FIXED.black;
 
@@ -62,19 +97,33 @@ export function startCleanFeed(socketUrl: (path: string) => string): void {
     WATERMARK,
   );
   frame.hidden = watermark.hidden = true;
+  const showHeld = addHeldNote();
   addFullScreenButton();
   keepAwake();
 
   const canvas = mountPictureCanvas(frame);
+  let isHeld = false;
+
   function configure(setup: DisplaySetup): void {
-    frame.hidden = setup.mode !== 'clean' || setup.picture === 'none';
     watermark.hidden = !setup.watermark;
+    // A Dapple that has just restarted has no project open. The lamps hold meanwhile, and so does the picture.
+    if (isHeld && setup.picture === 'none' && setup.mode !== 'clean') return;
+    showHeld((isHeld = false));
+    frame.hidden = setup.mode !== 'clean' || setup.picture === 'none';
   }
-  receivePictures(socketUrl(FEED_PATH), {
-    onFrame(image, aspect) {
-      Object.assign(frame.style, { width: `min(100vw, ${100 * aspect}vh)`, aspectRatio: aspect });
-      canvas.show(image);
-    },
-    onMessage: (message) => ('setup' in message ? configure(message.setup) : canvas.grade(message.grade)),
+
+  const connect = () =>
+    receivePictures(socketUrl(FEED_PATH), {
+      onFrame(image, aspect) {
+        Object.assign(frame.style, { width: `min(100vw, ${100 * aspect}vh)`, aspectRatio: aspect });
+        canvas.show(image);
+      },
+      onMessage: (message) => ('setup' in message ? configure(message.setup) : canvas.grade(message.grade)),
+      onLost: () => showHeld((isHeld = true)),
+    });
+  let disconnect = connect();
+  followAppAddress(() => {
+    disconnect();
+    disconnect = connect();
   });
 }
