@@ -87,10 +87,13 @@ it('saves locally and warns while the save location is lost', async () => {
   await expectUndisturbed();
 });
 
-it('stops sending and says why when the licence lapses during output', async () => {
+it('stops sending and says why a day after the licence lapses during output', async () => {
   await app.setLicence({ tier: 'pro', expiresAt: new Date(Date.now() + DAY_MS).toISOString() });
   await app.text('Licence ends soon').waitFor();
   putFile(join(app.home, 'clock-jump'), DAY_MS);
+  await app.text('Licence has lapsed').waitFor();
+  await expectUndisturbed();
+  putFile(join(app.home, 'clock-jump'), 2 * DAY_MS);
   await app.text('No licence').waitFor();
   await expect.poll(() => receiver.terminated).toHaveLength(3);
 });
