@@ -34,13 +34,12 @@ function addRun(stop: number, red: number, green: number, blue: number): void {
   SUMS[(at + 2) | 0] += blue;
 }
 
-/** The pixels that a row's loop put aside, since a call would slow it: each one's stop, and its three places. */
-const STEEP_PIXELS = new Int32Array(4 * band.WIDEST_FRAME);
+/** The pixels that a row's loop put aside, since a call would slow it: each one's stop and column, in 16 bits each. */
+const STEEP_PIXELS = new Int32Array(band.WIDEST_FRAME);
 
-const mixed = (saturation: number, tone: number, grey: number) => (imul(saturation, tone) + grey) >> MIX_BITS;
+const clip = (value: number) => ((value & ~FULL) === 0 ? value : ~(value >> 31) & FULL);
 
-/** To 0…FULL, with no branch for grain to make unpredictable. */
-const clip = (value: number) => ((value & ~(value >> 31)) | ((FULL - value) >> 31)) & FULL;
+const mixed = (saturation: number, tone: number, grey: number) => clip((imul(saturation, tone) + grey) >> MIX_BITS);
 
 /** Nearly all video: YUV of up to 12 bits, in which two pixels side by side share their chroma. */
 export class VideoReader extends PixelReader {
@@ -199,19 +198,24 @@ export class VideoReader extends PixelReader {
 
   /** One row with any grade: for saturation and steep tones. */
   private addSlowly(row: number, from: number, to: number, shift: number): void {
-    const { saturation, redGrey, greenGrey, blueGrey } = this.mix;
-    for (let at = 0, end = this.addAllButSteep(row, from, to, shift); at < end; at += 4) {
-      const r = this.toneAt(0, STEEP_PIXELS[at + 1]);
-      const g = this.toneAt(1, STEEP_PIXELS[at + 2]);
-      const b = this.toneAt(2, STEEP_PIXELS[at + 3]);
-      const grey = (imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b)) | 0;
-      addRun(
-        STEEP_PIXELS[at],
-        clip(mixed(saturation, r, grey)),
-        clip(mixed(saturation, g, grey)),
-        clip(mixed(saturation, b, grey)),
-      );
+    for (let at = 0, end = this.addAllButSteep(row, from, to, shift); at < end; at++) {
+      this.addSteepPixel(row, STEEP_PIXELS[at] & 0xffff, STEEP_PIXELS[at] >>> 16);
     }
+  }
+
+  private addSteepPixel(row: number, x: number, stop: number): void {
+    const { bytes, bits, places } = this;
+    const { saturation, redGrey, greenGrey, blueGrey } = this.mix;
+    const largest = (1 << bits) - 1;
+    const chroma = this.lumaSize + (row >> this.shiftY) * this.chromaWidth + (x >> 1);
+    const u = sampleAt(bytes, chroma, largest);
+    const v = sampleAt(bytes, chroma + this.chromaSize, largest);
+    const luma = imul(sampleAt(bytes, row * this.format.width + x, largest), STEP << (TABLE_BITS - bits));
+    const r = this.toneAt(0, (luma + places.red + imul(places.redV, v)) | 0);
+    const g = this.toneAt(1, (luma + places.green + imul(places.greenU, u) + imul(places.greenV, v)) | 0);
+    const b = this.toneAt(2, (luma + places.blue + imul(places.blueU, u)) | 0);
+    const grey = (imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b)) | 0;
+    addRun(stop, mixed(saturation, r, grey), mixed(saturation, g, grey), mixed(saturation, b, grey));
   }
 
   private toneAt(colour: number, place: number): number {
@@ -229,7 +233,7 @@ export class VideoReader extends PixelReader {
     const { redV, greenU, greenV, blueU, red, green, blue } = this.places;
     const { saturation, redGrey, greenGrey, blueGrey } = this.mix;
     const largest = (1 << this.bits) - 1;
-    const scale = STEP << (TABLE_BITS - this.bits);
+    const scale = 1 << (TABLE_BITS - this.bits);
     const ys = imul(row, this.format.width);
     const us = (this.lumaSize + imul(row >> this.shiftY, this.chromaWidth)) | 0;
     const vs = (us + this.chromaSize) | 0;
@@ -239,39 +243,35 @@ export class VideoReader extends PixelReader {
       let blueSum = 0;
       let x = (stop + shift) | 0;
       stop = nextStop[stop];
-      for (const end = (stop + shift) | 0; x < end;) {
+      for (const end = (stop + shift) | 0; x < end; x = (x + 1) | 0) {
         const u = sampleAt(bytes, (us + (x >> 1)) | 0, largest);
         const v = sampleAt(bytes, (vs + (x >> 1)) | 0, largest);
-        const redPart = (red + imul(redV, v)) | 0;
-        const greenPart = (green + imul(greenU, u) + imul(greenV, v)) | 0;
-        const bluePart = (blue + imul(blueU, u)) | 0;
-        do {
-          const luma = imul(sampleAt(bytes, (ys + x) | 0, largest), scale);
-          const redTone = tones[(luma + redPart) >>> 16];
-          const greenTone = tones[((luma + greenPart) >>> 16) + GREEN_AT];
-          const blueTone = tones[((luma + bluePart) >>> 16) + BLUE_AT];
-          const grey = (imul(redGrey, redTone) + imul(greenGrey, greenTone) + imul(blueGrey, blueTone)) | 0;
-          let r = mixed(saturation, redTone, grey);
-          let g = mixed(saturation, greenTone, grey);
-          let b = mixed(saturation, blueTone, grey);
-          if (((r | g | b) & ~FULL) !== 0) {
-            r = clip(r);
-            g = clip(g);
-            b = clip(b);
-          }
-          if ((redTone | greenTone | blueTone) < 0) {
-            steepPixels[filled] = stop;
-            steepPixels[filled + 1] = luma + redPart;
-            steepPixels[filled + 2] = luma + greenPart;
-            steepPixels[filled + 3] = luma + bluePart;
-            filled = (filled + 4) | 0;
-          } else {
-            redSum = (redSum + r) | 0;
-            greenSum = (greenSum + g) | 0;
-            blueSum = (blueSum + b) | 0;
-          }
-          x = (x + 1) | 0;
-        } while ((x & 1) === 1 && x < end);
+        const redAt = (red + imul(redV, v)) >>> 16;
+        const greenAt = ((green + imul(greenU, u) + imul(greenV, v)) >>> 16) + GREEN_AT;
+        const blueAt = ((blue + imul(blueU, u)) >>> 16) + BLUE_AT;
+        let luma = imul(sampleAt(bytes, (ys + x) | 0, largest), scale);
+        let r = tones[(redAt + luma) | 0];
+        let g = tones[(greenAt + luma) | 0];
+        let b = tones[(blueAt + luma) | 0];
+        if ((r | g | b) < 0) steepPixels[filled++] = (stop << 16) | x;
+        else {
+          const grey = (imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b)) | 0;
+          redSum = (redSum + mixed(saturation, r, grey)) | 0;
+          greenSum = (greenSum + mixed(saturation, g, grey)) | 0;
+          blueSum = (blueSum + mixed(saturation, b, grey)) | 0;
+        }
+        if ((x & 1) === 1 || (x = (x + 1) | 0) === end) continue;
+        luma = imul(sampleAt(bytes, (ys + x) | 0, largest), scale);
+        r = tones[(redAt + luma) | 0];
+        g = tones[(greenAt + luma) | 0];
+        b = tones[(blueAt + luma) | 0];
+        if ((r | g | b) < 0) steepPixels[filled++] = (stop << 16) | x;
+        else {
+          const grey = (imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b)) | 0;
+          redSum = (redSum + mixed(saturation, r, grey)) | 0;
+          greenSum = (greenSum + mixed(saturation, g, grey)) | 0;
+          blueSum = (blueSum + mixed(saturation, b, grey)) | 0;
+        }
       }
       addRun(stop, redSum, greenSum, blueSum);
     }
