@@ -80,6 +80,10 @@ it('saves locally and warns while the save location is lost', async () => {
   await app.press('Save');
   await expect.poll(() => app.saved().project.name).toBe('Dawn');
   await app.text('Save problem').waitFor();
+  await app.text(/^Saved on this device only/).waitFor();
+  for (const name of ['Options for Dawn', /^Delete/]) await app.press(name);
+  await app.text(/Night.dapple is behind/).waitFor();
+  await app.press('Cancel');
 
   renameSync(`${drive}-unplugged`, drive);
   await app.text('Save problem').waitFor({ state: 'hidden' });
