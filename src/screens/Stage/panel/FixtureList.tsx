@@ -30,7 +30,8 @@ function Totals() {
 
 export function FixtureList({ header, ...actions }: RowActions & { header: ReactNode }) {
   const { fixtures } = usePatch();
-  const { id: selectedId, revealedId } = useSelection();
+  const { ids, revealedId } = useSelection();
+  const [selectedId = null] = ids;
   const list = useRef<FlatList<PatchedFixture>>(null);
   const scrolled = useRef(0);
   const [height, setHeight] = useState(0);

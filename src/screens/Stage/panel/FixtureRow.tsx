@@ -99,7 +99,7 @@ export const FixtureRow = memo(function FixtureRow(props: Props) {
           className="flex-1 justify-center self-stretch pl-2"
           onLongPress={() => onOptions(id)}
           onPress={() => {
-            select(id);
+            select([id]);
             onChoose();
           }}
         >

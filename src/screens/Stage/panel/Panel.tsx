@@ -52,10 +52,10 @@ interface Props {
 
 /** The fixture list and the selection's properties. Where they take turns, selecting turns to the properties. */
 export const Panel = memo(function Panel({ isRoomy, onOptions }: Props) {
-  const { id } = useSelection();
+  const [id = null] = useSelection().ids;
   const isEmpty = useProject(({ fixtures }) => fixtures.length === 0);
   const [onProperties, setOnProperties] = useState(false);
-  useEffect(() => useSelection.subscribe((selection) => setOnProperties(selection.id !== null)), []);
+  useEffect(() => useSelection.subscribe((selection) => setOnProperties(selection.ids.length > 0)), []);
   const alerts = !isRoomy && <Alerts />;
 
   return (

@@ -47,7 +47,7 @@ function useFixturesWhere(isWanted: (fixture: Fixture) => boolean): Fixture[] {
 
 /** The selected fixture has layers of its own, so that dragging it draws none of the others again. */
 export function Fixtures(view: Omit<LayerProps, 'fixtures'>) {
-  const { id } = useSelection();
+  const [id = null] = useSelection().ids;
   const selected = useFixturesWhere((fixture) => fixture.id === id).at(0);
   const others = useFixturesWhere((fixture) => fixture.id !== id);
   return (

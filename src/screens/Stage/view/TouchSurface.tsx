@@ -56,7 +56,7 @@ export function TouchSurface(surface: Surface) {
   useMouse(view, touches);
 
   function nudge(right: number, up: number, step?: object) {
-    const { id } = useSelection.getState();
+    const [id = null] = useSelection.getState().ids;
     if (id) editFixture(id, (fixture) => ({ rect: moved(fixture, surface.picture, { x: right, y: -up }) }), step);
   }
 

@@ -26,7 +26,7 @@ interface Drag {
 /** A finger that goes on this far after resting meant to drag, and the options close again. */
 const HELD_SLOP = 20;
 
-const selectedFixture = () => findFixture(currentProject(), useSelection.getState().id);
+const selectedFixture = () => findFixture(currentProject(), useSelection.getState().ids[0]);
 
 /** What a finger or the mouse does on the Stage, once a gesture has been recognised. */
 export class Touches {
@@ -49,13 +49,13 @@ export class Touches {
 
   tap(at: Point): void {
     const fixture = this.hit(at);
-    if (fixture || !this.handleAt(at)) select(fixture?.id ?? null);
+    if (fixture || !this.handleAt(at)) select(fixture ? [fixture.id] : []);
   }
 
   hold(at: Point): void {
     const fixture = this.hit(at, selectedFixture());
     if (!fixture) return;
-    select(fixture.id);
+    select([fixture.id]);
     if (this.drag) this.drag.held = true;
     this.surface.showOptions(fixture.id);
   }
@@ -78,7 +78,7 @@ export class Touches {
       surface.showOptions(null);
     }
     const rect = corner ? resized(fixture, surface.picture, corner, by) : moved(fixture, surface.picture, by);
-    select(fixture.id);
+    select([fixture.id]);
     editFixture(fixture.id, { rect }, drag);
   }
 
