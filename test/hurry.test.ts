@@ -138,13 +138,6 @@ describe('a gesture', () => {
       const back = ['Back', 'Stage'];
       for (const name of ['Source', 'Grade', 'Input Control', 'Licence', 'Settings'])
         await walk(menu, [name, name], back);
-      await walk(
-        menu,
-        ['Test', 'Test / Merge'],
-        [/^Channel 1\b/, 'Test / Merge > Channel 1'],
-        ['Close', 'Test / Merge'],
-        back,
-      );
       const output = 'Output settings';
       await walk(menu, ['Output', output], [/^Adapter/, `${output} > Adapter`], ['Close', output]);
       await walk([/^Priority: /, `${output} > Priority`], ['Set', output]);
@@ -170,6 +163,19 @@ describe('a gesture', () => {
         'Remove',
         'Stage',
       ]);
+
+      await walk(menu, ['Add fixture', library], ['New profile', builder]);
+      await textbox('Name').fill('Wand');
+      await press(/^Add Red/, /^Add Fan/);
+      const fan = [/^Channel 2\b/, `${builder} > Channel 2: Fan`];
+      await walk(fan, ['Done', builder], fan, ['Remove', builder], ['Save', library]);
+      await walk([/^Wand My profile/, `${library} > Wand`], ['Edit profile', builder]);
+      await walk(['Delete profile', `${builder} > Delete “Wand”?`], ['Delete', library], back);
+
+      const test = 'Test / Merge';
+      const spare = [/^Channel 9\b/, `${test} > Channel 9`];
+      await walk(menu, ['Test', test], spare, ['Full', test], spare, ['Release', test], spare, ['Full', test]);
+      await walk([/^Output on/, `${test} > Status`], ['Release', test], back);
 
       await walk(['Back', 'Projects'], ['Settings', 'Settings'], ['Back', 'Projects']);
       const { name } = before.project;
