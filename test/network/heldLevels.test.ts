@@ -58,6 +58,19 @@ describe('the first frame', () => {
     expect(show.history()).toEqual([DARK]);
   });
 
+  test('after Output was off waits for an Art-Net console that has to find Dapple again', async () => {
+    const show = await live(input({ protocol: 'artnet' }), { 9: controlLevels() }, { protocol: 'artnet' });
+    show.command({ type: 'output', on: false });
+    show.desk.drop(9);
+    await show.wait(LOST_MS);
+    show.packets.length = 0;
+    show.command({ type: 'output', on: true });
+    await show.wait(4000);
+    show.desk.hold(9, controlLevels({ master: 0 }));
+    await show.wait(200);
+    expect(show.history()).toEqual([DARK]);
+  });
+
   test('of a universe that is merged while live waits for its console, and holds up no other', async () => {
     const show = await live({});
     show.change({ mergeRules: [1, 2].map((universe) => ({ universe, mode: 'htp' })) });

@@ -47,9 +47,9 @@ export class Feed {
     return this.state !== state || this.awaited !== awaited;
   }
 
-  /** Starts the wait afresh, unless a console has been heard. */
+  /** Starts the wait afresh, unless a console is being heard. One that is lost may have moved on since. */
   waitAgain(): void {
-    if (this.state !== 'waiting') return;
+    if (this.state === 'live') return;
     this.awaited = true;
     this.listeningSince = NaN;
   }
