@@ -16,6 +16,9 @@ const SATURATION = 11;
 const PAN = 12;
 const TILT = 14;
 
+/** A grade channel that moves further than this in one packet has snapped, not faded. */
+const SNAP = 32;
+
 /** One for each quarter of the playback channel. */
 const PLAYBACKS = ['app', 'cue', 'stop', 'play'] as const;
 
@@ -35,8 +38,8 @@ export class Control {
   /** Which channels have been above 0 since their group was last all 0. A console sends 0 for what nobody patched. */
   private readonly taken = new Uint8Array(CONTROL_CHANNELS);
   private overrides = false;
-  /** The most that the master may be in this tick's frame. */
-  private masterLimit = 255;
+  /** The master for this tick's frame, where the new one waits for its cue's grade. */
+  private lateMaster: number | null = null;
   /** The protocol, universe and address that are listened to, and those that the levels came from. */
   private place = '';
   private heardPlace = '';
@@ -74,25 +77,28 @@ export class Control {
     let changed = this.place !== this.heardPlace;
     if (changed) this.taken.fill(0);
     this.heardPlace = this.place;
+    let gradeSnaps = false;
     const masterBefore = this.levels[MASTER];
     for (let offset = 0, slot = startAddress - 1; offset < CONTROL_CHANNELS && slot < length; offset++, slot++) {
       if (this.levels[offset] === levels[slot]) continue;
+      const isCoarseGrade = offset >= LIFT && offset !== PAN + 1 && offset !== TILT + 1;
+      gradeSnaps ||= isCoarseGrade && Math.abs(levels[slot] - (this.taken[offset] ? this.levels[offset] : 128)) > SNAP;
       changed = true;
       this.levels[offset] = levels[slot];
-      // This tick's picture is already graded. A master that rose ahead of its cue's grade would flash the old one.
-      if (offset >= LIFT) this.masterLimit = masterBefore;
     }
+    // This tick's picture is already graded, so a new master would show the old grade. Only dark need not wait.
+    if (gradeSnaps && this.levels[MASTER] > 0) this.lateMaster = masterBefore;
     this.takeGroups();
     return changed;
   }
 
   master(): number {
-    return Math.min(this.levels[MASTER], this.masterLimit) / 255;
+    return (this.lateMaster ?? this.levels[MASTER]) / 255;
   }
 
   /** After a tick's frame has gone. */
   catchUp(): void {
-    this.masterLimit = 255;
+    this.lateMaster = null;
   }
 
   playback(): EngineStatus['input']['playback'] {
