@@ -5,20 +5,26 @@ import { WebSocketServer, type WebSocket } from 'ws';
 import type { NodeMedia } from '../modules/video/node';
 import type { Grade } from '../src/colour/colour';
 import { DEFAULT_ASPECT } from '../src/model/limits';
-import { FEED_PATH, imageHeader, type FeedMessage, type Image } from '../src/services/previewWire';
+import type { PixelFrame } from '../src/sampling/frame';
+import { FEED_PATH, imageHeader, type FeedMessage } from '../src/services/previewWire';
 import type { DisplaySetup, ExternalDisplay } from '../src/show/media/service';
+import { previewSize } from '../src/show/media/sizes';
+import { shrink } from './shrink';
 
 const FRAMES_IN_FLIGHT = 3;
 
+const previewFactor = (frame: PixelFrame) => Math.round(frame.width / previewSize(frame).width);
+
 /** Sends frames no faster than the page takes them. The newest wins, so a frozen page costs one waiting frame. */
-function frameSender(socket: WebSocket) {
+function frameSender(socket: WebSocket, factorOf: (frame: PixelFrame) => number) {
   let inFlight = 0;
-  let waiting: { image: Image; aspect: number } | null = null;
+  let waiting: { frame: PixelFrame; aspect: number } | null = null;
 
   function flush(): void {
     if (!waiting || inFlight >= FRAMES_IN_FLIGHT) return;
-    socket.send(imageHeader(waiting.image, waiting.aspect), { fin: false });
-    socket.send(waiting.image.bytes);
+    const image = shrink(waiting.frame, factorOf(waiting.frame));
+    socket.send(imageHeader(image, waiting.aspect), { fin: false });
+    socket.send(image.pixels);
     inFlight++;
     waiting = null;
   }
@@ -27,14 +33,14 @@ function frameSender(socket: WebSocket) {
     inFlight = Math.max(0, inFlight - 1);
     flush();
   });
-  return (image: Image, aspect: number) => {
-    waiting = { image, aspect };
+  return (frame: PixelFrame, aspect: number) => {
+    waiting = { frame, aspect };
     flush();
   };
 }
 
 function openFeed(socket: WebSocket, media: Pick<NodeMedia, 'watch'>) {
-  const send = frameSender(socket);
+  const send = frameSender(socket, () => 1);
   const tell = (message: FeedMessage) => socket.send(JSON.stringify(message));
   let stopWatching: (() => void) | undefined;
   socket.on('close', () => stopWatching?.());
@@ -44,7 +50,7 @@ function openFeed(socket: WebSocket, media: Pick<NodeMedia, 'watch'>) {
     configure(setup: DisplaySetup): void {
       tell({ setup });
       if (setup.mode === 'clean' && setup.picture === 'decoder') {
-        stopWatching ??= media.watch('full', send);
+        stopWatching ??= media.watch(send);
       } else {
         stopWatching?.();
         stopWatching = undefined;
@@ -57,7 +63,7 @@ function openFeed(socket: WebSocket, media: Pick<NodeMedia, 'watch'>) {
 export function createPictureServer(media: Pick<NodeMedia, 'watch'>) {
   const server = new WebSocketServer({ noServer: true, maxPayload: 1 });
   const feeds = new Set<ReturnType<typeof openFeed>>();
-  const latest: { setup?: DisplaySetup; grade?: Grade; generated?: Image } = {};
+  const latest: { setup?: DisplaySetup; grade?: Grade; generated?: PixelFrame } = {};
   let onConnected: ((connected: boolean) => void) | undefined;
 
   function addFeed(socket: WebSocket): void {
@@ -88,8 +94,8 @@ export function createPictureServer(media: Pick<NodeMedia, 'watch'>) {
       latest.grade = grade;
       for (const feed of feeds) feed.tell({ grade });
     },
-    show({ width, height, pixels }) {
-      latest.generated = { width, height, encoding: 'rgba', bytes: pixels };
+    show(frame) {
+      latest.generated = frame;
       for (const feed of feeds) feed.send(latest.generated, DEFAULT_ASPECT);
     },
   };
@@ -101,7 +107,7 @@ export function createPictureServer(media: Pick<NodeMedia, 'watch'>) {
       server.handleUpgrade(request, connection, head, (socket) => {
         socket.on('error', () => socket.terminate());
         if (request.url?.startsWith(FEED_PATH)) addFeed(socket);
-        else socket.on('close', media.watch('preview', frameSender(socket)));
+        else socket.on('close', media.watch(frameSender(socket, previewFactor)));
       });
     },
     close(): void {

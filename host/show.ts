@@ -4,7 +4,7 @@ import { join } from 'node:path';
 
 import { watchNetwork } from '../modules/dmx-transport/node/watchNetwork';
 import { createNodeMedia } from '../modules/video/node';
-import type { SharedFrames } from '../modules/video/node/sharedFrames';
+import type { DecoderAddress } from '../modules/video/node/decoderMessages';
 import { messageOf } from '../src/model/fault';
 import { createShow, type Show } from '../src/show';
 import type { MediaService } from '../src/show/media/service';
@@ -39,7 +39,7 @@ function warnOfSleep(program: string): void {
 /** Runs a show until `work` ends or a signal comes. Either way, its streams are ended and its edits saved. */
 export async function runShow(
   home: string,
-  media: MediaService<SharedFrames>,
+  media: MediaService<DecoderAddress>,
   work: (show: Show) => Promise<void>,
 ): Promise<void> {
   printInBackground();

@@ -7,7 +7,11 @@ import { EXPO, root, step } from './runProgram.mjs';
 
 const BUILD_SETTINGS = ['package-lock.json', 'tsconfig.json', 'scripts/buildParts.mjs'];
 const APP_SETTINGS = ['app.json', 'assets/favicon.png', 'babel.config.js', 'metro.config.js'];
-const HOST_ENTRIES = { cli: settings.commandModule, worker: 'host/engine/worker.ts' };
+const HOST_ENTRIES = {
+  cli: settings.commandModule,
+  worker: 'host/engine/worker.ts',
+  decoder: 'modules/video/node/decoderThread.ts',
+};
 
 /**
  * The entries, and every file of the project that they import.

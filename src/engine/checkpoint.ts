@@ -1,6 +1,7 @@
 import type { SavedInput } from './console/consoleInput';
 import { resumeHeld, saveHeld, type HeldValues } from './heldValues';
 import type { EngineEvent, EngineStatus } from './messages';
+import type { SavedPlayhead } from './picture';
 import type { Production } from './production';
 import type { DmxTransport } from './transport';
 
@@ -11,6 +12,7 @@ const ROUTINE_GAP_MS = 250;
 export interface Checkpoint {
   input: SavedInput;
   held: HeldValues;
+  playhead: SavedPlayhead | null;
   chase: EngineStatus['test']['chase'];
   hasSent: boolean;
   sequences: Uint32Array;
@@ -39,31 +41,35 @@ export class Checkpoints {
     const isRoutine = isBusy && now - this.routineAt >= ROUTINE_GAP_MS;
     if (isRoutine) {
       this.routineAt = now;
-      this.publishNow();
-    } else if (version !== this.version) this.post();
+      this.held = null;
+    }
+    // The engine may die at any time before the next one, and the playhead must not go back.
+    if (isRoutine || version !== this.version) this.post(ROUTINE_GAP_MS);
     this.version = version;
   }
 
   publishNow(): void {
     this.held = null;
-    this.post();
+    this.post(0);
   }
 
   /** For a production that is settled and has been given the live commands. */
-  resume({ input, held, chase, hasSent, sequences }: Checkpoint): void {
+  resume({ input, held, playhead, chase, hasSent, sequences }: Checkpoint): void {
     const { production } = this;
     production.input.resume(input);
     resumeHeld(production.rig.compiled, held);
+    production.picture.resume(playhead);
     production.test.resume(chase);
     production.output.hasSent = hasSent;
     this.transport.resume(sequences);
   }
 
-  private post(): void {
-    const { input, rig, test, output } = this.production;
+  private post(lead: number): void {
+    const { input, picture, rig, test, output } = this.production;
     const checkpoint: Checkpoint = {
       input: input.save(),
       held: (this.held ??= saveHeld(rig.compiled)),
+      playhead: picture.save(lead),
       chase: test.chase,
       hasSent: output.hasSent,
       sequences: this.transport.sequences(),

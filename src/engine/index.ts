@@ -1,3 +1,4 @@
+import { Sampler } from '../sampling/sampler';
 import { Checkpoints } from './checkpoint';
 import { createClock } from './clock';
 import { LiveEvents } from './liveEvents';
@@ -5,8 +6,15 @@ import { UNWATCHED, type EngineCommand, type Resumption } from './messages';
 import type { Engine, EnginePorts } from './ports';
 import { Production, type Surroundings } from './production';
 
-export function createEngine<Media>({ transport, openFrames, emit }: EnginePorts<Media>): Engine<Media> {
-  const around: Surroundings = { transport, tier: 'none', network: { interfaces: [], blocked: false } };
+export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
+  const { transport, openFrames, sampler = new Sampler(), emit } = ports;
+  const around: Surroundings = {
+    transport,
+    sampler,
+    isWatched: false,
+    tier: 'none',
+    network: { interfaces: [], blocked: false },
+  };
   const clock = createClock();
   let production = new Production(null, around);
   let live = new LiveEvents(UNWATCHED, production, emit);
@@ -24,6 +32,7 @@ export function createEngine<Media>({ transport, openFrames, emit }: EnginePorts
         return production.change(command.change);
       case 'watch':
         live = new LiveEvents(command.watch, production, emit);
+        around.isWatched = live.needsPicture();
         return;
       case 'blackout':
         production.output.blackout = command.on;
@@ -51,7 +60,7 @@ export function createEngine<Media>({ transport, openFrames, emit }: EnginePorts
         around.network = command.network;
         break;
       case 'media':
-        production.picture.show(openFrames(command.media), command.aspect);
+        production.picture.open(openFrames(command.media), command);
         break;
       case 'sourceMissing':
         production.sourceMissing = true;
@@ -87,6 +96,7 @@ export function createEngine<Media>({ transport, openFrames, emit }: EnginePorts
     if (command.type === 'load' || (sending && !wasSending) || output.awaitsPicture !== awaitsPicture) prepared = false;
     // The master and the grade return in the same frame.
     if (command.type === 'takeControl') prepared = false;
+    if (command.type === 'media' && !picture.isReady()) prepared = false;
     if (command.type !== 'change') touch();
 
     busy = sending || live.needsPicture() || picture.isMedia() || input.isListening();
@@ -100,10 +110,11 @@ export function createEngine<Media>({ transport, openFrames, emit }: EnginePorts
 
   function tick(now: number): number {
     if (!clock.startTick(now)) return clock.deadline();
-    const { input, picture, rig, sending } = production;
-    // Levels are made only while the wire or a screen wants them.
-    const wanted = sending || live.needsPicture();
-    const { playing } = picture;
+    const { input, picture, rig } = production;
+    // A clip plays on while nothing is sent, because its preview follows it.
+    const runs = production.sending || live.needsPicture() || picture.isMedia();
+    const { playing, changes } = picture;
+    const health = picture.health();
     const masterBefore = input.control.master();
     const awaited = input.awaited();
 
@@ -111,7 +122,11 @@ export function createEngine<Media>({ transport, openFrames, emit }: EnginePorts
     transport.receive(now);
     const master = input.control.master();
     if (production.test.advance(now)) touch();
-    if (wanted && !prepared) production.prepare(now);
+    if (runs && !prepared) production.prepare(now);
+    else if (runs) production.collect();
+    const { sending } = production;
+    // Levels are made only while the wire or a screen wants them.
+    const wanted = sending || live.needsPicture();
     if (wanted) rig.render(master);
     if (sending && clock.startFrame()) production.output.send(now);
 
@@ -121,13 +136,11 @@ export function createEngine<Media>({ transport, openFrames, emit }: EnginePorts
     live.publish(now);
     if (input.awaited() !== awaited) production.settle();
 
-    // A clip plays on unseen by the engine, because its preview follows it.
-    if (wanted) production.prepare(clock.deadline());
-    else if (picture.isMedia()) picture.advance(clock.deadline(), production.playback());
-    prepared = wanted;
+    if (runs) production.prepare(clock.deadline());
+    prepared = runs;
     // The next frame's levels are made now, unless a fade is under way and would only make them again.
     if (wanted && master === masterBefore) rig.render(master);
-    if (picture.playing !== playing) touch();
+    if (picture.playing !== playing || picture.changes !== changes || picture.health() !== health) touch();
     return clock.deadline();
   }
 

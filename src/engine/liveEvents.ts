@@ -22,6 +22,7 @@ export class LiveEvents {
   private layout = '';
   private cellPixels = new Int32Array(0);
   private renders = NaN;
+  private picture: EventOf<'picture'> | null = null;
   private pictureSerial = NaN;
   private controlVersion = NaN;
   private levelsSent = false;
@@ -29,7 +30,6 @@ export class LiveEvents {
   private readonly cells: EventOf<'cells'> = { type: 'cells', colours: new Uint8Array(0) };
   private readonly control: EventOf<'control'> = { type: 'control', levels: null, grade: null };
   private readonly levels: EventOf<'levels'>;
-  private readonly picture: EventOf<'picture'>;
 
   constructor(
     readonly watch: Watch,
@@ -38,7 +38,6 @@ export class LiveEvents {
   ) {
     const { universes } = watch;
     this.levels = { type: 'levels', universes, levels: new Uint8Array(universes.length * UNIVERSE_SIZE) };
-    this.picture = { type: 'picture', frame: production.picture.frame };
   }
 
   needsPicture(): boolean {
@@ -99,10 +98,10 @@ export class LiveEvents {
   }
 
   private publishPicture(): void {
-    const { picture } = this.production;
-    if (!picture.hasGeneratedFrame() || picture.serial === this.pictureSerial) return;
-    this.pictureSerial = picture.serial;
-    this.picture.frame = picture.frame;
+    const frame = this.production.picture.generatedFrame();
+    if (!frame || (frame === this.picture?.frame && frame.serial === this.pictureSerial)) return;
+    if (frame !== this.picture?.frame) this.picture = { type: 'picture', frame };
+    this.pictureSerial = frame.serial;
     this.emit(this.picture);
   }
 

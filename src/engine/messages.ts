@@ -5,6 +5,7 @@ import type { Project } from '../model/types';
 import type { Chase, LiveCommand, Watch } from '../protocol/liveCommands';
 import type { Checkpoint } from './checkpoint';
 import type { Frame } from './frameSource';
+import type { SourceHealth } from './playback/footage';
 import type { NetworkView, SendResult, TransportHealth } from './transport';
 
 export type { Chase, LiveCommand, Watch };
@@ -18,6 +19,15 @@ export interface Resumption {
   checkpoint: Checkpoint | null;
 }
 
+export interface MediaFacts {
+  /** The picture's width over its height, as the Stage shows it. */
+  aspect: number;
+  /** A clip's length, as its file claims. */
+  seconds?: number | null;
+  /** Whether it is another file of the playing clip, which takes over at the playing frame. */
+  joins?: boolean;
+}
+
 /** `Media` is the platform's handle on a decoder whose first frame is ready. */
 export type EngineCommand<Media = unknown> =
   | LiveCommand
@@ -28,8 +38,7 @@ export type EngineCommand<Media = unknown> =
   | { type: 'network'; network: NetworkView }
   /** The source can't be opened. Until it has a frame, the universes of Test and merges are sent as over black. */
   | { type: 'sourceMissing' }
-  /** `aspect` is the picture's width over its height, as the Stage shows it. */
-  | { type: 'media'; media: Media; aspect: number };
+  | ({ type: 'media'; media: Media } & MediaFacts);
 
 /** Why nothing is sent even with Output on. */
 export type Idle = 'noLicence' | 'protocolOff' | 'lockedGenerator' | 'noPicture' | 'noUniverses' | 'awaitingConsole';
@@ -56,6 +65,7 @@ export interface EngineStatus {
   blackout: boolean;
   /** The app's own Play. It goes off at the end of a clip that does not loop. */
   playing: boolean;
+  source: SourceHealth;
   universes: UniverseHealth[];
   network: TransportHealth;
   /** `master` is 0–1. `overrides` lists what the console holds at other values than the app's. */

@@ -144,6 +144,7 @@ test("Blackout lies over merge and Test, and leaves fans and the console's own l
 test('of the edits to the project’s own fields, only a new name reaches the transport', () => {
   const run = startEngine({}, PICTURE);
   const { project } = run.project;
+  run.tick();
   const { settings } = run.transport;
   run.change({ project: { ...project, grade: { ...project.grade, gain: [0.5, 0.5, 0.5] } } });
   expect(run.levels(3)).toEqual([100, 50, 25]);

@@ -1,24 +1,17 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 
 import { makeProject, rowOf, startEngine } from '../../test/support/engine';
+import { standInClip } from '../../test/support/standInDecoders';
 
 const sourcesOf = (source) => makeProject({ source }).sources;
 const solid = (r: number) => ({ generatorType: 'solid', params: { colour: { model: 'rgb', r, g: 0, b: 0 } } });
 const reds = ({ transport }) => transport.frames.map(({ levels }) => levels[0]);
 
-function handInClip(run, red = 9) {
-  const clip = {
-    calls: [],
-    times: [],
-    over: false,
-    frameAt: (time: number) => (clip.times.push(time), rowOf([red, 0, 0])),
-    setPlayback(playback: string, loop: boolean) {
-      clip.calls.push(loop ? playback : `${playback} once`);
-      if (playback !== 'hold') clip.over = false;
-    },
-    ended: () => clip.over,
-  };
-  run.command({ type: 'media', media: clip, aspect: 1 });
+/** A clip with a frame for each of these reds, one a tick. */
+function handInClip(run, ...frames) {
+  const times = [...frames, 0].map((_, at) => (at * 1000) / 44);
+  const clip = standInClip({ times, pictureOf: (at) => rowOf([frames[at], 0, 0]) });
+  run.command({ type: 'media', media: clip.decoder, aspect: 1 });
   return clip;
 }
 
@@ -32,8 +25,8 @@ test.each([false, true])('nothing is sent while the first frame is on the way (w
   run.command({ type: 'watch', watch: { cells, picture: false, control: false, universes: [] } });
   run.tick(5);
   expect(run.status().idle).toBe('noPicture');
-  handInClip(run);
-  run.tick(2);
+  handInClip(run, 9);
+  run.tick(3);
   expect(reds(run)).toEqual([9, 9]);
   expect(run.status().idle).toBeNull();
 });
@@ -43,7 +36,7 @@ test('the old picture stays until the new one has a frame', () => {
   run.tick();
   run.change({ sources: sourcesOf({ videoUri: 'a.mov' }) });
   run.tick(2);
-  handInClip(run);
+  const clip = handInClip(run, 9);
   run.tick(2);
   run.change({ sources: sourcesOf({ videoUri: 'b.mov' }) });
   run.tick(2);
@@ -51,7 +44,8 @@ test('the old picture stays until the new one has a frame', () => {
   run.tick(2);
   run.change({ sources: sourcesOf(solid(70)) });
   run.tick(2);
-  expect(reds(run)).toEqual([50, 50, 50, 50, 9, 9, 9, 9, 60, 60, 70]);
+  expect(reds(run)).toEqual([50, 50, 50, 50, 50, 9, 9, 9, 60, 60, 70]);
+  expect(clip).toMatchObject({ open: 0, closed: true });
 });
 
 test('a locked generator previews but does not send', () => {
@@ -69,30 +63,26 @@ test('a locked generator previews but does not send', () => {
 });
 
 test('Pause and the end of a clip hold the frame and keep sending, and Play starts it again', () => {
-  const run = startEngine({}, null);
-  const clip = handInClip(run);
-  run.tick();
+  const run = startEngine({ source: { videoUri: 'a.mov', loop: false } }, null);
+  handInClip(run, 1, 2, 3, 4);
+  run.tick(3);
   run.command({ type: 'play', on: false });
-  run.tick();
-  run.command({ type: 'play', on: true });
-  run.change({ sources: [{ ...run.project.sources[0], loop: false }] });
-  run.tick();
-  clip.over = true;
   run.tick(2);
+  run.command({ type: 'play', on: true });
+  run.tick(6);
   expect(run.status().playing).toBe(false);
   run.command({ type: 'play', on: true });
-  run.tick(2);
-  expect(clip.calls).toEqual(['play', 'hold', 'play once', 'hold once', 'play once']);
+  run.tick(3);
   expect(run.status().playing).toBe(true);
-  expect(reds(run)).toEqual(Array(7).fill(9));
+  expect(reds(run)).toEqual([1, 1, 2, 2, 2, 2, 3, 4, 4, 4, 4, 1, 2]);
 });
 
 test('a new source plays after a clip that ended, and stays paused after a Pause', () => {
-  const run = startEngine({}, null);
-  const playsNext = () => (run.tick(2), handInClip(run), run.tick(2), run.status().playing);
-  const clip = handInClip(run);
-  run.tick();
-  clip.over = true;
+  const run = startEngine({ source: { videoUri: 'a.mov', loop: false } }, null);
+  const playsNext = () => (handInClip(run, ...Array(20).fill(9)), run.tick(4), run.status().playing);
+  handInClip(run, 9);
+  run.tick(6);
+  expect(run.status().playing).toBe(false);
   expect(playsNext()).toBe(true);
   run.command({ type: 'play', on: false });
   expect(playsNext()).toBe(false);
@@ -100,19 +90,74 @@ test('a new source plays after a clip that ended, and stays paused after a Pause
 
 test("a console's playback channel overrides the app's Play", () => {
   const run = startEngine({ input: { enabled: true } }, null);
-  const clip = handInClip(run);
+  handInClip(run, ...Array.from({ length: 40 }, (_, at) => at));
   run.command({ type: 'play', on: false });
-  for (const level of [0, 63, 64, 127, 128, 191, 192, 255, 0]) {
+  const frames = [0, 63, 192, 255, 128, 191, 0, 64, 127].map((level) => {
     run.transport.script({ universe: 10, levels: [level, 255] });
-    run.tick();
-  }
-  expect(clip.calls).toEqual(['hold', 'cue', 'hold', 'play', 'hold']);
+    run.tick(2);
+    return run.levels(1)[0];
+  });
+  expect(frames).toEqual([0, 0, 2, 6, 7, 7, 7, 0, 0]);
 });
 
-test('a clip is asked for the frame of the next deadline, even with Output off', () => {
-  const run = startEngine({ output: { fps: 40 } }, null);
-  const clip = handInClip(run);
+test('a clip plays on for its preview with Output off', () => {
+  const run = startEngine({}, null);
   run.command({ type: 'output', on: false });
-  run.tick(3);
-  expect(clip.times).toEqual([25, 50, 75]);
+  const clip = handInClip(run, ...Array(40).fill(9));
+  run.tick(12);
+  expect(clip.shown).toBe(10);
+});
+
+describe('an engine that replaces a failed one', () => {
+  const NUMBERS = Array.from({ length: 200 }, (_, at) => at);
+
+  function resumed(draft, { checkpoint }) {
+    const run = startEngine(draft, null);
+    run.command({
+      type: 'load',
+      project: run.project,
+      resume: { commands: [{ type: 'output', on: true }], checkpoint },
+    });
+    return run;
+  }
+
+  function fail(run) {
+    run.transport.receive = () => {
+      throw new Error('A fault');
+    };
+    expect(run.tick).toThrow('A fault');
+    return run.eventsOf('checkpoint').at(-1);
+  }
+
+  test('carries on from the next frame of a clip', () => {
+    const first = startEngine({}, null);
+    handInClip(first, ...NUMBERS);
+    first.tick(100);
+    const second = resumed({}, fail(first));
+    handInClip(second, ...NUMBERS);
+    second.tick(3);
+    expect(reds(second)[0]).toBe(reds(first).at(-1) + 1);
+  });
+
+  test('never goes back, even if the last one died unawares', () => {
+    const first = startEngine({}, null);
+    handInClip(first, ...NUMBERS);
+    for (first.tick(100); reds(first).length < 120; first.tick()) {
+      const second = resumed({}, first.eventsOf('checkpoint').at(-1));
+      handInClip(second, ...NUMBERS);
+      second.tick(3);
+      expect(reds(second)[0] - reds(first).at(-1)).toSatisfy((skipped) => skipped >= 0 && skipped <= 12);
+    }
+  });
+
+  test('carries a generator on as if nothing had happened', () => {
+    const draft = { source: { generatorType: 'gradientSweep' }, fixtures: [{ rect: { w: 0.1 } }] };
+    const [unbroken, first] = [startEngine(draft, null), startEngine(draft, null)];
+    unbroken.tick(60);
+    first.tick(40);
+    const second = resumed(draft, fail(first));
+    second.tick(20);
+    expect([...reds(first), ...reds(second)]).toEqual(reds(unbroken));
+    expect(new Set(reds(second)).size).toBeGreaterThan(1);
+  });
 });

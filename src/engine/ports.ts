@@ -1,11 +1,20 @@
-import type { FrameSource } from './frameSource';
+import type { Grade } from '../colour/colour';
+import type { PixelFrame } from '../sampling/frame';
 import type { EngineCommand, EngineEvent } from './messages';
+import type { DecoderPort } from './playback/decoderPort';
 import type { DmxTransport } from './transport';
+
+/** The pixel loop, as `Sampler` declares it. */
+export interface FrameSampler {
+  sample(frame: PixelFrame, grids: Float64Array, grade: Grade, means: Float64Array): void;
+}
 
 /** What a platform hands the engine. */
 export interface EnginePorts<Media> {
   transport: DmxTransport;
-  openFrames(media: Media): FrameSource;
+  openFrames(media: Media): DecoderPort;
+  /** For generators' frames, where the platform has a quicker one than `Sampler`. */
+  sampler?: FrameSampler;
   /** An event's buffers are reused, so it is copied or posted during the call. */
   emit(event: EngineEvent): void;
 }

@@ -9,20 +9,25 @@ import { ConsoleInput } from './console/consoleInput';
 import type { EngineStatus, Idle } from './messages';
 import { Output, type Route } from './output';
 import { Picture } from './picture';
+import { covers } from './playback/aim';
+import type { Scene } from './playback/player';
+import type { FrameSampler } from './ports';
 import { Rig } from './rig';
-import { SummedTable } from './sampling/summedTable';
 import type { DmxTransport, NetworkView } from './transport';
 
 /** What outlasts a project. */
 export interface Surroundings {
   readonly transport: DmxTransport;
+  readonly sampler: FrameSampler;
+  /** Whether a screen shows live values. */
+  isWatched: boolean;
   tier: Tier;
   network: NetworkView;
 }
 
 /** One project, from `load` to the next: its picture, its fixtures, its console and its streams. */
 export class Production {
-  readonly picture = new Picture();
+  readonly picture: Picture;
   readonly rig = new Rig();
   readonly input = new ConsoleInput();
   readonly test = new ChannelTest(this.rig);
@@ -32,8 +37,7 @@ export class Production {
   /** Whether the first frame is no longer just on its way. */
   sourceMissing = false;
 
-  private readonly table = new SummedTable();
-  private sampledSerial = NaN;
+  private scene: Scene | null = null;
   private patchedTier: Tier | null = null;
   private patchPending = true;
   private unsettled = false;
@@ -44,6 +48,7 @@ export class Production {
     public project: Project | null,
     private readonly around: Surroundings,
   ) {
+    this.picture = new Picture(around.sampler);
     this.output = new Output(around.transport, this.test);
     if (project) this.picture.follow(liveSource(project));
   }
@@ -78,12 +83,11 @@ export class Production {
     // Without a licence nothing is sent, but the screens still show every level.
     const shownTier = tier === 'none' ? 'pro' : tier;
     const sameTier = tier === this.patchedTier;
-    if (this.patchPending || !sameTier) {
+    if ((this.patchPending && this.hasMeansFor(project)) || !sameTier) {
       this.rig.repatch(project.fixtures, patchOf(project, shownTier));
-      // A newly compiled fixture must not send a black frame first.
-      if (this.table.width > 0) this.rig.sample(this.table, this.picture.aspect, false);
+      this.patchPending = false;
     }
-    this.patchPending = this.unsettled = false;
+    this.unsettled = false;
     this.patchedTier = tier;
     this.input.configure(project.input, project.mergeRules);
     this.configure(project, this.outputOn && tier !== 'none' && project.output.protocol !== 'off');
@@ -101,16 +105,21 @@ export class Production {
     this.output.route(this.sending ? ready : routes, withheld, sameTier);
   }
 
-  /** Makes the picture and the cells' means for the tick at `time`. */
+  /** Moves the playhead, and asks for the cells' means, for the tick at `time`. */
   prepare(time: number): void {
-    const { picture, project } = this;
-    if (this.unsettled) this.settle();
-    picture.advance(time, this.playback());
+    const { project } = this;
     if (!project) return;
-    const isNewFrame = picture.serial !== this.sampledSerial;
-    this.sampledSerial = picture.serial;
-    const changed = this.table.update(picture.frame, isNewFrame, this.consoleGrade() ?? project.project.grade);
-    this.rig.sample(this.table, picture.aspect, changed);
+    if (this.unsettled || this.patchPending) this.settle();
+    this.picture.advance(time, this.playback());
+    this.supply(project);
+    this.collect();
+  }
+
+  /** Gives the rig the newest means that have come. */
+  collect(): void {
+    if (this.picture.collect()) this.settle();
+    const means = this.picture.means();
+    if (means) this.rig.take(means);
   }
 
   /** The console's playback. A clip that is to be sent from its first frame stands there while Dapple waits to send. */
@@ -130,6 +139,7 @@ export class Production {
       idle: this.idle,
       blackout: this.output.blackout,
       playing: this.picture.playing,
+      source: this.picture.health(),
       universes: tier === 'none' ? [] : this.output.health(),
       network: transport.health(),
       ...this.input.status(this.project?.project.grade),
@@ -141,9 +151,29 @@ export class Production {
   end(): void {
     const { project } = this;
     if (!project) return;
+    this.picture.close();
     this.input.configure({ ...project.input, enabled: false }, []);
     this.configure(project, false);
     this.output.stop();
+  }
+
+  private supply(project: Project): void {
+    const grade = this.consoleGrade() ?? project.project.grade;
+    const scene = (this.scene ??= { fixtures: [], grade, isAttended: false });
+    scene.fixtures = project.fixtures;
+    scene.grade = grade;
+    scene.isAttended = this.around.isWatched || project.input.enabled;
+    this.picture.supply(scene);
+  }
+
+  /** A fixture with new cells is patched only once they have been sampled, or it would send a black frame first. */
+  private hasMeansFor(project: Project): boolean {
+    const { picture } = this;
+    if (!picture.isReady() || picture.health() === 'interrupted') return true;
+    this.supply(project);
+    picture.collect();
+    const means = picture.means();
+    return !means || covers(means.aim.layout, project.fixtures);
   }
 
   /** The fixtures' universes count against the tier first, then those of merges, then those of tests. */

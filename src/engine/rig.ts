@@ -5,11 +5,8 @@ import type { Fixture } from '../model/types';
 import { lightLevelsOf } from './fixtures/channels';
 import { CompiledFixture } from './fixtures/compiledFixture';
 import { createChannels, EMPTY_UNIVERSE, LIGHT, OTHER, universeWithin, type PatchedChannels } from './patchedChannels';
-import { latticeOf, outlineOf, type StageSize } from './sampling/lattice';
-import { sampleRotated } from './sampling/rotated';
-import type { SummedTable } from './sampling/summedTable';
-import { Trace } from './sampling/trace';
-import { sampleUpright } from './sampling/upright';
+import type { Layout } from './playback/aim';
+import type { Means } from './playback/means';
 
 const hasSameCells = (a: Fixture, b: Fixture) =>
   a === b || (a.profileId === b.profileId && a.modeName === b.modeName && cellCount(a) === cellCount(b));
@@ -39,10 +36,12 @@ export class Rig {
 
   private channels = createChannels(0);
   private byUniverse = new Map<number, PatchedChannels>();
-  private stage: StageSize = { width: 0, height: 0, aspect: 0 };
-  private outline = 0;
+  /** The means that were last taken, and where each fixture's first value lies among them, or −1. */
+  private means: Means | null = null;
+  private meansSerial = NaN;
+  private layout: Layout | null = null;
+  private starts = new Int32Array(0);
   private master = 1;
-  private moved = false;
   private stale = false;
 
   channelsOf(universe: number): PatchedChannels {
@@ -52,7 +51,7 @@ export class Rig {
   repatch(fixtures: readonly Fixture[], patch: Patch): void {
     const known = compiledFor(fixtures, this.compiled);
     const starts = new Map(patch.universes.map((universe, at) => [universe, at * UNIVERSE_SIZE]));
-    this.moved ||= fixtures.length !== this.compiled.length;
+    this.means = this.layout = null;
     this.universes = patch.universes;
     this.channels = createChannels(patch.universes.length);
     this.byUniverse = new Map(patch.universes.map((universe, at) => [universe, universeWithin(this.channels, at)]));
@@ -64,7 +63,6 @@ export class Rig {
       // A fixture's universes follow one another, so its channels are one run here too.
       const start = patched.withheld ? undefined : starts.get(patched.universes[0]);
       each.moveTo(start === undefined ? -1 : start + (patched.firstSlot % UNIVERSE_SIZE));
-      this.moved ||= each.lattice === null;
       return each;
     });
     this.markChannels();
@@ -77,26 +75,30 @@ export class Rig {
     for (let at = 0; at < compiled.length; at++) {
       if (compiled[at].fixture === fixtures[at]) continue;
       compiled[at].edit(fixtures[at]);
-      this.moved ||= compiled[at].lattice === null;
       this.stale ||= compiled[at].stale;
     }
   }
 
-  /** Samples every fixture for a new picture, and otherwise only those that have moved. */
-  sample(table: SummedTable, aspect: number, isNewPicture: boolean): void {
-    const { compiled, stage } = this;
-    const resized = table.width !== stage.width || table.height !== stage.height || aspect !== stage.aspect;
-    if (resized || this.moved) this.place(table, aspect, resized);
-    else if (!isNewPicture) return;
-
-    for (let at = 0, count = compiled.length; at < count; at++) {
-      const each = compiled[at];
-      const { lattice } = each;
-      if (lattice === null || (each.sampled && !isNewPicture)) continue;
-      if (lattice.upright) sampleUpright(table, lattice, each.means);
-      else sampleRotated(table, lattice, this.outline, (each.trace ??= new Trace()), each.means);
-      each.sampled = each.stale = true;
+  /** Gives each fixture its cells' means. It costs nothing where it already has them. */
+  take(means: Means): void {
+    if (means === this.means && means.serial === this.meansSerial) return;
+    if (means.aim.layout !== this.layout) this.lookUp(means.aim.layout);
+    const { compiled, starts } = this;
+    const { values, full } = means;
+    for (let index = 0, count = compiled.length; index < count; index++) {
+      let at = starts[index];
+      if (at < 0) continue;
+      const each = compiled[index];
+      const { red, green, blue } = each.means;
+      for (let cell = 0, cells = each.cells; cell < cells; cell++) {
+        red[cell] = values[at++] / full;
+        green[cell] = values[at++] / full;
+        blue[cell] = values[at++] / full;
+      }
+      each.stale = true;
     }
+    this.means = means;
+    this.meansSerial = means.serial;
     this.stale = true;
   }
 
@@ -116,18 +118,13 @@ export class Rig {
     this.renders++;
   }
 
-  private place({ width, height }: SummedTable, aspect: number, all: boolean): void {
-    this.stage = { width, height, aspect };
-    let outline = 0;
-    for (const each of this.compiled) {
-      if (all || each.lattice === null) {
-        each.lattice = latticeOf(each.fixture, this.stage);
-        each.sampled = false;
-      }
-      if (!each.lattice.upright) outline += outlineOf(each.lattice);
-    }
-    this.outline = Math.round(outline);
-    this.moved = false;
+  /** Means lag an edit by a moment, so their fixtures may not be quite the rig's. */
+  private lookUp(layout: Layout): void {
+    this.layout = layout;
+    this.starts = Int32Array.from(this.compiled, ({ fixture, cells }) => {
+      const place = layout.get(fixture.id);
+      return place?.cells === cells ? 3 * place.first : -1;
+    });
   }
 
   private markChannels(): void {

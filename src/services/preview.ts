@@ -1,6 +1,8 @@
 import type { Frame } from '../engine/frameSource';
+import type { PixelFrame } from '../sampling/frame';
 import type { Platform } from './platform';
 import { PREVIEW_PATH, readImage, type FeedMessage, type PageFrame } from './previewWire';
+import { toRgba } from './toRgba';
 
 const RECONNECT_MS = 1000;
 /** Going from one screen to the next does not restart the host's decoder. */
@@ -13,35 +15,19 @@ interface PictureListener {
 }
 
 let serial = 0;
-let scratch: OffscreenCanvasRenderingContext2D | null = null;
 
-async function decode({ width, height, encoding, bytes }: ReturnType<typeof readImage>): Promise<PageFrame> {
-  const frame = { width, height, pixels: bytes, serial: ++serial };
-  if (encoding !== 'jpeg') return { ...frame, isI420: encoding === 'i420' };
-  // The bytes are code values already, whatever colour profile the clip has passed on.
-  const bitmap = await createImageBitmap(new Blob([bytes]), { colorSpaceConversion: 'none' });
-  if (scratch?.canvas.width !== width || scratch.canvas.height !== height) {
-    scratch = new OffscreenCanvas(width, height).getContext('2d', { alpha: false, willReadFrequently: true });
-  }
-  if (!scratch) throw new Error('The browser has no canvas to spare.');
-  scratch.drawImage(bitmap, 0, 0);
-  bitmap.close();
-  return { ...frame, pixels: new Uint8Array(scratch.getImageData(0, 0, width, height).data.buffer) };
+/** Only the feed's painters take I420. The screens also read a frame's pixels, as the eyedropper does. */
+function frameOf(image: PixelFrame, isFeed: boolean): PageFrame {
+  const { width, height, planar } = image;
+  const isI420 =
+    isFeed && planar?.layout === 'yuv420' && planar.matrix === 'rec709' && width % 2 === 0 && height % 2 === 0;
+  return { width, height, pixels: isI420 ? image.pixels : toRgba(image), serial: ++serial, isI420 };
 }
 
 /** Receives the host's pictures, reconnecting as needed, until the returned function is called. */
 export function receivePictures(url: string, { onFrame, onMessage, onLost }: PictureListener): () => void {
   let socket: WebSocket;
   let retry: ReturnType<typeof setTimeout> | undefined;
-  let delivered: Promise<void> | undefined;
-
-  /** Images decode side by side, and are handed over in order. */
-  async function deliver(from: WebSocket, image: ReturnType<typeof readImage>): Promise<void> {
-    const [decoded] = await Promise.allSettled([decode(image), delivered]);
-    if (from.readyState !== WebSocket.OPEN) return;
-    from.send('');
-    if (decoded.status === 'fulfilled') onFrame(decoded.value, image.aspect);
-  }
 
   function connect(): void {
     socket = new WebSocket(url);
@@ -52,7 +38,9 @@ export function receivePictures(url: string, { onFrame, onMessage, onLost }: Pic
     };
     socket.onmessage = ({ data }: MessageEvent<ArrayBuffer | string>) => {
       if (typeof data === 'string') return onMessage?.(JSON.parse(data));
-      delivered = deliver(socket, readImage(data));
+      const { image, aspect } = readImage(data);
+      socket.send('');
+      onFrame(frameOf(image, onMessage !== undefined), aspect);
     };
   }
 

@@ -1,9 +1,12 @@
 // Loaded into each of a host's threads through NODE_OPTIONS. Files in the data folder set off its mishaps.
 const { existsSync, readFileSync, rmSync } = require('node:fs');
 const { join } = require('node:path');
-const { isMainThread } = require('node:worker_threads');
+const { isMainThread, workerData } = require('node:worker_threads');
 
-const [throwFile, jumpFile] = ['engine-throws', 'clock-jump'].map((name) => join(process.env.DAPPLE_HOME, name));
+const throws = workerData?.cid ? 'engine-throws' : 'decoder-throws';
+const [throwFile, jumpFile, blockFile] = [throws, 'clock-jump', 'main-blocks'].map((name) =>
+  join(process.env.DAPPLE_HOME, name),
+);
 const realNow = Date.now;
 let jump = 0;
 
@@ -12,6 +15,7 @@ globalThis.Date = new Proxy(Date, { construct: (Real, args) => new Real(...(args
 
 setInterval(() => {
   if (existsSync(jumpFile)) jump = Number(readFileSync(jumpFile, 'utf8'));
+  while (isMainThread && existsSync(blockFile)) Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 20);
   if (isMainThread || !existsSync(throwFile)) return;
   rmSync(throwFile);
   throw new Error('boom');

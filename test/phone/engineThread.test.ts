@@ -74,7 +74,8 @@ describe.runIf(hasHermes)("the phone's packed engine, on Hermes", () => {
   it("obeys a console's master within a frame, and its cue", () => {
     const levels = controlLevels({ master: 0 }).with(0, 100);
     const packet = [...sacnPacket({ wireUniverse: 10, levels, sequence: 1 })];
-    const { frames, calls } = play({ input: { enabled: true } }, 600, [300, 'arrive', packet]);
+    const first = [...sacnPacket({ wireUniverse: 10, levels: controlLevels({}), sequence: 0 })];
+    const { frames, calls } = play({ input: { enabled: true } }, 600, [100, 'arrive', first], [300, 'arrive', packet]);
     expect(
       distinct(
         frames.filter(({ time }) => time > 300),

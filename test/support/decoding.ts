@@ -2,30 +2,33 @@ import { tmpdir } from 'node:os';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { onTestFinished } from 'vitest';
 
+import { shrink } from '../../host/shrink';
 import { createNodeMedia } from '../../modules/video/node';
+import type { DecoderAddress } from '../../modules/video/node/decoderMessages';
 import { openFrames } from '../../modules/video/node/openFrames';
-import type { SharedFrames } from '../../modules/video/node/sharedFrames';
 import type { Frame } from '../../src/engine/frameSource';
-import type { Image } from '../../src/services/previewWire';
-import type { DecoderHealth, MediaInput } from '../../src/show/media/service';
-import { ffmpeg, frameNumber } from './clips';
+import type { SourceHealth } from '../../src/engine/playback/footage';
+import { playerOf } from '../../src/engine/playback/player';
+import type { Playback } from '../../src/engine/playback/playhead';
+import type { PixelFrame } from '../../src/sampling/frame';
+import { toRgba } from '../../src/services/toRgba';
+import type { Decoder, MediaInput } from '../../src/show/media/service';
+import { aspectOf } from '../../src/show/media/sizes';
+import { frameNumber } from './clips';
+import { makeProject, type Draft } from './engine';
+import { onThisThread } from './onThisThread';
+
+const WAIT_MS = 3;
 
 export const pixelAt = ({ width, pixels }: Frame, x: number, y: number): number[] => [
   ...pixels.subarray((y * width + x) * 4, (y * width + x) * 4 + 3),
 ];
 
-/** An image as RGBA, whatever its encoding. */
-export async function frameOf({ encoding, width, height, bytes }: Image): Promise<Frame> {
-  const isJpeg = encoding === 'jpeg';
-  const input = [...(isJpeg ? [] : ['-f', 'rawvideo', '-s', `${width}x${height}`]), '-i', 'pipe:0'];
-  const read = `in_range=pc:in_color_matrix=${isJpeg ? 'bt601' : 'bt709'}`;
-  const output = ['-vf', `scale=flags=accurate_rnd+full_chroma_int:${read},format=rgba`, '-f', 'rawvideo', 'pipe:1'];
-  const pixels = encoding === 'rgba' ? bytes : await ffmpeg([...input, ...output], bytes);
-  return { width, height, pixels, serial: 0 };
+/** A decoder's frame as a page ends up with it. */
+export function frameOf(frame: PixelFrame, factor = 1): Frame {
+  const image = shrink(frame, factor);
+  return { width: image.width, height: image.height, pixels: toRgba(image), serial: 0 };
 }
-
-/** The RGB of an image's first pixel. */
-export const cornerOf = async (image: Image): Promise<number[]> => pixelAt(await frameOf(image), 0, 0);
 
 /** The largest difference between two lists of values. */
 export const distance = (a: ArrayLike<number>, b: ArrayLike<number>): number =>
@@ -35,37 +38,54 @@ export const distance = (a: ArrayLike<number>, b: ArrayLike<number>): number =>
 export const counting = (from: number, count: number, lap: number): number[] =>
   Array.from({ length: count }, (_, at) => (from + at) % lap);
 
-/** Plays a decoder's frames as the engine would, on a clock that the test moves. */
-export function playFrames(media: SharedFrames) {
-  const source = openFrames(media);
-  source.setPlayback('play', true);
+/** Plays a decoder as the engine would, on a clock that the test moves. Resolves on its first frame. */
+export async function playFrames({ media, size, seconds }: Decoder<DecoderAddress>, draft: Draft = {}) {
+  const { fixtures, project } = makeProject(draft);
+  const scene = { fixtures, grade: project.grade, isAttended: false };
+  const player = playerOf(openFrames(media), { aspect: aspectOf(size), seconds });
+  const { playhead, footage } = player;
+  const health: SourceHealth[] = [];
+  let playback: Playback = 'play';
   let time = 0;
-  const frameAfter = (milliseconds: number) => source.frameAt((time += milliseconds));
+  onTestFinished(() => footage.close());
 
-  /** The numbers of a numbered clip's next frames. The clock's steps are shorter than any frame, so it skips none. */
+  /** Red, green and blue for each cell, from 0 to 255. */
+  function meansAfter(milliseconds: number): number[] {
+    playhead.advance((time += milliseconds), playback);
+    player.supply(scene);
+    player.collect();
+    if (footage.health() !== (health.at(-1) ?? 'ready')) health.push(footage.health());
+    return Array.from(footage.means?.values ?? [], (value) => value / 257);
+  }
+
+  /** The same, once the playhead's frame has been sampled. */
+  async function settled(): Promise<number[]> {
+    while (!(meansAfter(0) && player.isReady())) await sleep(1);
+    return meansAfter(0);
+  }
+
+  /** The numbers of a numbered clip's next frames. The clock jumps from frame to frame, or waits in real time. */
   async function nextNumbers(count: number): Promise<number[]> {
     const numbers: number[] = [];
-    for (let seen = frameAfter(0).serial, idle = 0; numbers.length < count; idle++) {
-      const { serial, pixels } = frameAfter(4);
-      if (serial !== seen) {
-        numbers.push(frameNumber(pixels));
-        [seen, idle] = [serial, 0];
-      }
-      if (idle > 50) await sleep(5);
+    while (numbers.length < count) {
+      const { start, end = 0 } = footage.frameAt(playhead.position) ?? {};
+      meansAfter(Math.max(WAIT_MS, end - playhead.position));
+      if (start === undefined || footage.frameAt(playhead.position)?.start === start) await sleep(WAIT_MS);
+      else numbers.push(frameNumber(await settled()));
     }
     return numbers;
   }
 
-  return { source, frameAfter, nextNumbers };
+  await settled();
+  const setPlayback = (next: Playback) => void (playback = next);
+  return { playhead, footage, scene, health, meansAfter, settled, nextNumbers, setPlayback };
 }
 
-/** Opens a clip or camera for one test, and plays it. */
-export async function openMedia(from: string | MediaInput) {
-  const service = createNodeMedia({ optimizedFolder: tmpdir(), clipsFolder: tmpdir() });
-  const health: DecoderHealth[] = [];
-  const input: MediaInput = typeof from === 'string' ? { kind: 'video', uri: from } : from;
-  const decoder = await service.open(input, (now) => health.push(now));
+/** Opens a clip or camera for one test, and plays it onto a rig: by default, one cell over the whole picture. */
+export async function openMedia(from: string | MediaInput, draft?: Draft) {
+  const service = createNodeMedia({ optimizedFolder: tmpdir(), clipsFolder: tmpdir() }, onThisThread);
+  const decoder = await service.open(typeof from === 'string' ? { kind: 'video', uri: from } : from, () => undefined);
   onTestFinished(() => decoder.close());
   decoder.present();
-  return { service, decoder, health, ...playFrames(decoder.media) };
+  return { service, decoder, ...(await playFrames(decoder, draft)) };
 }

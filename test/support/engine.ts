@@ -3,8 +3,9 @@ import type * as z from 'zod';
 
 import type { Triple } from '../../src/colour/colour';
 import { createEngine } from '../../src/engine';
-import type { Frame, FrameSource } from '../../src/engine/frameSource';
+import type { Frame } from '../../src/engine/frameSource';
 import type { EngineEvent } from '../../src/engine/messages';
+import type { DecoderPort } from '../../src/engine/playback/decoderPort';
 import { findProfile } from '../../src/fixtures/library';
 import { defaultGrid } from '../../src/model/cells';
 import type { ProjectChange } from '../../src/model/change';
@@ -15,6 +16,7 @@ import { profileSchema, type channelSchema, type modeSchema } from '../../src/mo
 import { projectSchema, type sourceSchema } from '../../src/model/schema/project';
 import type { Project } from '../../src/model/types';
 import { createRecordingTransport } from '../recordingTransport';
+import { standInCamera } from './standInDecoders';
 
 export type FixtureDraft = Partial<z.input<typeof writtenFixtureSchema>>;
 export type Draft = Omit<z.input<typeof projectSchema>, 'fixtures'> & {
@@ -75,7 +77,7 @@ export function startEngine(draft: Draft, picture: Picture | null, tier: Tier = 
   const project = makeProject(draft);
   const transport = createRecordingTransport();
   const events: EngineEvent[] = [];
-  const engine = createEngine<FrameSource>({
+  const engine = createEngine<DecoderPort>({
     transport,
     openFrames: (frames) => frames,
     emit: (event) => events.push(structuredClone(event)),
@@ -86,7 +88,7 @@ export function startEngine(draft: Draft, picture: Picture | null, tier: Tier = 
   engine.command({ type: 'tier', tier });
   engine.command({ type: 'load', project });
   if (picture) {
-    const media = { frameAt: () => frame, setPlayback() {}, ended: () => false };
+    const media = standInCamera(() => frame);
     engine.command({ type: 'media', media, aspect: frame.width / frame.height });
   }
   engine.command({ type: 'output', on: true });

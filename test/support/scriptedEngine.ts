@@ -2,29 +2,45 @@
 import { createDmxTransport } from '../../modules/dmx-transport/src';
 import type { DatagramListener, Sockets } from '../../modules/dmx-transport/src/socket';
 import { createEngine } from '../../src/engine';
-import type { Frame, FrameSource } from '../../src/engine/frameSource';
 import type { EngineEvent } from '../../src/engine/messages';
+import type { DecoderPort } from '../../src/engine/playback/decoderPort';
 import type { Project } from '../../src/model/types';
+import { cellsIn } from '../../src/sampling/grids';
 
 const CID = '5e1f0c52-7b1d-4c0e-9a55-68d4a9910001';
-const WIDTH = 256;
-const HEIGHT = 144;
-const FRAMES = 4;
+const FRAME_MS = 1000 / 44;
+const CAPACITY = 8;
+const PATTERNS = 4;
 
-/** Grainy colour ramps, with a new frame whenever one is asked for. */
-function movingPicture(): FrameSource {
-  let seed = 1;
-  const frames = Array.from({ length: FRAMES }, (_, serial): Frame => {
-    const pixels = new Uint8Array(4 * WIDTH * HEIGHT);
-    for (let at = 0; at < pixels.length; at++) {
-      seed = (seed * 48271) % 2147483647;
-      const ramp = at % 4 === 1 ? at / 4 / WIDTH : ((at / 4) % WIDTH) * (1 + (at % 4));
-      pixels[at] = ramp + 40 * serial + (seed % 32);
-    }
-    return { width: WIDTH, height: HEIGHT, pixels, serial };
-  });
-  let next = 0;
-  return { frameAt: () => frames[next++ % FRAMES], setPlayback() {}, ended: () => false };
+/** A new frame for each tick, with random means that are made once: a real decoder's work is on another thread. */
+function endlessClip(): DecoderPort {
+  let patterns: Uint16Array[] = [];
+  let [seed, asked, answered] = [1, 0, 0];
+  return {
+    isCamera: false,
+    isWatched: () => false,
+    aim(grids) {
+      const length = 3 * cellsIn(grids);
+      if (patterns[0]?.length === length) return;
+      const random = () => (seed = (seed * 48271) % 2147483647);
+      patterns = Array.from({ length: PATTERNS }, () => Uint16Array.from({ length }, random));
+    },
+    read(from) {
+      let released = 0;
+      return {
+        capacity: CAPACITY,
+        state: () => 'reading',
+        count: () => released + CAPACITY,
+        timeOf: (frame) => from + frame * FRAME_MS,
+        sample: () => void asked++,
+        show() {},
+        release: (frame) => void (released = frame),
+        close() {},
+      };
+    },
+    nextMeans: () => (answered < asked ? patterns[answered++ % PATTERNS] : null),
+    close() {},
+  };
 }
 
 interface Observers {
@@ -50,10 +66,11 @@ export function startScriptedEngine(project: Project, { onSend, emit }: Observer
     },
   };
 
-  const engine = createEngine({ transport: createDmxTransport(sockets, CID), openFrames: movingPicture, emit });
+  const engine = createEngine({ transport: createDmxTransport(sockets, CID), openFrames: endlessClip, emit });
   engine.command({ type: 'tier', tier: 'pro' });
   engine.command({ type: 'load', project });
-  if (project.sources[0]?.kind === 'video') engine.command({ type: 'media', media: null, aspect: WIDTH / HEIGHT });
+  if (project.sources[0]?.kind === 'video')
+    engine.command({ type: 'media', media: null, aspect: 16 / 9, seconds: 3600 });
   engine.command({ type: 'output', on: true });
   return {
     engine,

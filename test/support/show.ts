@@ -6,7 +6,7 @@ import { places } from '../../host/disk/places';
 import { createStorage } from '../../host/disk/storage';
 import { createNodeMedia } from '../../modules/video/node';
 import { openFrames } from '../../modules/video/node/openFrames';
-import type { SharedFrames } from '../../modules/video/node/sharedFrames';
+import type { DecoderAddress } from '../../modules/video/node/decoderMessages';
 import { createEngine } from '../../src/engine';
 import { runEngineThread } from '../../src/engine/thread';
 import { createShow } from '../../src/show';
@@ -15,20 +15,24 @@ import { readProject } from '../../src/show/projectText';
 import { createLicenceService } from '../licence';
 import { createRecordingTransport, type RecordingTransport } from '../recordingTransport';
 import { homeWith, putFile } from './cli';
+import { onThisThread } from './onThisThread';
 import { operate } from './operator';
 
 const TICK_MS = 25;
 
 /** The show in this process, on a real data folder, with each engine that it starts sending to a recording transport. */
-export async function startShow(home = homeWith('pro'), replaced: Partial<ShowPorts<SharedFrames>> = {}) {
+export async function startShow(home = homeWith('pro'), replaced: Partial<ShowPorts<DecoderAddress>> = {}) {
   const storage = createStorage(home);
   const engines: { cid: string; transport: RecordingTransport }[] = [];
-  const media = createNodeMedia({
-    clipsFolder: join(home, FOLDERS.clips),
-    optimizedFolder: join(home, FOLDERS.optimized),
-  });
+  const media = createNodeMedia(
+    {
+      clipsFolder: join(home, FOLDERS.clips),
+      optimizedFolder: join(home, FOLDERS.optimized),
+    },
+    onThisThread,
+  );
 
-  const show = createShow<SharedFrames>({
+  const show = createShow<DecoderAddress>({
     storage,
     places,
     licences: createLicenceService(storage),

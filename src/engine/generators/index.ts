@@ -1,7 +1,7 @@
 import { Fault } from '../../model/fault';
 import type { Tier } from '../../model/licence';
 import type { GeneratorType, Source } from '../../model/types';
-import type { Frame, FrameSource, Playback } from '../frameSource';
+import type { Frame } from '../frameSource';
 import { chase } from './chase';
 import { colourBars } from './colourBars';
 import { PALETTE_SIZE, type Generator, type Param } from './generator';
@@ -20,9 +20,6 @@ export const GENERATORS: Record<GeneratorType, Generator> = {
 };
 
 type Chosen = Pick<Source, 'kind' | 'generatorType' | 'params'>;
-
-/** A longer gap between frames is a stall, after which a generator carries on where it was. */
-const LONGEST_STEP_MS = 1100;
 
 export function generatorOf(source: Chosen | null): Generator | null {
   return source?.kind === 'generator' && source.generatorType ? GENERATORS[source.generatorType] : null;
@@ -57,7 +54,11 @@ export function checkGeneratorParams(source: Chosen, index: number): void {
   }
 }
 
-export interface GeneratorSource extends FrameSource {
+export interface GeneratorSource {
+  /** The frame at a time of its own, in milliseconds. It is valid until the next call. */
+  frameAt(time: number): Frame;
+  /** How fast that time runs: its `speed` parameter. */
+  pace(): number;
   setParams(params: Source['params']): void;
 }
 
@@ -71,11 +72,9 @@ export function createGeneratorSource(source: Chosen): GeneratorSource {
   const values: Source['params'] = {};
 
   let painter = generator.start({ width, height, pixels });
-  let playback: Playback = 'play';
   let speed = 0;
-  let seconds = 0;
+  let reached = 0;
   let painted = NaN;
-  let lastTime = NaN;
 
   const setParams = (params: Source['params']) => {
     for (const [name, { initial }] of Object.entries(generator.params)) values[name] = params[name] ?? initial;
@@ -87,24 +86,19 @@ export function createGeneratorSource(source: Chosen): GeneratorSource {
 
   return {
     setParams,
+    pace: () => speed,
     frameAt(time) {
-      const elapsed = time - lastTime;
-      if (playback === 'play' && elapsed > 0 && elapsed < LONGEST_STEP_MS) seconds += (elapsed * speed) / 1000;
-      if (!(elapsed < 0)) lastTime = time;
-      if (painted !== seconds) {
-        painter.paint(seconds);
-        painted = seconds;
+      // A painter may build each frame on the last, so it can only go forwards.
+      if (time < reached) {
+        painter = generator.start({ width, height, pixels });
+        painter.tune(values);
+      }
+      if (painted !== time) {
+        painter.paint(time / 1000);
+        painted = reached = time;
         frame.serial++;
       }
       return frame;
     },
-    setPlayback(next) {
-      playback = next;
-      if (next !== 'cue' || seconds === 0) return;
-      seconds = 0;
-      painter = generator.start({ width, height, pixels });
-      painter.tune(values);
-    },
-    ended: () => false,
   };
 }

@@ -3,6 +3,8 @@ import { drift, hash } from './noise';
 import { fillRamp } from './ramp';
 
 const STEPS_PER_SECOND = 120;
+/** A playhead that jumps far ahead, as after an engine fault, gets a grown pattern without every step to it. */
+const MOST_STEPS = 10 * STEPS_PER_SECOND;
 const FIRST_SEEDS = 14;
 const RAMP_TOP = 255;
 /** The share of growth that reaches the palette's last colour. */
@@ -75,6 +77,7 @@ export const reactionDiffusion = defineGenerator({
         unrest = values.unrest;
       },
       paint(time) {
+        steps += 2 * Math.max(0, Math.floor((time * STEPS_PER_SECOND - steps - MOST_STEPS) / 2));
         // The drifting kill rate keeps the pattern from settling, and the wandering seed from dying out.
         for (; steps < time * STEPS_PER_SECOND; steps++) {
           const age = steps / STEPS_PER_SECOND;

@@ -1,5 +1,6 @@
 import type { Grade } from '../../colour/colour';
 import type { Frame } from '../../engine/frameSource';
+import type { SourceHealth } from '../../engine/playback/footage';
 import { Fault } from '../../model/fault';
 import type { OutputConfig } from '../../model/types';
 import type { CaptureDevice, Picked } from '../api';
@@ -15,15 +16,10 @@ export class MissingClip extends Fault {}
 /** The camera or dongle is not plugged in. */
 export class MissingDevice extends Fault {}
 
-/**
- * `resume` marks another file of the presented clip, which takes over at its playhead where the platform can.
- * A null `deviceId` takes the first device of its kind.
- */
-export type MediaInput =
-  { kind: 'video'; uri: string; resume?: boolean } | { kind: CaptureDevice['kind']; deviceId: string | null };
+/** A null `deviceId` takes the first device of its kind. */
+export type MediaInput = { kind: 'video'; uri: string } | { kind: CaptureDevice['kind']; deviceId: string | null };
 
-/** While `interrupted`, a decoder holds its last frame and keeps trying by itself. */
-export type DecoderHealth = 'ready' | 'slow' | 'interrupted';
+export type DecoderHealth = SourceHealth;
 
 /** An open clip or camera. Two are open at once during a switch. A clip waits on its first frame for the engine. */
 export interface Decoder<Media> {

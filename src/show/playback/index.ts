@@ -23,6 +23,7 @@ export function createPlayback<Media>(ports: ShowPorts<Media>, document: Documen
     startEngine,
     notice,
     onEvent(event) {
+      if (event.type === 'status') sources.setHealth(event.status.source);
       feed.hear(event);
       reporter.emit(event);
     },

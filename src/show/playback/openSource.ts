@@ -7,7 +7,9 @@ import type { Decoder, DecoderHealth, MediaService } from '../media/service';
 export interface OpenSource<Media> {
   source: Source;
   decoder: Decoder<Media>;
-  state(): MediaState;
+  /** Whether it is another file of the playing clip, which takes over at the playing frame. */
+  resume: boolean;
+  state(health: DecoderHealth): MediaState;
 }
 
 /** The same for two sources that one decoder serves. Null where none is needed. */
@@ -38,20 +40,21 @@ export async function openSource<Media>(
 ): Promise<OpenSource<Media>> {
   const { kind, videoUri, optimizedUri, deviceId } = source;
   const isLive = kind === 'camera' || kind === 'uvc';
-  let phase: DecoderHealth = 'ready';
+  let trouble: DecoderHealth | null = null;
   try {
-    const input = isLive ? { kind, deviceId } : { kind: 'video' as const, uri: optimizedUri ?? videoUri ?? '', resume };
+    const input = isLive ? { kind, deviceId } : { kind: 'video' as const, uri: optimizedUri ?? videoUri ?? '' };
     const decoder = await service.open(input, (health) => {
-      phase = health;
+      trouble = health === 'ready' ? null : health;
       listener.onChange();
     });
     const name = isLive ? decoder.name : mediaName(source);
     return {
       source,
       decoder,
-      state: () => ({
-        phase,
-        message: healthMessage(phase, source, name),
+      resume,
+      state: (health) => ({
+        phase: trouble ?? health,
+        message: healthMessage(trouble ?? health, source, name),
         name,
         size: decoder.size,
         seconds: decoder.seconds,

@@ -3,10 +3,12 @@ import { messageOf } from '../../model/fault';
 import type { Source } from '../../model/types';
 import type { MediaState } from '../api';
 import { mediaKey, mediaName, openSource, type OpenSource } from './openSource';
-import { MissingClip, MissingDevice, type MediaService } from '../media/service';
+import { MissingClip, MissingDevice, type DecoderHealth, type MediaService } from '../media/service';
 import { aspectOf } from '../media/sizes';
 
 const LOOK_AGAIN_MS = 2000;
+/** A clip plays on from its old file while the new one is decoded up to the playhead. */
+const TAKEOVER_MS = 5000;
 
 export interface SwitchPorts<Media> {
   service: MediaService<Media>;
@@ -26,9 +28,11 @@ export function createSourceSwitch<Media>(ports: SwitchPorts<Media>, report: (st
   /** Sources that are open and about to be chosen, with their keys. */
   const prepared = new Map<OpenSource<Media>, string>();
   let retry: ReturnType<typeof setTimeout> | undefined;
+  let health: DecoderHealth = 'ready';
+  const outgoing = new Map<OpenSource<Media>, ReturnType<typeof setTimeout>>();
 
   function publish(): void {
-    const state = playing?.state() ?? null;
+    const state = playing?.state(health) ?? null;
     report(
       wanted.waiting ? { ...wanted.waiting, size: state?.size ?? null, seconds: null, isOptimized: false } : state,
     );
@@ -48,8 +52,8 @@ export function createSourceSwitch<Media>(ports: SwitchPorts<Media>, report: (st
 
   function resend(): void {
     if (!playing) return;
-    const { media, size } = playing.decoder;
-    ports.command({ type: 'media', media, aspect: aspectOf(size) });
+    const { media, size, seconds } = playing.decoder;
+    ports.command({ type: 'media', media, aspect: aspectOf(size), seconds, joins: playing.resume });
   }
 
   function present(): void {
@@ -63,12 +67,23 @@ export function createSourceSwitch<Media>(ports: SwitchPorts<Media>, report: (st
     publish();
   }
 
+  function close(old: OpenSource<Media>): Promise<void> {
+    clearTimeout(outgoing.get(old));
+    outgoing.delete(old);
+    return old.decoder.close();
+  }
+
   function play(next: OpenSource<Media> | null): void {
-    const old = playing?.decoder;
+    const old = playing;
     playing = next;
     present();
     if (next) next.decoder.onReshape = () => followShape(next);
-    if (old) void ports.settled().then(() => old.close());
+    if (old && next?.resume)
+      outgoing.set(
+        old,
+        setTimeout(() => close(old), TAKEOVER_MS),
+      );
+    else if (old) void ports.settled().then(() => close(old));
   }
 
   async function bringUp(source: Source): Promise<void> {
@@ -105,6 +120,12 @@ export function createSourceSwitch<Media>(ports: SwitchPorts<Media>, report: (st
 
   return {
     resend,
+    /** As the engine reports it. */
+    setHealth(reported: DecoderHealth): void {
+      if (reported === health) return;
+      health = reported;
+      publish();
+    },
     load(source: Source | null): Promise<void> {
       play(null);
       return switchTo(source);
@@ -138,7 +159,7 @@ export function createSourceSwitch<Media>(ports: SwitchPorts<Media>, report: (st
       wanted = { key: null };
       const last = playing;
       playing = null;
-      await last?.decoder.close();
+      await Promise.all([last?.decoder.close(), ...[...outgoing.keys()].map(close)]);
     },
   };
 }

@@ -1,9 +1,10 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
-import { anyFrame, anyGrade, anyPlace } from '../../../test/support/arbitraries';
-import { lampOf, levelsFor, paintFrame, startEngine } from '../../../test/support/engine';
-import { cellMeans } from '../../../test/support/reference';
+import { anyFrame, anyGrade, anyPlace } from '../../test/support/arbitraries';
+import { lampOf, levelsFor, paintFrame, startEngine } from '../../test/support/engine';
+import { cellMeans } from '../../test/support/reference';
+import { standInCamera } from '../../test/support/standInDecoders';
 
 const greys = (...rows: number[][]) => paintFrame(rows[0].length, rows.length, (x, y) => Array(3).fill(rows[y][x]));
 
@@ -96,7 +97,7 @@ describe('the mean', () => {
       fc.property(anyFrame, anyGrade, anyPlace, fc.constantFrom(16 / 9, 1, 0.5), (frame, grade, place, aspect) => {
         const draft = { ...lampOf(channels, place, { pixelChannels: [0, 1, 2, 3, 4, 5] }), project: { grade } };
         const { project, command, levels } = startEngine(draft, null);
-        command({ type: 'media', media: { frameAt: () => frame, setPlayback() {}, ended: () => false }, aspect });
+        command({ type: 'media', media: standInCamera(() => frame), aspect });
         const sent = levels();
         cellMeans(frame, aspect, project.project.grade, project.fixtures[0])
           .flat()

@@ -1,0 +1,202 @@
+import type { Aim } from './aim';
+import { MOST_SAMPLES, type DecoderPort } from './decoderPort';
+import { isOn, ROUNDING_MS, type Course, type Footage, type SourceHealth, type Span } from './footage';
+import { Lateness } from './lateness';
+import { glide, renewMeans, type Means } from './means';
+import { Passes } from './passes';
+import { Reel, type SampledFrame } from './reel';
+
+/** A loop of up to three minutes is remembered, in as much memory as 2,560 cells take at 60 frames a second. */
+const LONGEST_REMEMBERED_MS = 181_000;
+const MOST_REMEMBERED_BYTES = 170e6;
+/** The decoder is woken this long before the playhead runs out of remembered frames. */
+const WAKE_MS = 3000;
+/** Frames are sampled this far ahead, once the aim has stood for as long. Until then they would be sampled in vain. */
+const AHEAD_MS = 100;
+/** After an edit, remembered frames play on for this long while the decoder catches up. Then the clip waits for it. */
+const OUTDATED_MS = 2000;
+
+interface Sample extends Span {
+  aim: Aim | null;
+}
+
+/** A clip's means, frame by frame: from its decoder, or from memory once a still rig has been round the loop. */
+export class ClipFootage implements Footage {
+  readonly pace = 1;
+  length = Infinity;
+  means: Means | null = null;
+
+  private readonly passes: Passes;
+  private readonly reel = new Reel();
+  private readonly lateness = new Lateness();
+  private readonly found: Span = { start: 0, end: 0 };
+  /** The frame that `means` come from, and how far they have glided to the next. */
+  private readonly shown = { start: 0, end: 0, share: 0 };
+  /** A ring, in which those from `answered` up to `asked` are with the decoder. */
+  private readonly samples = Array.from({ length: MOST_SAMPLES }, (): Sample => ({ start: 0, end: 0, aim: null }));
+  private asked = 0;
+  private answered = 0;
+  private aim: Aim | null = null;
+  private aimAge = Infinity;
+  private outdatedMs = 0;
+  /** How many milliseconds of frames may yet be sampled on this tick. A burst would hold up the next edit. */
+  private allowance = 1;
+  private longestRemembered = LONGEST_REMEMBERED_MS;
+
+  /** `statedLength` is in milliseconds, as the file claims. */
+  constructor(
+    private readonly decoder: DecoderPort,
+    private readonly statedLength: number,
+  ) {
+    this.passes = new Passes(decoder);
+  }
+
+  health(): SourceHealth {
+    return this.passes.isFailing ? 'interrupted' : this.lateness.isSlow ? 'slow' : 'ready';
+  }
+
+  poll({ isWaiting, speed }: Course, elapsed: number): void {
+    this.passes.poll(elapsed);
+    this.length = this.passes.length;
+    this.lateness.note(elapsed, isWaiting && !this.passes.isFailing);
+    this.aimAge += elapsed;
+    this.allowance = 1 + 2 * elapsed * Math.max(1, speed);
+    if (this.means?.aim !== this.aim) this.outdatedMs += elapsed;
+  }
+
+  frameAt(time: number): Span | null {
+    const { found, passes } = this;
+    const sampled = this.sampledAt(time);
+    if (sampled && (sampled.aim === this.aim || this.outdatedMs < OUTDATED_MS || passes.isFailing)) return sampled;
+    const pass = passes.holding(time);
+    if (!pass) return null;
+    const frame = pass.frameAt(time);
+    found.start = pass.startOf(frame);
+    found.end = pass.startOf(frame + 1);
+    return found;
+  }
+
+  isShowing(time: number): boolean {
+    return isOn(this.shown, time);
+  }
+
+  supply(course: Course, aim: Aim, staysAwake: boolean): void {
+    const { passes, reel } = this;
+    const { position, first, end, speed } = course;
+    if (aim !== this.aim) {
+      if (this.aim) this.aimAge = 0;
+      this.aim = aim;
+      this.decoder.aim(aim.grids, aim.grade);
+    }
+
+    const ahead = AHEAD_MS * Math.max(1, speed);
+    const frameLeft = (this.frameAt(position)?.end ?? position) - position + ROUNDING_MS;
+    const remembers = this.remembers(course);
+    if (!remembers) reel.keepAfter(position, first, Math.max(ahead, frameLeft));
+
+    // A loop whose pixels are all at hand costs nothing to keep, and answers an edit at once.
+    const isHeldWhole = (passes.holding(first)?.reached() ?? 0) + ROUNDING_MS >= end;
+    if (remembers && course.isPlaying && speed > 0 && !staysAwake && !isHeldWhole && !this.decoder.isWatched()) {
+      const next = reel.gapIn(position, Math.min(end, position + WAKE_MS), aim);
+      passes.serve(course, next, reel.gapIn(first, Math.min(end, first + WAKE_MS), aim));
+    } else {
+      passes.serve(course, position, first);
+    }
+
+    if (this.aimAge >= AHEAD_MS) {
+      this.sample(position, Math.max(ahead, frameLeft), end);
+      this.sample(first, ahead, end);
+    } else if (this.asked === this.answered) {
+      this.allowance = Infinity;
+      this.sample(position, speed < 1 ? frameLeft : 0, end);
+    }
+  }
+
+  collect(course: Course): void {
+    const { reel, shown } = this;
+    while (this.answered < this.asked) {
+      const values = this.decoder.nextMeans();
+      if (!values) break;
+      const sample = this.samples[this.answered++ % MOST_SAMPLES];
+      if (sample.aim && values.length === 3 * sample.aim.cells) reel.put(sample, sample.aim, values);
+      else this.passes.closeFinished();
+    }
+
+    const frame = this.sampledAt(course.position);
+    if (!frame) return;
+    this.passes.show(course.position);
+    const next = course.speed < 1 ? this.sampledAfter(frame, course) : null;
+    const share = next ? Math.max(0, course.position - frame.start) / (frame.end - frame.start) : 0;
+    const hasNewAim = frame.aim !== this.means?.aim;
+    if (!hasNewAim && frame.start === shown.start && share === shown.share) return;
+    // In mid-glide, the next frame's new means are on their way. Without them the cells would step back.
+    if (frame.start === shown.start && shown.share > 0 && !next && course.speed < 1 && this.answered < this.asked)
+      return;
+
+    if (hasNewAim) this.outdatedMs = 0;
+    this.means = renewMeans(this.means, frame.aim, frame.values);
+    if (next) glide(this.means, next.values, share);
+    shown.start = frame.start;
+    shown.end = frame.end;
+    shown.share = share;
+  }
+
+  close(): void {
+    this.passes.close();
+    this.decoder.close();
+  }
+
+  /** Means from before an edit that the lamps already show would undo it for a moment, so they do not count. */
+  private sampledAt(time: number): SampledFrame | null {
+    const frame = this.reel.at(time);
+    return frame && frame.aim.serial >= (this.means?.aim.serial ?? 0) ? frame : null;
+  }
+
+  private sampledAfter(frame: SampledFrame, { first, end, loop }: Course): SampledFrame | null {
+    const isLast = frame.end + ROUNDING_MS >= end;
+    const next = isLast && !loop ? null : this.reel.at(isLast ? first : frame.end);
+    return next && next.aim.layout === frame.aim.layout && next.aim.serial >= frame.aim.serial ? next : null;
+  }
+
+  /** Whether the whole loop's means are kept. A loop that turns out to have too many frames is given up. */
+  private remembers({ first, end }: Course): boolean {
+    const { reel } = this;
+    const lap = (end === Infinity ? this.statedLength : end) - first;
+    if (reel.bytes > MOST_REMEMBERED_BYTES) reel.keepAfter(first, first, end - first);
+    if (reel.bytes > MOST_REMEMBERED_BYTES) this.longestRemembered = lap - 1000;
+    return lap <= this.longestRemembered;
+  }
+
+  /** Asks for the means that are lacking among the decoded frames which are on within `length` after `from`. */
+  private sample(from: number, length: number, end: number): void {
+    let time = from;
+    do {
+      const sampled = this.reel.at(time);
+      if (sampled?.aim === this.aim) {
+        time = sampled.end;
+        continue;
+      }
+      const pass = this.passes.holding(time);
+      if (!pass) return;
+      const frame = pass.frameAt(time);
+      time = pass.startOf(frame + 1);
+      if (this.isAsked(time)) continue;
+      if (this.allowance <= 0 || this.asked - this.answered === MOST_SAMPLES) return;
+
+      const sample = this.samples[this.asked++ % MOST_SAMPLES];
+      sample.start = pass.startOf(frame);
+      sample.end = time;
+      sample.aim = this.aim;
+      this.allowance -= sample.end - sample.start;
+      pass.reader.sample(frame);
+    } while (time <= from + length && time + ROUNDING_MS < end);
+  }
+
+  private isAsked(frameEnd: number): boolean {
+    for (let at = this.answered; at < this.asked; at++) {
+      const { end, aim } = this.samples[at % MOST_SAMPLES];
+      if (end === frameEnd && aim === this.aim) return true;
+    }
+    return false;
+  }
+}

@@ -1,0 +1,102 @@
+import type { DecoderPort } from './decoderPort';
+import { ROUNDING_MS, type Course } from './footage';
+import { ClipPass } from './pass';
+
+/** A pass that is behind the lamps for longer than this is not just catching up. */
+const BEHIND_MS = 2000;
+
+/**
+ * The readers that a clip has open. One serves the playhead, and another waits at In with its frames decoded, so that a
+ * loop or a rewind has no gap, however far In is from a key frame.
+ */
+export class Passes {
+  /** Known once a pass has reached the end. */
+  length = Infinity;
+  /** From a failure until a new pass works. */
+  isFailing = false;
+
+  private readonly open: ClipPass[] = [];
+  private playing: ClipPass | null = null;
+  private shownPass: ClipPass | null = null;
+  private shownFrame = -1;
+  private restMs = 0;
+  /** The first time that was wanted on this tick, and that no pass serves. */
+  private unserved: number | null = null;
+
+  constructor(private readonly decoder: DecoderPort) {}
+
+  poll(elapsed: number): void {
+    this.restMs -= elapsed;
+    for (let at = 0; at < this.open.length; at++) {
+      const pass = this.open[at];
+      const wasOpening = pass.openedIn === null;
+      if (pass.poll(elapsed)) {
+        this.isFailing = true;
+        this.restMs = pass.restAfterFailure();
+      } else if (wasOpening && pass.openedIn !== null) {
+        this.isFailing = false;
+      }
+      if (pass.state === 'ended' && this.length === Infinity) this.length = pass.reached();
+    }
+  }
+
+  holding(time: number): ClipPass | null {
+    for (let at = 0; at < this.open.length; at++) if (this.open[at].frameAt(time) >= 0) return this.open[at];
+    return null;
+  }
+
+  /** Keeps frames coming from `next`, and ready from `again` for the next lap. Null needs none. */
+  serve({ position, first, end }: Course, next: number | null, again: number | null): void {
+    const { open } = this;
+    for (let at = 0; at < open.length; at++) open[at].isWanted = false;
+    this.unserved = null;
+
+    const playing = (this.playing = this.want(next));
+    if (playing?.state === 'failed' && playing.reached() + ROUNDING_MS < end) {
+      this.want(playing.reached())?.makeRoom(position, end);
+    }
+    const waiting = this.want(again);
+    playing?.makeRoom(position, end);
+    waiting?.makeRoom(first, end);
+
+    for (let at = open.length - 1; at >= 0; at--) if (!open[at].isWanted) open.splice(at, 1)[0].reader.close();
+    const { unserved } = this;
+    if (unserved !== null && this.restMs <= 0) open.push(new ClipPass(this.decoder.read(unserved), unserved));
+    if (next === null && again === null) this.isFailing = false;
+  }
+
+  /** Puts the frame that is on at a time on the screens, or the newest that a decoder has which cannot keep up. */
+  show(time: number): void {
+    const { playing } = this;
+    const isBehind = playing && playing.age - (playing.openedIn ?? Infinity) > BEHIND_MS && playing.reached() < time;
+    const holder = this.holding(time);
+    const pass = holder ?? (isBehind ? playing : null);
+    if (!pass) return;
+    const frame = holder ? holder.frameAt(time) : pass.newest();
+    if (pass === this.shownPass && frame === this.shownFrame) return;
+    this.shownPass = pass;
+    this.shownFrame = frame;
+    pass.reader.show(frame);
+  }
+
+  /** For when the decoder has lost their frames, as it does if its whole thread fails. */
+  closeFinished(): void {
+    const { open } = this;
+    for (let at = open.length - 1; at >= 0; at--)
+      if (open[at].state !== 'reading') open.splice(at, 1)[0].reader.close();
+    this.playing = null;
+  }
+
+  close(): void {
+    for (const pass of this.open.splice(0)) pass.reader.close();
+  }
+
+  private want(time: number | null): ClipPass | null {
+    if (time === null) return null;
+    let pass = this.holding(time);
+    for (let at = 0; at < this.open.length && !pass; at++) if (this.open[at].approaches(time)) pass = this.open[at];
+    if (pass) pass.isWanted = true;
+    else this.unserved ??= time;
+    return pass;
+  }
+}

@@ -1,0 +1,49 @@
+import type { Grade } from '../../colour/colour';
+import type { Fixture } from '../../model/types';
+import type { MediaFacts } from '../messages';
+import { createAimer } from './aim';
+import { CameraFootage } from './camera';
+import { ClipFootage } from './clip';
+import type { DecoderPort } from './decoderPort';
+import type { Footage } from './footage';
+import { Playhead } from './playhead';
+
+/** What every source is sampled for. */
+export interface Scene {
+  fixtures: readonly Fixture[];
+  grade: Grade;
+  /** Whether someone may change them at any moment, from a screen or a console. No decoder rests meanwhile. */
+  isAttended: boolean;
+}
+
+/** One source: its footage, its playhead and its means. One that is only held stays ready to play at once. */
+export class Player {
+  readonly playhead: Playhead;
+
+  private readonly aimOf: ReturnType<typeof createAimer>;
+
+  constructor(
+    readonly footage: Footage,
+    aspect: number,
+  ) {
+    this.playhead = new Playhead(footage);
+    this.aimOf = createAimer(aspect);
+  }
+
+  /** Whether its means are those of the playhead's frame. */
+  isReady(): boolean {
+    return this.footage.means !== null && this.footage.isShowing(this.playhead.position);
+  }
+
+  /** Follows each move of the playhead, and each change of the scene. */
+  supply({ fixtures, grade, isAttended }: Scene): void {
+    this.footage.supply(this.playhead, this.aimOf(fixtures, grade), isAttended);
+  }
+
+  collect(): void {
+    this.footage.collect(this.playhead);
+  }
+}
+
+export const playerOf = (decoder: DecoderPort, { aspect, seconds }: MediaFacts): Player =>
+  new Player(decoder.isCamera ? new CameraFootage(decoder) : new ClipFootage(decoder, 1000 * (seconds ?? 0)), aspect);
