@@ -12,6 +12,15 @@ const SYSTEM = [
   'src/components/picture/painters.test.ts',
   ALL.replace('.test', '.system.test'),
 ];
+/** These layers keep no state but caches, so their test files can share loaded modules. */
+const PURE = '{src/{colour,model,fixtures,sampling,engine},modules/dmx-transport/src}/**/*.test.ts';
+
+const UNIT = {
+  exclude: [...defaultExclude, ...SYSTEM],
+  // A test that needs a system program then fails even on a machine that has it.
+  env: { PATH: '' },
+  maxWorkers: availableParallelism(),
+};
 
 /** In a new clone Vitest starts the largest files first, and these small ones would then run on alone at the end. */
 const SLOWEST = /test\/(phone\/(bundles|app)|everyScreen)\.test/;
@@ -31,17 +40,8 @@ export default defineConfig({
     expect: { poll: { timeout: 30_000 } },
     sequence: { sequencer: SlowestFirst },
     projects: [
-      {
-        extends: true,
-        test: {
-          name: 'unit',
-          include: [ALL],
-          exclude: [...defaultExclude, ...SYSTEM],
-          // A test that needs a system program fails here even on a machine that has it.
-          env: { PATH: '' },
-          maxWorkers: availableParallelism(),
-        },
-      },
+      { extends: true, test: { ...UNIT, name: 'unit:pure', include: [PURE], isolate: false } },
+      { extends: true, test: { ...UNIT, name: 'unit', include: [ALL], exclude: [...UNIT.exclude, PURE] } },
       {
         extends: true,
         test: {
