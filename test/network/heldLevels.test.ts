@@ -49,6 +49,22 @@ describe('the first frame', () => {
     expect(show.history()).toEqual([LIT]);
   });
 
+  test('is the source’s own first, however long the wait', async () => {
+    const firstFrame = async (fields) => {
+      const show = await live(
+        { source: { generatorType: 'gradientSweep' }, fixtures: [{ ...rgbOn(1), pixelCols: 8 }], ...fields },
+        {},
+        { ms: 0 },
+      );
+      show.command({ type: 'watch', watch: { cells: true, picture: true, control: false, universes: [] } });
+      await show.wait(1500);
+      await show.close();
+      expect(show.history().length).toBeGreaterThan(1);
+      return show.history()[0];
+    };
+    expect(await firstFrame(CONTROL)).toBe(await firstFrame({}));
+  });
+
   test('waits afresh for a network that comes up late', async () => {
     const show = await live(CONTROL, {}, { interfaces: [], ms: 5000 });
     show.connect([{ name: 'eth0', kind: 'ethernet', address: '192.168.1.6', broadcast: '192.168.1.255', mac: '' }]);
