@@ -4,7 +4,7 @@ import type { Tier } from '../model/licence';
 import type { Project } from '../model/types';
 import type { Chase, LiveCommand, Watch } from '../protocol/liveCommands';
 import type { Checkpoint } from './checkpoint';
-import type { Frame } from './frameSource';
+import type { FoldedFrame } from './generators/folded';
 import type { SourceHealth } from './playback/footage';
 import type { NetworkView, SendResult, TransportHealth } from './transport';
 
@@ -89,7 +89,7 @@ export type LiveEvent =
   | { type: 'cells'; colours: Uint8Array }
   /** 512 levels for each watched universe, one after another, as the wire would carry them. */
   | { type: 'levels'; universes: number[]; levels: Uint8Array }
-  | { type: 'picture'; frame: Frame }
+  | { type: 'picture'; frame: FoldedFrame }
   /** The 16 control channels (null before the first packet), and the grade while a console overrides any of it. */
   | { type: 'control'; levels: Uint8Array | null; grade: Grade | null };
 

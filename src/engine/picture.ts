@@ -14,7 +14,7 @@ import type { Playback } from './playback/playhead';
 import type { FrameSampler } from './ports';
 
 const BLACK_FRAME: Frame = { width: 1, height: 1, pixels: new Uint8Array([0, 0, 0, 255]), serial: 0 };
-const BLACK: GeneratorSource = { frameAt: () => BLACK_FRAME, pace: () => 0, setParams() {} };
+const BLACK: GeneratorSource = { frameAt: () => BLACK_FRAME, pace: () => 0, setParams() {}, resolve() {} };
 const CONSOLE_PLAYBACK = { cue: 'cue', stop: 'hold', play: 'play' } as const;
 
 export interface SavedPlayhead {

@@ -1,4 +1,5 @@
 import type { Frame } from '../../engine/frameSource';
+import { unfold } from '../../engine/generators/folded';
 import { liveSource } from '../../model/sources';
 import { platform } from '../../services/platform';
 import { pictureOrigin } from '../../show/playback/displayFeed';
@@ -6,6 +7,7 @@ import { watchGeneratorPicture } from '../../stores/live';
 import { currentProject, useProjectStore } from '../../stores/project';
 import { useShow } from '../../stores/show';
 
+const PREVIEW_STEPS = 768 + 432;
 const BLACK: Frame = { width: 1, height: 1, pixels: Uint8Array.of(0, 0, 0, 255), serial: -1 };
 
 /** Gives the source's ungraded frames, whatever the source is or becomes, until the returned function is called. */
@@ -20,7 +22,8 @@ export function watchPicture(listener: (frame: Frame) => void): () => void {
     stopFrames?.();
     stopFrames = undefined;
     if (origin === 'none') listener(BLACK);
-    else stopFrames = origin === 'decoder' ? platform().onPreview(listener) : watchGeneratorPicture(listener);
+    else if (origin === 'decoder') stopFrames = platform().onPreview(listener);
+    else stopFrames = watchGeneratorPicture((frame) => listener(unfold(frame, PREVIEW_STEPS)));
   }
 
   follow();

@@ -1,4 +1,4 @@
-import { BELT_SIZE, createBelt } from './belt';
+import { createBelt } from './belt';
 import { defineGenerator, percent, speed } from './generator';
 import { pack } from './ramp';
 
@@ -13,18 +13,19 @@ const BARS = [
   [0, 0, 255],
   [0, 0, 0],
 ];
-const BAR_SIZE = BELT_SIZE / BARS.length;
 
 export const colourBars = defineGenerator({
   name: 'Colour bars',
-  width: 128,
   params: { level: percent('Level', 1), speed: speed(0) },
-  start(canvas) {
-    const belt = createBelt(canvas);
-    belt.lay(1, 0);
+  start() {
+    const belt = createBelt();
+    belt.lay(1 / BARS.length, 0);
     return {
-      tune: ({ level }) =>
-        BARS.forEach(([r, g, b], at) => belt.colours.fill(pack(r * level, g * level, b * level), at * BAR_SIZE)),
+      ...belt.canvas,
+      tune({ level }) {
+        const colours = BARS.map(([r, g, b]) => pack(r * level, g * level, b * level));
+        belt.colour(BARS.length, (shades, at) => shades.fill(colours[at]));
+      },
       paint: (time) => belt.paint(time / BARS.length),
     };
   },

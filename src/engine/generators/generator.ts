@@ -1,5 +1,7 @@
 import type { Colour } from '../../colour/colour';
-import type { Range } from '../../model/limits';
+import { DEFAULT_ASPECT, type Range } from '../../model/limits';
+import type { Frame } from '../frameSource';
+import type { FoldedFrame } from './folded';
 
 export interface NumberParam {
   kind: 'number';
@@ -28,14 +30,24 @@ export type Values<P extends Params> = { [Name in keyof P]: P[Name]['initial'] }
 
 export const PALETTE_SIZE: Range = { min: 1, max: 8 };
 
-/** Pixels are packed by `pack`, top row first. */
-export interface Canvas {
-  width: number;
-  height: number;
-  pixels: Int32Array;
+/** It is shown at 16:9, whatever its size. */
+export interface GeneratedFrame extends Frame {
+  /** The same picture in fewer bytes. */
+  folded?: FoldedFrame;
+}
+
+/** A picture with square pixels, which are packed by `pack`, top row first. */
+export function createCanvas(width: number) {
+  const height = Math.round(width / DEFAULT_ASPECT);
+  const pixels = new Int32Array(width * height);
+  return { width, height, pixels, frame: { width, height, pixels: new Uint8Array(pixels.buffer), serial: 0 } };
 }
 
 export interface Painter<P extends Params> {
+  /** What `paint` draws on. `resolve` and `tune` may change its size. */
+  frame: GeneratedFrame;
+  /** Makes the frame fine enough for a rig's cells. */
+  resolve?(grids: Float64Array): void;
   /** Called before the first `paint`, and whenever a parameter changes. */
   tune(values: Values<P>): void;
   /** `time` is in seconds, and runs at the `speed` parameter. It must not allocate. */
@@ -46,10 +58,8 @@ export interface Painter<P extends Params> {
 export interface Generator<P extends Params = Params> {
   name: string;
   needsPro?: boolean;
-  /** Of its 16:9 picture. */
-  width: number;
   params: P;
-  start(canvas: Canvas): Painter<P>;
+  start(): Painter<P>;
 }
 
 export const defineGenerator = <P extends Params>(generator: Generator<P>): Generator => generator as Generator;

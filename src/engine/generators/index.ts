@@ -1,10 +1,9 @@
 import { Fault } from '../../model/fault';
 import type { Tier } from '../../model/licence';
 import type { GeneratorType, Source } from '../../model/types';
-import type { Frame } from '../frameSource';
 import { chase } from './chase';
 import { colourBars } from './colourBars';
-import { PALETTE_SIZE, type Generator, type Param } from './generator';
+import { PALETTE_SIZE, type GeneratedFrame, type Generator, type Param } from './generator';
 import { gradientSweep } from './gradientSweep';
 import { noiseFire } from './noiseFire';
 import { reactionDiffusion } from './reactionDiffusion';
@@ -56,7 +55,9 @@ export function checkGeneratorParams(source: Chosen, index: number): void {
 
 export interface GeneratorSource {
   /** The frame at a time of its own, in milliseconds. It is valid until the next call. */
-  frameAt(time: number): Frame;
+  frameAt(time: number): GeneratedFrame;
+  /** Makes its frames fine enough for a rig's cells. */
+  resolve(grids: Float64Array): void;
   /** How fast that time runs: its `speed` parameter. */
   pace(): number;
   setParams(params: Source['params']): void;
@@ -65,16 +66,14 @@ export interface GeneratorSource {
 export function createGeneratorSource(source: Chosen): GeneratorSource {
   const generator = generatorOf(source);
   if (!generator) throw new Error('The source is not a generator.');
-  const { width } = generator;
-  const height = (width * 9) / 16;
-  const pixels = new Int32Array(width * height);
-  const frame: Frame = { width, height, pixels: new Uint8Array(pixels.buffer), serial: 0 };
   const values: Source['params'] = {};
 
-  let painter = generator.start({ width, height, pixels });
+  let painter = generator.start();
   let speed = 0;
   let reached = 0;
   let painted = NaN;
+  let serial = 0;
+  let rig: Float64Array = new Float64Array(0);
 
   const setParams = (params: Source['params']) => {
     for (const [name, { initial }] of Object.entries(generator.params)) values[name] = params[name] ?? initial;
@@ -87,16 +86,24 @@ export function createGeneratorSource(source: Chosen): GeneratorSource {
   return {
     setParams,
     pace: () => speed,
+    resolve(grids) {
+      const { pixels } = painter.frame;
+      painter.resolve?.((rig = grids));
+      if (painter.frame.pixels !== pixels) painted = NaN;
+    },
     frameAt(time) {
       // A painter may build each frame on the last, so it can only go forwards.
       if (time < reached) {
-        painter = generator.start({ width, height, pixels });
+        painter = generator.start();
+        painter.resolve?.(rig);
         painter.tune(values);
       }
+      const { frame } = painter;
       if (painted !== time) {
         painter.paint(time / 1000);
         painted = reached = time;
-        frame.serial++;
+        frame.serial = ++serial;
+        if (frame.folded) frame.folded.serial = serial;
       }
       return frame;
     },

@@ -1,4 +1,4 @@
-import { defineGenerator, palette, percent, rgb, scale, speed } from './generator';
+import { createCanvas, defineGenerator, palette, percent, rgb, scale, speed } from './generator';
 import { drift, noiseTile } from './noise';
 import { fillRamp } from './ramp';
 
@@ -43,7 +43,6 @@ const waver = (time: number) =>
 
 export const noiseFire = defineGenerator({
   name: 'Noise fire',
-  width: 80,
   params: {
     speed: speed(1, 4),
     scale: scale(0.5, 4),
@@ -51,7 +50,8 @@ export const noiseFire = defineGenerator({
     flicker: percent('Flicker', 0.5),
     palette: palette(rgb(50, 8, 0), rgb(190, 50, 0), rgb(255, 120, 10), rgb(255, 180, 60), rgb(255, 230, 150)),
   },
-  start({ width, height, pixels }) {
+  start() {
+    const { width, height, pixels, frame } = createCanvas(80);
     const tile = noiseTile(TILE, 11);
     const tongues = risingLayer(tile, width, 0.8, 0.3, 13);
     const licks = risingLayer(tile, width, 1.7, 0.9, 47.3);
@@ -60,6 +60,7 @@ export const noiseFire = defineGenerator({
     let reach = 0;
     let flicker = 0;
     return {
+      frame,
       tune(values) {
         fillRamp(ramp, values.palette);
         tongues.resize(values.scale);

@@ -1,4 +1,4 @@
-import { defineGenerator, palette, percent, rgb, scale, speed } from './generator';
+import { createCanvas, defineGenerator, palette, percent, rgb, scale, speed } from './generator';
 import { drift, hash } from './noise';
 import { fillRamp } from './ramp';
 
@@ -52,14 +52,14 @@ function sow({ growth }: Dish, width: number, x: number, y: number, part: number
 export const reactionDiffusion = defineGenerator({
   name: 'Reaction diffusion',
   needsPro: true,
-  width: 64,
   params: {
     speed: speed(1, 2),
     scale: scale(0.8, 1.4),
     unrest: percent('Unrest', 0.5),
     palette: palette(rgb(6, 10, 50), rgb(20, 60, 200), rgb(0, 210, 190), rgb(255, 245, 170)),
   },
-  start({ width, pixels }) {
+  start() {
+    const { width, pixels, frame } = createCanvas(64);
     const fresh = (): Dish => ({
       food: new Float32Array(pixels.length).fill(1),
       growth: new Float32Array(pixels.length),
@@ -71,6 +71,7 @@ export const reactionDiffusion = defineGenerator({
     let unrest = 0;
     for (let seed = 0; seed < FIRST_SEEDS; seed++) sow(dishes[0], width, (seed + 0.5) / FIRST_SEEDS, hash(seed), 1);
     return {
+      frame,
       tune(values) {
         fillRamp(ramp, values.palette);
         spread = 0.1 * values.scale * values.scale;

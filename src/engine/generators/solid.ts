@@ -1,12 +1,11 @@
-import { colour, defineGenerator, rgb } from './generator';
+import { colour, createCanvas, defineGenerator, rgb } from './generator';
 import { fillRamp } from './ramp';
 
 export const solid = defineGenerator({
   name: 'Solid',
-  width: 16,
   params: { colour: colour('Colour', rgb(255, 255, 255)) },
-  start: ({ pixels }) => ({
-    tune: (values) => fillRamp(pixels, [values.colour]),
-    paint() {},
-  }),
+  start() {
+    const { pixels, frame } = createCanvas(16);
+    return { frame, tune: (values) => fillRamp(pixels, [values.colour]), paint() {} };
+  },
 });

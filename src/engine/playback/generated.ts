@@ -1,5 +1,5 @@
-import type { Frame } from '../frameSource';
 import type { GeneratorSource } from '../generators';
+import type { FoldedFrame } from '../generators/folded';
 import type { FrameSampler } from '../ports';
 import type { Aim } from './aim';
 import { ENDLESS, type Course, type Footage, type SourceHealth } from './footage';
@@ -9,7 +9,7 @@ import type { Means } from './means';
 export class GeneratedFootage implements Footage {
   readonly length = Infinity;
   means: Means | null = null;
-  frame: Frame | null = null;
+  frame: FoldedFrame | null = null;
 
   private sampledSerial = NaN;
 
@@ -30,7 +30,9 @@ export class GeneratedFootage implements Footage {
   close(): void {}
 
   supply({ position }: Course, aim: Aim): void {
-    const frame = (this.frame = this.source.frameAt(position));
+    if (aim.grids !== this.means?.aim.grids) this.source.resolve(aim.grids);
+    const frame = this.source.frameAt(position);
+    this.frame = frame.folded ?? frame;
     if (frame.serial === this.sampledSerial && aim === this.means?.aim) return;
     if (this.means?.values.length !== 3 * aim.cells) {
       this.means = { aim, values: new Float64Array(3 * aim.cells), full: 1, serial: 0 };

@@ -1,9 +1,12 @@
 import type { Grade } from '../../colour/colour';
+import { unfold } from '../../engine/generators/folded';
 import { UNWATCHED, type EngineEvent, type Watch } from '../../engine/messages';
 import type { Tier } from '../../model/licence';
 import { liveSource } from '../../model/sources';
 import type { Project, Source } from '../../model/types';
 import type { DisplaySetup, ExternalDisplay } from '../media/service';
+
+const HDMI_STEPS = 1920 + 1080;
 
 interface Scene {
   connected: boolean;
@@ -69,7 +72,7 @@ export function createDisplayFeed(display: ExternalDisplay | undefined, sendWatc
         consoleGrade = event.grade;
         showGrade();
       } else if (event.type === 'picture' && setup?.mode === 'clean' && setup.picture === 'generator') {
-        display?.show(event.frame);
+        display?.show(unfold(event.frame, HDMI_STEPS));
       }
     },
   };
