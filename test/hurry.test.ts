@@ -236,10 +236,12 @@ describe('a gesture', () => {
   });
 
   it('runs no menu item when the finger lifts from a long press', async () => {
-    await goLive([KEY, FILL], BOTH);
-    for (const name of ['Key', 'Fill']) {
-      await app.quickLongPress(app.control(new RegExp(`^${name} 1/`)), dialog(name));
-      await expectSteady(BOTH);
+    const pars = [3, 4, 5].map((at) => ({ ...KEY, name: `Par ${at}`, startAddress: 3 * at - 2 }));
+    const levels = [...BOTH, ...pars.flatMap(() => LAMP_LEVELS), 0];
+    await goLive([KEY, FILL, ...pars], levels);
+    for (const { name } of pars) {
+      await app.longPress(app.control(new RegExp(`^${name} 1/`)), dialog(name));
+      await expectSteady(levels);
       expect(await titles()).toBe(`Stage > ${name}`);
       await app.press('Close');
     }
