@@ -70,6 +70,12 @@ const [[XR, XG, XB], [YR, YG, YB], [ZR, ZG, ZB]] = TO_XYZ['709'];
 export const measureWhite = (r: number, g: number, b: number, white: White): boolean =>
   measureXyz(XR * r + XG * g + XB * b, YR * r + YG * g + YB * b, ZR * r + ZG * g + ZB * b, white);
 
+export const miredsOf = (kelvin: number): number => 1e6 / kelvin;
+
+/** Plus is warmer. Past infinite Kelvin it gives a million, which any range takes as its cool end. */
+export const addMireds = (kelvin: number, mireds: number): number =>
+  mireds === 0 ? kelvin : 1e6 / Math.max(miredsOf(kelvin) + mireds, 1);
+
 export function xyOfWhite({ kelvin, duv }: White): Xy {
   const place = Math.log(kelvin / LOCUS_KELVIN.min) / LOG_STEP;
   const span = clamp(Math.floor(place), FIRST_SPAN, LAST_SPAN);

@@ -1,7 +1,7 @@
 import type { Primaries, Triple } from './colour';
 
 /** Three rows. Every matrix here acts on linear light, with a D65 white. */
-type Matrix = readonly [Triple, Triple, Triple];
+export type Matrix = readonly [Triple, Triple, Triple];
 
 export type Xy = [x: number, y: number];
 
@@ -62,3 +62,10 @@ export const FROM_709: Record<Primaries, Matrix> = {
   P3: multiply(FROM_XYZ.P3, TO_XYZ['709']),
   '2020': multiply(FROM_XYZ['2020'], TO_XYZ['709']),
 };
+
+/** From linear Rec.709 to XYZ, with a gain on each of a lamp's primaries on the way. */
+export function toXyzWithGains(primaries: Primaries, gains: Triple | null): Matrix {
+  if (!gains) return TO_XYZ['709'];
+  const gained = map3([0, 1, 2], (row) => map3(FROM_709[primaries][row], (part) => part * gains[row]));
+  return multiply(TO_XYZ[primaries], gained);
+}

@@ -1,19 +1,43 @@
-import type { Colour, Primaries, White } from './colour';
+import { whiteOf, withIntensity } from './adjust';
+import { KELVIN_LIMITS, type Colour, type Primaries, type White } from './colour';
 import { linearOfXy } from './convert';
 import { formatKelvin, formatTint, formatWhite, formatXy, PRIMARIES_NAMES } from './format';
 import { xyOfWhite } from './kelvin';
 import { clamp } from './maths';
-import { map3 } from './primaries';
+import { map3, type Xy } from './primaries';
 import { isInGamut, readoutOf, whiteOfXy, xyOfLinear } from './readout';
 import { duvOf, TINT_RANGE } from './tint';
 
-/** What a lamp can make: any mix of three primaries, or only its own whites (none, for a plain dimmer). */
-export type Reach = { primaries: Primaries } | { kelvin: { min: number; max: number } | null; hasTint: boolean };
+interface KelvinRange {
+  min: number;
+  max: number;
+}
+
+/**
+ * What a lamp can be sent: any mix of three primaries, or only its own whites (none, for a plain dimmer). A lamp that is
+ * told an xy has no primaries here, since it finds the nearest colour by itself.
+ */
+export type Reach = { primaries: Primaries | null } | { kelvin: KelvinRange | null; hasTint: boolean };
 
 export function canMake(white: White, reach: Reach): boolean {
-  if ('primaries' in reach) return isInGamut(xyOfWhite(white), reach.primaries);
+  if ('primaries' in reach) return !reach.primaries || isInGamut(xyOfWhite(white), reach.primaries);
   const { kelvin, hasTint } = reach;
   return !!kelvin && white.kelvin >= kelvin.min && white.kelvin <= kelvin.max && (hasTint || white.duv === 0);
+}
+
+const uvOf = ([x, y]: Xy) => [4 * x, 6 * y].map((part) => part / (12 * y - 2 * x + 3));
+
+/** A colour's Kelvin and tint. One that has none takes the end of the range that is nearer in CIE 1960 uv. */
+export function whiteOrNearerEnd(colour: Colour, { min, max }: KelvinRange): White {
+  const white = whiteOf(colour);
+  const xy = !white && readoutOf(withIntensity(colour, 1)).xy;
+  if (!xy) return white ?? { kelvin: min, duv: 0 };
+  const [u, v] = uvOf(xy);
+  const [toWarm, toCool] = [min, max].map((end) => {
+    const [endU, endV] = uvOf(xyOfWhite({ kelvin: clamp(end, KELVIN_LIMITS.min, KELVIN_LIMITS.max), duv: 0 }));
+    return Math.hypot(endU - u, endV - v);
+  });
+  return { kelvin: toCool < toWarm ? max : min, duv: 0 };
 }
 
 const FULL_TINT = duvOf(TINT_RANGE.max);
@@ -35,7 +59,7 @@ export function shortfallOf(colour: Colour, reach: Reach, lead = 'Sends'): strin
 
   if ('primaries' in reach) {
     const { primaries } = reach;
-    if (isInGamut(xy, primaries)) return null;
+    if (!primaries || isInGamut(xy, primaries)) return null;
     const clipped = map3(linearOfXy(xy, 1, primaries), (part) => Math.max(part, 0));
     const sentXy = xyOfLinear(clipped, primaries);
     const sent = sentXy && whiteOfXy(sentXy);

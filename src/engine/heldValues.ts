@@ -5,6 +5,8 @@ import type { Signal } from './fixtures/signals';
 const HOLDING: ReadonlySet<Signal> = new Set<Signal>([
   'kelvin',
   'tint',
+  'cieX',
+  'cieY',
   'hue',
   'saturation',
   'redPassed',

@@ -15,7 +15,7 @@ export type Drive =
   | 'amber'
   | 'lime'
   | 'luminance'
-  /** The largest of red, green and blue: the level of a lamp that is told its colour by hue or by filters. */
+  /** The largest of red, green and blue: the level of a lamp that is told its colour by hue, xy or filters. */
   | 'peak'
   /** Full, until the dimmers multiply to 0. */
   | 'open'
@@ -27,12 +27,17 @@ export type Drive =
   | 'hue'
   | 'saturation'
   | 'kelvin'
-  | 'tint';
+  | 'tint'
+  /** A warm or cool emitter's part of the luminance, at the cell's Kelvin. */
+  | 'warm'
+  | 'cool'
+  | 'cieX'
+  | 'cieY';
 
 const RGB: Kind[] = ['red', 'green', 'blue'];
 const WHITES: Kind[] = ['white', 'warm', 'cool'];
 const EMITTERS: Kind[] = [...RGB, ...WHITES, 'amber', 'lime'];
-const FILTERS: Kind[] = ['hue', 'cyan', 'magenta', 'yellow'];
+const FILTERS: Kind[] = ['hue', 'cieX', 'cyan', 'magenta', 'yellow'];
 const COLOURS: Kind[] = [...RGB, ...FILTERS, 'amber', 'lime'];
 const SUBTRACTED = { cyan: 'red', magenta: 'green', yellow: 'blue' } as const;
 const LIGHT = new Set<Drive | null>(['red', 'green', 'blue', 'white', 'amber', 'lime', 'luminance', 'peak', 'open']);
@@ -82,6 +87,8 @@ function videoDrive(part: Part, { own, above, below, all }: Around): Drive | nul
       return has(near, ['dimmer']) ? `${SUBTRACTED[part.kind]}Passed` : SUBTRACTED[part.kind];
     case 'hue':
     case 'saturation':
+    case 'cieX':
+    case 'cieY':
       return filtered ? part.kind : null;
     case 'cct':
       return has(all, COLOURS) ? null : 'kelvin';
@@ -90,6 +97,13 @@ function videoDrive(part: Part, { own, above, below, all }: Around): Drive | nul
     default:
       return null;
   }
+}
+
+/** Under a Filter, a warm and cool pair that is all of the lamp's colour mixes to the cell's Kelvin. */
+function filterDrive(part: Part, around: Around): Drive | null {
+  const drive = videoDrive(part, around);
+  const isPair = drive === 'luminance' && has(around.all, ['warm']) && has(around.all, ['cool']);
+  return isPair && (part.kind === 'warm' || part.kind === 'cool') ? part.kind : drive;
 }
 
 /** The cell's colour is a grey here, so `green` is its level. */
@@ -103,7 +117,9 @@ function ownWhiteDrive(part: Part, { own, below, all }: Around): Drive | null {
     return carries && !cellsDim ? 'green' : 'open';
   }
   if (whites.includes(part.kind)) return has(own, ['dimmer']) && !cellsDim ? 'open' : 'green';
-  return has([part], [...EMITTERS, 'hue', 'saturation', 'crossfade']) ? 'zero' : null;
+  // Where the CCT channel alone selects the white, some lamps ignore RGB and others correct it. Full suits both.
+  if (RGB.includes(part.kind) && !has(all, ['crossfade'])) return 'open';
+  return has([part], [...EMITTERS, ...FILTERS, 'cieY', 'saturation', 'crossfade']) ? 'zero' : null;
 }
 
 const lastOfEach = (parts: Part[]) => [...new Map(parts.map((part) => [part.kind, part])).values()];
@@ -127,10 +143,12 @@ function drivesBy(mode: Mode, driveOf: (part: Part, around: Around) => Drive | n
 }
 
 const videoDrives = perMode((mode) => drivesBy(mode, videoDrive));
+const filterDrives = perMode((mode) => drivesBy(mode, filterDrive));
 const ownWhiteDrives = perMode((mode) => drivesBy(mode, ownWhiteDrive));
 
 /** What drives each of the mode's channels, or null where it keeps its set value. A fine half follows its coarse one. */
 export function drivesOf(mode: Mode, colour: FixtureColour | null = null): (Drive | null)[] {
+  if (colour?.use === 'filter') return filterDrives(mode);
   return usesOwnWhite(mode, colour) ? ownWhiteDrives(mode) : videoDrives(mode);
 }
 
@@ -144,12 +162,24 @@ export const isDriven = (mode: Mode, index: number, colour: FixtureColour | null
 const find = (mode: Mode, kinds: Kind[]) =>
   mode.channels.find((channel) => channel.fineOf === null && kinds.includes(kindOf(channel)));
 
+/** Whether a CCT channel rests outside its Kelvins. */
+function hasOffRange({ channels }: Mode, cct: Channel): boolean {
+  const fine = channels.find(({ fineOf }) => fineOf !== null && channels[fineOf] === cct);
+  const rest = fine ? 256 * cct.defaultValue + fine.defaultValue : cct.defaultValue;
+  return !!cct.bands?.every(({ dmx }) => rest < Math.min(...dmx) || rest > Math.max(...dmx));
+}
+
+const canSelectWhite = perMode((mode): boolean => {
+  const cct = find(mode, ['cct']);
+  // Presets would miss every Kelvin between them.
+  if (!cct || cct.bands?.every(({ value }) => value[0] === value[1]) || !find(mode, ['dimmer'])) return false;
+  return !!find(mode, ['crossfade', 'saturation']) || hasOffRange(mode, cct);
+});
+
 /** Whether a picked colour bypasses RGB and goes through the lamp's own dimmer, CCT and tint. */
 export function usesOwnWhite(mode: Mode, colour: FixtureColour | null): boolean {
   if (!colour || colour.use === 'filter') return false;
-  if (!find(mode, COLOURS)) return true;
-  const needed: Kind[] = ['crossfade', 'cct', 'dimmer'];
-  return colour.value.model === 'cct' && needed.every((kind) => find(mode, [kind]));
+  return !abilitiesOf(mode).hasColour || (colour.value.model === 'cct' && canSelectWhite(mode));
 }
 
 /** A CCT channel's Kelvin at 0 and at full, or a warm and cool pair's. */

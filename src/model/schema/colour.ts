@@ -11,17 +11,19 @@ const xy = z
   .tuple([within(RANGES.unit), within({ min: LEAST_Y, max: 1 })])
   .refine(([x, y]) => round(x + y, 9) <= 1, 'must add up to at most 1');
 
+const white = z.object({
+  kelvin: within(KELVIN_LIMITS),
+  duv: within({ min: -DUV_LIMIT, max: DUV_LIMIT }).default(0),
+});
+
+export const matchSchema = z.object({ asked: white, read: white });
+
 export const colourSchema = z.discriminatedUnion(
   'model',
   [
     z.object({ model: z.literal('rgb'), r: level, g: level, b: level }),
     z.object({ model: z.literal('hsi'), hue: within(RANGES.hue), saturation: within(RANGES.unit), intensity }),
-    z.object({
-      model: z.literal('cct'),
-      kelvin: within(KELVIN_LIMITS),
-      duv: within({ min: -DUV_LIMIT, max: DUV_LIMIT }).default(0),
-      intensity,
-    }),
+    z.object({ model: z.literal('cct'), ...white.shape, intensity }),
     z.object({ model: z.literal('xy'), xy, intensity }),
   ],
   { error: 'must be one of rgb, hsi, cct, xy' },

@@ -3,7 +3,7 @@ import * as z from 'zod';
 import { PRIMARIES } from '../../colour/colour';
 import { STRAIGHT } from '../../colour/curve';
 import { RANGES } from '../limits';
-import { colourSchema } from './colour';
+import { colourSchema, matchSchema } from './colour';
 import { id, oneOf, wholeWithin, within } from './fields';
 
 const unit = within(RANGES.unit);
@@ -48,6 +48,8 @@ export const fixtureSchema = z.object({
     .object({ use: oneOf(['filter', 'level', 'fixed']).default('filter'), value: colourSchema })
     .nullable()
     .default(null),
+  /** A meter's reading, by which every colour that the lamp is sent is corrected. */
+  match: matchSchema.nullable().default(null),
   /** Values for channels that the video does not drive, by the mode's channel index. */
   channelValues: z.record(z.string().regex(/^\d+$/), wholeWithin(RANGES.level)).default({}),
 });

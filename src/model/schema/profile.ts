@@ -9,8 +9,8 @@ const wideLevel = wholeWithin({ min: 0, max: 65535 });
 
 /**
  * A run of DMX values and what its two ends mean, linear between: Kelvin on a CCT channel, −100…100 on a tint channel,
- * degrees on a hue channel, else 0…1. `dmx` counts to 65535 where the channel has a fine half. The first band that holds
- * a value encodes it.
+ * degrees on a hue channel, the coordinate on a CIE x or y channel, else 0…1. `dmx` counts to 65535 where the channel has
+ * a fine half. The first band that holds a value encodes it.
  */
 const bandSchema = z.object({ dmx: z.tuple([wideLevel, wideLevel]), value: z.tuple([z.number(), z.number()]) });
 

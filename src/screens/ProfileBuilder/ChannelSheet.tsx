@@ -41,6 +41,8 @@ const ROLES: Partial<Record<ChannelType, { value: ChannelRole | undefined; label
     { value: 'cyan', label: 'Cyan filter' },
     { value: 'magenta', label: 'Magenta filter' },
     { value: 'yellow', label: 'Yellow filter' },
+    { value: 'cieX', label: 'CIE x, from 0 to 0.8' },
+    { value: 'cieY', label: 'CIE y, from 0 to 0.8' },
   ],
 };
 
