@@ -1,6 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defaultExclude, defineConfig } from 'vitest/config';
-import { BaseSequencer, type TestSpecification } from 'vitest/node';
+import { BaseSequencer, type Reporter, type TestSpecification } from 'vitest/node';
 
 import { closedPool } from './test/support/closedPool.mts';
 
@@ -32,12 +32,22 @@ class SlowestFirst extends BaseSequencer {
   }
 }
 
+const flakyTests: Reporter = {
+  onTestRunEnd(files) {
+    for (const test of files.flatMap((file) => [...file.children.allTests('passed')])) {
+      if (!test.diagnostic()?.flaky) continue;
+      console.warn(`Flaky: ${test.module.relativeModuleId} > ${test.fullName}: ${test.result().errors?.[0].message}`);
+    }
+  },
+};
+
 export default defineConfig({
   test: {
     setupFiles: ['test/support/seed.ts', 'test/support/tidy.ts'],
     testTimeout: 180_000,
     hookTimeout: 180_000,
     expect: { poll: { timeout: 30_000 } },
+    reporters: ['default', flakyTests],
     sequence: { sequencer: SlowestFirst },
     projects: [
       { extends: true, test: { ...UNIT, name: 'unit:pure', include: [PURE], isolate: false } },
@@ -50,7 +60,7 @@ export default defineConfig({
           pool: closedPool,
           // They spend part of their time waiting, so one more than the cores. Sharing one network, they take turns.
           maxWorkers: closedPool ? availableParallelism() + 1 : 1,
-          // A shared machine can stall for longer than a frame or a toast lasts. The report marks each second try.
+          // A shared machine can stall for longer than a frame or a toast lasts.
           retry: process.env.CI ? 1 : 0,
           sequence: { groupOrder: 1 },
         },
