@@ -2,7 +2,9 @@
 import { createPhoneSockets, type SocketNatives } from '../../modules/dmx-transport/phone/sockets';
 import type { Clock } from '../../modules/dmx-transport/specs/network.nitro';
 import { createDmxTransport } from '../../modules/dmx-transport/src';
-import { openFrames } from '../../modules/video/phone/openFrames';
+import { createNativeSampler } from '../../modules/video/phone/nativeSampler';
+import { openFrames, type PhoneMedia } from '../../modules/video/phone/openFrames';
+import type { PixelLoop } from '../../modules/video/specs/video.nitro';
 import { createEngine } from '../../src/engine';
 import { runEngineThread, type ThreadClock } from '../../src/engine/thread';
 import type { Send } from '../../src/protocol/rpc';
@@ -12,7 +14,7 @@ const NAP_MS = 8;
 /** No message comes in this close to a deadline. */
 const LAST_NAP_MS = 5;
 
-export type EngineNatives = SocketNatives & { clock: Clock };
+export type EngineNatives = SocketNatives & { clock: Clock; pixelLoop: PixelLoop };
 
 // The runtime's timers count whole milliseconds on the wall clock, so they serve only to let queued messages in.
 const createPhoneClock = (clock: Clock): ThreadClock => ({
@@ -36,6 +38,12 @@ export function startEngineThread(natives: EngineNatives, cid: string, send: Sen
     clock: createPhoneClock(natives.clock),
     send,
     sockets,
-    createEngine: (emit) => createEngine({ transport: createDmxTransport(sockets, cid), openFrames, emit }),
+    createEngine: (emit) =>
+      createEngine({
+        transport: createDmxTransport(sockets, cid),
+        openFrames: (media: PhoneMedia) => openFrames(media, natives.pixelLoop),
+        sampler: createNativeSampler(natives.pixelLoop),
+        emit,
+      }),
   });
 }

@@ -8,6 +8,7 @@ import {
   type ScriptLoader,
 } from '../../modules/dmx-transport/phone/natives';
 import type { Connectivity } from '../../modules/dmx-transport/specs/network.nitro';
+import { createPixelLoop } from '../../modules/video/phone/natives';
 import type { Message, Send } from '../../src/protocol/rpc';
 import type { Thread } from '../../src/show/ports';
 import type { EngineNatives, startEngineThread } from './engineThread';
@@ -39,7 +40,13 @@ function deliver(message: Message): void {
 /** Starts an engine in a worklet runtime of its own. */
 export function startRuntime(connectivity: Connectivity, cid: string, receive: Send): Thread {
   const runtime = createWorkletRuntime({ name: 'dapple-engine' });
-  const natives = { clock: createClock(), udp: createUdp(), connectivity, sharesGroups: Platform.OS === 'android' };
+  const natives = {
+    clock: createClock(),
+    udp: createUdp(),
+    pixelLoop: createPixelLoop(),
+    connectivity,
+    sharesGroups: Platform.OS === 'android',
+  };
   const bytecode = Uint8Array.from(atob(PACKED_ENGINE), (byte) => byte.charCodeAt(0)).buffer;
   const launch: Launch = { loader: createScriptLoader(), bytecode, natives, cid };
   scheduleOnRuntime(runtime, boot, launch, receive);

@@ -4,19 +4,15 @@ import { expect, test } from 'vitest';
 import { anyGrade } from '../../test/support/arbitraries';
 import { graded } from '../../test/support/reference';
 import { gradeSchema } from '../model/schema/colour';
-import { bakeGrade, changesColour, GRADE_TABLE_SIZE as SIZE } from './grade';
+import { changesColour, gradeColour } from './grade';
 
-test('the baked table holds the grade, with red running fastest', () => {
-  const step = fc.nat(SIZE - 1);
+test('a pixel is graded as the reference grades it', () => {
+  const byte = fc.nat(255);
   fc.assert(
-    fc.property(anyGrade, step, step, step, (fields, r, g, b) => {
+    fc.property(anyGrade, byte, byte, byte, (fields, r, g, b) => {
       const grade = gradeSchema.parse(fields);
-      const entry = bakeGrade(grade).subarray(4 * (r + SIZE * (g + SIZE * b)));
-      const wanted = graded(
-        [r, g, b].map((each) => (255 * each) / (SIZE - 1)),
-        grade,
-      );
-      [...wanted, 1].forEach((value, at) => expect(Math.abs(entry[at] - 255 * value)).toBeLessThan(0.55));
+      const found = gradeColour(grade, [r / 255, g / 255, b / 255]);
+      graded([r, g, b], grade).forEach((value, at) => expect(found[at]).toBeCloseTo(value, 3));
     }),
   );
 });

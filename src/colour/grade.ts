@@ -22,33 +22,6 @@ export function changesColour({ exposure, saturation, lift, gamma, gain }: Grade
   return changes;
 }
 
-export const GRADE_TABLE_SIZE = 33;
-
-/** The grade as a 3D table of RGBA bytes, `GRADE_TABLE_SIZE` entries a side. Red runs fastest, then green, then blue. */
-export function bakeGrade(grade: Grade): Uint8Array {
-  const [reds, greens, blues] = map3([0, 1, 2], (colour) =>
-    Array.from(
-      { length: GRADE_TABLE_SIZE },
-      (_, step) => 255 * gradeTone(grade, colour, step / (GRADE_TABLE_SIZE - 1)),
-    ),
-  );
-  const { saturation } = grade;
-  const table = new Uint8ClampedArray(4 * GRADE_TABLE_SIZE ** 3).fill(255);
-  let at = 0;
-  for (const b of blues) {
-    for (const g of greens) {
-      for (const r of reds) {
-        const grey = luminanceOf(r, g, b) * (1 - saturation);
-        table[at] = grey + saturation * r;
-        table[at + 1] = grey + saturation * g;
-        table[at + 2] = grey + saturation * b;
-        at += 4;
-      }
-    }
-  }
-  return new Uint8Array(table.buffer);
-}
-
 /** One pixel's graded code values, 0–1. */
 export function gradeColour(grade: Grade, codes: Triple): Triple {
   const toned = map3([0, 1, 2], (colour) => gradeTone(grade, colour, codes[colour]));

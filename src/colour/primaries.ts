@@ -69,3 +69,9 @@ export function toXyzWithGains(primaries: Primaries, gains: Triple | null): Matr
   const gained = map3([0, 1, 2], (row) => map3(FROM_709[primaries][row], (part) => part * gains[row]));
   return multiply(TO_XYZ[primaries], gained);
 }
+
+export const TO_709: Record<Primaries, Matrix> = {
+  '709': FROM_709['709'],
+  P3: invert(FROM_709.P3),
+  '2020': invert(FROM_709['2020']),
+};

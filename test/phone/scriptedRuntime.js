@@ -4,8 +4,8 @@ globalThis.play = ({ startEngineThread }, { steps, until }) => {
   const jobs = [];
   const sockets = {};
   let lastDescriptor = 2;
-  let picture = { serial: 1, rgb: [0, 0, 0] };
-  const log = { sent: [], posted: [], answers: [], calls: [] };
+  let isBroken = false;
+  const log = { sent: [], posted: [], answers: [], calls: [], shown: [] };
   const note =
     (name) =>
     (...args) =>
@@ -43,19 +43,49 @@ globalThis.play = ({ startEngineThread }, { steps, until }) => {
     sleepUntil: (ms) => (now = Math.max(now, ms)),
     raisePriority: note('raisePriority'),
   };
-  const frames = {
-    analysisPixels: new ArrayBuffer(4),
-    readAnalysis() {
-      if (!picture) throw new Error('The decoder broke.');
-      new Uint8Array(frames.analysisPixels).set(picture.rgb);
-      return picture.serial;
+  // Each reader of a clip always has its next frames, 25 to a second, and all of the clip's one colour.
+  const readers = [];
+  const clipOf = (rgb) => ({
+    clip: { reader: { read() {} }, seconds: 3600 },
+    frames: {
+      openReader: (capacity) => readers.push({ rgb, capacity, released: 0 }) - 1,
+      stateOf() {
+        if (isBroken) throw new Error('The decoder broke.');
+        return 'reading';
+      },
+      countOf: (reader) => readers[reader].released + readers[reader].capacity,
+      timeOf: (reader, frame) => 40 * frame,
+      show: (reader, frame) => log.shown.push(frame),
+      releaseBefore: (reader, frame) => (readers[reader].released = frame),
+      closeReader() {},
     },
+  });
+  const queues = [];
+  const pixelLoop = {
+    createBuffer: (bytes) => new ArrayBuffer(bytes),
+    sampleNow(rgba, size, grids, grade, means) {
+      const corner = new Uint8Array(rgba);
+      new Float64Array(means).forEach((mean, at, all) => (all[at] = corner[at % 3] / 255));
+    },
+    openQueue: () => queues.push([]) - 1,
+    aim() {},
+    sample: (queue, reader) => queues[queue].push(readers[reader].rgb.map((byte) => 257 * byte)),
+    nextMeans(queue, into) {
+      if (queues[queue].length === 0) return -1;
+      new Uint16Array(into).set(queues[queue].shift());
+      return 3;
+    },
+    closeQueue() {},
   };
-  const player = { state: 'held', setPlayback: note('setPlayback'), rewind: note('rewind') };
-  const media = { frames, player, sink: 1, analysis: { width: 1, height: 1 } };
 
   globalThis.setTimeout = (job) => jobs.push(job);
-  const natives = { clock, udp, connectivity: { pin: (descriptor, name) => note('pin')(name) }, sharesGroups: false };
+  const natives = {
+    clock,
+    udp,
+    pixelLoop,
+    connectivity: { pin: (descriptor, name) => note('pin')(name) },
+    sharesGroups: false,
+  };
   const deliver = startEngineThread(natives, '00112233-4455-4677-8899-aabbccddeeff', (message) =>
     message.name ? log.posted.push(JSON.parse(JSON.stringify(message.args[0]))) : log.answers.push(message),
   );
@@ -64,11 +94,8 @@ globalThis.play = ({ startEngineThread }, { steps, until }) => {
   const actions = {
     send,
     ask: (name) => deliver({ name, args: [], id: 1 }),
-    showClip(rgb) {
-      picture = { serial: picture.serial + 1, rgb };
-      if (picture.serial === 2) send({ type: 'media', media, aspect: 1 });
-    },
-    breakDecoder: () => (picture = null),
+    showClip: (rgb) => send({ type: 'media', media: clipOf(rgb), aspect: 1, seconds: 3600 }),
+    breakDecoder: () => (isBroken = true),
     arrive: (bytes) =>
       Object.values(sockets)
         .find((socket) => socket.port === 5568)

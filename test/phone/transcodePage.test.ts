@@ -112,6 +112,15 @@ it('sets a turned ProRes 4444 clip upright, and lays it over black', async () =>
   expect([grey[32 * 64 + 32], grey[96 * 64 + 32]]).toEqual([expect.closeTo(255, -0.7), expect.closeTo(128, -0.7)]);
 });
 
+it('mirrors a clip that is marked so', async () => {
+  const clip = await paintedClip(scratch, (x) => (x < 32 ? [255, 255, 255] : [0, 0, 0]));
+  const bytes = readFileSync(clip);
+  bytes.writeInt32BE(-1 << 16, bytes.lastIndexOf('tkhd') + 44);
+  writeFileSync(clip, bytes);
+  const grey = await ffmpeg(['-i', (await transcode(clip)).file, '-pix_fmt', 'gray', '-f', 'rawvideo', '-']);
+  expect([grey[16], grey[48]]).toEqual([expect.closeTo(0, -0.7), expect.closeTo(255, -0.7)]);
+});
+
 it('fails on a sound-only file', async () => {
   const sound = path.join(scratch, 'sound.mov');
   await ffmpeg(['-f', 'lavfi', '-i', 'sine=d=0.2', sound]);

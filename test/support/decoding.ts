@@ -84,7 +84,7 @@ export async function playFrames({ media, size, seconds }: Decoder<DecoderAddres
 /** Opens a clip or camera for one test, and plays it onto a rig: by default, one cell over the whole picture. */
 export async function openMedia(from: string | MediaInput, draft?: Draft) {
   const service = createNodeMedia({ optimizedFolder: tmpdir(), clipsFolder: tmpdir() }, onThisThread);
-  const decoder = await service.open(typeof from === 'string' ? { kind: 'video', uri: from } : from, () => undefined);
+  const decoder = await service.open(typeof from === 'string' ? { kind: 'video', uri: from } : from);
   onTestFinished(() => decoder.close());
   decoder.present();
   return { service, decoder, ...(await playFrames(decoder, draft)) };

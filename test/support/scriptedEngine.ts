@@ -4,6 +4,7 @@ import type { DatagramListener, Sockets } from '../../modules/dmx-transport/src/
 import { createEngine } from '../../src/engine';
 import type { EngineEvent } from '../../src/engine/messages';
 import type { DecoderPort } from '../../src/engine/playback/decoderPort';
+import type { FrameSampler } from '../../src/engine/ports';
 import type { Project } from '../../src/model/types';
 import { cellsIn } from '../../src/sampling/grids';
 
@@ -49,7 +50,7 @@ interface Observers {
 }
 
 /** Loads a project under a Pro licence and switches Output on. `arrive` is a console's packet reaching a port. */
-export function startScriptedEngine(project: Project, { onSend, emit }: Observers) {
+export function startScriptedEngine(project: Project, { onSend, emit }: Observers, sampler?: FrameSampler) {
   const listeners = new Map<number, DatagramListener>();
   const sockets: Sockets = {
     sharesGroups: true,
@@ -66,7 +67,7 @@ export function startScriptedEngine(project: Project, { onSend, emit }: Observer
     },
   };
 
-  const engine = createEngine({ transport: createDmxTransport(sockets, CID), openFrames: endlessClip, emit });
+  const engine = createEngine({ transport: createDmxTransport(sockets, CID), openFrames: endlessClip, sampler, emit });
   engine.command({ type: 'tier', tier: 'pro' });
   engine.command({ type: 'load', project });
   if (project.sources[0]?.kind === 'video')

@@ -34,7 +34,6 @@ export class CameraFootage implements Footage {
 
   poll(course: Course, elapsed: number): void {
     const { pass, retry } = this;
-    this.decoder.steer?.(course);
     this.restMs = pass.poll(elapsed) ? pass.restAfterFailure() : this.restMs - elapsed;
     if (!retry) {
       if (pass.state !== 'reading' && this.restMs <= 0) this.retry = new Pass(this.decoder.read(0));

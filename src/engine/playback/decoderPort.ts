@@ -1,7 +1,6 @@
 // All that a platform does for a clip or camera. It decides nothing: when to read, seek, loop, rest and start again is
 // the playhead's business. The engine's thread makes every call, so none may block, and results are polled.
 import type { Grade } from '../../colour/colour';
-import type { Course } from './footage';
 
 /** A mean at full. */
 export const FULL_MEAN = 65535;
@@ -39,8 +38,6 @@ export interface FrameReader {
 export interface DecoderPort {
   /** A camera has no timeline: its newest frame is the one that is due. */
   readonly isCamera: boolean;
-  /** For a system player that keeps its own time, and so comes as a camera. It follows the playhead, and may end it. */
-  steer?(playhead: Course): void;
   /** Whether the preview or the external display wants its frames. While neither does, a loop plays from memory. */
   isWatched(): boolean;
   /**

@@ -30,7 +30,6 @@ export interface Course {
   readonly isPlaying: boolean;
   /** Whether it could not move as far as it should have, for want of a frame. */
   readonly isWaiting: boolean;
-  ended: boolean;
 }
 
 /** What a playhead moves over: a clip, a camera or a generator. A tick calls `poll`, `supply` and `collect` in turn. */

@@ -60,7 +60,7 @@ export interface ExternalDisplay {
 /** Clips, cameras and HDMI, as a platform provides them. Each failure is a Fault. */
 export interface MediaService<Media> {
   /** Resolves once the first frame is ready. Rejects with MissingClip, UNPLAYABLE, CAMERA_DENIED or another Fault. */
-  open(input: MediaInput, onHealth: (health: DecoderHealth) => void): Promise<Decoder<Media>>;
+  open(input: MediaInput): Promise<Decoder<Media>>;
   listCaptureDevices(): Promise<CaptureDevice[]>;
   /** Returns the picked clip's `videoUri`. */
   importClip(file: Picked): Promise<string>;

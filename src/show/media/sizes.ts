@@ -3,7 +3,6 @@ export interface Size {
   height: number;
 }
 
-const ANALYSIS_PIXELS = 256 * 144;
 const MOST_SAMPLED_PIXELS = 2_300_000;
 const PREVIEW_PIXELS = 768 * 432;
 const PREVIEW_MIN_WIDTH = 640;
@@ -17,9 +16,6 @@ function shrink({ width, height }: Size, scale: number, step = 1): Size {
 }
 
 export const sameSize = (a: Size, b: Size): boolean => a.width === b.width && a.height === b.height;
-
-/** The size of the frames that the engine samples. A small source keeps its own pixels. */
-export const analysisSize = (size: Size): Size => shrink(size, scaleFor(size, ANALYSIS_PIXELS));
 
 /** The size of the frames that the screens show. Nothing is enlarged. */
 export const previewSize = (size: Size): Size =>

@@ -35,26 +35,22 @@ function healthMessage(health: DecoderHealth, { kind, optimizedUri }: Source, na
 export async function openSource<Media>(
   service: MediaService<Media>,
   source: Source,
-  listener: { onChange(): void; notice(message: string): void },
+  notice: (message: string) => void,
   resume: boolean,
 ): Promise<OpenSource<Media>> {
   const { kind, videoUri, optimizedUri, deviceId } = source;
   const isLive = kind === 'camera' || kind === 'uvc';
-  let trouble: DecoderHealth | null = null;
   try {
     const input = isLive ? { kind, deviceId } : { kind: 'video' as const, uri: optimizedUri ?? videoUri ?? '' };
-    const decoder = await service.open(input, (health) => {
-      trouble = health === 'ready' ? null : health;
-      listener.onChange();
-    });
+    const decoder = await service.open(input);
     const name = isLive ? decoder.name : mediaName(source);
     return {
       source,
       decoder,
       resume,
       state: (health) => ({
-        phase: trouble ?? health,
-        message: healthMessage(trouble ?? health, source, name),
+        phase: health,
+        message: healthMessage(health, source, name),
         name,
         size: decoder.size,
         seconds: decoder.seconds,
@@ -63,8 +59,8 @@ export async function openSource<Media>(
     };
   } catch (error) {
     if (isLive || !optimizedUri || !(error instanceof Fault)) throw error;
-    const original = await openSource(service, { ...source, optimizedUri: null }, listener, resume);
-    listener.notice(`The optimized copy of ${mediaName(source)} is gone or damaged, so the original plays.`);
+    const original = await openSource(service, { ...source, optimizedUri: null }, notice, resume);
+    notice(`The optimized copy of ${mediaName(source)} is gone or damaged, so the original plays.`);
     return original;
   }
 }

@@ -44,7 +44,7 @@ export function createSourceSwitch<Media>(ports: SwitchPorts<Media>, report: (st
     playing.source.optimizedUri !== optimizedUri;
 
   const open = (source: Source, resume = isOtherFileOfClip(source)) =>
-    openSource(ports.service, source, { onChange: publish, notice: ports.notice }, resume);
+    openSource(ports.service, source, ports.notice, resume);
 
   function takePrepared(): OpenSource<Media> | undefined {
     for (const [opened, key] of prepared) if (key === wanted.key && prepared.delete(opened)) return opened;

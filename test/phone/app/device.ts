@@ -4,6 +4,7 @@ import { expect, jest } from '@jest/globals';
 import { File } from 'expo-file-system';
 
 import { decodeLevels } from '../../support/packets';
+import { deliverFromCamera, startPass, videoObjects } from './video';
 
 export const WIFI = { name: 'en0', kind: 'wifi', address: '10.0.0.254', broadcast: '10.0.0.255' };
 const HD = { width: 1920, height: 1080 };
@@ -11,6 +12,12 @@ const HD = { width: 1920, height: 1080 };
 const natives = new WeakSet();
 /** Nitro leaks a little for each JavaScript buffer. */
 const expectNative = (buffer) => expect(natives.has(buffer)).toBe(true);
+
+function createBuffer(size: number) {
+  const buffer = new ArrayBuffer(size);
+  natives.add(buffer);
+  return buffer;
+}
 
 const newDevice = () => ({
   nics: [WIFI],
@@ -27,9 +34,12 @@ const newDevice = () => ({
     { id: 'f', name: '', side: 'front' },
     { id: 'b', name: '', side: 'back' },
   ],
-  /** Frames a second from each running player and camera. */
-  decodeRate: 25,
+  /** Frames a second that a pass over a clip can decode. */
+  decodeRate: 100,
+  /** Frames and their readers, by sink. */
+  sinks: [null],
   transcodeError: null,
+  leastEncodedSize: null,
   picked: null,
   /** An external folder's files, or null once it is lost. */
   folder: {},
@@ -43,7 +53,7 @@ export const resetDevice = () => Object.assign(device, newDevice());
 export const lastLevels = (count = 3) => [...(device.frames.at(-1)?.levels.subarray(0, count) ?? [])];
 
 /** A "clip" is a file that holds its facts and its one colour. */
-export function putClip(uri: string, facts = {}) {
+export function putClip(uri: string, { boxes = Buffer.of(), ...facts } = {}) {
   const clip = {
     storedSize: HD,
     size: HD,
@@ -54,7 +64,7 @@ export function putClip(uri: string, facts = {}) {
     rgb: [200, 100, 50],
     ...facts,
   };
-  new File(uri).write(JSON.stringify(clip));
+  new File(uri).write(new Uint8Array(Buffer.concat([boxes, Buffer.from(JSON.stringify(clip))])));
   return { uri, name: decodeURIComponent(uri.split('/').at(-1)) };
 }
 
@@ -74,24 +84,24 @@ export function freezeAsSent(value) {
   return Object.freeze(value);
 }
 
-const clipAt = (uri: string) => JSON.parse(new File(uri).textSync());
-
-function submit(sink: number, rgb: number[], count = device.decodeRate / 5) {
-  const frames = device.made.Frames[sink - 1];
-  if (frames) Object.assign(frames, { rgb, count: frames.count + count });
+/** Real boxes may come before the facts, and a note after them. */
+function clipAt(uri: string) {
+  const text = Buffer.from(new File(uri).bytesSync()).toString('latin1');
+  return JSON.parse(text.slice(text.indexOf('{"storedSize'), text.lastIndexOf('}') + 1));
 }
 
-function transcoder(canRead) {
+function transcoder(canRead, leastSize = null) {
   return {
     progress: 0,
     inspect: async (uri) => clipAt(uri),
-    async convert(source, target, size = HD, _bitRate, untagged) {
+    async convert(source, target, { size, untagged } = clipAt(source)) {
       this.untagged = untagged;
       new File(target).write('half');
       this.progress = 0.5;
       await new Promise((resolve) => setTimeout(resolve, 1000));
       if (this.cancelled || device.transcodeError || !canRead(clipAt(source))) throw new Error(device.transcodeError);
-      putClip(target, { rgb: clipAt(source).rgb, size });
+      const { rgb, seconds, counts } = clipAt(source);
+      putClip(target, { rgb, seconds, counts, size: size.width < leastSize?.width ? leastSize : size });
     },
     cancel() {
       this.cancelled = true;
@@ -124,61 +134,33 @@ const OBJECTS = {
     hold: (held) => (device.wifiHeld = held),
     isRefused: async (address) => device.probes.push(address) && device.refusesNetwork,
   }),
-  Frames: () => ({
-    count: 0,
-    open(...sizes) {
-      [this.analysisPixels, this.previewPixels] = sizes.map(({ width, height }) => new ArrayBuffer(width * height * 4));
-      return device.made.Frames.length;
+  ...videoObjects(device, createBuffer, expectNative),
+  ClipReader: () => ({
+    async load(uri, untagged) {
+      Object.assign(this, { untagged, readClip: () => clipAt(uri) });
     },
-    read(into, known) {
-      if (known !== this.count) new Uint32Array(into).fill(Buffer.from([...this.rgb, 255]).readUInt32LE());
-      return this.count;
+    loadStill() {
+      this.readClip = () => ({ rgb: [3, 2, 1], seconds: 0.04 });
     },
-    readAnalysis(known) {
-      return this.read(this.analysisPixels, known);
-    },
-    readPreview(known) {
-      return this.read(this.previewPixels, known);
-    },
-  }),
-  Player: () => ({
-    state: 'held',
-    async load(uri, sink, _size, untagged) {
-      this.untagged = untagged;
-      const { rgb, damaged } = clipAt(uri);
-      clearInterval(this.timer);
-      this.state = damaged ? 'failed' : this.playing ? 'playing' : 'held';
-      if (!damaged) submit(sink, rgb, 1);
-      this.timer = setInterval(() => this.state === 'playing' && submit(sink, rgb), 200);
-    },
-    setPlayback(playing) {
-      this.playing = playing;
-      if (this.state !== 'failed') this.state = playing ? 'playing' : 'held';
-    },
-    rewind() {},
-    close() {
-      clearInterval(this.timer);
-      this.closed = true;
+    read(sink, start) {
+      startPass(device, sink, start, this.readClip);
     },
   }),
   Capture: () => ({
-    sink: 0,
-    holding: false,
     get screenTurns() {
       return device.screenTurns;
     },
-    aim(sink, quarterTurns) {
-      Object.assign(this, { sink, quarterTurns });
-    },
-    hold(held) {
-      this.holding = held;
+    aim(sink) {
+      this.sink = sink;
     },
     list: async () => device.cameras,
     async start(id) {
       this.camera = device.cameras.find((camera) => camera.id === id);
-      const runs = () => device.cameras.includes(this.camera) && !this.holding;
-      // Blue tells how the frame was turned.
-      this.timer ??= setInterval(() => runs() && submit(this.sink, [7, 8, this.quarterTurns]), 200);
+      this.timer ??= setInterval(() => {
+        const frames = device.cameras.includes(this.camera) && device.sinks[this.sink];
+        // Blue tells how the frame was turned.
+        if (frames) deliverFromCamera(frames, [7, 8, frames.quarterTurns]);
+      }, 40);
       return { size: HD, quarterTurns: { back: 1, front: 3, usb: 0 }[this.camera.side] };
     },
     close() {
@@ -186,7 +168,7 @@ const OBJECTS = {
       this.camera = null;
     },
   }),
-  Transcoder: () => transcoder(({ proRes }) => !proRes),
+  Transcoder: () => transcoder(({ proRes }) => !proRes, device.leastEncodedSize),
   WebTranscoder: () => transcoder(() => true),
   Hdmi: () => ({
     watch: jest.fn(),
@@ -204,11 +186,7 @@ export const nitro = {
     natives.add(object);
     return object;
   },
-  createNativeArrayBuffer(size: number) {
-    const buffer = new ArrayBuffer(size);
-    natives.add(buffer);
-    return buffer;
-  },
+  createNativeArrayBuffer: createBuffer,
 };
 
 export const folders = {

@@ -2,6 +2,7 @@
 
 #include <cstdio>
 #include <cstdlib>
+#include <vector>
 
 #define CHECK(...)                                                          \
   do {                                                                      \
@@ -18,4 +19,11 @@ template <typename Error, typename Work> bool throws(Work work) {
     return true;
   }
   return false;
+}
+
+/** From standard input. */
+template <typename Value> std::vector<Value> readValues(size_t count) {
+  std::vector<Value> values(count);
+  CHECK(count == 0 || std::fread(values.data(), sizeof(Value), count, stdin) == count);
+  return values;
 }

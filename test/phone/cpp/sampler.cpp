@@ -7,12 +7,6 @@
 
 using namespace dapple;
 
-std::vector<double> readNumbers(size_t count) {
-  std::vector<double> numbers(count);
-  CHECK(count == 0 || std::fread(numbers.data(), sizeof(double), count, stdin) == count);
-  return numbers;
-}
-
 // Reads cases from standard input and writes each one's means. The buffers are exact, so the sanitizer sees any overrun.
 void sample() {
   Sampler sampler;
@@ -20,8 +14,8 @@ void sample() {
     int32_t width, height, padding, bottomUp, blueFirst, quarterTurns, mirrored, gridsLength, gradeLength;
   } job;
   while (std::fread(&job, sizeof job, 1, stdin) == 1) {
-    const auto grids = readNumbers(job.gridsLength);
-    const auto grade = readNumbers(job.gradeLength);
+    const auto grids = readValues<double>(job.gridsLength);
+    const auto grade = readValues<double>(job.gradeLength);
     const ptrdiff_t stride = job.width * 4 + job.padding;
     std::vector<uint8_t> stored(stride * job.height - job.padding, 0xAA);
     uint8_t* top = stored.data() + (job.bottomUp ? stride * (job.height - 1) : 0);
