@@ -1,5 +1,5 @@
 import clsx from 'clsx';
-import { useState } from 'react';
+import { useEffectEvent, useLayoutEffect, useState } from 'react';
 import { View } from 'react-native';
 
 import { round } from '../../colour/maths';
@@ -32,24 +32,29 @@ interface Props {
   spec: NumberSpec;
   /** The key that was typed to open it. */
   firstKey?: string;
+  /** Tells what stands on the display after each key, or undefined while that is no valid number. */
+  onType?(value: number | undefined): void;
   onDone(): void;
   /** Absent on the last field. */
   onNext?(): void;
 }
 
-export function Keypad({ spec, firstKey, onDone, onNext }: Props) {
+export function Keypad({ spec, firstKey, onType, onDone, onNext }: Props) {
   const old = { text: spec.display ? '' : String(round(spec.value, spec.decimals)), fresh: true };
   const [typed, setTyped] = useState(firstKey ? pressKey(old, firstKey) : undefined);
   const entry = typed ?? old;
   const isShort = useIsShort();
   const [tabbed, setTabbed] = useState(false);
   const { value, error } = readEntry(entry, spec);
+  const isTouched = !entry.fresh || !!entry.negated;
+  const report = useEffectEvent(() => typed && onType?.(value));
+  useLayoutEffect(() => void report(), [typed]);
 
   function press(key: string) {
     if (key !== 'Set' && key !== 'Next') return setTyped((before) => pressKey(before ?? old, key));
     if (value === undefined) return;
     // An untouched entry is the old value rounded for display, which must not replace it.
-    if (!entry.fresh) spec.onChange(value);
+    if (isTouched) spec.onChange(value);
     setTyped(undefined);
     (key === 'Set' ? onDone : onNext)?.();
   }
@@ -80,7 +85,7 @@ export function Keypad({ spec, firstKey, onDone, onNext }: Props) {
         <Text aria-live="polite" variant="caption" tone={error ? 'alarm' : 'muted'} className="flex-1">
           {error ?? formatRange(spec)}
         </Text>
-        <Text role="status" variant="keypad" tone={entry.fresh ? 'link' : 'plain'}>
+        <Text role="status" variant="keypad" tone={isTouched ? 'plain' : 'link'}>
           {withUnit(entry.text, spec.unit)}
         </Text>
       </View>

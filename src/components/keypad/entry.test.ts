@@ -20,6 +20,15 @@ test.each([
   expect(type(keys).text).toBe(text);
 });
 
+test.each([
+  [['±'], '12.5'],
+  [['±', '±'], '-12.5'],
+  [['±', '5'], '-5'],
+  [['±', 'Delete'], '12.'],
+])('%j after −12.5 gives "%s"', (keys, text) => {
+  expect(type(keys, '-12.5').text).toBe(text);
+});
+
 test('a value out of range is explained, not clamped', () => {
   expect(readEntry(type([...'600']), address)).toEqual({ error: 'Must be from 1 to 512' });
   expect(readEntry(type([...'512']), address)).toEqual({ value: 512 });

@@ -18,10 +18,12 @@ export interface NumberSpec {
 
 type Format = Pick<NumberSpec, 'range' | 'unit' | 'decimals'>;
 
-/** What has been typed. While `fresh`, it is still the old value, and the first key replaces it. */
+/** What has been typed. While `fresh`, it is still the old value, and the first digit replaces it. */
 interface Entry {
   text: string;
   fresh: boolean;
+  /** The old value has only had its sign changed. Digits then start a negative number, as they read: minus, five. */
+  negated?: boolean;
 }
 
 export const PERCENT = { range: { min: 0, max: 100 }, unit: '%' };
@@ -50,12 +52,13 @@ export function isKeyUsable(key: string, { range, decimals = 0 }: Format): boole
 }
 
 /** `key` is a digit, ".", "±", "Delete" or "Clear". */
-export function pressKey({ text, fresh }: Entry, key: string): Entry {
+export function pressKey({ text, fresh, negated }: Entry, key: string): Entry {
   const typed = (next: string): Entry => ({ text: next, fresh: false });
-  const kept = fresh ? '' : text;
+  const kept = fresh ? (negated ? '-' : '') : text;
   if (key === 'Clear') return typed('');
   if (key === 'Delete') return typed(text.slice(0, -1));
-  if (key === '±') return typed(kept.startsWith('-') ? kept.slice(1) : `-${kept}`);
+  if (key === '±')
+    return { text: text.startsWith('-') ? text.slice(1) : `-${text}`, fresh, negated: fresh && !negated };
   if (kept.length >= MAX_LENGTH) return typed(kept);
   if (key === '.') return typed(kept.includes('.') ? kept : `${kept}${/\d/.test(kept) ? '' : '0'}.`);
   return typed(kept.replace(/^(-?)0$/, '$1') + key);
