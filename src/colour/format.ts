@@ -49,7 +49,7 @@ export function copyText(colour: Colour): string {
   const signed = (value: number) => `${value < 0 ? '-' : '+'}${Math.abs(value)}`;
   if (colour.model === 'rgb') {
     const rgb: Triple = [colour.r, colour.g, colour.b];
-    return rgb.every(Number.isInteger) ? formatHex(rgb) : rgb.map(plain).join(', ');
+    return rgb.every(Number.isInteger) ? formatHex(rgb) : `rgb ${rgb.map(plain).join(' ')}`;
   }
   const intensity = plain(100 * colour.intensity);
   if (colour.model === 'hsi') return `hsi ${plain(colour.hue)} ${plain(100 * colour.saturation)} ${intensity}`;

@@ -1,6 +1,7 @@
 import type { CctColour, Colour, Primaries, Triple, White, XyColour } from './colour';
 import { bytesOf, codesOfLinear, linearOf, linearOfXy, toByte } from './convert';
 import { measureXyz, xyOfWhite } from './kelvin';
+import { SPECTRUM_POINTS } from './locusPoints';
 import { map3, TO_XYZ, transform, xyzOf, type Xy } from './primaries';
 
 export interface Readout {
@@ -17,6 +18,17 @@ const GAMUT_SLACK = 1e-4;
 
 export const isInGamut = (xy: Xy, primaries: Primaries): boolean =>
   Math.min(...linearOfXy(xy, 1, primaries)) > -GAMUT_SLACK;
+
+/** Allows for the straight lines between the spectrum's points, and for a meter's error. */
+const SPECTRUM_SLACK = 0.003;
+
+/** Whether any light has this chromaticity. */
+export const isVisible = ([x, y]: Xy): boolean =>
+  SPECTRUM_POINTS.every(([fromX, fromY], at) => {
+    const [toX, toY] = SPECTRUM_POINTS[(at + 1) % SPECTRUM_POINTS.length];
+    const outwards = (toX - fromX) * (y - fromY) - (toY - fromY) * (x - fromX);
+    return outwards <= SPECTRUM_SLACK * Math.hypot(toX - fromX, toY - fromY);
+  });
 
 export function whiteOfXy(xy: Xy): White | null {
   const white = { kelvin: 0, duv: 0 };
