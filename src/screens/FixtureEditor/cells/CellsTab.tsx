@@ -11,6 +11,7 @@ import { Card } from '../../../components/kit/Card';
 import { Slider } from '../../../components/kit/Slider';
 import { Text } from '../../../components/kit/Text';
 import { Panes } from '../../../components/shell/Panes';
+import { readingIndex } from '../../../model/cells';
 import type { PatchedFixture } from '../../../model/patch';
 import { SIZES } from '../../../theme/tokens';
 import { usePadHeight } from '../usePadHeight';
@@ -21,6 +22,7 @@ import { areaOf, isWhole, painted, pitchesOf, sheetOf } from './sheet';
 export function CellsTab({ patched: { id } }: { patched: PatchedFixture }) {
   const grid = { pixelCols: useFixtureField(id, 'pixelCols'), pixelRows: useFixtureField(id, 'pixelRows') };
   const dimmers = useFixtureField(id, 'cellDimmers');
+  const wiring = useFixtureField(id, 'wiring');
   const [size, measure] = useSize();
   const [brush, setBrush] = useState(50);
   const [zoomedOut, setZoomedOut] = useState(0);
@@ -33,6 +35,10 @@ export function CellsTab({ patched: { id } }: { patched: PatchedFixture }) {
   const sheet = sheetOf(grid, room, pitches[zoom]);
   const area = areaOf(sheet, room, pitches[zoom], centre);
   const cursor = clamp(marked, 0, sheet.cells - 1);
+  // Cells are numbered along the cable, as the wiring sketch and Test number them.
+  const wiredGrid = { ...grid, wiring };
+  const alongCable = Array.from({ length: sheet.cells }, (_, wired) => readingIndex(wiredGrid, wired));
+  const cursorNumber = alongCable.indexOf(cursor) + 1;
 
   function paint(cells: number[], percent: number, step?: object) {
     editFixture(id, ({ cellDimmers }) => ({ cellDimmers: painted(cellDimmers, sheet, cells, percent / 100) }), step);
@@ -66,9 +72,9 @@ export function CellsTab({ patched: { id } }: { patched: PatchedFixture }) {
       <View className="flex-row gap-2">
         <NumberField
           label="Cell"
-          value={cursor + 1}
+          value={cursorNumber}
           range={{ min: 1, max: sheet.cells }}
-          onChange={(number) => goTo(number - 1)}
+          onChange={(number) => goTo(alongCable[number - 1])}
           className="flex-1"
         />
         <NumberField
@@ -88,7 +94,7 @@ export function CellsTab({ patched: { id } }: { patched: PatchedFixture }) {
       <View onLayout={measure} className="m-0.5 items-center">
         {size && (
           <PaintPad
-            {...{ dimmers, sheet, area, room, cursor }}
+            {...{ dimmers, sheet, area, room, cursor, cursorNumber }}
             onPaint={(cells, step) => paint(cells, brush, step)}
             onMoveCursor={goTo}
           />

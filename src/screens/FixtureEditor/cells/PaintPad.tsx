@@ -32,12 +32,14 @@ interface Props {
   area: Area;
   room: Size;
   cursor: number;
+  /** The marked cell's number, counted along the cable. */
+  cursorNumber: number;
   onPaint(cells: number[], step: object): void;
   onMoveCursor(cell: number): void;
 }
 
 /** The cells under the finger take the brush's level. */
-export function PaintPad({ dimmers, sheet, area, room, cursor, onPaint, onMoveCursor }: Props) {
+export function PaintPad({ dimmers, sheet, area, room, cursor, cursorNumber, onPaint, onMoveCursor }: Props) {
   const last = useRef<Spot>(null);
   const side = Math.min(LARGEST_CELL, room.width / area.cols, room.height / area.rows);
   const size = { width: side * area.cols, height: side * area.rows };
@@ -57,8 +59,8 @@ export function PaintPad({ dimmers, sheet, area, room, cursor, onPaint, onMoveCu
       aria-label="Cell dimmers"
       aria-valuemin={1}
       aria-valuemax={sheet.cells}
-      aria-valuenow={cursor + 1}
-      aria-valuetext={`Cell ${cursor + 1}: ${Math.round(100 * (dimmers[cursor] ?? 1))}%`}
+      aria-valuenow={cursorNumber}
+      aria-valuetext={`Cell ${cursorNumber}: ${Math.round(100 * (dimmers[cursor] ?? 1))}%`}
       {...nudgeProps((right, up) => onMoveCursor(cursor + right - up * sheet.cols))}
       onDrag={onDrag}
       style={size}
