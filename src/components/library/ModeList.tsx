@@ -2,6 +2,7 @@ import { Fragment, useRef } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 
 import { ChannelChip } from '../kit/ChannelChip';
+import { chipOf } from '../kit/chipOf';
 import { Row } from '../kit/Row';
 import { Text } from '../kit/Text';
 import { isUnchecked, UNCHECKED_NOTE, type Lamp } from '../../fixtures/catalogue';
@@ -32,7 +33,11 @@ function ModeChips({ mode }: { mode: Mode }) {
       data={mode.channels}
       renderItem={({ item, index }) => (
         <View className="mr-1 min-w-target max-w-40 gap-1">
-          <ChannelChip type={item.type} caption={numbers[index]} name={`Channel ${numbers[index]}, ${item.name}`} />
+          <ChannelChip
+            {...chipOf(mode, index)}
+            caption={numbers[index]}
+            name={`Channel ${numbers[index]}, ${item.name}`}
+          />
           <Text aria-hidden variant="caption" tone="muted" numberOfLines={1} className="px-1 text-center">
             {item.name}
           </Text>

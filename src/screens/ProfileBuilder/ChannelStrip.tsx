@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 
 import { ChannelChip } from '../../components/kit/ChannelChip';
+import { chipOf } from '../../components/kit/chipOf';
 import { Text } from '../../components/kit/Text';
 import { channelNumbers } from '../../fixtures/describe';
 import type { Mode } from '../../model/types';
@@ -28,6 +29,7 @@ export function ChannelStrip({ mode, selected, onSelect }: Props) {
       <ChannelChip
         key={at}
         type={type}
+        label={chipOf(mode, at).label}
         caption={numbers[at]}
         name={`Channel ${numbers[at]}, ${name || CHIPS[type].name}`}
         selected={at === selected}

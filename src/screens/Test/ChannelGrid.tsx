@@ -31,6 +31,8 @@ function Chip({ universe, channel, onPress }: Shared & { channel: GridChannel })
     <View className={clsx('flex-1 rounded-card p-0.5', tested ? 'bg-warning' : 'bg-transparent')}>
       <ChannelChip
         type={owner?.type ?? null}
+        label={owner?.label}
+        held={owner?.held}
         caption={address}
         name={name}
         selected={tested}

@@ -1,5 +1,5 @@
+import { chipOf, type Chip } from '../../components/kit/chipOf';
 import { slotOf } from '../../model/address';
-import type { ChannelType } from '../../model/channel';
 import { SHARED } from '../../model/footprint';
 import { UNIVERSE_SIZE } from '../../model/limits';
 import type { Patch } from '../../model/patch';
@@ -8,21 +8,26 @@ import type { Fixture } from '../../model/types';
 export interface GridChannel {
   address: number;
   /** What writes it: of overlapping fixtures, the one that wins. */
-  owner: { fixtureId: string; fixtureName: string; channelName: string; type: ChannelType } | null;
+  owner: ({ fixtureId: string; fixtureName: string; channelName: string } & Chip) | null;
 }
 
 export function channelsOf(universe: number, fixtures: Fixture[], patch: Patch): GridChannel[] {
   const channels = Array.from({ length: UNIVERSE_SIZE }, (_, at): GridChannel => ({ address: at + 1, owner: null }));
   const firstSlot = slotOf(universe, 1);
   const isSent = patch.universes.includes(universe);
-  for (const { id, name, pixelCols, pixelRows } of fixtures) {
+  for (const { id, name, colour, pixelCols, pixelRows } of fixtures) {
     const patched = patch.byId.get(id);
     if (!patched?.universes.includes(universe) || patched.withheld === 'off' || (patched.withheld && isSent)) continue;
     for (const { slot, channel, cell } of patched.channels) {
       if (slot < firstSlot || slot >= firstSlot + UNIVERSE_SIZE) continue;
-      const { type, name: role } = patched.mode.channels[channel];
+      const { name: role } = patched.mode.channels[channel];
       const channelName = cell === SHARED || pixelCols * pixelRows === 1 ? role : `${role}, cell ${cell + 1}`;
-      channels[slot - firstSlot].owner = { fixtureId: id, fixtureName: name, channelName, type };
+      channels[slot - firstSlot].owner = {
+        fixtureId: id,
+        fixtureName: name,
+        channelName,
+        ...chipOf(patched.mode, channel, colour),
+      };
     }
   }
   return channels;
