@@ -8,7 +8,7 @@ import { hapticTick } from '../kit/haptics';
 import { Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
 import { useHardwareKeys } from '../kit/useHardwareKeys';
-import { formatRange, isKeyUsable, pressKey, readEntry, withUnit, type NumberSpec } from './entry';
+import { formatRange, isKeyUsable, pressKey, readEntry, withUnit, type Entry, type NumberSpec } from './entry';
 
 const ROWS = [
   ['7', '8', '9', 'Delete'],
@@ -40,7 +40,7 @@ interface Props {
 }
 
 export function Keypad({ spec, firstKey, onType, onDone, onNext }: Props) {
-  const old = { text: spec.display ? '' : String(round(spec.value, spec.decimals)), fresh: true };
+  const old: Entry = { text: spec.display ? '' : String(round(spec.value, spec.decimals)), fresh: true };
   const [typed, setTyped] = useState(firstKey ? pressKey(old, firstKey) : undefined);
   const entry = typed ?? old;
   const isShort = useIsShort();

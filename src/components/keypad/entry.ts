@@ -19,7 +19,7 @@ export interface NumberSpec {
 type Format = Pick<NumberSpec, 'range' | 'unit' | 'decimals'>;
 
 /** What has been typed. While `fresh`, it is still the old value, and the first digit replaces it. */
-interface Entry {
+export interface Entry {
   text: string;
   fresh: boolean;
   /** The old value has only had its sign changed. Digits then start a negative number, as they read: minus, five. */
