@@ -36,11 +36,11 @@ export class Rig {
 
   private channels = createChannels(0);
   private byUniverse = new Map<number, PatchedChannels>();
-  /** The means that were last taken, and where each fixture's first value lies among them, or −1. */
+  /** The means that were last taken, and where each fixture's cells lie among them. */
   private means: Means | null = null;
   private meansSerial = NaN;
   private layout: Layout | null = null;
-  private starts = new Int32Array(0);
+  private places: ReturnType<Layout['get']>[] = [];
   private master = 1;
   private stale = false;
 
@@ -82,15 +82,19 @@ export class Rig {
   /** Gives each fixture its cells' means. It costs nothing where it already has them. */
   take(means: Means): void {
     if (means === this.means && means.serial === this.meansSerial) return;
-    if (means.aim.layout !== this.layout) this.lookUp(means.aim.layout);
-    const { compiled, starts } = this;
-    const { values, full } = means;
+    const { values, full, aim } = means;
+    // Means lag an edit by a moment, so their fixtures may not be quite the rig's.
+    if (aim.layout !== this.layout) this.lookUp(aim.layout);
+    const { compiled, places } = this;
     for (let index = 0, count = compiled.length; index < count; index++) {
-      let at = starts[index];
-      if (at < 0) continue;
+      const place = places[index];
+      if (!place) continue;
       const each = compiled[index];
       const { red, green, blue } = each.means;
-      for (let cell = 0, cells = each.cells; cell < cells; cell++) {
+      // While a decoder is down, a fixture with another number of cells takes the nearest of its old ones.
+      const stretch = place.cells / each.cells;
+      for (let cell = 0, cells = each.cells, at = 3 * place.first; cell < cells; cell++) {
+        if (stretch !== 1) at = 3 * (place.first + Math.floor(cell * stretch));
         red[cell] = values[at++] / full;
         green[cell] = values[at++] / full;
         blue[cell] = values[at++] / full;
@@ -118,13 +122,9 @@ export class Rig {
     this.renders++;
   }
 
-  /** Means lag an edit by a moment, so their fixtures may not be quite the rig's. */
   private lookUp(layout: Layout): void {
     this.layout = layout;
-    this.starts = Int32Array.from(this.compiled, ({ fixture, cells }) => {
-      const place = layout.get(fixture.id);
-      return place?.cells === cells ? 3 * place.first : -1;
-    });
+    this.places = this.compiled.map(({ fixture }) => layout.get(fixture.id));
   }
 
   private markChannels(): void {

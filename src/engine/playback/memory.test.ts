@@ -1,3 +1,4 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { rowOf, startEngine } from '../../../test/support/engine';
@@ -113,4 +114,31 @@ test.each([true, false])('an optimised copy takes over at the playing frame (pla
   run.wait(2000);
   expect([blues(), run.clip.closed, reds().length > 1]).toEqual([[1, 2], true, on]);
   expectEveryFrame(reds(), on ? 50 : 1);
+});
+
+test('whatever is edited, watched or broken meanwhile, no frame is lost or black, and the last edit arrives', () => {
+  const step = fc.record({
+    fault: fc.constantFrom(null, null, 'fails', 'stalls'),
+    watched: fc.boolean(),
+    on: fc.constantFrom(true, true, false),
+    fields: fc.constantFrom({}, { rect: LEFT }, { rect: RIGHT }, { pixelCols: 1 }, { pixelCols: 3 }),
+    ms: fc.constantFrom(30, 300, 4000),
+  });
+  fc.assert(
+    fc.property(fc.array(step, { maxLength: 8 }), (steps) => {
+      const { clip, command, change, wait, watch, status } = afterOneLap();
+      const [reds, greens] = [0, 1].map(watch);
+      const last = { fault: null, watched: false, on: true, fields: { rect: RIGHT }, ms: LAP_MS + 5000 };
+      for (const { fields, on, ms, ...state } of [...steps, last]) {
+        Object.assign(clip, state);
+        command({ type: 'play', on });
+        change({ fixtures: [{ id: 'f0', ...fields }] });
+        wait(ms);
+      }
+      expectEveryFrame(reds(), FRAMES);
+      expect(greens()).not.toContain(0);
+      expect([greens().at(-1), status().source, clip.open]).toEqual([20, 'ready', 0]);
+    }),
+    { numRuns: 15 },
+  );
 });
