@@ -1,11 +1,11 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, statSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { beforeAll, expect, test } from 'vitest';
 
 import { moreFramesAt } from './host/watching';
 import { DONGLE_COLOUR, fakeCamera } from './support/camera';
 import { putFile, runDapple, spawnDapple, tempFolder } from './support/cli';
-import { frameNumber, hourLongClip, numberedClip, paintedClip } from './support/clips';
+import { frameNumber, hourLongClip, numberedClip, paintedClip, PRORES } from './support/clips';
 import { distance } from './support/decoding';
 import { ffmpegsWith } from './support/processes';
 import { goTo, openRig } from './support/rig';
@@ -141,4 +141,24 @@ test('dapple optimize writes a copy, replaces no file, and leaves nothing after 
   await expect.poll(() => readdirSync(cwd)).toHaveLength(2);
   expect(await running.stop()).toMatchObject({ status: 1, stderr: expect.stringContaining('Nothing was written') });
   expect(readdirSync(cwd)).toEqual(['copy.mp4']);
+});
+
+test('a still plays, a damaged one leaves it playing, and Pre-optimize rescues a clip that is cut short', async () => {
+  const TEAL = [20, 160, 170];
+  const asStill = (name) => paintedClip(folder, () => AMBER, { name, filters: ['null'], encode: [] });
+  const [still, damaged] = [await asStill('still.png'), await asStill('damaged.png')];
+  const cut = await paintedClip(folder, () => TEAL, { frames: 50, encode: [...PRORES, '-movflags', 'faststart'] });
+  for (const path of [damaged, cut]) truncateSync(path, Math.floor(statSync(path).size * 0.6));
+  const { app, wire, pick, lampShows } = await openSource({ videoUri: join(folder, 'gone.mov') });
+
+  await pick('Find the clip', still);
+  await lampShows(AMBER);
+  await pick('Choose from Files', damaged);
+  await app.text('damaged.png is damaged or cut short. Copy or export it again.').waitFor();
+  await pick('Choose from Files', cut);
+  const refusal = app.page.getByRole('alert').filter({ hasText: 'It is cut short' });
+  await refusal.waitFor();
+  expect(wire.frames.filter(({ levels }) => distance(levels, AMBER) > 0)).toHaveLength(0);
+  await app.press(refusal.getByRole('button', { name: 'Pre-optimize' }));
+  await lampShows(TEAL);
 });
