@@ -157,6 +157,7 @@ describe('a gesture', () => {
       await walk(menu, ['Add fixture', library], [/^RGB Generic/, `${library} > RGB`], ['Add', 'Stage']);
 
       const options = ['Fixture options', 'Stage > RGB 1'];
+      await app.press('Patch and position');
       await walk([/^Address: /, 'Stage > Address'], ['Set', 'Stage'], options, ['Edit', 'RGB 1']);
       await walk([/Mode: 8-bit/, 'Profile for RGB 1 > RGB'], ['Use this mode', 'RGB 1'], back);
       await walk(options, ['Fill the picture', 'Stage'], options, ['Switch Send off', 'Stage'], options, [

@@ -114,6 +114,7 @@ it('saves a project to a folder, and its later edits too', async () => {
 
   await app.press(card('Wall'));
   await app.press(/^Key 1\//);
+  await app.press('Patch and position');
   await app.setNumber('Address', 7);
   await expect
     .poll(() => JSON.parse(readFileSync(join(folder, 'Wall.dapple'), 'utf8')).fixtures[0].startAddress)

@@ -7,6 +7,7 @@ export const UNIVERSE_SIZE = 512;
 export const MAX_CELLS = 2560;
 export const MAX_UNIVERSES = 40;
 export const MAX_SOURCES = 8;
+export const MAX_GROUPS = 100;
 export const MAX_TARGETS = 32;
 export const CONTROL_CHANNELS = 16;
 export const MAX_PROJECT_BYTES = 20_000_000;

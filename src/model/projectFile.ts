@@ -1,6 +1,7 @@
 import * as z from 'zod';
 
 import { cellCount, checkCellCap, defaultGrid, hasFixedCells, type Grid } from './cells';
+import { groupsAmong } from './edits/groups';
 import { Fault, messageOf } from './fault';
 import { checkChannelCap } from './footprint';
 import { MAX_CELLS, MAX_PROJECT_BYTES } from './limits';
@@ -47,7 +48,7 @@ function refuseRepeats<T>(keys: T[], describe: (key: T) => string): void {
   }
 }
 
-/** Nothing in a file refers to these ids, so an entry that was copied whole can take a new one. */
+/** An entry that was copied whole takes a new id. A group that names the id keeps the first. */
 function withOwnIds<T extends { id: string }>(items: T[]): T[] {
   const seen = new Set<string>();
   return items.map((item) => {
@@ -137,6 +138,7 @@ export function parseProject(text: string, library: Library): Project {
     ...written,
     project: { ...written.project, swatches: withOwnIds(written.project.swatches) },
     fixtures: withOwnIds(fixtures),
+    groups: groupsAmong(written.groups, fixtures),
     profiles: [...profiles.values()],
   };
   checkSourceIds(project);

@@ -11,6 +11,7 @@ export type Project = z.output<typeof projectSchema>;
 export type Source = z.output<typeof sourceSchema>;
 export type GeneratorType = NonNullable<Source['generatorType']>;
 export type Fixture = z.output<typeof fixtureSchema>;
+export type Group = Project['groups'][number];
 export type Rect = Fixture['rect'];
 export type Wiring = Fixture['wiring'];
 export type FixtureColour = NonNullable<Fixture['colour']>;

@@ -17,6 +17,9 @@ const CONTROLS_AND_BREAKS = /[^ -~\u00a0-\u2027\u202a-\uffff]+/g;
 /** Users' text as one line that can only be read: no escape codes, and nothing that reorders what follows. */
 export const plainText = (text: string): string => text.replace(DIRECTION_MARKS, '').replace(CONTROLS_AND_BREAKS, ' ');
 
+/** Whether a person would take these for one name. */
+export const isSameName = (a: string, b: string): boolean => a.trim().toLowerCase() === b.trim().toLowerCase();
+
 /** The last part of a path from any system. */
 export const fileNameOf = (path: string): string => path.split(/[\\/]/).pop() ?? path;
 

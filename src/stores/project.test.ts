@@ -4,7 +4,7 @@ import { expect, test } from 'vitest';
 import { oneLamp } from '../../test/support/oneLamp';
 import { openPage } from '../../test/support/page';
 import { startShow } from '../../test/support/show';
-import { removeFixture } from '../model/edits';
+import { removeFixtures } from '../model/edits';
 import { Fault } from '../model/fault';
 import { newId } from '../model/schema/fields';
 import { updateLiveSource } from '../model/sources';
@@ -144,7 +144,7 @@ test('after edits, undo, reconnections and project switches in any order, page, 
     add: (value) =>
       edit((old) => ({ ...old, fixtures: [...old.fixtures, { ...old.fixtures[0], id: newId(), dimmer: value / 2 }] })),
     dim: (value) => edit((old) => ({ ...old, fixtures: old.fixtures.map((each) => ({ ...each, dimmer: value / 3 })) })),
-    remove: () => edit((old) => (old.fixtures.length > 1 ? removeFixture(old, old.fixtures[1].id) : old)),
+    remove: () => edit((old) => (old.fixtures.length > 1 ? removeFixtures(old, [old.fixtures[1].id]) : old)),
     toggleLoop,
     undo,
     redo,

@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { applyChange, changeBetween } from '../model/change';
+import { breaksLock } from '../model/edits';
 import { Fault, messageOf } from '../model/fault';
 import { keepIdentity } from '../model/keepIdentity';
 import { newId } from '../model/schema/fields';
@@ -20,8 +21,9 @@ const UNDO_DEPTH = 200;
 type Recipe = (project: Project) => Project;
 
 /** Undo covers what the Stage shows. It never changes the network settings out of the user's sight. */
-const stageOf = ({ fixtures, profiles, sources, project }: Project) => ({
+const stageOf = ({ fixtures, groups, profiles, sources, project }: Project) => ({
   fixtures,
+  groups,
   profiles,
   sources,
   grade: project.grade,
@@ -60,10 +62,26 @@ let pending: { edit: Edit; before: Pick<ProjectStore, 'project' | 'history'> }[]
 let edited = CLOSED.project;
 let trial: Recipe | null = null;
 
-/** A recipe that throws a Fault has its message shown, and gives null. */
+export const useIsLocked = (): boolean => useProject(({ project }) => project.locked);
+
+export const setLocked = (locked: boolean): void =>
+  void edit((whole) => ({ ...whole, project: { ...whole.project, locked } }));
+
+export const explainLock = (): void =>
+  toast('The Stage is locked, so nothing moves or is repatched.', { label: 'Unlock', run: () => setLocked(false) });
+
+/** Lock is kept here, so that no screen, key or Undo gets round it. */
+function passesLock(next: Pick<Project, 'fixtures'>): boolean {
+  if (!breaksLock(edited, next)) return true;
+  explainLock();
+  return false;
+}
+
+/** A recipe that throws a Fault, or that Lock forbids, has the reason shown and gives null. */
 function attempt(recipe: Recipe): Project | null {
   try {
-    return recipe(edited);
+    const project = recipe(edited);
+    return passesLock(project) ? project : null;
   } catch (error) {
     if (!(error instanceof Fault)) throw error;
     toast(error.message);
@@ -187,13 +205,13 @@ function restore({ grade, ...stage }: Stage, history: History): void {
 export function undo(): void {
   const { past, future } = useProjectStore.getState().history;
   const stage = past.at(-1);
-  if (stage) restore(stage, { past: past.slice(0, -1), future: [...future, stageOf(edited)] });
+  if (stage && passesLock(stage)) restore(stage, { past: past.slice(0, -1), future: [...future, stageOf(edited)] });
 }
 
 export function redo(): void {
   const { past, future } = useProjectStore.getState().history;
   const stage = future.at(-1);
-  if (stage) restore(stage, { past: [...past, stageOf(edited)], future: future.slice(0, -1) });
+  if (stage && passesLock(stage)) restore(stage, { past: [...past, stageOf(edited)], future: future.slice(0, -1) });
 }
 
 /** Takes back the edits of `step`, if they are the latest, and leaves Undo and Redo as they were before it. */

@@ -1,7 +1,9 @@
 import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
-import { useProjectStore } from './project';
+import { findFixtures } from '../model/edits';
+import type { Fixture } from '../model/types';
+import { currentProject, useProjectStore } from './project';
 
 interface Selection {
   /** The selected fixtures, in the order in which they were chosen. The first leads: its values are the ones shown. */
@@ -14,20 +16,34 @@ export const useSelection = create<Selection>(() => ({ ids: [], revealedId: null
 
 export const selectedIds = (): readonly string[] => useSelection.getState().ids;
 
-/** Replaces the selection. A fixture that is selected alone is scrolled into view. */
+export const selectedFixtures = (): Fixture[] => findFixtures(currentProject(), selectedIds());
+
+/** Replaces the selection, and scrolls its first fixture into view. */
 export function select(wanted: readonly string[]): void {
   const ids = [...new Set(wanted)];
-  if (!shallow(ids, selectedIds())) useSelection.setState({ ids, revealedId: ids.length === 1 ? ids[0] : null });
+  if (!shallow(ids, selectedIds())) useSelection.setState({ ids, revealedId: ids.at(0) ?? null });
 }
 
-// A fixture that arrives alone is selected, wherever it was added. One that has gone is not.
+/** Adds a fixture to the selection, or takes it out. */
+export function toggleSelected(id: string): void {
+  const ids = selectedIds();
+  useSelection.setState({ ids: ids.includes(id) ? ids.filter((other) => other !== id) : [...ids, id], revealedId: id });
+}
+
+/** Adds every fixture in the list from the last one chosen to this one. */
+export function selectThrough(id: string): void {
+  const all = currentProject().fixtures.map((fixture) => fixture.id);
+  const [from, to] = [all.indexOf(selectedIds().at(-1) ?? id), all.indexOf(id)];
+  const run = from <= to ? all.slice(from, to + 1) : all.slice(to, from + 1).reverse();
+  useSelection.setState({ ids: [...new Set([...selectedIds(), ...run])], revealedId: id });
+}
+
+// Fixtures that arrive are selected, wherever they were added. Those that have gone are not.
 useProjectStore.subscribe(({ project: now }, { project: before }) => {
   if (now.project.id !== before.project.id) return select([]);
   if (now.fixtures.length > before.fixtures.length) {
     const known = new Set(before.fixtures.map(({ id }) => id));
-    const added = now.fixtures.filter(({ id }) => !known.has(id));
-    const revealedId = added[added.length - 1].id;
-    useSelection.setState({ ids: added.length === 1 ? [revealedId] : [], revealedId });
+    select(now.fixtures.map(({ id }) => id).filter((id) => !known.has(id)));
   } else if (now.fixtures.length < before.fixtures.length) {
     const left = new Set(now.fixtures.map(({ id }) => id));
     select(selectedIds().filter((id) => left.has(id)));

@@ -9,11 +9,13 @@ import { whiteShown } from './whiteShown';
 
 interface Props {
   fixtureId: string;
+  /** The colour alone, without its figures. */
+  bare?: boolean;
   className?: string;
 }
 
 /** A fixture's live colour. One tap opens its picker in the screen's FixturePickerHost. */
-export function FixtureSwatch({ fixtureId, className }: Props) {
+export function FixtureSwatch({ fixtureId, bare, className }: Props) {
   const name = useFixtureField(fixtureId, 'name');
   // The picker covers the other swatches, and its drag has better use for their time.
   const live = useLiveColour(fixtureId, useIsPickingAnother(fixtureId));
@@ -26,6 +28,7 @@ export function FixtureSwatch({ fixtureId, className }: Props) {
       colour={rgbColour(live)}
       white={mode && whiteShown(live, { mode, primaries }, picked)}
       badge={picked ? USES[picked.use].icon : undefined}
+      bare={bare}
       className={className}
       onPress={() => openFixturePicker(fixtureId)}
     />

@@ -18,20 +18,30 @@ interface Props extends Omit<PressableProps, 'children'> {
   /** Written on the colour, above the figures. Without one, the colour lies beside them, to fit a row. */
   name?: string;
   badge?: IconName;
+  /** The colour alone. Only a screen reader gets the figures. */
+  bare?: boolean;
 }
 
 /** A quarter of a small phone's width is too little for nine tabular digits. */
 const NARROW_FIGURES: TextProps = { className: 'text-center', style: { fontVariant: ['proportional-nums'] } };
 
 /** A colour with its Kelvin, tint and RGB. */
-export function SwatchTile({ label, colour, white, name, badge, className, ...props }: Props) {
+export function SwatchTile({ label, colour, white, name, badge, bare, className, ...props }: Props) {
   const readout = readoutOf(colour);
   const [kelvin, rgb] = [formatWhite(white === undefined ? readout.white : white), readout.rgb.join(' ')];
   const inRow = name === undefined;
   const figures = inRow ? {} : NARROW_FIGURES;
+  const spoken = `${label}: ${kelvin}, ${rgb}`;
+  if (bare) {
+    return (
+      <Touch aria-label={spoken} className={clsx('justify-center', className)} {...props}>
+        <View className="h-8 w-9 rounded-field border border-edge" style={fillOf(colour)} />
+      </Touch>
+    );
+  }
   return (
     <Touch
-      aria-label={`${label}: ${kelvin}, ${rgb}`}
+      aria-label={spoken}
       className={clsx(
         'overflow-hidden rounded-field border-edge bg-well',
         inRow ? 'flex-row border-2' : 'border',

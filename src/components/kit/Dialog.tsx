@@ -52,23 +52,28 @@ export function Dialog({ title, message, confirm, cancelLabel = 'Cancel', onClos
 
 interface NameDialogProps extends Pick<DialogProps, 'title' | 'onClose'> {
   name: string;
+  /** A reason why a name cannot be taken. */
+  refuse?(name: string): string | null;
   onSave(name: string): void;
 }
 
-export function NameDialog({ title, name, onSave, onClose }: NameDialogProps) {
+export function NameDialog({ title, name, refuse, onSave, onClose }: NameDialogProps) {
   const [text, setText] = useState(name);
   const typed = text.trim();
+  const error = refuse?.(typed);
+  const disabled = !typed || !!error;
   return (
-    <Dialog title={title} onClose={onClose} confirm={{ label: 'Save', disabled: !typed, onPress: () => onSave(typed) }}>
+    <Dialog title={title} onClose={onClose} confirm={{ label: 'Save', disabled, onPress: () => onSave(typed) }}>
       <TextField
         label="Name"
         value={text}
+        error={error}
         onChangeText={setText}
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
         onSubmitEditing={() => {
-          if (!typed) return;
+          if (disabled) return;
           onClose();
           onSave(typed);
         }}

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import type { KeyboardEvent } from 'react';
-import { Platform, Pressable, type PressableProps } from 'react-native';
+import { Platform, Pressable, type GestureResponderEvent, type PressableProps } from 'react-native';
 
 import { guarded, NOTES_TOUCHES, useTouchGuard } from './touchGuard';
 
@@ -12,6 +12,16 @@ const SPACE_PRESSES = Platform.OS === 'web' && {
     if (!event.repeat) event.currentTarget.click();
   },
 };
+
+/** A right click does what a long press does. A browser also sends one for a resting finger, which has had its turn. */
+const rightClickProps = (onLongPress: PressableProps['onLongPress']) =>
+  Platform.OS === 'web' &&
+  onLongPress && {
+    onContextMenu(event: GestureResponderEvent & { nativeEvent: { pointerType?: string } }) {
+      event.preventDefault();
+      if (event.nativeEvent.pointerType !== 'touch') onLongPress(event);
+    },
+  };
 
 interface Props extends PressableProps {
   /** For one that can turn into another in place, as Preview turns into Import. */
@@ -26,6 +36,7 @@ export function Touch({ className, role = 'button', meaning, ...props }: Props) 
       role={role}
       className={clsx('min-h-target min-w-target active:opacity-60', props.disabled && 'opacity-40', className)}
       {...(role !== 'button' && SPACE_PRESSES)}
+      {...(!props.disabled && rightClickProps(props.onLongPress))}
       {...NOTES_TOUCHES}
       {...props}
       onPress={guarded(admit, props.onPress)}

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
-import { useState } from 'react';
+import { useState, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
 import { count, PROTOCOL_NAMES } from '../../model/words';
@@ -16,7 +16,8 @@ import { Alerts } from './Alerts';
 import { OutputSwitch, useOutputOn } from './OutputSwitch';
 import { PlayButton } from './PlayButton';
 
-function BlackoutSwitch() {
+/** `apart` gives it an outline of its own, for use outside the pill. */
+export function BlackoutSwitch({ apart, className }: { apart?: boolean; className?: string }) {
   const on = useShow(({ status }) => status?.blackout ?? false);
   const tone = on ? 'ink' : 'plain';
   const press = useSurePress(() => command({ type: 'blackout', on: !on }));
@@ -25,7 +26,12 @@ function BlackoutSwitch() {
       role="switch"
       aria-checked={on}
       {...press}
-      className={clsx('items-center justify-center rounded-field px-1', on ? 'bg-warning' : 'bg-card')}
+      className={clsx(
+        'items-center justify-center px-1',
+        apart ? 'h-pill rounded-dialog border-2' : 'rounded-field',
+        on ? 'border-warning bg-warning' : 'border-edge bg-card',
+        className,
+      )}
     >
       <Icon name={on ? 'moon' : 'moon-outline'} tone={tone} />
       <Text variant="caption" tone={tone} maxFontSizeMultiplier={1}>
@@ -35,8 +41,8 @@ function BlackoutSwitch() {
   );
 }
 
-/** Output, its status, Blackout and Play, under the thumb. */
-export function Pill() {
+/** Says whether Output is on, and what holds light back. */
+export function PillStatus({ className }: { className: string }) {
   const navigation = useNavigation();
   const on = useOutputOn();
   const alerts = useAlerts();
@@ -50,15 +56,9 @@ export function Pill() {
   if (explaining && !alert) setExplaining(false);
 
   return (
-    <View
-      className={clsx(
-        'min-h-pill max-w-dialog flex-1 flex-row items-center rounded-pill border-2 bg-card px-1',
-        alert ? 'border-warning' : 'border-edge',
-      )}
-    >
-      <OutputSwitch />
+    <>
       <Touch
-        className="flex-1 justify-center pl-2"
+        className={clsx('justify-center', className)}
         onPress={() => (alert ? setExplaining(true) : navigation.navigate('Output'))}
       >
         <Text variant="label" numberOfLines={1}>
@@ -69,13 +69,35 @@ export function Pill() {
           {alerts.length > 1 && ` +${alerts.length - 1}`}
         </Text>
       </Touch>
-      <BlackoutSwitch />
-      <PlayButton />
       {explaining && (
         <Sheet title="Status" onClose={() => setExplaining(false)}>
           <Alerts onRemedy={() => setExplaining(false)} />
         </Sheet>
       )}
+    </>
+  );
+}
+
+/** Holds the status and the controls that belong under the thumb. */
+export function Pill({ className, children }: PropsWithChildren<{ className?: string }>) {
+  const border = useAlerts().length > 0 ? 'border-warning' : 'border-edge';
+  return (
+    <View
+      className={clsx('min-h-pill flex-1 flex-row items-center rounded-pill border-2 bg-card px-1', border, className)}
+    >
+      {children}
     </View>
+  );
+}
+
+/** The pill of every screen but the Stage. */
+export function ShowPill() {
+  return (
+    <Pill className="max-w-dialog">
+      <OutputSwitch />
+      <PillStatus className="flex-1 pl-2" />
+      <BlackoutSwitch />
+      <PlayButton />
+    </Pill>
   );
 }

@@ -9,7 +9,7 @@ import { KeypadScope } from '../keypad/KeypadScope';
 import { IconButton } from '../kit/Button';
 import { Text } from '../kit/Text';
 import { useOutputOn } from './OutputSwitch';
-import { Pill } from './Pill';
+import { ShowPill } from './Pill';
 import { Toasts } from './Toasts';
 
 interface Props extends PropsWithChildren {
@@ -22,17 +22,19 @@ interface Props extends PropsWithChildren {
   actions?: ReactNode;
   /** The main buttons: above the pill on a phone, and beside it on a tablet. */
   footer?: ReactNode;
-  /** Beside the pill. */
-  disc?: ReactNode;
+  /** The screen draws its own pill, at its foot. */
+  ownsPill?: boolean;
+  /** Where the actions leave it no room. A screen reader still finds it. */
+  hideTitle?: boolean;
 }
 
 const FILL = { flex: 1 };
 
-export function Screen({ title, isRoot, outsideProject, actions, footer, disc, children }: Props) {
+export function Screen({ title, isRoot, outsideProject, actions, footer, ownsPill, hideTitle, children }: Props) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isTablet = useIsTablet();
-  const hasPill = useOutputOn() || !outsideProject;
+  const hasPill = (useOutputOn() || !outsideProject) && !ownsPill;
   return (
     <SafeAreaView style={FILL}>
       <KeyboardAvoidingView behavior="padding" style={FILL}>
@@ -40,25 +42,25 @@ export function Screen({ title, isRoot, outsideProject, actions, footer, disc, c
           <KeypadScope>
             <View className="min-h-pill flex-row items-center gap-1 px-2">
               {!isRoot && <IconButton label="Back" icon="chevron-back" onPress={() => navigation.goBack()} />}
-              <Text role="heading" variant="title" numberOfLines={1} className={clsx('flex-1', isRoot && 'pl-2')}>
+              <Text
+                role="heading"
+                variant="title"
+                numberOfLines={1}
+                className={clsx('flex-1', isRoot && 'pl-2', hideTitle ? 'opacity-0' : 'opacity-100')}
+              >
                 {title}
               </Text>
               {actions}
             </View>
             <View className="flex-1">
               {children}
-              {isFocused && <Toasts className="bottom-2" />}
+              {isFocused && <Toasts className={ownsPill ? 'bottom-20' : 'bottom-2'} />}
             </View>
             {(hasPill || !!footer) && (
               <View className={clsx('gap-2 px-4 py-2', isTablet && 'flex-row-reverse items-center')}>
                 {!!footer && <View className={clsx('flex-row gap-2', isTablet && 'w-pane')}>{footer}</View>}
                 {hasPill && (
-                  <View
-                    className={clsx('min-h-pill flex-row items-center justify-between gap-2', isTablet && 'flex-1')}
-                  >
-                    {isFocused && <Pill />}
-                    {disc}
-                  </View>
+                  <View className={clsx('min-h-pill flex-row', isTablet && 'flex-1')}>{isFocused && <ShowPill />}</View>
                 )}
               </View>
             )}

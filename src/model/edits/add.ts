@@ -1,18 +1,20 @@
 // New fixtures go at the end of the list, where they cannot take the tier's universes from those already sent.
-import { addressOf, type Address } from '../address';
+import type { Address } from '../address';
+import { pictureOfAspect } from '../box';
 import { checkCellCap, defaultGrid, type Grid } from '../cells';
-import { footprintOf } from '../footprint';
 import { DEFAULT_ASPECT, RANGES } from '../limits';
 import { profileAndMode } from '../patch';
 import { newId, wholeWithin } from '../schema/fields';
 import { fixtureSchema } from '../schema/fixture';
 import type { Fixture, Project } from '../types';
-import { freeAddress, startingAt, startingFrom } from './addresses';
+import { freeAddress, runningOn, startingAt, usualStart } from './addresses';
 import { checked } from './check';
+import { atFreePlace } from './freePlace';
 import { checkGrid } from './grid';
+import { rejoined } from './groups';
 import { layOutAtCentre, spreadOut } from './layout';
 import { carry, chosenMode, libraryIdOf, withFixtures, type ModeChoice } from './profiles';
-import { findFixture } from './update';
+import { findFixtures } from './update';
 
 interface Kind extends ModeChoice {
   /** The mode's own cells by default. */
@@ -21,6 +23,11 @@ interface Kind extends ModeChoice {
 
 interface Addition extends Kind {
   count?: number;
+  /** The profile's by default. */
+  name?: string;
+  /** The next free address by default. */
+  start?: Address;
+  wholePixels?: boolean;
   /** The picture's width over its height. */
   aspect?: number;
 }
@@ -39,33 +46,45 @@ function gridOf(kind: Kind): Grid {
 
 const NUMBERED = /^(.*) (\d{1,6})$/;
 
-/** The highest number among names such as "Tube 3". */
-function lastNumber(fixtures: Fixture[], stem: string): number {
-  return fixtures.reduce((last, { name }) => {
-    const parts = NUMBERED.exec(name);
-    return parts?.[1] === stem ? Math.max(last, Number(parts[2])) : last;
-  }, 0);
+/** Gives out the next of the names such as "Tube 3". */
+function numbering(fixtures: readonly Fixture[]) {
+  const last = new Map<string, number>();
+  for (const { name } of fixtures) {
+    const [, stem = name, number = 1] = NUMBERED.exec(name) ?? [];
+    last.set(stem, Math.max(last.get(stem) ?? 0, Number(number)));
+  }
+  return (stem: string, least = 1) => {
+    const number = Math.max(least, (last.get(stem) ?? 0) + 1);
+    last.set(stem, number);
+    return `${stem} ${number}`;
+  };
 }
 
-/** Adds fixtures of one mode at the picture's centre, laid out, named and addressed in order. */
+/** A typed name is kept for one fixture if it is free. Otherwise names are numbered, from its own number if it has one. */
+export function namesFor(fixtures: readonly Fixture[], { name, profile, count = 1 }: Addition): string[] {
+  const typed = name?.trim();
+  if (typed && count === 1 && fixtures.every((fixture) => fixture.name !== typed)) return [typed];
+  const [, stem = typed || profile.name, first = 1] = NUMBERED.exec(typed ?? '') ?? [];
+  const next = numbering(fixtures);
+  return Array.from({ length: count }, () => next(stem, Number(first)));
+}
+
+/** Adds fixtures of one mode at the picture's centre or the nearest free place, named and addressed in order. */
 export function addFixtures(project: Project, addition: Addition): Project {
-  const { profile, modeName, aspect = DEFAULT_ASPECT } = addition;
+  const { profile, modeName, wholePixels, aspect = DEFAULT_ASPECT } = addition;
   const count = checked(wholeWithin(RANGES.cells), addition.count ?? 1, 'The number of fixtures');
   const mode = chosenMode(addition);
   const grid = gridOf(addition);
   checkCellCap([...project.fixtures, ...Array<Grid>(count).fill(grid)]);
 
   const { profiles, profileId } = carry(project.profiles, addition);
-  const firstNumber = lastNumber(project.fixtures, profile.name) + 1;
-  let start = freeAddress(project);
-  const added = layOutAtCentre(grid, count, aspect).map((rect, at) => {
-    const name = `${profile.name} ${firstNumber + at}`;
-    const fields = { name, profileId, modeName, ...grid, ...startingFrom(start, { profile, mode }, grid), rect };
-    const fixture = checked(fixtureSchema, fields, name);
-    start = addressOf(footprintOf(fixture, mode).lastSlot + 1);
-    return fixture;
-  });
-  return withFixtures(project, [...project.fixtures, ...added], profiles);
+  const rects = layOutAtCentre(grid, count, aspect);
+  const centred = namesFor(project.fixtures, addition).map((name, at) =>
+    checked(fixtureSchema, { name, profileId, modeName, ...grid, wholePixels, rect: rects[at] }, name),
+  );
+  const placed = atFreePlace(centred, project.fixtures, pictureOfAspect(aspect));
+  const start = addition.start ?? usualStart(freeAddress(project), { profile, mode }, grid);
+  return withFixtures(project, [...project.fixtures, ...runningOn(placed, profiles, start)], profiles);
 }
 
 /** Adds a patch sheet's fixtures with their own names and addresses, spread over the picture. */
@@ -86,40 +105,39 @@ export function importFixtures(project: Project, rows: readonly ImportedFixture[
   return withFixtures(project, [...project.fixtures, ...added], profiles);
 }
 
-const COPY_OFFSET = 0.04;
+/** Adds copies at the nearest free place, with the next numbers and free addresses. They join no group. */
+export function duplicateFixtures(project: Project, ids: readonly string[], aspect = DEFAULT_ASPECT): Project {
+  const originals = findFixtures(project, ids);
+  if (originals.length === 0) return project;
+  const { fixtures, profiles } = project;
+  checkCellCap([...fixtures, ...originals]);
 
-/** Adds a copy with the next number and the next free address, a little to one side. */
-export function duplicateFixture(project: Project, id: string): Project {
-  const original = findFixture(project, id);
-  if (!original) return project;
-  checkCellCap([...project.fixtures, original]);
-
-  const stem = NUMBERED.exec(original.name)?.[1] ?? original.name;
-  const aside = (at: number, size: number) =>
-    at + size + COPY_OFFSET <= 1 ? at + COPY_OFFSET : Math.max(0, at - COPY_OFFSET);
-  const { x, y, w, h } = original.rect;
-  const copy: Fixture = {
-    ...original,
-    ...startingFrom(freeAddress(project), profileAndMode(project.profiles, original), original),
+  const next = numbering(fixtures);
+  const copies = atFreePlace(originals, fixtures, pictureOfAspect(aspect)).map((copy) => ({
+    ...copy,
     id: newId(),
-    name: `${stem} ${Math.max(1, lastNumber(project.fixtures, stem)) + 1}`,
-    rect: { x: aside(x, w), y: aside(y, h), w, h },
-  };
-  return withFixtures(project, [...project.fixtures, copy]);
+    name: next(NUMBERED.exec(copy.name)?.[1] ?? copy.name),
+  }));
+  const start = usualStart(freeAddress(project), profileAndMode(profiles, copies[0]), copies[0]);
+  return withFixtures(project, [...fixtures, ...runningOn(copies, profiles, start)]);
 }
 
-/** Puts a removed fixture back as it was in `earlier`, and leaves the edits made since. */
-export function restoreFixture(project: Project, earlier: Project, id: string): Project {
-  const place = earlier.fixtures.findIndex((fixture) => fixture.id === id);
-  const isMissing = project.project.id === earlier.project.id && project.fixtures.every((fixture) => fixture.id !== id);
-  if (place < 0 || !isMissing) return project;
-  const fixture = earlier.fixtures[place];
-  checkCellCap([...project.fixtures, fixture]);
+/** Puts removed fixtures back as they were in `earlier`, in their groups too, and leaves the edits made since. */
+export function restoreFixtures(project: Project, earlier: Project, ids: readonly string[]): Project {
+  const present = new Set(project.fixtures.map(({ id }) => id));
+  const missing = new Set(ids.filter((id) => !present.has(id)));
+  if (project.project.id !== earlier.project.id || missing.size === 0) return project;
 
-  const { profile } = profileAndMode(earlier.profiles, fixture);
-  const choice = { profile: { ...profile, id: libraryIdOf(profile.id) }, modeName: fixture.modeName };
-  const { profiles, profileId } = carry(project.profiles, choice);
+  let { profiles } = project;
   const fixtures = [...project.fixtures];
-  fixtures.splice(place, 0, { ...fixture, profileId });
-  return withFixtures(project, fixtures, profiles);
+  earlier.fixtures.forEach((fixture, place) => {
+    if (!missing.has(fixture.id)) return;
+    const { profile } = profileAndMode(earlier.profiles, fixture);
+    const choice = { profile: { ...profile, id: libraryIdOf(profile.id) }, modeName: fixture.modeName };
+    const carried = carry(profiles, choice);
+    profiles = carried.profiles;
+    fixtures.splice(place, 0, { ...fixture, profileId: carried.profileId });
+  });
+  checkCellCap(fixtures);
+  return withFixtures({ ...project, groups: rejoined(project.groups, earlier.groups, missing) }, fixtures, profiles);
 }

@@ -1,11 +1,11 @@
-import type { Address } from '../address';
+import { addressOf, type Address } from '../address';
 import { cellCount, isGeneric, type Grid } from '../cells';
 import { Fault } from '../fault';
-import { channelCount } from '../footprint';
+import { channelCount, footprintOf } from '../footprint';
 import { RANGES, UNIVERSE_SIZE } from '../limits';
 import { nextFreeAddress, patchOf, profileAndMode } from '../patch';
-import type { Mode, Profile, Project } from '../types';
-import { updateFixtures } from './update';
+import type { Fixture, Mode, Profile, Project } from '../types';
+import { findFixtures, updateFixtures } from './update';
 
 export const freeAddress = (project: Project): Address => nextFreeAddress(patchOf(project, 'pro'));
 
@@ -15,7 +15,7 @@ export function startingAt({ universe, address }: Address) {
 }
 
 /** A lamp listens to one universe, so it skips one that it would run out of. A generic pixel grid runs on. */
-export function startingFrom(free: Address, { profile, mode }: { profile: Profile; mode: Mode }, grid: Grid) {
+function startingFrom(free: Address, { profile, mode }: { profile: Profile; mode: Mode }, grid: Grid) {
   const channels = channelCount(mode, cellCount(grid));
   const isLamp = channels <= UNIVERSE_SIZE && (!isGeneric(profile) || cellCount(grid) === 1);
   const runsOut = free.address + channels - 1 > UNIVERSE_SIZE;
@@ -28,4 +28,28 @@ export function moveToFreeAddress(project: Project, id: string): Project {
   return updateFixtures(project, [id], (fixture) =>
     startingFrom(free, profileAndMode(project.profiles, fixture), fixture),
   );
+}
+
+/** The fixtures, each addressed after the one before. The first starts exactly at `start`. */
+export function runningOn(fixtures: readonly Fixture[], profiles: Profile[], start: Address): Fixture[] {
+  let free = start;
+  return fixtures.map((fixture, at) => {
+    const kind = profileAndMode(profiles, fixture);
+    const addressed = { ...fixture, ...(at === 0 ? startingAt(free) : startingFrom(free, kind, fixture)) };
+    free = addressOf(footprintOf(addressed, kind.mode).lastSlot + 1);
+    return addressed;
+  });
+}
+
+/** Where a new fixture of this kind starts, unless it is told otherwise. */
+export function usualStart(free: Address, kind: { profile: Profile; mode: Mode }, grid: Grid): Address {
+  const { startUniverse, startAddress } = startingFrom(free, kind, grid);
+  return { universe: startUniverse, address: startAddress };
+}
+
+/** Runs fixtures on from one address, in the order of `ids`. */
+export function readdress(project: Project, ids: readonly string[], start: Address): Project {
+  const addressed = runningOn(findFixtures(project, ids), project.profiles, start);
+  const starts = new Map(addressed.map(({ id, startUniverse, startAddress }) => [id, { startUniverse, startAddress }]));
+  return updateFixtures(project, ids, ({ id }) => starts.get(id) ?? {});
 }

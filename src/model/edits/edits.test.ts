@@ -11,13 +11,13 @@ import {
   addFixtures,
   changeGrid,
   changeMode,
-  duplicateFixture,
+  duplicateFixtures,
   importFixtures,
   libraryIdOf,
   moveToFreeAddress,
-  removeFixture,
-  reorderFixture,
-  restoreFixture,
+  removeFixtures,
+  reorderFixtures,
+  restoreFixtures,
   updateFixtures,
 } from '.';
 
@@ -59,7 +59,7 @@ describe('adding', () => {
       'Tube 11 2/1',
       'Tube 12 2/49',
     ]);
-    expect(patchSheet(duplicateFixture(ten, firstId(ten))).at(-1)).toBe('Tube 11 2/1');
+    expect(patchSheet(duplicateFixtures(ten, [firstId(ten)])).at(-1)).toBe('Tube 11 2/1');
     expect(patchSheet(moveToFreeAddress(ten, firstId(ten)))[0]).toBe('Tube 1 2/1');
     expect(patchSheet(addFixtures(EMPTY, { ...RGB, count: 171 })).at(-1)).toBe('RGB 171 2/1');
     expect(patchSheet(addFixtures(EMPTY, { ...generic('rgbw'), count: 128 })).at(-1)).toBe('RGBW 128 1/509');
@@ -104,14 +104,14 @@ describe('adding', () => {
     const message = 'A project holds at most 2,560 cells, and this would make 2,561.';
     expect(() => addFixtures(full, RGB)).toThrow(message);
     expect(() => importFixtures(full, [{ ...RGB, name: 'A', universe: 1, address: 1, send: true }])).toThrow(message);
-    expect(() => duplicateFixture(full, firstId(full))).toThrow(message);
+    expect(() => duplicateFixtures(full, [firstId(full)])).toThrow(message);
     expect(() => changeGrid(full, firstId(full), { pixelCols: 2 })).toThrow(message);
     expect(() => changeMode(full, firstId(full), TUBE)).toThrow('at most 2,560 cells');
   });
 
   it('gives a duplicate the next number and the next free address', () => {
     const project = addFixtures(EMPTY, { ...TUBE, count: 2 });
-    expect(patchSheet(duplicateFixture(project, firstId(project)))).toEqual([
+    expect(patchSheet(duplicateFixtures(project, [firstId(project)]))).toEqual([
       'Tube 1 1/1',
       'Tube 2 1/49',
       'Tube 3 1/97',
@@ -127,7 +127,7 @@ describe('profiles', () => {
       ['Own', 'Default'],
       ['RGB', '8-bit'],
     ]);
-    expect(carried(removeFixture(project, firstId(project)))).toEqual([['RGB', '8-bit']]);
+    expect(carried(removeFixtures(project, [firstId(project)]))).toEqual([['RGB', '8-bit']]);
     expect(carried(changeMode(project, firstId(project), generic('rgb', '16-bit')))).toEqual([
       ['RGB', '8-bit', '16-bit'],
     ]);
@@ -207,8 +207,8 @@ describe('any run of edits', () => {
     number.map((pixelRows) => (p, id) => changeGrid(p, id, { pixelRows })),
     grids.map((sides) => (p, id) => changeGrid(p, id, sides)),
     kind.map((k) => (p, id) => changeMode(p, id, k)),
-    number.map((place) => (p, id) => reorderFixture(p, id, place)),
-    fc.constantFrom(duplicateFixture, removeFixture),
+    number.map((place) => (p, id) => reorderFixtures(p, [id], place)),
+    fc.constantFrom(duplicateFixtures, removeFixtures).map((change) => (p, id) => change(p, [id])),
   );
 
   it('leaves a project that opens, with other fixtures untouched', () => {
@@ -241,23 +241,23 @@ describe('any run of edits', () => {
 describe('restoring a removed fixture', () => {
   const before = addFixtures(addFixtures(EMPTY, TUBE), RGB);
   const [tube, rgb] = before.fixtures;
-  const removed = removeFixture(before, tube.id);
+  const removed = removeFixtures(before, [tube.id]);
 
   it('brings back its place and profile, and keeps later edits', () => {
-    const restored = restoreFixture(updateFixtures(removed, [rgb.id], { dimmer: 0.5 }), before, tube.id);
+    const restored = restoreFixtures(updateFixtures(removed, [rgb.id], { dimmer: 0.5 }), before, [tube.id]);
     expect(restored.fixtures).toEqual([tube, { ...rgb, dimmer: 0.5 }]);
     expect(restored.profiles).toContainEqual(TUBE.profile);
   });
 
   it('keeps its channels where another version of its profile came since', () => {
     const changed = addFixtures(removed, lamp('Tube', 'library', ['dimmer'], 16));
-    const { fixtures } = patchOf(restoreFixture(changed, before, tube.id), 'pro');
+    const { fixtures } = patchOf(restoreFixtures(changed, before, [tube.id]), 'pro');
     expect(fixtures.map(({ mode }) => mode.channels.length)).toEqual([3, 3, 1]);
   });
 
   it('leaves a project that has it already, and any other project', () => {
     const other = projectSchema.parse({});
-    expect(restoreFixture(before, before, tube.id)).toBe(before);
-    expect(restoreFixture(other, before, tube.id)).toBe(other);
+    expect(restoreFixtures(before, before, [tube.id])).toBe(before);
+    expect(restoreFixtures(other, before, [tube.id])).toBe(other);
   });
 });

@@ -1,8 +1,20 @@
 // Each edit takes a project and returns the next, keeping the identity of whatever it leaves alone. One that cannot be
 // made throws a Fault. An id that the project does not hold changes nothing.
-export { addFixtures, duplicateFixture, importFixtures, restoreFixture, type ImportedFixture } from './add';
-export { moveToFreeAddress } from './addresses';
+export { addFixtures, duplicateFixtures, importFixtures, namesFor, restoreFixtures, type ImportedFixture } from './add';
+export { moveToFreeAddress, readdress, usualStart } from './addresses';
 export { changeGrid } from './grid';
+export { addGroup, refuseGroupName, removeGroup, updateGroup } from './groups';
+export { breaksLock } from './lock';
 export { carryOver, changeMode, hasFreeGrid } from './mode';
+export { placeFixtures } from './place';
 export { libraryIdOf } from './profiles';
-export { findFixture, removeFixture, reorderFixture, updateFixtures, type FixtureFields } from './update';
+export {
+  brightest,
+  dimTogether,
+  findFixture,
+  findFixtures,
+  removeFixtures,
+  reorderFixtures,
+  updateFixtures,
+  type FixtureFields,
+} from './update';

@@ -2,6 +2,7 @@ import { Fault } from '../fault';
 import { modeSchema } from '../schema/profile';
 import type { Fixture, Mode, Profile, Project } from '../types';
 import { checked } from './check';
+import { groupsAmong } from './groups';
 
 /** A mode from the library or the user's own profiles. */
 export interface ModeChoice {
@@ -48,9 +49,10 @@ export function carry(profiles: Profile[], choice: ModeChoice): { profiles: Prof
 /** The id that a carried profile has in the library or among the user's own. */
 export const libraryIdOf = (profileId: string): string => profileId.replace(/~\d+$/, '');
 
-/** The project with these fixtures, and just the profiles that they use. */
+/** The project with these fixtures, and just the profiles and groups that they use. */
 export function withFixtures(project: Project, fixtures: Fixture[], profiles = project.profiles): Project {
   const usedIds = new Set(fixtures.map(({ profileId }) => profileId));
   const used = profiles.filter(({ id }) => usedIds.has(id));
-  return { ...project, fixtures, profiles: used.length === profiles.length ? profiles : used };
+  const groups = groupsAmong(project.groups, fixtures);
+  return { ...project, fixtures, groups, profiles: used.length === profiles.length ? profiles : used };
 }

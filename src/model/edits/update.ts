@@ -1,4 +1,4 @@
-import { clamp } from '../../colour/maths';
+import { clamp, round } from '../../colour/maths';
 import type { Grid } from '../cells';
 import { fixtureSchema } from '../schema/fixture';
 import type { Fixture, Project } from '../types';
@@ -10,6 +10,14 @@ export type FixtureFields = Partial<Omit<Fixture, 'id' | 'profileId' | 'modeName
 
 export const findFixture = ({ fixtures }: Project, id: string | null): Fixture | undefined =>
   fixtures.find((fixture) => fixture.id === id);
+
+/** In the order of `ids`. */
+export function findFixtures({ fixtures }: Pick<Project, 'fixtures'>, ids: readonly string[]): Fixture[] {
+  const wanted = new Set(ids);
+  const found = new Map<string, Fixture>();
+  for (const fixture of fixtures) if (wanted.has(fixture.id)) found.set(fixture.id, fixture);
+  return ids.flatMap((id) => found.get(id) ?? []);
+}
 
 function updated(fixture: Fixture, fields: FixtureFields): Fixture {
   let result = fixture;
@@ -34,17 +42,32 @@ export function updateFixtures(
   return fixtures.every((fixture, at) => fixture === project.fixtures[at]) ? project : { ...project, fixtures };
 }
 
-export function removeFixture(project: Project, id: string): Project {
-  const fixtures = project.fixtures.filter((fixture) => fixture.id !== id);
+/** Sets the brightest of `ratios` to `level`, and the others in proportion. If all are at 0, all go to `level`. */
+export function dimTogether(
+  project: Project,
+  ratios: readonly Pick<Fixture, 'id' | 'dimmer'>[],
+  level: number,
+): Project {
+  const top = brightest(ratios);
+  const shares = new Map(ratios.map(({ id, dimmer }) => [id, top > 0 ? dimmer / top : 1]));
+  return updateFixtures(project, [...shares.keys()], ({ id }) => ({
+    dimmer: round(level * (shares.get(id) ?? 1), 10),
+  }));
+}
+
+export const brightest = (fixtures: readonly Pick<Fixture, 'dimmer'>[]): number =>
+  fixtures.reduce((top, { dimmer }) => Math.max(top, dimmer), 0);
+
+export function removeFixtures(project: Project, ids: readonly string[]): Project {
+  const gone = new Set(ids);
+  const fixtures = project.fixtures.filter(({ id }) => !gone.has(id));
   return fixtures.length === project.fixtures.length ? project : withFixtures(project, fixtures);
 }
 
-/** Moves a fixture to a place in the list, counted from 0. A place beyond either end is that end. */
-export function reorderFixture(project: Project, id: string, place: number): Project {
-  const from = project.fixtures.findIndex((fixture) => fixture.id === id);
-  const to = clamp(place, 0, project.fixtures.length - 1);
-  if (from < 0 || from === to) return project;
-  const fixtures = [...project.fixtures];
-  fixtures.splice(to, 0, ...fixtures.splice(from, 1));
-  return { ...project, fixtures };
+/** Moves fixtures to a place in the list, counted from 0. A place beyond either end is that end. */
+export function reorderFixtures(project: Project, ids: readonly string[], place: number): Project {
+  const chosen = new Set(ids);
+  const fixtures = project.fixtures.filter(({ id }) => !chosen.has(id));
+  fixtures.splice(clamp(place, 0, fixtures.length), 0, ...project.fixtures.filter(({ id }) => chosen.has(id)));
+  return fixtures.every((fixture, at) => fixture === project.fixtures[at]) ? project : { ...project, fixtures };
 }

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { MAX_CELLS, MAX_SOURCES, MAX_TARGETS, MAX_UNIVERSES, RANGES } from '../limits';
+import { MAX_CELLS, MAX_GROUPS, MAX_SOURCES, MAX_TARGETS, MAX_UNIVERSES, RANGES } from '../limits';
 import { parseTarget, TARGET_HINT } from '../target';
 import { colourSchema, gradeSchema, swatchSchema } from './colour';
 import { date, id, oneOf, wholeWithin } from './fields';
@@ -65,6 +65,12 @@ export const mergeRuleSchema = z.object({
   mode: oneOf(['htp', 'ltp', 'off']).default('htp'),
 });
 
+/** A saved selection, in the order in which its fixtures were chosen. */
+const groupSchema = z.object({
+  name: z.string({ error: 'must name the group' }).trim().min(1, 'must name the group'),
+  fixtureIds: z.array(z.string()).max(MAX_CELLS).default([]),
+});
+
 export const projectSchema = z.object({
   formatVersion: z.literal(FORMAT_VERSION).default(FORMAT_VERSION),
   project: z
@@ -76,12 +82,15 @@ export const projectSchema = z.object({
       fileUri: optionalText,
       /** The live source. Null takes the first. */
       sourceId: optionalText,
+      /** The Stage's Lock. */
+      locked: z.boolean().default(false),
       grade: gradeSchema.prefault({}),
       swatches: z.array(swatchSchema).default([]),
     })
     .prefault({}),
   sources: z.array(sourceSchema).max(MAX_SOURCES, `can list at most ${MAX_SOURCES} sources`).default([]),
   fixtures: z.array(fixtureSchema).max(MAX_CELLS).default([]),
+  groups: z.array(groupSchema).max(MAX_GROUPS, `can list at most ${MAX_GROUPS} groups`).default([]),
   profiles: z.array(profileSchema).default([]),
   output: outputSchema.prefault({}),
   input: inputSchema.prefault({}),

@@ -95,14 +95,14 @@ export function PatchTab({ patched }: { patched: PatchedFixture }) {
           value={wholePixels}
           onChange={(on) => editFixture(id, { wholePixels: on })}
         />
-        <SendSwitch id={id} />
+        <SendSwitch ids={[id]} />
       </Section>
     </>
   );
   return (
     <Panes sideFirst side={fields}>
       <Card>
-        <DimmerSlider id={id} />
+        <DimmerSlider ids={[id]} />
       </Card>
       <GridSection patched={patched} />
       <Section title="Channels" icon="apps-outline">

@@ -1,13 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import clsx from 'clsx';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { IconButton } from '../../components/kit/Button';
-import { Icon } from '../../components/kit/Icon';
 import { Sheet } from '../../components/kit/Sheet';
-import { Text } from '../../components/kit/Text';
-import { Touch } from '../../components/kit/Touch';
+import { Tile } from './Tile';
 
 const TILES = [
   { label: 'Add fixture', icon: 'add-circle-outline', route: 'Library' },
@@ -29,28 +26,17 @@ export function StageMenu() {
       {isOpen && (
         <Sheet title="Menu" onClose={() => setOpen(false)}>
           <View className="flex-row flex-wrap gap-2">
-            {TILES.map(({ label, icon, route }) => {
-              const isMain = route === 'Library';
-              const tone = isMain ? 'white' : 'plain';
-              return (
-                <Touch
-                  key={route}
-                  className={clsx(
-                    'grow basis-1/5 items-center justify-center gap-1 rounded-card border-2 px-1 py-3',
-                    isMain ? 'border-action bg-action' : 'border-edge bg-well',
-                  )}
-                  onPress={() => {
-                    setOpen(false);
-                    navigation.navigate(route);
-                  }}
-                >
-                  <Icon name={icon} tone={tone} size={24} />
-                  <Text variant="tag" tone={tone} className="text-center">
-                    {label}
-                  </Text>
-                </Touch>
-              );
-            })}
+            {TILES.map(({ route, ...tile }) => (
+              <Tile
+                key={route}
+                {...tile}
+                isMain={route === 'Library'}
+                onPress={() => {
+                  setOpen(false);
+                  navigation.navigate(route);
+                }}
+              />
+            ))}
           </View>
         </Sheet>
       )}

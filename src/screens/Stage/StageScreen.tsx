@@ -1,51 +1,55 @@
 import clsx from 'clsx';
-import { useState } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { FixturePickerHost } from '../../components/ColourPicker/FixturePickerHost';
-import { Alerts } from '../../components/shell/Alerts';
 import { Screen } from '../../components/shell/Screen';
-import { useAlerts } from '../../stores/alerts';
 import { useProject } from '../../stores/project';
-import { FixtureOptions } from './FixtureOptions';
+import { useIsShort } from '../../theme/useIsShort';
+import { Dock } from './Dock';
+import { Notices } from './Notices';
 import { Panel } from './panel/Panel';
-import { StageMenu } from './StageMenu';
+import { SelectionSheets } from './sheets/SelectionSheets';
 import { TopBar } from './TopBar';
 import { StageView } from './view/StageView';
 
 /** The most of an upright window that the picture takes. */
-const PICTURE_SHARE = 0.4;
-/** A narrower window has no room for the project's name beside the top bar. */
-const NAMED_WIDTH = 480;
-const ROOMY_HEIGHT = 700;
+const PICTURE_SHARE = 0.36;
+/** The widths from which the top bar has room for a word, for the project's name, and for Undo too. */
+const BAR = { titled: 380, named: 480, roomy: 700 };
+/** From this height, two panes leave room for notices under the picture. */
+const ROOMY_HEIGHT = 780;
 
-function AlertStrip() {
-  if (useAlerts().length === 0) return null;
-  return (
-    <ScrollView className="mt-2 max-h-36 grow-0" contentContainerClassName="gap-2">
-      <Alerts />
-    </ScrollView>
-  );
-}
-
+/** The same parts in the same order at every size, so that turning the device closes and resets nothing. */
 export function StageScreen() {
   const { width, height } = useWindowDimensions();
   const name = useProject(({ project }) => project.name);
-  const [optionsFor, setOptionsFor] = useState<string | null>(null);
   const isWide = width > height;
+  // On a phone held sideways the dock lies under the panel alone, and the picture has the whole height.
+  const isLow = useIsShort() && isWide;
   const isRoomy = isWide && height >= ROOMY_HEIGHT;
+  const barHasRoom = width >= BAR.roomy;
   return (
-    <Screen title={width < NAMED_WIDTH ? 'Stage' : name} actions={<TopBar />} disc={<StageMenu />}>
+    <Screen
+      ownsPill
+      title={width < BAR.named ? 'Stage' : name}
+      hideTitle={width < BAR.titled}
+      actions={<TopBar hasRoom={barHasRoom} />}
+    >
       <View className={clsx('flex-1 px-4', isWide ? 'flex-row gap-3' : 'gap-1')}>
-        <View className={clsx(isWide && 'flex-1')}>
-          <StageView maxHeight={isWide ? undefined : height * PICTURE_SHARE} onOptions={setOptionsFor} />
-          {isRoomy && <AlertStrip />}
+        <View className={clsx(isRoomy ? 'gap-2' : 'gap-1', isWide && 'flex-1', isLow && 'pb-1')}>
+          <StageView maxHeight={isWide ? height : height * PICTURE_SHARE} />
+          {isRoomy && (
+            <ScrollView className="flex-1">
+              <Notices />
+            </ScrollView>
+          )}
         </View>
-        <View className={isWide ? 'w-pane' : 'flex-1'}>
-          <Panel isRoomy={isRoomy} onOptions={setOptionsFor} />
+        <View className={clsx(isWide ? 'w-pane' : 'flex-1', isLow && 'pb-16')}>
+          <Panel hasNotices={!isRoomy} hasUndo={!barHasRoom} />
         </View>
       </View>
-      {optionsFor && <FixtureOptions id={optionsFor} onClose={() => setOptionsFor(null)} />}
+      <Dock spansPanes={isWide && !isLow} className={isLow ? 'absolute bottom-1 right-4 w-pane' : 'mx-4 my-2'} />
+      <SelectionSheets />
       <FixturePickerHost />
     </Screen>
   );

@@ -1,6 +1,8 @@
 import clsx from 'clsx';
 import { useState } from 'react';
+import { View } from 'react-native';
 
+import { UndoButtons } from '../../components/fixture/UndoButtons';
 import { IconButton } from '../../components/kit/Button';
 import { Icon } from '../../components/kit/Icon';
 import { Sheet } from '../../components/kit/Sheet';
@@ -15,7 +17,7 @@ import { liveSource, updateLiveSource } from '../../model/sources';
 import { unsentUniverses } from '../../show/tierAlerts';
 import { useAlerts } from '../../stores/alerts';
 import { usePatch } from '../../stores/patch';
-import { edit, useProject } from '../../stores/project';
+import { edit, setLocked, useIsLocked, useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
 
 /** Only a clip has an end to loop from. */
@@ -53,7 +55,7 @@ function Health() {
       <Touch
         aria-label={`Universe health: ${reading}`}
         onPress={() => setOpen(true)}
-        className={clsx('mr-2 items-center justify-center rounded-field px-1.5', sending ? fill : 'bg-page')}
+        className={clsx('items-center justify-center rounded-field px-1.5', sending ? fill : 'bg-page')}
       >
         <Icon name={sending && !isWell ? 'warning' : 'pulse'} tone={tone} size={16} />
         <Text variant="tag" tone={tone} maxFontSizeMultiplier={1}>
@@ -69,13 +71,35 @@ function Health() {
   );
 }
 
-export function TopBar() {
+function LockSwitch() {
+  const locked = useIsLocked();
+  return (
+    <IconButton
+      role="switch"
+      aria-checked={locked}
+      label="Lock"
+      icon={locked ? 'lock-closed' : 'lock-open-outline'}
+      kind={locked ? 'warning' : 'quiet'}
+      onPress={() => setLocked(!locked)}
+    />
+  );
+}
+
+const DIVIDER = <View className="mx-2 h-6 w-px bg-outline" />;
+
+/** With room, it also holds Undo and Redo, and rules part its controls. */
+export function TopBar({ hasRoom }: { hasRoom: boolean }) {
   return (
     <>
+      {hasRoom && <UndoButtons />}
+      <LockSwitch />
+      {hasRoom && DIVIDER}
       <PlayButton />
       <LoopSwitch />
-      <OutputSwitch />
+      {hasRoom && DIVIDER}
       <Health />
+      {hasRoom ? DIVIDER : <View className="w-1" />}
+      <OutputSwitch />
     </>
   );
 }

@@ -10,7 +10,7 @@ import { count } from '../../../model/words';
 import { usePatch } from '../../../stores/patch';
 import { useProject } from '../../../stores/project';
 import { useSelection } from '../../../stores/selection';
-import { FixtureRow, ROW_HEIGHT, type RowActions } from './FixtureRow';
+import { FixtureRow, ROW_HEIGHT } from './FixtureRow';
 
 function Totals() {
   const { fixtures } = usePatch();
@@ -22,16 +22,16 @@ function Totals() {
     `${cells.toLocaleString('en')} of ${count(MAX_CELLS, 'cell')}`,
   ];
   return (
-    <Text variant="caption" tone="muted" className="py-2 text-center">
+    <Text variant="caption" tone="muted" className="p-2 text-center">
       {totals.join(' · ')}
     </Text>
   );
 }
 
-export function FixtureList({ header, ...actions }: RowActions & { header: ReactNode }) {
+export function FixtureList({ header }: { header: ReactNode }) {
   const { fixtures } = usePatch();
   const { ids, revealedId } = useSelection();
-  const [selectedId = null] = ids;
+  const selected = new Set(ids);
   const list = useRef<FlatList<PatchedFixture>>(null);
   const scrolled = useRef(0);
   const [height, setHeight] = useState(0);
@@ -62,25 +62,22 @@ export function FixtureList({ header, ...actions }: RowActions & { header: React
       className="flex-1"
       data={fixtures}
       getItemLayout={(_, index) => ({ index, length: ROW_HEIGHT, offset: headerHeight + index * ROW_HEIGHT })}
-      initialNumToRender={6}
+      initialNumToRender={14}
       windowSize={3 + 2 * screensDragged}
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => void (scrolled.current = nativeEvent.contentOffset.y)}
       ListHeaderComponent={
-        <View className="gap-1.5 pb-0.5" onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>
-          {header}
-        </View>
+        <View onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}>{header}</View>
       }
       ListFooterComponent={Totals}
       renderItem={({ item, index }) => (
         <FixtureRow
           patched={item}
           place={index}
-          selected={item.id === selectedId}
+          selected={selected.has(item.id)}
           lifted={index === move?.from}
           landing={landing(index)}
           onMove={setMove}
-          {...actions}
         />
       )}
     />

@@ -1,33 +1,31 @@
 import clsx from 'clsx';
 import { memo, useRef } from 'react';
-import { View } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 
 import { FixtureSwatch } from '../../../components/ColourPicker/FixtureSwatch';
-import { formatSpan, TROUBLES, troublesOf } from '../../../components/fixture/patchWords';
+import { TROUBLES, troublesOf } from '../../../components/fixture/patchWords';
 import { DragArea, type DragPoint } from '../../../components/kit/DragArea';
 import { Icon } from '../../../components/kit/Icon';
 import { nudgeProps } from '../../../components/kit/keys';
 import { Text } from '../../../components/kit/Text';
 import { Touch } from '../../../components/kit/Touch';
 import { formatSlot } from '../../../model/address';
-import { reorderFixture } from '../../../model/edits';
+import { reorderFixtures } from '../../../model/edits';
 import type { PatchedFixture } from '../../../model/patch';
-import { edit, useProject } from '../../../stores/project';
-import { select } from '../../../stores/selection';
+import { edit, useIsLocked, useProject } from '../../../stores/project';
+import { select, selectThrough, toggleSelected } from '../../../stores/selection';
 import { useShow } from '../../../stores/show';
+import { SIZES } from '../../../theme/tokens';
+import { showOptions, useStage } from '../stageState';
+import { describeSettings } from './describeSettings';
 
-export const ROW_HEIGHT = 68;
+export const ROW_HEIGHT = SIZES.target;
 
 /** Rows are all one height, so that the list can scroll to any of 2,560. The properties show the same in large text. */
 const FIXED_SIZE = { maxFontSizeMultiplier: 1 };
+const ONE_LINE = { ...FIXED_SIZE, numberOfLines: 1 };
 
-export interface RowActions {
-  /** After a tap has selected the row. */
-  onChoose(): void;
-  onOptions(id: string): void;
-}
-
-interface Props extends RowActions {
+interface Props {
   patched: PatchedFixture;
   place: number;
   selected: boolean;
@@ -47,7 +45,7 @@ function Grip({
 }: Pick<Props, 'patched' | 'place' | 'onMove'> & { name: string }) {
   const places = useProject(({ fixtures }) => fixtures.length);
   const to = useRef(place);
-  const moveTo = (next: number, step?: object) => edit((project) => reorderFixture(project, id, next), step);
+  const moveTo = (next: number, step?: object) => edit((project) => reorderFixtures(project, [id], next), step);
 
   function onDrag({ y, height, first }: DragPoint) {
     const next = place + Math.round((y - height / 2) / ROW_HEIGHT);
@@ -70,71 +68,89 @@ function Grip({
       }}
       className="h-target w-target items-center justify-center"
     >
-      <Icon name="reorder-two" tone="muted" size={24} />
+      <Icon name="reorder-two" tone="muted" />
     </DragArea>
   );
 }
 
-export const FixtureRow = memo(function FixtureRow(props: Props) {
-  const { patched, place, selected, lifted, landing, onChoose, onOptions, onMove } = props;
+export const FixtureRow = memo(function FixtureRow({ patched, place, selected, lifted, landing, onMove }: Props) {
   const { id, overlaps, withheld } = patched;
   const name = useProject(({ fixtures }) => fixtures.at(place)?.name ?? '');
+  const settings = useProject(({ fixtures }) => (place < fixtures.length ? describeSettings(fixtures[place]) : ''));
+  const isLocked = useIsLocked();
   const tier = useShow((show) => show.tier);
   const trouble = troublesOf(patched, tier).at(0);
-  const border = selected ? 'border-accent' : 'border-outline';
+  const troubleTone = overlaps ? 'alarm' : 'muted';
+
+  function choose(event: GestureResponderEvent, adds: boolean) {
+    const { shiftKey, ctrlKey, metaKey } = (event?.nativeEvent ?? {}) as Partial<
+      Record<`${'shift' | 'ctrl' | 'meta'}Key`, boolean>
+    >;
+    if (shiftKey) selectThrough(id);
+    else if (adds || ctrlKey || metaKey) toggleSelected(id);
+    else select([id]);
+    useStage.setState({ prefersRows: !!(adds || shiftKey || ctrlKey || metaKey) });
+  }
 
   return (
-    <View style={{ height: ROW_HEIGHT }} className={clsx('py-[3px]', lifted ? 'opacity-50' : 'opacity-100')}>
-      <View
-        className={clsx(
-          'flex-1 flex-row items-center rounded-card border-2 pl-1',
-          overlaps ? 'border-danger' : border,
-          withheld ? 'border-dashed' : 'border-solid',
-          selected ? 'bg-well' : 'bg-card',
-        )}
+    <View
+      style={{ height: ROW_HEIGHT }}
+      className={clsx('flex-row', selected ? 'bg-well' : 'bg-card', lifted ? 'opacity-50' : 'opacity-100')}
+    >
+      <View className="absolute inset-x-0 bottom-0 h-px bg-outline opacity-30" />
+      <Touch
+        role="checkbox"
+        aria-checked={selected}
+        aria-label={`Select ${place + 1}, ${name}`}
+        className="items-center justify-center"
+        onPress={(event) => choose(event, true)}
+        onLongPress={() => showOptions(id)}
       >
-        <FixtureSwatch fixtureId={id} />
-        <Touch
-          aria-current={selected}
-          className="flex-1 justify-center self-stretch pl-2"
-          onLongPress={() => onOptions(id)}
-          onPress={() => {
-            select([id]);
-            onChoose();
-          }}
+        <View
+          className={clsx(
+            'h-7 min-w-7 items-center justify-center border px-1',
+            selected ? 'rounded-full border-action bg-action' : 'rounded-field border-edge bg-card',
+          )}
         >
-          <Text variant="label" tone={withheld ? 'muted' : 'plain'} numberOfLines={2} {...FIXED_SIZE}>
+          <Text variant="tag" tone={selected ? 'white' : 'plain'} {...FIXED_SIZE}>
+            {place + 1}
+          </Text>
+        </View>
+      </Touch>
+      <FixtureSwatch bare fixtureId={id} />
+      <Touch
+        aria-current={selected}
+        className={clsx('flex-1 justify-center', isLocked ? 'pr-3' : 'pr-0')}
+        onPress={(event) => choose(event, false)}
+        onLongPress={() => showOptions(id)}
+      >
+        <View className="flex-row items-center gap-2">
+          <Text variant="label" tone={withheld ? 'muted' : 'plain'} className="flex-1" {...ONE_LINE}>
             {name}
           </Text>
+          <Text variant="caption" tone="muted" {...FIXED_SIZE}>
+            {formatSlot(patched.firstSlot)}
+          </Text>
+        </View>
+        {!!(trouble ?? settings) && (
           <View className="flex-row items-center gap-1">
-            <Text variant="caption" tone="muted" {...FIXED_SIZE}>
-              {trouble ? formatSlot(patched.firstSlot) : formatSpan(patched)}
-            </Text>
             {trouble && (
               <>
-                <Icon name={TROUBLES[trouble].icon} tone={overlaps ? 'alarm' : 'muted'} size={14} />
-                <Text
-                  variant="tag"
-                  tone={overlaps ? 'alarm' : 'muted'}
-                  numberOfLines={1}
-                  className="shrink"
-                  {...FIXED_SIZE}
-                >
+                <Icon name={TROUBLES[trouble].icon} tone={troubleTone} size={12} />
+                <Text variant="tag" tone={troubleTone} className="pr-1" {...FIXED_SIZE}>
                   {TROUBLES[trouble].title}
                 </Text>
               </>
             )}
+            <Text variant="caption" tone="muted" className="flex-1" {...ONE_LINE}>
+              {settings}
+            </Text>
           </View>
-        </Touch>
-        <Grip patched={patched} place={place} name={name} onMove={onMove} />
-      </View>
+        )}
+      </Touch>
+      {!isLocked && <Grip patched={patched} place={place} name={name} onMove={onMove} />}
       {landing && (
-        <View
-          className={clsx(
-            'absolute inset-x-0 h-1 rounded-full bg-accent',
-            landing === 'above' ? '-top-0.5' : '-bottom-0.5',
-          )}
-        />
+        <View className={clsx('absolute inset-x-0 h-1 bg-accent', landing === 'above' ? 'top-0' : 'bottom-0')} />
       )}
     </View>
   );

@@ -1,40 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
-import { memo, useEffect, useState, type PropsWithChildren } from 'react';
+import clsx from 'clsx';
+import { memo, type PropsWithChildren } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { UndoButtons } from '../../../components/fixture/UndoButtons';
 import { Button } from '../../../components/kit/Button';
-import { DotTabs } from '../../../components/kit/DotTabs';
-import { Notice } from '../../../components/kit/Notice';
 import { Empty } from '../../../components/kit/Placeholder';
-import { Text } from '../../../components/kit/Text';
-import { Alerts } from '../../../components/shell/Alerts';
+import { useSize } from '../../../components/kit/useSize';
 import { useProject } from '../../../stores/project';
 import { useSelection } from '../../../stores/selection';
+import { Notices } from '../Notices';
+import { useStage } from '../stageState';
 import { FixtureList } from './FixtureList';
-import { Properties } from './Properties';
+import { GroupChips } from './GroupChips';
+import { SelectionCard } from './SelectionCard';
 
-const TABS = [
-  { value: false, label: 'Fixtures' },
-  { value: true, label: 'Properties' },
-];
-
-function SourcePrompt() {
-  const navigation = useNavigation();
-  const hasSource = useProject(({ sources }) => sources.length > 0);
-  if (hasSource) return null;
-  return (
-    <Notice
-      message="The picture is black until you choose a source."
-      action={{ label: 'Source', onPress: () => navigation.navigate('Source') }}
-    />
-  );
-}
+/** The room in which the rows show as well as the selection's card: beside it, over it, or over it unfolded. */
+const ROOM_FOR_BOTH = { width: 640, height: 320, unfoldedHeight: 560 };
 
 function EmptyStage({ children }: PropsWithChildren) {
   const navigation = useNavigation();
   return (
-    <ScrollView contentContainerClassName="grow gap-2">
+    <ScrollView contentContainerClassName="grow">
       {children}
       <Empty icon="bulb-outline" title="No fixtures yet" message="Add lamps and lay them over a picture.">
         <Button kind="primary" label="Add fixture" icon="add" onPress={() => navigation.navigate('Library')} />
@@ -44,62 +31,45 @@ function EmptyStage({ children }: PropsWithChildren) {
   );
 }
 
+/** Each is false where the screen has a better place for it. */
 interface Props {
-  /** Whether the list and the properties show together, with the alerts elsewhere. */
-  isRoomy: boolean;
-  onOptions(id: string): void;
+  hasNotices: boolean;
+  hasUndo: boolean;
 }
 
-/** The fixture list and the selection's properties. Where they take turns, selecting turns to the properties. */
-export const Panel = memo(function Panel({ isRoomy, onOptions }: Props) {
-  const [id = null] = useSelection().ids;
+/** The groups, the rows and the selection's card. With little room, the last two take turns. */
+export const Panel = memo(function Panel({ hasNotices, hasUndo }: Props) {
+  const ids = useSelection((selection) => selection.ids);
   const isEmpty = useProject(({ fixtures }) => fixtures.length === 0);
-  const [onProperties, setOnProperties] = useState(false);
-  useEffect(() => useSelection.subscribe((selection) => setOnProperties(selection.ids.length > 0)), []);
-  const alerts = !isRoomy && <Alerts />;
+  const { prefersRows, isUnfolded } = useStage();
+  const [size, measure] = useSize();
+  const isBeside = !!size && size.width >= ROOM_FOR_BOTH.width;
+  const takesTurns = !!size && !isBeside && size.height < ROOM_FOR_BOTH[isUnfolded ? 'unfoldedHeight' : 'height'];
+  const hasRows = ids.length === 0 || !takesTurns || prefersRows;
+  const notices = hasNotices && <Notices className="p-1.5" />;
 
   return (
     <>
-      <View className="flex-row items-center">
-        <View className="flex-1 items-start">
-          {isRoomy || isEmpty ? (
-            <Text role="heading" aria-level={2} variant="heading">
-              Fixtures
-            </Text>
-          ) : (
-            <DotTabs label="Panel" options={TABS} value={onProperties} onChange={setOnProperties} />
-          )}
-        </View>
-        <UndoButtons />
-      </View>
-      {isEmpty ? (
-        <EmptyStage>{alerts}</EmptyStage>
-      ) : (
-        <View className="flex-1 gap-3">
-          {(isRoomy || !onProperties) && (
-            <FixtureList
-              header={
-                <>
-                  {alerts}
-                  <SourcePrompt />
-                </>
-              }
-              onChoose={() => setOnProperties(true)}
-              onOptions={onOptions}
-            />
-          )}
-          {(isRoomy ? id !== null : onProperties) && (
-            <ScrollView className={isRoomy ? 'max-h-[68%] grow-0' : 'flex-1'} contentContainerClassName="grow gap-2">
-              {alerts}
-              {id ? (
-                <Properties id={id} onOptions={onOptions} />
-              ) : (
-                <Empty icon="hand-left-outline" title="Nothing selected" message="Tap a fixture on the picture." />
-              )}
-            </ScrollView>
-          )}
+      {(hasUndo || !isEmpty) && (
+        <View className="mb-1 flex-row items-center justify-end">
+          {!isEmpty && <GroupChips />}
+          {hasUndo && <UndoButtons />}
         </View>
       )}
+      <View onLayout={measure} className={clsx('flex-1', isBeside ? 'flex-row gap-3' : 'gap-1.5')}>
+        {hasRows && (
+          <View className="min-h-target flex-1 overflow-hidden rounded-card border-2 border-outline bg-card">
+            {isEmpty ? <EmptyStage>{notices}</EmptyStage> : <FixtureList header={notices} />}
+          </View>
+        )}
+        {ids.length > 0 && (
+          <SelectionCard
+            ids={ids}
+            takesTurns={takesTurns}
+            className={isBeside ? 'w-1/2' : clsx('shrink', !hasRows && 'grow')}
+          />
+        )}
+      </View>
     </>
   );
 });

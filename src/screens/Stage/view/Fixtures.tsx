@@ -1,37 +1,16 @@
-import { useRef } from 'react';
-import { View } from 'react-native';
+import { useMemo, useRef } from 'react';
 import { shallow } from 'zustand/shallow';
 
 import type { Fixture } from '../../../model/types';
 import { useProject } from '../../../stores/project';
 import { useSelection } from '../../../stores/selection';
 import { Cells } from './Cells';
-import { boxOf, lyingOn } from './geometry';
+import { lyingOn } from './geometry';
+import { Guides } from './Guides';
+import { Handles } from './Handles';
+import { Numbers } from './Numbers';
 import { Outlines } from './Outlines';
-import type { LayerProps, PictureBox } from './viewport';
-
-const HANDLES = ['-left-1.5 -top-1.5', '-right-1.5 -top-1.5', '-bottom-1.5 -left-1.5', '-bottom-1.5 -right-1.5'].map(
-  (corner) => <View key={corner} className={`absolute h-3 w-3 rounded-sm border-2 border-accent bg-white ${corner}`} />,
-);
-
-function Handles({ fixture, picture }: { fixture: Fixture; picture: PictureBox }) {
-  const { x, y, halfWidth, halfHeight } = boxOf(fixture, picture);
-  const transform = [
-    { translateX: x - halfWidth },
-    { translateY: y - halfHeight },
-    { rotate: `${fixture.rotation}deg` },
-  ];
-  return (
-    <View
-      role="img"
-      aria-label={`${fixture.name} on the Stage`}
-      className="pointer-events-none absolute left-0 top-0 web:will-change-transform"
-      style={{ width: 2 * halfWidth, height: 2 * halfHeight, transform }}
-    >
-      {HANDLES}
-    </View>
-  );
-}
+import type { LayerProps } from './viewport';
 
 const drawnAlike = (a: Fixture, b: Fixture) => a === b || shallow({ ...a, colour: null }, { ...b, colour: null });
 
@@ -45,18 +24,21 @@ function useFixturesWhere(isWanted: (fixture: Fixture) => boolean): Fixture[] {
   });
 }
 
-/** The selected fixture has layers of its own, so that dragging it draws none of the others again. */
+/** The selection has layers of its own, so that dragging it draws none of the others again. */
 export function Fixtures(view: Omit<LayerProps, 'fixtures'>) {
-  const [id = null] = useSelection().ids;
-  const selected = useFixturesWhere((fixture) => fixture.id === id).at(0);
-  const others = useFixturesWhere((fixture) => fixture.id !== id);
+  const ids = useSelection((selection) => selection.ids);
+  const chosen = useMemo(() => new Set(ids), [ids]);
+  const selected = useFixturesWhere(({ id }) => chosen.has(id));
+  const others = useFixturesWhere(({ id }) => !chosen.has(id));
   return (
     <>
       <Cells fixtures={others} {...view} />
-      <Cells fixtures={selected ? [selected, ...lyingOn(selected, others, view.picture)] : []} {...view} />
+      <Cells fixtures={[...selected, ...lyingOn(selected, others, view.picture)]} {...view} />
       <Outlines fixtures={others} {...view} />
-      {selected && <Outlines selected fixtures={[selected]} {...view} />}
-      {selected && <Handles fixture={selected} picture={view.picture} />}
+      {selected.length > 0 && <Outlines selected fixtures={selected} {...view} />}
+      <Numbers {...view} />
+      <Guides {...view} />
+      {selected.length > 0 && <Handles fixtures={selected} {...view} />}
     </>
   );
 }

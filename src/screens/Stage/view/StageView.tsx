@@ -1,4 +1,3 @@
-import clsx from 'clsx';
 import { memo, useMemo, useState } from 'react';
 import { View } from 'react-native';
 
@@ -11,13 +10,7 @@ import { Fixtures } from './Fixtures';
 import { TouchSurface } from './TouchSurface';
 import { FITTED, MARGIN, panned, pictureBox, zoomed } from './viewport';
 
-interface Props {
-  /** With it, the view is as high as the picture needs, up to this. Without, it fills its parent. */
-  maxHeight?: number;
-  onOptions(id: string | null): void;
-}
-
-function Layers({ size, aspect, onOptions }: Pick<Props, 'onOptions'> & { size: Size; aspect: number }) {
+function Layers({ size, aspect }: { size: Size; aspect: number }) {
   const [zoom, setZoom] = useState(FITTED);
   const viewport = useMemo(() => ({ ...size, aspect }), [size, aspect]);
   const picture = useMemo(() => pictureBox(viewport, zoom), [viewport, zoom]);
@@ -37,9 +30,9 @@ function Layers({ size, aspect, onOptions }: Pick<Props, 'onOptions'> & { size: 
       <Fixtures picture={picture} size={size} />
       <TouchSurface
         picture={picture}
+        size={size}
         panBy={(distance) => setZoom((now) => (now.scale > 1 ? panned(viewport, now, distance) : now))}
         zoomBy={(factor, about) => setZoom((now) => zoomed(viewport, now, factor, about))}
-        showOptions={onOptions}
       />
       {zoom.scale !== 1 && (
         <Button label="Fit" icon="contract" className="absolute right-1 top-1" onPress={() => setZoom(FITTED)} />
@@ -48,15 +41,15 @@ function Layers({ size, aspect, onOptions }: Pick<Props, 'onOptions'> & { size: 
   );
 }
 
-/** The live picture with the fixtures over it. */
-export const StageView = memo(function StageView({ maxHeight, onOptions }: Props) {
+/** The live picture with the fixtures over it. It is as high as the picture needs, and gives way to what is under it. */
+export const StageView = memo(function StageView({ maxHeight }: { maxHeight: number }) {
   const aspect = usePictureAspect();
   const [size, measure] = useSize();
   const needed = size ? Math.round((size.width - 2 * MARGIN) / aspect) + 2 * MARGIN : 0;
   return (
-    <View className={clsx('overflow-hidden rounded-card border-2 border-outline bg-card', !maxHeight && 'flex-1')}>
-      <View onLayout={measure} style={maxHeight ? { height: Math.min(maxHeight, needed) } : { flex: 1 }}>
-        {size && size.height > 2 * MARGIN && <Layers size={size} aspect={aspect} onOptions={onOptions} />}
+    <View className="shrink overflow-hidden rounded-card border-2 border-outline bg-card">
+      <View onLayout={measure} className="shrink" style={{ height: Math.min(maxHeight, needed) }}>
+        {size && size.height > 2 * MARGIN && <Layers size={size} aspect={aspect} />}
       </View>
     </View>
   );

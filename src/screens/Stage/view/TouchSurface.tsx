@@ -2,11 +2,10 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { editFixture } from '../../../components/fixture/editFixture';
 import { nudgeProps } from '../../../components/kit/keys';
 import { noteTouch, useTouchGuard, type Admit } from '../../../components/kit/touchGuard';
-import { useSelection } from '../../../stores/selection';
-import { moved } from './geometry';
+import { moved } from '../../../model/edits/place';
+import { placeSelection } from '../placeSelection';
 import { Touches, type Surface } from './touches';
 import { useMouse } from './useMouse';
 
@@ -22,8 +21,8 @@ function gestureFor(touches: Touches, admit: Admit) {
       noteTouch(at);
       if (admit()) touches.press(at);
     })
-    .onStart((to) => touches.dragTo(to, { x: 0, y: 0 }))
-    .onChange((to) => touches.dragTo(to, { x: to.changeX, y: to.changeY }))
+    .onStart((to) => touches.dragTo(to))
+    .onChange((to) => touches.dragTo(to))
     .onFinalize((_, finished) => (finished ? touches.release() : touches.abandon()));
   const hold = Gesture.LongPress()
     .runOnJS(true)
@@ -56,8 +55,7 @@ export function TouchSurface(surface: Surface) {
   useMouse(view, touches);
 
   function nudge(right: number, up: number, step?: object) {
-    const [id = null] = useSelection.getState().ids;
-    if (id) editFixture(id, (fixture) => ({ rect: moved(fixture, surface.picture, { x: right, y: -up }) }), step);
+    placeSelection((fixtures) => moved(fixtures, surface.picture, { x: right, y: -up }), step);
   }
 
   return (

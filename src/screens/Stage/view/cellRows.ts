@@ -1,12 +1,12 @@
 // Every cell's colour goes into one image, a pixel high, and each row of each fixture is a stretch of it.
 import type { Ref } from 'react';
 
+import { boxOf, pointOn, type PictureBox, type Point } from '../../../model/box';
 import { cellCount, totalCells } from '../../../model/cells';
 import type { Fixture } from '../../../model/types';
 import type { Size } from '../../../show/media/sizes';
 import type { CellsOf } from '../../../stores/live';
-import { areaOf, boxOf, pointOn, stacked } from './geometry';
-import type { PictureBox, Point } from './viewport';
+import { areaOf, stacked } from './geometry';
 
 /** A row of cells in the view: its top left corner, its size, and its turn about that corner. */
 interface CellRow extends Point, Size {

@@ -1,10 +1,13 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { boxOf, cornerAt, CORNERS, fixtureAt, handleAt, moved, pointOn, resized } from './geometry';
+import { boxOf, pointOn } from '../../../model/box';
+import { moved, resized } from '../../../model/edits/place';
+import { cornerAt, CORNERS, fixtureAt, handleAt } from './geometry';
 import { FITTED, panned, pictureBox, zoomed } from './viewport';
 
 const PICTURE = { x: 10, y: 20, width: 800, height: 400 };
+const VIEW = { picture: PICTURE, size: { width: 820, height: 440 } };
 const placed = (x, y, w, h, rotation = 0) => ({ rect: { x, y, w, h }, rotation });
 const near = ({ x, y }) => ({ x: expect.closeTo(x, 1), y: expect.closeTo(y, 1) });
 const pulls = (reach) =>
@@ -21,16 +24,16 @@ describe('dragging', () => {
     const [tube, neighbour, wall] = [placed(0.1, 0.4, 0.4, 0.02), placed(0.1, 0.42, 0.4, 0.05), placed(0, 0, 1, 1)];
     const corner = { x: 1, y: 1 };
     const { x, y } = cornerOf(tube, corner);
-    expect(handleAt(tube, [tube, neighbour], PICTURE, { x: x - 4, y: y + 10 })).toBeUndefined();
-    expect(handleAt(tube, [tube, neighbour], PICTURE, { x: x - 2, y: y + 3 })).toEqual(corner);
-    expect(handleAt(tube, [tube, wall], PICTURE, { x: x - 4, y: y + 10 })).toEqual(corner);
+    expect(handleAt([tube], [tube, neighbour], VIEW, { x: x - 4, y: y + 10 })).toBeUndefined();
+    expect(handleAt([tube], [tube, neighbour], VIEW, { x: x - 2, y: y + 3 })).toEqual(corner);
+    expect(handleAt([tube], [tube, wall], VIEW, { x: x - 4, y: y + 10 })).toEqual(corner);
   });
 
   it('keeps the corner under the finger and the opposite one still, at any rotation', () => {
     fc.assert(
       fc.property(fc.integer({ min: -360, max: 360 }), corners, pulls(40), (rotation, corner, by) => {
         const before = placed(0.4, 0.4, 0.2, 0.2, rotation);
-        const after = { rotation, rect: resized(before, PICTURE, corner, by) };
+        const after = resized([before], PICTURE, corner, by)[0];
         const [from, opposite] = [cornerOf(before, corner), { x: -corner.x, y: -corner.y }];
         expect(cornerOf(after, corner)).toEqual(near({ x: from.x + by.x, y: from.y + by.y }));
         expect(cornerOf(after, opposite)).toEqual(near(cornerOf(before, opposite)));
@@ -42,7 +45,8 @@ describe('dragging', () => {
     fc.assert(
       fc.property(fc.constantFrom(0, 180), corners, pulls(2000), (rotation, corner, by) => {
         const fixture = placed(0.1, 0.5, 0.3, 0.2, rotation);
-        for (const { x, y, w, h } of [resized(fixture, PICTURE, corner, by), moved(fixture, PICTURE, by)]) {
+        for (const [{ rect }] of [resized([fixture], PICTURE, corner, by), moved([fixture], PICTURE, by)]) {
+          const { x, y, w, h } = rect;
           expect(Math.min(x, y)).toBeGreaterThanOrEqual(0);
           expect(Math.min(w, h)).toBeGreaterThan(0);
           expect(Math.max(x + w, y + h)).toBeLessThan(1.00001);
@@ -52,7 +56,7 @@ describe('dragging', () => {
   });
 
   it('stops a corner exactly at the picture’s edge', () => {
-    expect(resized(placed(0, 0, 0.3, 0.3), PICTURE, CORNERS[2], { x: 999, y: 999 })).toEqual({
+    expect(resized([placed(0, 0, 0.3, 0.3)], PICTURE, CORNERS[2], { x: 999, y: 999 })[0].rect).toEqual({
       x: 0,
       y: 0,
       w: 1,
@@ -61,7 +65,7 @@ describe('dragging', () => {
   });
 
   it('lets an upright tube reach the left edge', () => {
-    const rect = moved(placed(0.3, 0.45, 0.4, 0.1, 90), PICTURE, { x: -999, y: 0 });
+    const [{ rect }] = moved([placed(0.3, 0.45, 0.4, 0.1, 90)], PICTURE, { x: -999, y: 0 });
     expect(boxOf({ rect, rotation: 90 }, PICTURE).x).toBeCloseTo(PICTURE.x);
   });
 });
@@ -72,7 +76,7 @@ describe('a touch', () => {
 
   it('finds a small fixture on a large one, unless the large one is being held', () => {
     expect(fixtureAt([lamp, wall], PICTURE, centre)).toBe(lamp);
-    expect(fixtureAt([lamp, wall], PICTURE, centre, wall)).toBe(wall);
+    expect(fixtureAt([lamp, wall], PICTURE, centre, [wall])).toBe(wall);
   });
 
   it('has 44 points in which to find a tiny fixture', () => {

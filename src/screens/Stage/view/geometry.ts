@@ -1,17 +1,8 @@
-import { clamp, round } from '../../../colour/maths';
-import type { Fixture, Rect } from '../../../model/types';
+// What lies under a finger, in the view's points.
+import { boundsOf, boxOf, frameOf, pointOn, unturned } from '../../../model/box';
+import type { Box, PictureBox, Placed, Point } from '../../../model/box';
+import type { Size } from '../../../show/media/sizes';
 import { SIZES } from '../../../theme/tokens';
-import type { PictureBox, Point } from './viewport';
-
-type Placed = Pick<Fixture, 'rect' | 'rotation'>;
-
-/** A fixture as the view shows it, in points. `x` and `y` are its centre. */
-export interface Box extends Point {
-  halfWidth: number;
-  halfHeight: number;
-  cos: number;
-  sin: number;
-}
 
 /** Each corner's direction from the centre before rotation, clockwise from the top left. */
 export const CORNERS: readonly Point[] = [
@@ -21,34 +12,18 @@ export const CORNERS: readonly Point[] = [
   { x: -1, y: 1 },
 ];
 
-/** A fixture's least width and height, as a part of the picture's. */
-export const SMALLEST = 0.005;
-
 const HANDLE_INSET = 10;
 /** Of a handle as it is drawn. */
 const HANDLE_RADIUS = 6;
 /** However small a fixture is, a touch this near its centre moves it. */
 const MOVING_RADIUS = 12;
 
-export function boxOf({ rect, rotation }: Placed, picture: PictureBox): Box {
-  const angle = (rotation * Math.PI) / 180;
-  return {
-    x: picture.x + (rect.x + rect.w / 2) * picture.width,
-    y: picture.y + (rect.y + rect.h / 2) * picture.height,
-    halfWidth: (rect.w * picture.width) / 2,
-    halfHeight: (rect.h * picture.height) / 2,
-    cos: Math.cos(angle),
-    sin: Math.sin(angle),
-  };
-}
+/** The rotation handle as it is drawn, and how far outside the frame it stands. */
+const KNOB = { radius: 10, distance: 26 };
 
-/** The point of the view that lies `x` along and `y` down a fixture from its centre. */
-export const pointOn = (box: Box, x: number, y: number): Point => ({
-  x: box.x + x * box.cos - y * box.sin,
-  y: box.y + x * box.sin + y * box.cos,
-});
-
-const unturned = ({ cos, sin }: Box, { x, y }: Point): Point => ({ x: x * cos + y * sin, y: y * cos - x * sin });
+/** The point that lies this far from a box's centre along its longer side. */
+export const alongLength = (box: Box, distance: number): Point =>
+  box.halfWidth >= box.halfHeight ? pointOn(box, distance, 0) : pointOn(box, 0, distance);
 
 const fromCentre = (box: Box, { x, y }: Point) => unturned(box, { x: x - box.x, y: y - box.y });
 
@@ -66,16 +41,46 @@ export const areaOf = ({ rect }: Placed): number => rect.w * rect.h;
 export const stacked = <T extends Placed>(fixtures: readonly T[]): T[] =>
   [...fixtures].sort((a, b) => areaOf(b) - areaOf(a));
 
-/** The smaller fixtures whose centres are on `base`. */
-export function lyingOn<T extends Placed>(base: T, fixtures: readonly T[], picture: PictureBox): T[] {
-  const box = boxOf(base, picture);
-  return fixtures.filter((other) => areaOf(other) < areaOf(base) && missOf(box, boxOf(other, picture)) === 0);
+/** The smaller fixtures whose centres are on one of `bases`. */
+export function lyingOn<T extends Placed>(bases: readonly T[], fixtures: readonly T[], picture: PictureBox): T[] {
+  const smallest = fixtures.reduce((least, fixture) => Math.min(least, areaOf(fixture)), Infinity);
+  const larger = bases
+    .filter((base) => areaOf(base) > smallest)
+    .map((base) => ({ area: areaOf(base), box: boxOf(base, picture) }));
+  if (larger.length === 0) return [];
+  return fixtures.filter((other) => {
+    const centre = boxOf(other, picture);
+    return larger.some(({ area, box }) => areaOf(other) < area && missOf(box, centre) === 0);
+  });
 }
 
-/** The nearest fixture within reach. Of equally near ones it is `preferred`, or else the one in front. */
-export function fixtureAt<T extends Placed>(fixtures: readonly T[], picture: PictureBox, touch: Point, preferred?: T) {
+export const boxBetween = (a: Point, b: Point): Box =>
+  boundsOf([a, b].map((corner) => ({ ...corner, halfWidth: 0, halfHeight: 0, cos: 1, sin: 0 })));
+
+/** Whether a gap parts two boxes along one of the first one's sides. */
+function isClearOf(box: Box, other: Box): boolean {
+  const { x: cos, y: sin } = unturned(box, { x: other.cos, y: other.sin });
+  const seen = boundsOf([{ ...other, ...fromCentre(box, other), cos, sin }]);
+  return Math.abs(seen.x) > box.halfWidth + seen.halfWidth || Math.abs(seen.y) > box.halfHeight + seen.halfHeight;
+}
+
+/** The fixtures that a sweep touches, but for any that it lies wholly on. */
+export const sweptBy = <T extends Placed>(sweep: Box, fixtures: readonly T[], picture: PictureBox): T[] =>
+  fixtures.filter((fixture) => {
+    const box = boxOf(fixture, picture);
+    if (isClearOf(sweep, box) || isClearOf(box, sweep)) return false;
+    return CORNERS.some(({ x, y }) => missOf(box, pointOn(sweep, x * sweep.halfWidth, y * sweep.halfHeight)) > 0);
+  });
+
+/** The nearest fixture within reach. Of equally near ones it is one of `preferred`, or else the one in front. */
+export function fixtureAt<T extends Placed>(
+  fixtures: readonly T[],
+  picture: PictureBox,
+  touch: Point,
+  preferred: readonly T[] = [],
+) {
   let nearest: { fixture?: T; miss: number } = { miss: Number.MAX_VALUE };
-  for (const fixture of stacked(fixtures).concat(preferred ?? [])) {
+  for (const fixture of stacked(fixtures).concat(stacked(preferred))) {
     const miss = missOf(boxOf(fixture, picture), touch);
     if (miss <= nearest.miss) nearest = { fixture, miss };
   }
@@ -93,56 +98,48 @@ export function cornerAt(box: Box, touch: Point): Point | undefined {
   return { x: x < 0 ? -1 : 1, y: y < 0 ? -1 : 1 };
 }
 
-/** The selected fixture's touched corner. Beyond the handle as it is drawn, a neighbour that is nearer takes the touch. */
-export function handleAt<T extends Placed>(selected: T, fixtures: readonly T[], picture: PictureBox, touch: Point) {
-  const box = boxOf(selected, picture);
-  const corner = cornerAt(box, touch);
-  if (!corner) return;
-  const handle = pointOn(box, corner.x * box.halfWidth, corner.y * box.halfHeight);
-  const miss = Math.min(missOf(box, touch), Math.hypot(touch.x - handle.x, touch.y - handle.y) - HANDLE_RADIUS);
+/** Where the rotation handle stands: off the first side that leaves it in view, or else inside the top one. */
+export function knobOf(frame: Box, view: Size): Point {
+  const [across, down] = [frame.halfWidth + KNOB.distance, frame.halfHeight + KNOB.distance];
+  const isInView = ({ x, y }: Point) => Math.min(x, y, view.width - x, view.height - y) >= KNOB.radius;
+  const sides = [
+    pointOn(frame, 0, -down),
+    pointOn(frame, 0, down),
+    pointOn(frame, across, 0),
+    pointOn(frame, -across, 0),
+  ];
+  return sides.find(isInView) ?? pointOn(frame, 0, KNOB.radius - frame.halfHeight);
+}
+
+/** The touched corner of the selection, or its rotation handle. Beyond a handle as it is drawn, a nearer fixture wins. */
+export function handleAt<T extends Placed>(
+  selected: readonly T[],
+  fixtures: readonly T[],
+  { picture, size }: { picture: PictureBox; size: Size },
+  touch: Point,
+): Point | 'turn' | undefined {
+  if (selected.length === 0) return;
+  const frame = frameOf(selected, picture);
+  const distanceTo = ({ x, y }: Point) => Math.hypot(touch.x - x, touch.y - y);
+  const corner = cornerAt(frame, touch);
+  const toCorner = corner
+    ? distanceTo(pointOn(frame, corner.x * frame.halfWidth, corner.y * frame.halfHeight))
+    : Infinity;
+  const toKnob = distanceTo(knobOf(frame, size));
+  const isKnob = toKnob <= SIZES.target / 2 && toKnob < toCorner;
+  if (!isKnob && !corner) return;
+
+  const isOne = selected.length === 1;
+  const toFrame = isOne ? missOf(frame, touch) : Infinity;
+  const miss = isKnob ? toKnob - KNOB.radius : Math.min(toFrame, toCorner - HANDLE_RADIUS);
+  const own = new Set(selected);
   const isNearer = (other: T) => {
-    const otherBox = boxOf(other, picture);
-    // A fixture that the selected one lies on surrounds all of its handles.
-    const isUnder = areaOf(other) >= areaOf(selected) && missOf(otherBox, box) === 0;
-    return !isUnder && missOf(otherBox, touch) < miss;
+    const box = boxOf(other, picture);
+    if (own.has(other)) return !isOne && missOf(box, touch) === 0 && miss > HANDLE_RADIUS;
+    // A fixture that the selection lies on surrounds all of its handles.
+    const isUnder = box.halfWidth * box.halfHeight >= frame.halfWidth * frame.halfHeight && missOf(box, frame) === 0;
+    return !isUnder && missOf(box, touch) < miss;
   };
-  return fixtures.some(isNearer) ? undefined : corner;
-}
-
-const isLevel = (rotation: number) => rotation % 180 === 0;
-
-/** A level fixture stays wholly on the picture, and a turned one keeps its centre there. */
-export function keptOnPicture({ x, y, w, h }: Rect, rotation: number): Rect {
-  const keep = (at: number, size: number) => {
-    const overhang = isLevel(rotation) ? 0 : size / 2;
-    return round(clamp(at, -overhang, 1 - size + overhang), 5);
-  };
-  return { x: keep(x, w), y: keep(y, h), w, h };
-}
-
-export function moved({ rect, rotation }: Placed, picture: PictureBox, by: Point): Rect {
-  return keptOnPicture({ ...rect, x: rect.x + by.x / picture.width, y: rect.y + by.y / picture.height }, rotation);
-}
-
-/** Drags one corner while the opposite one stays where it is. */
-export function resized(fixture: Placed, picture: PictureBox, corner: Point, by: Point): Rect {
-  const box = boxOf(fixture, picture);
-  const anchor = pointOn(box, -corner.x * box.halfWidth, -corner.y * box.halfHeight);
-  const pull = unturned(box, by);
-  const side = (axis: keyof Point, half: number, whole: number) => {
-    const before = (anchor[axis] - picture[axis]) / whole;
-    const toEdge = corner[axis] * box.cos > 0 ? 1 - before : before;
-    const longest = isLevel(fixture.rotation) ? clamp(toEdge, SMALLEST, 1) : 1;
-    return round(clamp((2 * half + corner[axis] * pull[axis]) / whole, SMALLEST, longest), 5);
-  };
-  const w = side('x', box.halfWidth, picture.width);
-  const h = side('y', box.halfHeight, picture.height);
-  const centre = pointOn(
-    { ...box, ...anchor },
-    (corner.x * w * picture.width) / 2,
-    (corner.y * h * picture.height) / 2,
-  );
-  const x = (centre.x - picture.x) / picture.width - w / 2;
-  const y = (centre.y - picture.y) / picture.height - h / 2;
-  return keptOnPicture({ x, y, w, h }, fixture.rotation);
+  if (fixtures.some(isNearer)) return;
+  return isKnob ? 'turn' : corner;
 }

@@ -1,36 +1,33 @@
-import { editFixture } from '../../../components/fixture/editFixture';
-import { findFixture } from '../../../model/edits';
-import type { Fixture } from '../../../model/types';
-import { cancelStep, currentProject } from '../../../stores/project';
-import { select, useSelection } from '../../../stores/selection';
-import { fixtureAt, handleAt, moved, resized } from './geometry';
-import type { PictureBox, Point } from './viewport';
+import type { PictureBox, Point } from '../../../model/box';
+import type { Size } from '../../../show/media/sizes';
+import { currentProject, explainLock } from '../../../stores/project';
+import { select, selectedFixtures, selectedIds, toggleSelected } from '../../../stores/selection';
+import { showOptions, showSheet } from '../stageState';
+import { clearGuides, moving, resizing, sweeping, turning, type Drag } from './drags';
+import { fixtureAt, handleAt } from './geometry';
 
 export interface Surface {
   picture: PictureBox;
+  size: Size;
   panBy(distance: Point): void;
   zoomBy(factor: number, about: Point): void;
-  /** Null closes them. */
-  showOptions(id: string | null): void;
 }
 
-interface Drag {
+interface Press {
   from: Point;
-  /** As it was when the drag began. Without one, the drag slides the picture. */
-  fixture?: Fixture;
-  corner?: Point;
   /** While the finger has rested long enough to open the fixture's options. */
   held?: boolean;
+  drag?: Drag;
 }
 
 /** A finger that goes on this far after resting meant to drag, and the options close again. */
 const HELD_SLOP = 20;
 
-const selectedFixture = () => findFixture(currentProject(), useSelection.getState().ids[0]);
-
 /** What a finger or the mouse does on the Stage, once a gesture has been recognised. */
 export class Touches {
-  private drag: Drag | undefined;
+  private pressed: Press | undefined;
+  /** A computer's Shift, Ctrl or Command adds to the selection, and its Alt drags without snapping. */
+  private keys = { adds: false, snaps: true };
 
   constructor(public surface: Surface) {}
 
@@ -38,57 +35,75 @@ export class Touches {
     this.surface = surface;
   }
 
-  private hit(at: Point, preferred?: Fixture) {
-    return fixtureAt(currentProject().fixtures, this.surface.picture, at, preferred);
+  reportKeys(keys: Touches['keys']): void {
+    this.keys = keys;
+  }
+
+  private hit(at: Point, prefersSelected = false) {
+    return fixtureAt(currentProject().fixtures, this.surface.picture, at, prefersSelected ? selectedFixtures() : []);
   }
 
   private handleAt(at: Point) {
-    const selected = selectedFixture();
-    return selected && handleAt(selected, currentProject().fixtures, this.surface.picture, at);
+    const { fixtures, project } = currentProject();
+    return project.locked ? undefined : handleAt(selectedFixtures(), fixtures, this.surface, at);
   }
 
   tap(at: Point): void {
     const fixture = this.hit(at);
+    if (this.keys.adds) return fixture && toggleSelected(fixture.id);
     if (fixture || !this.handleAt(at)) select(fixture ? [fixture.id] : []);
   }
 
   hold(at: Point): void {
-    const fixture = this.hit(at, selectedFixture());
+    const fixture = this.hit(at, true);
     if (!fixture) return;
-    select([fixture.id]);
-    if (this.drag) this.drag.held = true;
-    this.surface.showOptions(fixture.id);
+    if (this.pressed) this.pressed.held = true;
+    showOptions(fixture.id);
   }
 
   press({ x, y }: Point): void {
-    const from = { x, y };
-    const corner = this.handleAt(from);
-    this.drag = { from, corner, fixture: corner ? selectedFixture() : this.hit(from, selectedFixture()) };
+    this.pressed = { from: { x, y } };
   }
 
-  dragTo(to: Point, change: Point): void {
-    const { drag, surface } = this;
-    if (!drag) return;
-    const { from, fixture, corner } = drag;
-    if (!fixture) return surface.panBy(change);
-    const by = { x: to.x - from.x, y: to.y - from.y };
-    if (drag.held) {
+  private dragFrom(from: Point): Drag {
+    const { picture } = this.surface;
+    if (this.keys.adds) return sweeping(picture, from, selectedIds());
+    const handle = this.handleAt(from);
+    if (handle) return handle === 'turn' ? turning(picture, from) : resizing(picture, handle);
+    const fixture = this.hit(from, true);
+    if (!fixture) return sweeping(picture, from, []);
+    if (currentProject().project.locked) return { move() {}, finish: explainLock };
+    if (!selectedIds().includes(fixture.id)) select([fixture.id]);
+    return moving(picture);
+  }
+
+  dragTo(to: Point): void {
+    const { pressed } = this;
+    if (!pressed) return;
+    const by = { x: to.x - pressed.from.x, y: to.y - pressed.from.y };
+    if (pressed.held) {
       if (Math.hypot(by.x, by.y) < HELD_SLOP) return;
-      drag.held = false;
-      surface.showOptions(null);
+      pressed.held = false;
+      showSheet(null);
     }
-    const rect = corner ? resized(fixture, surface.picture, corner, by) : moved(fixture, surface.picture, by);
-    select([fixture.id]);
-    editFixture(fixture.id, { rect }, drag);
+    pressed.drag ??= this.dragFrom(pressed.from);
+    pressed.drag.move(by, this.keys.snaps);
   }
 
   release(): void {
-    this.drag = undefined;
+    this.end('finish');
   }
 
   /** The first finger of a pinch may already have moved a fixture, which then goes back. */
   abandon(): void {
-    if (this.drag) cancelStep(this.drag);
-    this.release();
+    this.end('cancel');
+  }
+
+  private end(how: 'finish' | 'cancel'): void {
+    const drag = this.pressed?.drag;
+    this.pressed = undefined;
+    if (!drag) return;
+    drag[how]?.();
+    clearGuides();
   }
 }

@@ -1,14 +1,7 @@
 import { clamp } from '../../../colour/maths';
+import type { PictureBox, Point } from '../../../model/box';
 import type { Fixture } from '../../../model/types';
 import type { Size } from '../../../show/media/sizes';
-
-export interface Point {
-  x: number;
-  y: number;
-}
-
-/** Where the picture lies in the view, in points. */
-export type PictureBox = Point & Size;
 
 /** What each drawing over the picture is given. */
 export interface LayerProps {

@@ -1,0 +1,160 @@
+import { useNavigation } from '@react-navigation/native';
+import clsx from 'clsx';
+import { ScrollView, View } from 'react-native';
+
+import { FixtureSwatch } from '../../../components/ColourPicker/FixtureSwatch';
+import { AddressFields, DimmerSlider, GridFields, SendSwitch } from '../../../components/fixture/fields';
+import { PatchNotices } from '../../../components/fixture/PatchNotices';
+import { formatSpan, formatUniverses, spanOf, straddles } from '../../../components/fixture/patchWords';
+import { Button, IconButton } from '../../../components/kit/Button';
+import { Icon } from '../../../components/kit/Icon';
+import { Notice } from '../../../components/kit/Notice';
+import { Text } from '../../../components/kit/Text';
+import { Touch } from '../../../components/kit/Touch';
+import { findFixtures, updateFixtures } from '../../../model/edits';
+import type { PatchedFixture } from '../../../model/patch';
+import { count } from '../../../model/words';
+import { usePatch } from '../../../stores/patch';
+import { edit, useIsLocked, useProject } from '../../../stores/project';
+import { select } from '../../../stores/selection';
+import { showSheet, useStage } from '../stageState';
+import { useSelectionName } from '../useSelectionName';
+import { PlaceFields } from './PlaceFields';
+
+interface Selected {
+  ids: readonly string[];
+}
+
+function Title({ ids, patched }: Selected & { patched: PatchedFixture[] }) {
+  const name = useSelectionName(ids);
+  const size = ids.length === 1 ? formatUniverses(patched[0]) : count(ids.length, 'fixture');
+  const span = formatSpan(spanOf(patched));
+  return (
+    <View className="flex-1">
+      <Text variant="heading" numberOfLines={2}>
+        {name}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {size === name ? span : `${size} · ${span}`}
+      </Text>
+    </View>
+  );
+}
+
+function SplitPixelNotice({ patched }: { patched: PatchedFixture[] }) {
+  const ids = patched.filter((each) => each.splitsPixel && !straddles(each)).map(({ id }) => id);
+  const canMend = useProject(
+    (project) => ids.length > 0 && findFixtures(project, ids).some((each) => !each.wholePixels),
+  );
+  if (!canMend) return null;
+  const mend = () => edit((project) => updateFixtures(project, ids, { wholePixels: true }));
+  return (
+    <Notice
+      title="A pixel is split"
+      message="Its channels lie in two universes. Pixel controllers expect whole pixels."
+      action={{ label: 'Keep pixels whole', onPress: mend }}
+    />
+  );
+}
+
+function PatchAndPosition({ ids }: Selected) {
+  const isLocked = useIsLocked();
+  return (
+    <View
+      role="group"
+      aria-disabled={isLocked}
+      pointerEvents={isLocked ? 'none' : 'auto'}
+      className={clsx('gap-1.5', isLocked ? 'opacity-40' : 'opacity-100')}
+    >
+      {ids.length === 1 ? (
+        <View className="flex-row gap-1.5">
+          <AddressFields id={ids[0]} />
+          <GridFields id={ids[0]} />
+        </View>
+      ) : (
+        <Button label="Readdress" icon="git-commit-outline" onPress={() => showSheet('readdress')} />
+      )}
+      <PlaceFields ids={ids} />
+      <SendSwitch ids={ids} />
+    </View>
+  );
+}
+
+function Controls({ ids, patched }: Selected & { patched: PatchedFixture[] }) {
+  const navigation = useNavigation();
+  const isUnfolded = useStage((stage) => stage.isUnfolded);
+  const isLocked = useIsLocked();
+  const [fixtureId] = ids;
+  return (
+    <ScrollView className="grow-0" contentContainerClassName="gap-1.5 px-2.5 pb-2 pt-0.5">
+      <DimmerSlider compact ids={ids} />
+      <View className="flex-row gap-1.5">
+        <FixtureSwatch fixtureId={fixtureId} className="grow" />
+      </View>
+      {ids.length === 1 && <PatchNotices patched={patched[0]} />}
+      <SplitPixelNotice patched={patched} />
+      <View className="flex-row gap-1.5">
+        <Touch
+          aria-expanded={isUnfolded}
+          className="flex-1 flex-row items-center gap-1"
+          onPress={() => useStage.setState({ isUnfolded: !isUnfolded, prefersRows: false })}
+        >
+          <Icon name={isUnfolded ? 'chevron-down' : 'chevron-forward'} tone="muted" />
+          <Text variant="label" className="shrink">
+            Patch and position
+          </Text>
+          {isLocked && <Icon name="lock-closed" tone="muted" size={14} />}
+        </Touch>
+        {ids.length === 1 ? (
+          <Button
+            label="Edit"
+            icon="create-outline"
+            onPress={() => navigation.navigate('FixtureEditor', { fixtureId })}
+          />
+        ) : (
+          <Button label="Arrange" icon="grid-outline" disabled={isLocked} onPress={() => showSheet('arrange')} />
+        )}
+      </View>
+      {isUnfolded && <PatchAndPosition ids={ids} />}
+    </ScrollView>
+  );
+}
+
+interface Props extends Selected {
+  /** Whether it shares its room with the rows. Its title then turns from one to the other. */
+  takesTurns: boolean;
+  className: string;
+}
+
+export function SelectionCard({ ids, takesTurns, className }: Props) {
+  const { byId } = usePatch();
+  const isShut = useStage(({ prefersRows }) => prefersRows) && takesTurns;
+  const patched = ids.flatMap((id) => byId.get(id) ?? []);
+  if (patched.length === 0) return null;
+  const title = <Title ids={ids} patched={patched} />;
+  return (
+    <View
+      role="region"
+      aria-label="Properties"
+      className={clsx('overflow-hidden rounded-card border-2 border-accent bg-card', className)}
+    >
+      <View className="flex-row items-center pl-2.5">
+        {takesTurns ? (
+          <Touch
+            aria-expanded={!isShut}
+            className="flex-1 flex-row items-center gap-2"
+            onPress={() => useStage.setState({ prefersRows: !isShut })}
+          >
+            <Icon name={isShut ? 'chevron-up' : 'list'} tone="link" />
+            {title}
+          </Touch>
+        ) : (
+          title
+        )}
+        <IconButton label="Fixture options" icon="ellipsis-vertical" onPress={() => showSheet('options')} />
+        <IconButton label="Select none" icon="close" onPress={() => select([])} />
+      </View>
+      {!isShut && <Controls ids={ids} patched={patched} />}
+    </View>
+  );
+}

@@ -1,0 +1,5 @@
+export interface SelectionSheetProps {
+  /** At least one. */
+  ids: readonly string[];
+  onClose(): void;
+}

@@ -1,0 +1,83 @@
+// What each kind of drag does. Every move starts again from the fixtures as they were, so that nothing drifts.
+import { create } from 'zustand';
+
+import { frameOf, pointOn, type Box, type PictureBox, type Point } from '../../../model/box';
+import { moved, resized, turnedBy, wrapped } from '../../../model/edits/place';
+import { linesOf, snapped, snappedAngle, snapTargets, type Lines } from '../../../model/edits/snap';
+import type { Fixture } from '../../../model/types';
+import { cancelStep, currentProject } from '../../../stores/project';
+import { select, selectedFixtures, selectedIds } from '../../../stores/selection';
+import { placeSelection } from '../placeSelection';
+import { boxBetween, sweptBy } from './geometry';
+
+export interface Drag {
+  /** `by` is the finger's whole way so far. */
+  move(by: Point, snaps: boolean): void;
+  finish?(): void;
+  cancel?(): void;
+}
+
+/** What a drag draws over the picture while it lasts. */
+export const useGuides = create<{ caught?: Partial<Point>; sweep?: Box; swept?: Fixture[]; angle?: number }>(
+  () => ({}),
+);
+
+export const clearGuides = (): void => useGuides.setState({}, true);
+
+/** In points, so zooming in makes it finer. */
+const SNAP_REACH = 5;
+
+function placing(place: (by: Point, snaps: boolean) => Fixture[]): Drag {
+  const step = {};
+  return { move: (by, snaps) => placeSelection(() => place(by, snaps), step), cancel: () => cancelStep(step) };
+}
+
+function snapping(picture: PictureBox, moving: Lines, place: (by: Point) => Fixture[]): Drag {
+  const selected = new Set(selectedIds());
+  const neighbours = currentProject().fixtures.filter(({ id }) => !selected.has(id));
+  const targets = snapTargets(neighbours, picture);
+  return placing((wanted, snaps) => {
+    const { by, caught } = snapped(moving, wanted, targets, snaps ? SNAP_REACH : 0);
+    const shown = useGuides.getState().caught;
+    if (caught.x !== shown?.x || caught.y !== shown?.y) useGuides.setState({ caught });
+    return place(by);
+  });
+}
+
+export function moving(picture: PictureBox): Drag {
+  const fixtures = selectedFixtures();
+  return snapping(picture, linesOf([frameOf(fixtures, picture)]), (by) => moved(fixtures, picture, by));
+}
+
+export function resizing(picture: PictureBox, corner: Point): Drag {
+  const fixtures = selectedFixtures();
+  const frame = frameOf(fixtures, picture);
+  const { x, y } = pointOn(frame, corner.x * frame.halfWidth, corner.y * frame.halfHeight);
+  return snapping(picture, { x: [x], y: [y] }, (by) => resized(fixtures, picture, corner, by));
+}
+
+export function turning(picture: PictureBox, from: Point): Drag {
+  const fixtures = selectedFixtures();
+  const centre = frameOf(fixtures, picture);
+  const start = fixtures.length === 1 ? fixtures[0].rotation : 0;
+  const bearing = (by: Point) => (Math.atan2(from.y + by.y - centre.y, from.x + by.x - centre.x) * 180) / Math.PI;
+  return placing((by, snaps) => {
+    const wanted = start + bearing(by) - bearing({ x: 0, y: 0 });
+    const angle = wrapped(snaps ? snappedAngle(wanted) : Math.round(wanted));
+    useGuides.setState({ angle });
+    return turnedBy(fixtures, picture, angle - start);
+  });
+}
+
+/** Selects when the finger lifts, so that Identify flashes no lamp that the sweep only passed over. */
+export function sweeping(picture: PictureBox, from: Point, kept: readonly string[]): Drag {
+  let swept: Fixture[] = [];
+  return {
+    move(by) {
+      const sweep = boxBetween(from, { x: from.x + by.x, y: from.y + by.y });
+      swept = sweptBy(sweep, currentProject().fixtures, picture);
+      useGuides.setState({ sweep, swept });
+    },
+    finish: () => select([...kept, ...swept.map(({ id }) => id)]),
+  };
+}
