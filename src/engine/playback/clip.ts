@@ -16,6 +16,9 @@ const AHEAD_MS = 100;
 /** After an edit, remembered frames play on for this long while the decoder catches up. Then the clip waits for it. */
 const OUTDATED_MS = 2000;
 
+/** A cued clip remembers this much more than a new pass needs to catch up, and is sampled again this long after an edit. */
+const CUED_MS = 700;
+
 interface Sample extends Span {
   aim: Aim | null;
 }
@@ -83,20 +86,24 @@ export class ClipFootage implements Footage {
   supply(course: Course, aim: Aim, staysAwake: boolean): void {
     const { passes, reel } = this;
     const { position, first, end, speed } = course;
-    if (aim !== this.aim) {
+    const isNewAim = aim !== this.aim;
+    if (isNewAim) {
       if (this.aim) this.aimAge = 0;
       this.aim = aim;
       this.decoder.aim(aim.grids, aim.grade);
     }
 
+    // A loop whose pixels are all at hand costs nothing to keep, and answers an edit at once.
+    const isHeldWhole = (passes.holding(first)?.reached() ?? 0) + ROUNDING_MS >= end;
+    const mayRest = !staysAwake && !isHeldWhole && !this.decoder.isWatched();
+    if (mayRest && course.isCued) return this.rememberOpening(course, aim, isNewAim);
+
     const ahead = AHEAD_MS * Math.max(1, speed);
     const frameLeft = (this.frameAt(position)?.end ?? position) - position + ROUNDING_MS;
     const remembers = this.remembers(course);
-    if (!remembers) reel.keepAfter(position, first, Math.max(ahead, frameLeft));
+    if (!remembers) reel.keepAfter(position, first, Math.max(this.opening(speed), frameLeft));
 
-    // A loop whose pixels are all at hand costs nothing to keep, and answers an edit at once.
-    const isHeldWhole = (passes.holding(first)?.reached() ?? 0) + ROUNDING_MS >= end;
-    if (remembers && course.isPlaying && speed > 0 && !staysAwake && !isHeldWhole && !this.decoder.isWatched()) {
+    if (remembers && course.isPlaying && speed > 0 && mayRest) {
       const next = reel.gapIn(position, Math.min(end, position + WAKE_MS), aim);
       passes.serve(course, next, reel.gapIn(first, Math.min(end, first + WAKE_MS), aim));
     } else {
@@ -144,6 +151,24 @@ export class ClipFootage implements Footage {
   close(): void {
     this.passes.close();
     this.decoder.close();
+  }
+
+  private opening(speed: number): number {
+    return (CUED_MS + 2 * this.passes.openingMs) * Math.max(1, speed);
+  }
+
+  /** Lets a cued clip's decoder rest. Played, the clip starts from memory while a new pass catches up. */
+  private rememberOpening({ first, end, speed }: Course, aim: Aim, isNewAim: boolean): void {
+    const { passes, reel } = this;
+    if (isNewAim) {
+      // It must not start with the light of before an edit.
+      reel.keepAfter(first, first, -Infinity);
+      this.shown.end = this.shown.start;
+    }
+    const to = Math.min(end, first + this.opening(speed));
+    const gap = this.aimAge >= CUED_MS ? reel.gapIn(first, to, aim) : null;
+    passes.serve({ position: gap ?? first, first, end }, gap, null);
+    if (gap !== null) this.sample(gap, AHEAD_MS, to);
   }
 
   /** Means from before an edit that the lamps already show would undo it for a moment, so they do not count. */

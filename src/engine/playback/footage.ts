@@ -28,6 +28,7 @@ export interface Course {
   readonly loop: boolean;
   readonly speed: number;
   readonly isPlaying: boolean;
+  readonly isCued: boolean;
   /** Whether it could not move as far as it should have, for want of a frame. */
   readonly isWaiting: boolean;
 }

@@ -14,6 +14,8 @@ export class Passes {
   length = Infinity;
   /** From a failure until a new pass works. */
   isFailing = false;
+  /** The longest that a pass has taken to open. */
+  openingMs = 0;
 
   private readonly open: ClipPass[] = [];
   private playing: ClipPass | null = null;
@@ -34,6 +36,7 @@ export class Passes {
         this.isFailing = true;
         this.restMs = pass.restAfterFailure();
       } else if (wasOpening && pass.openedIn !== null) {
+        this.openingMs = Math.max(this.openingMs, pass.openedIn);
         this.isFailing = false;
       }
       if (pass.state === 'ended' && this.length === Infinity) this.length = pass.reached();
@@ -46,7 +49,11 @@ export class Passes {
   }
 
   /** Keeps frames coming from `next`, and ready from `again` for the next lap. Null needs none. */
-  serve({ position, first, end }: Course, next: number | null, again: number | null): void {
+  serve(
+    { position, first, end }: Pick<Course, 'position' | 'first' | 'end'>,
+    next: number | null,
+    again: number | null,
+  ): void {
     const { open } = this;
     for (let at = 0; at < open.length; at++) open[at].isWanted = false;
     this.unserved = null;

@@ -16,7 +16,7 @@ export interface Scene {
   isAttended: boolean;
 }
 
-/** One source: its footage, its playhead and its means. One that is only held stays ready to play at once. */
+/** One source: its footage, its playhead and its means. One that is cued stays ready to play at once. */
 export class Player {
   readonly playhead: Playhead;
 

@@ -15,15 +15,16 @@ const SCENE = { fixtures, grade: project.grade, isAttended: true };
 /** `tick` gives the red of one cell, from 0 to 255, after each of some ticks. */
 function play(footage, tickMs = 20) {
   const player = new Player(footage, 1);
+  const scene = { ...SCENE };
   let now = 0;
   const tick = (count = 1, playback = 'play') =>
     Array.from({ length: count }, () => {
       player.playhead.advance((now += tickMs), playback);
-      player.supply(SCENE);
+      player.supply(scene);
       player.collect();
       return footage.means && (255 * footage.means.values[0]) / footage.means.full;
     }).filter((red) => red !== null);
-  return { playhead: player.playhead, footage, tick };
+  return { player, playhead: player.playhead, footage, scene, tick };
 }
 
 /** Each frame's red is its number. */
@@ -96,6 +97,20 @@ test('a rewind reaches the lamps on the next tick, and plays on without a stall'
   tick(200);
   playhead.rewind();
   expect(tick(40)).toEqual(Array.from({ length: 40 }, (_, at) => 90 + Math.floor(at / 2)));
+});
+
+test('a cued clip rests, is not ready straight after an edit, and then starts with no stall', () => {
+  const { player, scene, clip, tick } = playClip(5000, { keyFrameEvery: 100, framesPerPoll: 2, openingPolls: 10 });
+  scene.isAttended = false;
+  player.playhead.trim(90 * 40, Infinity);
+  tick(300, 'cue');
+  expect([player.isReady(), clip.open]).toEqual([true, 0]);
+  scene.grade = { ...scene.grade, pan: 10 };
+  tick(10, 'cue');
+  expect([player.isReady(), clip.open]).toEqual([false, 0]);
+  tick(300, 'cue');
+  scene.isAttended = true;
+  expect(tick(300)).toEqual(Array.from({ length: 300 }, (_, at) => 90 + Math.floor(at / 2)));
 });
 
 test('the lamps follow a scrub that is quicker than a decoder opens, and end where it ends', () => {

@@ -20,6 +20,7 @@ export class Playhead implements Course {
   /** Changing it never moves the playhead. */
   speed = 1;
   isPlaying = false;
+  isCued = false;
   isWaiting = false;
   /** Whether a clip that does not loop is holding its last frame. */
   ended = false;
@@ -87,6 +88,7 @@ export class Playhead implements Course {
     else if (this.sought !== null) this.trySeek(clamp(this.sought, this.first, this.end - INSIDE_MS));
     else if (playback === 'play' && wasPlaying && !this.hasJumped) this.play(elapsed * this.speed * footage.pace);
     this.isPlaying = playback === 'play' && !this.ended;
+    this.isCued = playback === 'cue';
   }
 
   /** A clip's true length, and the times of its frames, are known only once they have been decoded. */
