@@ -17,7 +17,7 @@ const AHEAD_MS = 100;
 const OUTDATED_MS = 2000;
 
 /** A cued clip remembers this much more than a new pass needs to catch up, and is sampled again this long after an edit. */
-const CUED_MS = 700;
+const CUED_MS = 1000;
 
 interface Sample extends Span {
   aim: Aim | null;
@@ -113,7 +113,8 @@ export class ClipFootage implements Footage {
     if (this.aimAge >= AHEAD_MS) {
       this.sample(position, Math.max(ahead, frameLeft), end);
       this.sample(first, ahead, end);
-    } else if (this.asked === this.answered) {
+    } else if (this.asked - this.answered < 2) {
+      // One late answer must not make the next one late too. A longer queue would only add delay.
       this.allowance = Infinity;
       this.sample(position, speed < 1 ? frameLeft : 0, end);
     }
