@@ -220,6 +220,15 @@ describe('pre-optimise', () => {
     expect([JSON.parse(copy.textSync()).size, device.made.WebTranscoder.length]).toEqual([size, 1]);
   });
 
+  it('does not blame the clip when iOS stops it in the background', async () => {
+    const { importClip, optimizeClip } = await startShow();
+    const optimizing = optimizeClip(await importClip());
+    await pass(500);
+    device.transcodeError = 'Operation Interrupted';
+    for (const state of ['background', 'active']) device.appStateListeners.forEach((listener) => listener(state));
+    await expect(answer(optimizing)).rejects.toThrow('left the screen');
+  });
+
   it('leaves no file when cancelled, failed, out of room or killed', async () => {
     const { importClip, optimizeClip, requests } = await startShow();
     const videoUri = await importClip();
