@@ -58,6 +58,7 @@ globalThis.play = ({ startEngineThread }, { steps, until }) => {
       show: (reader, frame) => log.shown.push(frame),
       releaseBefore: (reader, frame) => (readers[reader].released = frame),
       closeReader() {},
+      closeReaders() {},
     },
   });
   const queues = [];

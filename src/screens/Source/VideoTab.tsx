@@ -79,7 +79,7 @@ export function VideoTab() {
         </View>
         <Text variant="caption" tone="muted" className="text-center">
           ProRes, H.264 or H.265, in .mov, .mp4 or .m4v
-          {platform().files.by !== 'system' && '\nAlso PNG, JPEG, GIF, WebM and MPEG-TS'}
+          {platform().files.by === 'system' ? '\nAlso PNG and JPEG' : '\nAlso PNG, JPEG, GIF, WebM and MPEG-TS'}
         </Text>
       </View>
       {sheet}

@@ -150,6 +150,16 @@ describe('clips', () => {
     expect([new Set(numbers).size, device.made.Frames[0].closed]).toEqual([100, true]);
   });
 
+  it('play on after a fault in the engine, which leaves no decoder open', async () => {
+    await (await startShow()).playClip();
+    const [frames] = device.made.Frames;
+    const before = frames.readers;
+    device.made.PixelLoop[0].queues = [];
+    await pass(2000);
+    expect([device.made.PixelLoop.length, before.length > 0, lastLevels()]).toEqual([2, true, [200, 100, 50]]);
+    expect(frames.readers.filter((reader) => before.includes(reader))).toHaveLength(0);
+  });
+
   it('are closed when the JavaScript reloads', async () => {
     await (await startShow()).playClip();
     jest.clearAllTimers();

@@ -67,9 +67,13 @@ export const videoObjects = (device, createBuffer, expectNative) => ({
     },
     releaseBefore: (reader, released) => void Object.assign(device.sinks[reader] ?? {}, { released }),
     closeReader: (reader) => void (device.sinks[reader] = null),
+    closeReaders() {
+      device.sinks = device.sinks.map((each) => (each?.frames === this ? null : each));
+    },
     close() {
       this.closed = true;
-      device.sinks = device.sinks.map((each) => (each === this || each?.frames === this ? null : each));
+      this.closeReaders();
+      device.sinks[this.sink] = null;
     },
   }),
   PixelLoop: () => ({

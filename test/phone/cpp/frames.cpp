@@ -108,6 +108,7 @@ void play() {
 
 void stop() {
   const std::function<void(Source&, int)> ways[] = {[](Source& source, int sink) { source.closeReader(sink); },
+                                                    [](Source& source, int) { source.closeReaders(); },
                                                     [](Source& source, int) { source.close(); },
                                                     [](Source&, int) { Source::closeAll(); }};
   for (const auto& close : ways) {
