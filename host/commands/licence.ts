@@ -3,6 +3,7 @@ import { createLicenceService } from '@dapple/licence';
 import { Fault } from '../../src/model/fault';
 import {
   endOf,
+  isBelow,
   LICENCE_KINDS,
   PAID_TIERS,
   purchaseAt,
@@ -56,6 +57,11 @@ export async function run(): Promise<void> {
 export async function buy(typedTier: string, typedKind: string): Promise<void> {
   const [tier, kind] = [choose('tier', PAID_TIERS, typedTier), choose('kind', LICENCE_KINDS, typedKind)];
   const licences = service();
+  const held = await fromStore(licences.getLicence()).catch(() => null);
+  if (held && !isBelow(tierAt(held, Number.MAX_VALUE), tier)) {
+    console.log(describe(held));
+    return say(`This licence already includes ${TIERS[tier].name} for life, so nothing was bought.`);
+  }
   const products = await fromStore(licences.listProducts());
   console.log(describe(await fromStore(licences.purchase(tier, kind))));
   if (products.every(({ price }) => price === null)) say('No payment was taken.');

@@ -80,3 +80,15 @@ it('plays a missing clip that is copied back slowly, once it is whole', async ()
   appendFileSync(videoUri, bytes.subarray(bytes.length >> 1));
   await expect.poll(show.coloursSent).toEqual(['red']);
 });
+
+it('says when a playing clip is spoilt or removed, and keeps its light', async () => {
+  const videoUri = join(tempFolder(), 'plate.mov');
+  copyFileSync(clips.red, videoUri);
+  const show = await playing({ videoUri });
+  await expect.poll(show.coloursSent).toEqual(['red']);
+  writeFileSync(videoUri, 'a failed export');
+  await expect.poll(show.notices).toEqual([expect.stringContaining('plate.mov has changed and can’t be played')]);
+  rmSync(videoUri);
+  await expect.poll(() => show.notices().slice(1)).toEqual([expect.stringContaining('plate.mov has gone')]);
+  expect(show.coloursSent()).toEqual(['red']);
+});

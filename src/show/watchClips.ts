@@ -21,7 +21,9 @@ export function watchClips({ places: { stampOfClip }, document, choose, notice }
   async function readAfresh(projectId: string, source: Source, videoUri: string): Promise<void> {
     // A file that is still being copied fails to open, and is tried again at its next change.
     const fresh = () => ({ ...source, optimizedUri: null });
-    const isChosen = await choose({ projectId, sourceId: source.id }, fresh, true).catch(() => false);
+    const isChosen = await choose({ projectId, sourceId: source.id }, fresh, true).catch(() =>
+      notice(`${fileNameOf(videoUri)} has changed and can’t be played yet. It takes over once it is whole.`),
+    );
     if (isChosen && source.optimizedUri) {
       notice(`${fileNameOf(videoUri)} has changed, so it plays in place of its optimized copy.`);
     }
@@ -42,6 +44,9 @@ export function watchClips({ places: { stampOfClip }, document, choose, notice }
       void stampOfClip?.(videoUri).then(async (stamp) => {
         const { read = stamp, seen } = file;
         const hasSettled = stamp !== null && stamp === seen && stamp !== read;
+        // A loop that plays from memory would not notice.
+        const hasGone = stamp === null && !!seen && !optimizedUri;
+        if (hasGone) notice(`${fileNameOf(videoUri)} has gone from its folder. It is read again when it returns.`);
         Object.assign(file, { seen: stamp, read: hasSettled ? stamp : read });
         // An original that only comes back leaves its optimized copy as good as it was.
         if (hasSettled && (read !== null || !optimizedUri)) await readAfresh(project.project.id, source, videoUri);

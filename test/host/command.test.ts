@@ -111,6 +111,11 @@ describe('dapple licence', () => {
     expectFault(await runDapple(['licence', 'buy', 'gold', 'year'], { home }), 'player, artist, show, pro');
     await runDapple(['licence', 'buy', 'PRO', 'lifetime'], { home });
     expect(await shown()).toBe('Pro (lifetime): 40 universes.\n');
+    expect(await runDapple(['licence', 'buy', 'player', 'year'], { home })).toEqual({
+      status: 0,
+      stdout: 'Pro (lifetime): 40 universes.\n',
+      stderr: 'This licence already includes Player for life, so nothing was bought.\n',
+    });
     putLicence(home, { tier: 'show', expiresAt: '2020-01-31T12:00:00Z' });
     expect(await shown()).toContain('lapsed on 2020-01-31');
   });

@@ -153,6 +153,13 @@ export function createDocument(shelf: Shelf, reporter: Reporter) {
         if (newer) autosave.request();
       }),
 
+    /** If the open project is not among these, someone removed its file. Writes it again, and returns it. */
+    saveIfGone(stored: { id: string }[]): Project | null {
+      if (!isStored || stored.some(({ id }) => ifOpen(id))) return null;
+      autosave.request();
+      return project;
+    },
+
     /** Opens a project that is never saved. */
     openUnstored: (unstored: Project): void => replace(unstored, false),
 

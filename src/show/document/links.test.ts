@@ -85,7 +85,7 @@ it('goes on saving locally while the outside drive hangs', async () => {
 it('keeps both when the file was changed from elsewhere', async () => {
   const { show, drive, edit } = await savingOutside();
   putFile(join(drive, 'Night.dapple'), 'their version');
-  await edit(dimLamp(0.5));
+  await edit({ ...dimLamp(0.5), project: { name: 'Dawn' } });
   await expect.poll(() => show.state.links.a.file.name).toBe('Night 2.dapple');
   expect(readFileSync(join(drive, 'Night.dapple'), 'utf8')).toBe('their version');
   expect(dimmerIn(drive, 'Night 2.dapple')).toBe(0.5);

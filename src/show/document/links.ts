@@ -14,7 +14,7 @@ import { pickedSchema } from '../requests';
 import { unlessSlow } from '../waiting';
 import { createAutosave, type Autosave } from './autosave';
 import type { Document } from './document';
-import { freeFile, keepAsWritten } from './newFiles';
+import { freeFile, keepAsWritten, stemOf } from './newFiles';
 
 const linkSchema = z.object({
   file: pickedSchema,
@@ -72,7 +72,7 @@ export function createLinks(
       reporter.notice(await keepAsWritten(places, folder, file, found));
       return file;
     }
-    const beside = folder && (await freeFile(places, folder, project.project.name));
+    const beside = folder && (await freeFile(places, folder, stemOf(file)));
     const kept = beside ? `as ${beside.name}` : 'on this device only';
     reporter.notice(`${file.name} was changed elsewhere, so both are kept. This project now saves ${kept}.`);
     return beside;

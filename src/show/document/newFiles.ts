@@ -27,14 +27,16 @@ export async function freeFile(places: Places, folder: Picked, name: string, suf
   }
 }
 
+export const stemOf = ({ name }: Picked): string => name.replace(/\.\w+$/, '');
+
 export const AS_WRITTEN = ' (as written)';
 
 export const notesKept = (name: string, copyName: string): string =>
   `Dapple doesn’t save comments or notes, so ${name} is kept as you wrote it in ${copyName}.`;
 
 /** Copies the text of a file that has notes, before it is saved over. Returns what to tell the user. */
-export async function keepAsWritten(places: Places, folder: Picked, { name }: Picked, text: string): Promise<string> {
-  const copy = await freeFile(places, folder, name.replace(/\.\w+$/, ''), AS_WRITTEN);
+export async function keepAsWritten(places: Places, folder: Picked, file: Picked, text: string): Promise<string> {
+  const copy = await freeFile(places, folder, stemOf(file), AS_WRITTEN);
   await places.write(copy, text);
-  return notesKept(name, copy.name);
+  return notesKept(file.name, copy.name);
 }

@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync, truncateSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync, truncateSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterEach, expect, it, vi } from 'vitest';
 
@@ -135,4 +135,13 @@ it('keeps edits that cannot be saved, rather than opening another project over t
   write.mockRestore();
   await expect.poll(() => show.state.saveFault).toBeNull();
   expect((await show.saved('a')).fixtures[0].dimmer).toBe(0.5);
+});
+
+it('still lists the open project when its file is removed, and writes it again', async () => {
+  const show = await startShow();
+  await show.openWritten('a', oneLamp());
+  rmSync(join(show.home, 'projects'), { recursive: true });
+  expect(await namesIn(show)).toEqual(['Night']);
+  await show.openProject(await show.createProject());
+  expect((await show.saved('a')).fixtures).toMatchObject([{ name: 'Key' }]);
 });

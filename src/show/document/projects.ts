@@ -65,6 +65,8 @@ export function projectRequests({ places, media, shelf, links, document, notice 
         const opened = document.ifOpen(stored.id);
         return opened ? summaryOf(opened) : stored;
       });
+      const gone = document.saveIfGone(summaries);
+      if (gone) summaries.push(summaryOf(gone));
       for (const summary of summaries) if (!summary.fault) void links.check(summary);
       return summaries.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
     },
