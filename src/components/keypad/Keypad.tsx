@@ -30,8 +30,9 @@ const SPOKEN: Partial<Record<string, string>> = { '±': 'Change sign', '.': 'Dec
 
 interface Props {
   spec: NumberSpec;
-  /** The key that was typed to open it. */
-  firstKey?: string;
+  /** The keys that were typed before it appeared. */
+  firstKeys?: string[];
+  onKey?(key: string): void;
   /** Tells what stands on the display after each key, or undefined while that is no valid number. */
   onType?(value: number | undefined): void;
   onDone(): void;
@@ -39,9 +40,9 @@ interface Props {
   onNext?(): void;
 }
 
-export function Keypad({ spec, firstKey, onType, onDone, onNext }: Props) {
+export function Keypad({ spec, firstKeys = [], onKey, onType, onDone, onNext }: Props) {
   const old: Entry = { text: spec.display ? '' : String(round(spec.value, spec.decimals)), fresh: true };
-  const [typed, setTyped] = useState(firstKey ? pressKey(old, firstKey) : undefined);
+  const [typed, setTyped] = useState(firstKeys.length > 0 ? firstKeys.reduce(pressKey, old) : undefined);
   const entry = typed ?? old;
   const isShort = useIsShort();
   const [tabbed, setTabbed] = useState(false);
@@ -51,7 +52,10 @@ export function Keypad({ spec, firstKey, onType, onDone, onNext }: Props) {
   useLayoutEffect(() => void report(), [typed]);
 
   function press(key: string) {
-    if (key !== 'Set' && key !== 'Next') return setTyped((before) => pressKey(before ?? old, key));
+    if (key !== 'Set' && key !== 'Next') {
+      onKey?.(key);
+      return setTyped((before) => pressKey(before ?? old, key));
+    }
     if (value === undefined) return;
     // An untouched entry is the old value rounded for display, which must not replace it.
     if (isTouched) spec.onChange(value);

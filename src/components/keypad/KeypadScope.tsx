@@ -10,6 +10,7 @@ import {
 import { Platform } from 'react-native';
 import { createStore, useStore, type StoreApi } from 'zustand';
 
+import { keptOnTurn } from '../kit/keptOnTurn';
 import { SheetFrame } from '../shell/SheetFrame';
 import type { NumberSpec } from './entry';
 import { Keypad } from './Keypad';
@@ -17,22 +18,24 @@ import { Keypad } from './Keypad';
 interface Scope {
   /** In the order in which Next visits them. */
   fields: Map<string, NumberSpec>;
-  open: { id: string; spec: NumberSpec; firstKey?: string } | null;
+  open: { id: string; spec: NumberSpec; keys: string[] } | null;
 }
 
 const ScopeContext = createContext<StoreApi<Scope> | null>(null);
+const useKeptKeys = keptOnTurn<string[]>();
 
 function OpenKeypad({ scope }: { scope: StoreApi<Scope> }) {
   const { open, fields } = useStore(scope);
   if (!open) return null;
-  const all = [...fields].map(([id, spec]) => ({ id, spec }));
+  const all = [...fields].map(([id, spec]) => ({ id, spec, keys: [] }));
   const next = all.at(all.findIndex(({ id }) => id === open.id) + 1);
   const close = () => scope.setState({ open: null });
   return (
     <SheetFrame title={open.spec.label} onClose={close}>
       <Keypad
         spec={open.spec}
-        firstKey={open.firstKey}
+        firstKeys={open.keys}
+        onKey={(key) => open.keys.push(key)}
         onDone={close}
         onNext={next && (() => scope.setState({ open: next }))}
       />
@@ -55,7 +58,14 @@ function useOpener(spec: NumberSpec): (firstKey?: string) => void {
   const scope = useContext(ScopeContext);
   if (!scope) throw new Error('A numeric field belongs inside a Screen or a Sheet.');
   const id = useId();
+  const openWith = (keys: string[]) => scope.setState({ open: { id, spec, keys } });
 
+  const typedKeys = () => {
+    const { open } = scope.getState();
+    return open?.id === id ? open.keys : undefined;
+  };
+
+  useKeptKeys(spec.label, typedKeys, openWith);
   useLayoutEffect(() => {
     const { fields, open } = scope.getState();
     fields.set(id, spec);
@@ -70,7 +80,7 @@ function useOpener(spec: NumberSpec): (firstKey?: string) => void {
     [scope, id],
   );
 
-  return (firstKey) => scope.setState({ open: { id, spec, firstKey } });
+  return (firstKey) => openWith(firstKey ? [firstKey] : []);
 }
 
 /** Returns the function that opens the keypad on this number. */

@@ -56,6 +56,7 @@ export function IconButton({
   return (
     <Touch
       aria-label={label}
+      meaning={label}
       className={clsx('items-center justify-center rounded-full border-2', box, className)}
       {...props}
     >

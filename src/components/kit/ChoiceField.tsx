@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { Icon } from './Icon';
+import { keptOnTurn } from './keptOnTurn';
 import { Labelled } from './Labelled';
 import { MenuSheet } from './MenuSheet';
 import { Text } from './Text';
@@ -15,9 +16,12 @@ interface Props<T> {
   className?: string;
 }
 
+const useKeptOpen = keptOnTurn<boolean>();
+
 /** One of many choices, which open in a sheet. */
 export function ChoiceField<T>({ label, hideLabel, options, value, onChange, className }: Props<T>) {
   const [isOpen, setOpen] = useState(false);
+  useKeptOpen(label, () => isOpen, setOpen);
   const shown = (options.find((option) => option.value === value) ?? options[0]).label;
   return (
     <Labelled label={label} hideLabel={hideLabel} className={className}>

@@ -30,7 +30,8 @@ interface Props extends PressableProps {
 
 /** Anything that can be tapped: thumb-sized, and visibly pressed or disabled. Its own `min-` classes beat any given. */
 export function Touch({ className, role = 'button', meaning, ...props }: Props) {
-  const admit = useTouchGuard(meaning);
+  // A switch that has flipped counts as a new control, so a double tap flips it once.
+  const admit = useTouchGuard(role === 'switch' ? String(props['aria-checked']) : meaning);
   return (
     <Pressable
       role={role}

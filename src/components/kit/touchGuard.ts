@@ -1,6 +1,6 @@
 // One gesture does one thing: neither the second tap of a double tap, nor the finger that ends a long press, reaches a
 // control that has just come under it. Every control asks here before it acts on a finger or the mouse.
-import { useLayoutEffect, useState } from 'react';
+import { useEffect, useLayoutEffect, useState } from 'react';
 import { Platform, type GestureResponderEvent } from 'react-native';
 
 /** A touch is a double tap's second if it lands this near the first, and this soon after the controls changed. */
@@ -25,8 +25,8 @@ function noteChange(control: Admit): void {
   if (acted.control === control) acted.control = undefined;
 }
 
-function isStray(control: Admit): boolean {
-  if (acted?.changedAt === undefined || acted.control === control) return false;
+function isStray(): boolean {
+  if (acted?.changedAt === undefined) return false;
   const { touch, changedAt } = acted;
   const isNear = Math.hypot(latest.x - touch.x, latest.y - touch.y) < DOUBLE_TAP.reach;
   return latest === touch || (isNear && latest.time < changedAt + DOUBLE_TAP.ms);
@@ -34,7 +34,7 @@ function isStray(control: Admit): boolean {
 
 function createAdmit(): Admit {
   return function admit() {
-    if (isStray(admit)) return false;
+    if (acted?.control !== admit && isStray()) return false;
     acted = { touch: latest, control: admit };
     return true;
   };
@@ -55,6 +55,34 @@ const IS_WEB = Platform.OS === 'web';
 if (IS_WEB) {
   const note = ({ clientX: x, clientY: y, timeStamp: time }: PointerEvent) => (latest = { x, y, time });
   window.addEventListener('pointerdown', note, true);
+
+  // A browser moves the focus at `mousedown`. For a finger that comes after it has lifted, and a sheet may have closed.
+  const keepFocus = (event: MouseEvent) => {
+    const isOnItsControl = latest === acted?.touch && !!acted.control;
+    if (isStray() && !isOnItsControl) event.preventDefault();
+  };
+  window.addEventListener('mousedown', keepFocus, true);
+
+  // Enter closes a keypad or dialog and hands the focus back, so its repeats would press what opened that.
+  let keyTarget: EventTarget | null = null;
+  const dropRepeat = (event: KeyboardEvent) => {
+    if (!event.repeat) keyTarget = event.target;
+    if (event.key !== 'Enter' || event.target === keyTarget) return;
+    event.preventDefault();
+    event.stopImmediatePropagation();
+  };
+  window.addEventListener('keydown', dropRepeat, true);
+}
+
+/** A phone's text field takes the focus without asking, so one that a touch has brought is out of reach at first. */
+export function useIsInReach(): boolean {
+  const [isInReach, setInReach] = useState(IS_WEB || !acted);
+  useEffect(() => {
+    if (isInReach) return;
+    const timer = setTimeout(() => setInReach(true), DOUBLE_TAP.ms);
+    return () => clearTimeout(timer);
+  }, [isInReach]);
+  return isInReach;
 }
 
 /** On a phone each control reports its own touches. A gesture does so as it begins. */

@@ -1,7 +1,7 @@
 import { STOPPED_SENDING } from '../../model/words';
 import { useProjectStore } from '../../stores/project';
 import { command, useShow } from '../../stores/show';
-import { toast } from '../../stores/toast';
+import { dismissToast, toast, useToast } from '../../stores/toast';
 import { IconButton } from '../kit/Button';
 import { useSurePress } from '../kit/useSurePress';
 
@@ -10,6 +10,7 @@ export const useOutputOn = (): boolean => useShow(({ status }) => status?.output
 export function switchOutput(on: boolean): void {
   command({ type: 'output', on });
   if (!on && !useShow.getState().status?.idle) toast(STOPPED_SENDING);
+  if (on && useToast.getState().toast?.message === STOPPED_SENDING) dismissToast();
 }
 
 /** One tap, never confirmed or disabled. It shows wherever a project is open. */

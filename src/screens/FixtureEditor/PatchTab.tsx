@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 
 import { editFixture, useFixtureField } from '../../components/fixture/editFixture';
@@ -11,7 +10,6 @@ import { Card } from '../../components/kit/Card';
 import { Row, SwitchRow } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
-import { TextField } from '../../components/kit/TextField';
 import { Panes } from '../../components/shell/Panes';
 import { fullName } from '../../fixtures/catalogue';
 import { formatSlot } from '../../model/address';
@@ -19,28 +17,7 @@ import type { Patch, PatchedFixture } from '../../model/patch';
 import { count } from '../../model/words';
 import { usePatch } from '../../stores/patch';
 import { GridSection } from './GridSection';
-
-/** The name is saved when it is entered, or when the field or the screen is left. */
-function NameField({ id }: { id: string }) {
-  const name = useFixtureField(id, 'name');
-  const [typed, setTyped] = useState<string>();
-  function save() {
-    if (typed?.trim()) editFixture(id, { name: typed.trim() });
-    setTyped(undefined);
-  }
-  const saveOnLeaving = useEffectEvent(save);
-  useEffect(() => () => saveOnLeaving(), []);
-  return (
-    <TextField
-      label="Name"
-      value={typed ?? name}
-      error={typed?.trim() === '' ? 'A fixture needs a name.' : null}
-      returnKeyType="done"
-      onChangeText={setTyped}
-      onBlur={save}
-    />
-  );
-}
+import { NameField } from './NameField';
 
 /** The first slot past `slot` that lies in no fixture's span. */
 function freeSlotAfter({ fixtures }: Patch, slot: number): number {
