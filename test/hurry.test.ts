@@ -9,6 +9,7 @@ import { putFile, tempFolder } from './support/cli';
 import { connect } from './support/connect';
 import { LAMP_LEVELS, oneLamp } from './support/oneLamp';
 import { startReceiver } from './support/receiver';
+import { titlesOn } from './support/titles';
 
 const BLUE = [0, 0, 255];
 const fixed = ([r, g, b]) => ({ use: 'fixed', value: { model: 'rgb', r, g, b } });
@@ -87,14 +88,7 @@ async function expectSteady(levels, message) {
 }
 
 describe('a gesture', () => {
-  /** The screen's title, then those of the sheets and dialogs over it. */
-  const titles = () =>
-    app.page.evaluate(() =>
-      [...document.querySelectorAll('[role=main], [aria-modal]')]
-        .filter((part) => part.checkVisibility())
-        .map((part) => part.querySelector('[role=heading]').textContent)
-        .join(' > '),
-    );
+  const titles = () => titlesOn(app.page);
 
   /** Double-taps each control, and finds only what one tap leads to. */
   async function walk(...steps) {
@@ -263,6 +257,7 @@ describe('a gesture', () => {
   it('counts deliberate quick taps, and Output off is still one', async () => {
     await goLive([KEY, FILL], BOTH);
     const at = (name, across) => pointIn(app.control(name), across);
+    const output = await at('Output');
     await press(/^Colour of Fill/);
     const [more, red] = [await at('Increase Green'), await at(/^Red: /)];
     await app.quickTaps(more, more, more);
@@ -272,8 +267,7 @@ describe('a gesture', () => {
     await app.quickTaps(red, one, one, two, set);
     await expectWire([...LAMP_LEVELS, 112, 3, 1]);
 
-    const done = await at('Done');
-    await app.quickTaps(done, { x: 44, y: done.y });
+    await app.quickTaps(await at('Done'), output);
     await expect.poll(() => wire.terminated.length).toBe(3);
   });
 
