@@ -1,5 +1,5 @@
 import { spawnSync } from 'node:child_process';
-import { existsSync } from 'node:fs';
+import { accessSync } from 'node:fs';
 import path from 'node:path';
 
 /** Each system program's package, by package manager. A system whose manager is not named does without it. */
@@ -46,11 +46,31 @@ const BROWSERS = [
 
 export const TEST_PROGRAMS = /** @type {Program[]} */ (Object.keys(PACKAGES));
 
+/** On Windows, existsSync can't see the aliases of Store apps, such as winget.exe. @param {string} file */
+function isThere(file) {
+  try {
+    accessSync(file);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** A Windows installer adds to the PATH in the registry, which a terminal reads only as it starts. */
+function refreshPath() {
+  if (process.platform !== 'win32') return;
+  const script = `[Console]::OutputEncoding = [Text.Encoding]::UTF8; 'Machine', 'User' | % { [Environment]::GetEnvironmentVariable('Path', $_) }`;
+  const { stdout } = spawnSync('powershell.exe', ['-NoProfile', '-Command', script], { encoding: 'utf8' });
+  const stored = (stdout ?? '').split(/[;\n]/).map((folder) => folder.trim());
+  const folders = new Set([...(process.env.PATH ?? '').split(path.delimiter), ...stored]);
+  process.env.PATH = [...folders].filter(Boolean).join(path.delimiter);
+}
+
 /** A program's full path, or undefined. @param {string} name */
 export function findProgram(name) {
   const folders = [...(process.env.PATH ?? '').split(path.delimiter), '/usr/sbin', '/sbin'];
   const file = process.platform === 'win32' ? `${name}.exe` : name;
-  return folders.map((folder) => path.resolve(folder, file)).find((candidate) => existsSync(candidate));
+  return folders.map((folder) => path.resolve(folder, file)).find(isThere);
 }
 
 export const findChromium = () => process.env.DAPPLE_CHROMIUM || BROWSERS.map(findProgram).find(Boolean);
@@ -76,7 +96,9 @@ function withoutStartingOlad(install) {
 
 /** Installs the programs that are missing, or else prints the one line that does. @param {Program[]} programs */
 export function installPrograms(programs) {
-  const missing = programs.filter((name) => !(name === 'chromium' ? findChromium() : findProgram(name)));
+  const isMissing = (/** @type {Program} */ name) => !(name === 'chromium' ? findChromium() : findProgram(name));
+  if (programs.some(isMissing)) refreshPath();
+  const missing = programs.filter(isMissing);
   if (missing.length === 0) return;
   const [manager, install] = Object.entries(INSTALL).find(([name]) => findProgram(name)) ?? [];
   if (!manager) return console.error(`Install ${missing.join(', ')} with your system’s package manager.`);
@@ -90,5 +112,6 @@ export function installPrograms(programs) {
   console.error(`Installing ${names.join(', ')}…`);
   const unattended = line.replace(/^sudo/, 'sudo -n');
   const { status } = spawnSync(process.stdin.isTTY ? line : unattended, { shell: true, stdio: ['inherit', 2, 2] });
+  refreshPath();
   if (status !== 0) console.error(`Going on without ${names.join(', ')}. To install, run:\n  ${line}`);
 }
