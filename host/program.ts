@@ -40,6 +40,13 @@ export function createProgram(): Command {
     .action(async (path, options) => (await import('./commands/play')).run(path, options));
 
   program
+    .command('nodes')
+    .description('poll for Art-Net nodes for 3 s, and list them')
+    .option('--adapter <name>', 'poll on this adapter')
+    .option('--json', 'print JSON')
+    .action(async (options) => (await import('./commands/nodes')).run(options));
+
+  program
     .command('licence')
     .alias('license')
     .description('show the licence, or buy one')

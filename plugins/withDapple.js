@@ -13,6 +13,13 @@ const withMulticast = (config) =>
     return mod;
   });
 
+/** iOS has no public call that reads an entitlement, so the app learns of it from this key. */
+const withMulticastKey = (config) =>
+  withInfoPlist(config, (mod) => {
+    if (process.env.DAPPLE_MULTICAST === '1') mod.modResults.DappleMulticast = true;
+    return mod;
+  });
+
 /** expo-build-properties writes the manifest and refuses any other. Listed before it, this plugin runs after it. */
 const withFeedScene = (config) =>
   withInfoPlist(config, (mod) => {
@@ -35,4 +42,5 @@ const withTranscodePage = (config) =>
     },
   ]);
 
-module.exports = (config) => withPlugins(config, [withSetUp, withMulticast, withFeedScene, withTranscodePage]);
+module.exports = (config) =>
+  withPlugins(config, [withSetUp, withMulticast, withMulticastKey, withFeedScene, withTranscodePage]);

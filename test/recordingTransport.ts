@@ -1,5 +1,12 @@
-import type { DmxTransport, IncomingLevels, SendResult, TransportSettings } from '../src/engine/transport';
+import {
+  NO_HEALTH,
+  type DmxTransport,
+  type IncomingLevels,
+  type SendResult,
+  type TransportSettings,
+} from '../src/engine/transport';
 import { UNIVERSE_SIZE } from '../src/model/limits';
+import { usualProtocol, wireUniverse } from '../src/model/target';
 
 export interface ScriptedPacket {
   /** It arrives in the first tick at or after this time. Without one, in the next tick. */
@@ -67,8 +74,16 @@ export function createRecordingTransport(): RecordingTransport {
       }
     },
     maintain() {},
-    destinations: () => transport.settings?.output.targets ?? [],
-    health: () => ({ nic: null, sendFault: null, receiveFault: null, warning: null, unreachable: [] }),
+    sendToFormer() {},
+    findNodes: (onFound) => onFound({ nodes: [], advice: null }),
+    deliveries(universe) {
+      const output = transport.settings?.output;
+      const onWire = output ? wireUniverse(universe, output) : null;
+      return output && onWire !== null
+        ? [{ protocol: usualProtocol(output), wireUniverse: onWire, to: output.targets.map(String) }]
+        : [];
+    },
+    health: () => NO_HEALTH,
     sequences: () => new Uint32Array(0),
     resume() {},
     close: endAll,

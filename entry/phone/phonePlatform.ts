@@ -21,7 +21,7 @@ import { startRuntime } from './startRuntime';
 /** On a phone the show runs beside the screens, so it is always connected. */
 export function createPhonePlatform(): Platform {
   const connectivity = createConnectivity();
-  const network = createNetworkWatch(createUdp(), connectivity, toast);
+  const network = createNetworkWatch(createUdp(), connectivity);
   const media = createPhoneMedia();
   const storage = createStorage();
 

@@ -7,6 +7,7 @@ import { Fault } from '../../src/model/fault';
 import { tierLimitMessage, TIERS, type Tier } from '../../src/model/licence';
 import { patchOf, type Patch, type Withheld } from '../../src/model/patch';
 import { liveSource } from '../../src/model/sources';
+import { protocolsFor } from '../../src/model/target';
 import type { Project } from '../../src/model/types';
 import { count, PROTOCOL_NAMES, STOPPED_SENDING } from '../../src/model/words';
 import type { Show } from '../../src/show';
@@ -23,6 +24,11 @@ function nameOverlaps({ fixtures }: Project, patch: Patch): void {
     overlaps ? `${fixtures[at].name} (${formatSlot(firstSlot)})` : [],
   );
   if (named.length > 0) say(`These fixtures overlap, and the later in the list wins: ${named.join(', ')}`);
+}
+
+function nameProtocols(universes: number[], { output }: Project): string {
+  const protocols = new Set(universes.flatMap((universe) => protocolsFor(universe, output)));
+  return [...protocols].map((protocol) => PROTOCOL_NAMES[protocol]).join(' and ');
 }
 
 /** Names the fixtures that are left out or overlap, and refuses a project of which nothing would be sent. */
@@ -42,8 +48,9 @@ function checkPlayable(project: Project, tier: Tier): void {
     const names = fixtures.filter((_, at) => patch.fixtures[at].withheld === reason).map(({ name }) => name);
     if (names.length > 0) say(`${heading}. Not sent: ${names.join(', ')}`);
   };
+  const tooHigh = patch.fixtures.flatMap(({ withheld, universes }) => (withheld === 'unaddressable' ? universes : []));
   nameWithheld('tier', tierLimitMessage(tier));
-  nameWithheld('unaddressable', `${PROTOCOL_NAMES[output.protocol]} can’t address every universe`);
+  nameWithheld('unaddressable', `${nameProtocols(tooHigh, project)} can’t address every universe`);
   nameOverlaps(project, patch);
   if (patch.universes.length === 0 && mergeRules.every(({ mode }) => mode === 'off')) {
     throw new Fault('Nothing to send: the project has no fixture that can be sent.');
@@ -96,7 +103,10 @@ function reportStatus(show: Show, project: Project, state: ShowState, wait: bool
         if (!idle && network.sendFault && !wait) return reject(new Fault(network.sendFault));
         if (!idle && !network.sendFault && !lacksFirstFrame(state.media)) {
           startedAt = performance.now();
-          const protocol = PROTOCOL_NAMES[project.output.protocol];
+          const protocol = nameProtocols(
+            universes.map(({ universe }) => universe),
+            project,
+          );
           say(`Playing ${project.project.name}: ${count(universes.length, 'universe')} of ${protocol}.`);
           resolve();
         }

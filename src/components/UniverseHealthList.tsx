@@ -2,72 +2,100 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import type { UniverseHealth } from '../engine/messages';
-import type { SendResult, TransportHealth } from '../engine/transport';
-import type { OutputConfig } from '../model/types';
+import type { Delivery, TargetHealth, TransportHealth } from '../engine/transport';
 import { count } from '../model/words';
+import { targetAlerts } from '../show/targetAlerts';
 import { useAlerts } from '../stores/alerts';
-import { useProject } from '../stores/project';
 import { useShow } from '../stores/show';
 import { Icon } from './kit/Icon';
 import { Notice } from './kit/Notice';
 import { Empty } from './kit/Placeholder';
 import { Text } from './kit/Text';
 
-const RESULTS: Record<SendResult, string> = {
-  ok: 'OK',
-  busy: 'Network busy',
-  unreachable: 'Unreachable',
-  blocked: 'Blocked',
-  dead: 'Not sent',
+interface Verdict {
+  word: string;
+  isFault?: boolean;
+}
+
+const SENDS = {
+  ok: { word: 'OK' },
+  unreachable: { word: 'Unreachable', isFault: true },
+  blocked: { word: 'Blocked', isFault: true },
+  dead: { word: 'Not sent', isFault: true },
+};
+
+const RESULTS: Record<UniverseHealth['result'], Verdict> = {
+  ...SENDS,
+  busy: { word: 'Network busy', isFault: true },
+  noTarget: { word: 'No target', isFault: true },
+};
+
+export const TARGET_STATES: Record<TargetHealth['state'], Verdict> = {
+  ...SENDS,
+  answering: { word: 'Answering' },
+  silent: { word: 'Not answering', isFault: true },
+  unused: { word: 'No universe in use' },
 };
 
 /** Art-Net nodes are set by port-address or by net, sub-net and universe. */
-const wireName = (number: number, protocol: OutputConfig['protocol']) =>
-  protocol === 'artnet' ? `Art-Net ${number} (${number >> 8}:${(number >> 4) & 15}:${number & 15})` : `sACN ${number}`;
+function describe({ protocol, wireUniverse: number, to }: Delivery): string {
+  const name =
+    protocol === 'artnet'
+      ? `Art-Net ${number} (${number >> 8}:${(number >> 4) & 15}:${number & 15})`
+      : `sACN ${number}`;
+  return `${name} to ${to.join(', ')}`;
+}
 
-function HealthRow({ universe, wireUniverse, destinations, rate, result, faults }: UniverseHealth) {
-  const protocol = useProject(({ output }) => output.protocol);
-  const ok = result === 'ok';
+function HealthRow({ title, word, isFault, children }: Verdict & { title: string; children?: ReactNode }) {
   return (
     <View role="listitem" className="flex-row items-center gap-2 border-t border-outline py-2">
-      <Icon name={ok ? 'checkmark-circle' : 'alert-circle'} tone={ok ? 'on' : 'alarm'} />
+      <Icon name={isFault ? 'alert-circle' : 'checkmark-circle'} tone={isFault ? 'alarm' : 'on'} />
       <View className="flex-1">
         <View className="flex-row flex-wrap justify-between gap-x-2">
-          <Text variant="label">Universe {universe}</Text>
-          <Text variant="label" tone={ok ? 'plain' : 'alarm'}>
-            {RESULTS[result]} · {Math.round(rate)} Hz
+          <Text variant="label" className="shrink">
+            {title}
+          </Text>
+          <Text variant="label" tone={isFault ? 'alarm' : 'plain'}>
+            {word}
           </Text>
         </View>
-        <View className="flex-row justify-between gap-2">
-          <Text variant="caption" tone="muted" className="flex-1">
-            {wireName(wireUniverse, protocol)}
-            {destinations.length > 0 && ` to ${destinations.join(', ')}`}
-          </Text>
-          <Text variant="caption" tone="muted">
-            {count(faults, 'fault')}
-          </Text>
-        </View>
+        {children}
       </View>
     </View>
   );
 }
 
-function NetworkNotices({ sendFault, warning, unreachable }: TransportHealth) {
+function UniverseRow({ universe, deliveries, rate, result, faults }: UniverseHealth) {
+  const { word, isFault } = RESULTS[result];
+  const title = `Universe ${universe}`;
+  if (result === 'noTarget') return <HealthRow title={title} word={word} isFault />;
+  return (
+    <HealthRow title={title} word={`${word} · ${Math.round(rate)} Hz`} isFault={isFault}>
+      <View className="flex-row justify-between gap-2">
+        <Text variant="caption" tone="muted" className="flex-1">
+          {deliveries.map(describe).join('\n')}
+        </Text>
+        <Text variant="caption" tone="muted">
+          {count(faults, 'fault')}
+        </Text>
+      </View>
+    </HealthRow>
+  );
+}
+
+function NetworkNotices(network: TransportHealth) {
+  const { sendFault, warning } = network;
   return (
     <>
       {!!sendFault && <Notice kind="error" message={sendFault} />}
       {!!warning && <Notice kind="warning" message={warning} />}
-      {!sendFault && unreachable.length > 0 && (
-        <Notice
-          kind="warning"
-          message={`Packets don’t reach ${unreachable.join(', ')}. Check its address and cable.`}
-        />
-      )}
+      {!sendFault &&
+        [...targetAlerts(network)].map(({ detail }) => <Notice key={detail} kind="warning" message={detail} />)}
     </>
   );
 }
 
-/** What each universe is on the wire, and whether it is leaving. `notices` replace those about the network. */
+/** How each target is, what each universe is on the wire, and whether it is leaving. `notices` replace those about the network. */
 export function UniverseHealthList({ notices }: { notices?: ReactNode }) {
   const status = useShow((state) => state.status);
   const cause = useAlerts().at(0);
@@ -83,8 +111,11 @@ export function UniverseHealthList({ notices }: { notices?: ReactNode }) {
         OK means that packets leave Dapple. Lamps don’t confirm them.
       </Text>
       <View role="list">
+        {status.network.targets.map(({ title, state }, index) => (
+          <HealthRow key={`target ${index}`} title={title} {...TARGET_STATES[state]} />
+        ))}
         {status.universes.map((health) => (
-          <HealthRow key={health.universe} {...health} />
+          <UniverseRow key={health.universe} {...health} />
         ))}
       </View>
     </View>

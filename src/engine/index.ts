@@ -42,6 +42,8 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
         return;
       case 'takeControl':
         return production.input.takeControl();
+      case 'findNodes':
+        return transport.findNodes((found) => emit({ type: 'nodes', found }));
       case 'testStep':
         return production.test.step(command.by);
 

@@ -6,7 +6,7 @@ import type { Chase, LiveCommand, Watch } from '../protocol/liveCommands';
 import type { Checkpoint } from './checkpoint';
 import type { FoldedFrame } from './generators/folded';
 import type { SourceHealth } from './playback/footage';
-import type { NetworkView, SendResult, TransportHealth } from './transport';
+import type { Delivery, FoundNodes, NetworkView, SendResult, TransportHealth } from './transport';
 
 export type { Chase, LiveCommand, Watch };
 
@@ -36,6 +36,8 @@ export type EngineCommand<Media = unknown> =
   | { type: 'change'; change: ProjectChange }
   | { type: 'tier'; tier: Tier }
   | { type: 'network'; network: NetworkView }
+  /** A `nodes` event answers it. */
+  | { type: 'findNodes' }
   /** The source can't be opened. Until it has a frame, the universes of Test and merges are sent as over black. */
   | { type: 'sourceMissing' }
   | ({ type: 'media'; media: Media } & MediaFacts);
@@ -45,11 +47,10 @@ export type Idle = 'noLicence' | 'protocolOff' | 'lockedGenerator' | 'noPicture'
 
 export interface UniverseHealth {
   universe: number;
-  wireUniverse: number;
-  destinations: string[];
+  deliveries: Delivery[];
   /** Measured frames a second. */
   rate: number;
-  result: SendResult;
+  result: SendResult | 'noTarget';
   /** Failed sends since Output went on. */
   faults: number;
 }
@@ -94,4 +95,5 @@ export type LiveEvent =
   | { type: 'control'; levels: Uint8Array | null; grade: Grade | null };
 
 /** A checkpoint is for the show alone. The newest must reach it even if the engine fails straight after. */
-export type EngineEvent = LiveEvent | { type: 'checkpoint'; checkpoint: Checkpoint };
+export type EngineEvent =
+  LiveEvent | { type: 'checkpoint'; checkpoint: Checkpoint } | { type: 'nodes'; found: FoundNodes };

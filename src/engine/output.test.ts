@@ -127,7 +127,7 @@ test('a universe that Art-Net cannot address is never sent', () => {
   const run = startEngine(draft, PICTURE);
   run.wait(4600);
   expect(universesOf(run)).toEqual([32768]);
-  expect(run.status().universes).toMatchObject([{ universe: 32768, wireUniverse: 32767 }]);
+  expect(run.status().universes).toMatchObject([{ universe: 32768, deliveries: [{ wireUniverse: 32767 }] }]);
 });
 
 test("Blackout lies over merge and Test, and leaves fans and the console's own lamps alone", () => {
@@ -158,7 +158,13 @@ test('health has the measured rate, and counts failed sends', () => {
   const run = startEngine({ output: { fps: 30, targets: ['127.0.0.1'] } }, PICTURE);
   run.wait(1300);
   expect(run.status().universes).toEqual([
-    { universe: 1, wireUniverse: 1, destinations: ['127.0.0.1'], rate: 30, result: 'ok', faults: 0 },
+    {
+      universe: 1,
+      deliveries: [{ protocol: 'sacn', wireUniverse: 1, to: ['127.0.0.1'] }],
+      rate: 30,
+      result: 'ok',
+      faults: 0,
+    },
   ]);
   run.transport.result = 'blocked';
   run.tick(90);

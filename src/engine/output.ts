@@ -11,13 +11,12 @@ const RATE_WINDOW_MS = 1000;
 /** A universe in use, and what goes into it. */
 export interface Route {
   universe: number;
-  wireUniverse: number;
+  hasTarget: boolean;
   channels: PatchedChannels;
   merge: Merge | null;
 }
 
 interface Stream {
-  /** The route's, except in a stream that renumbering has left behind. */
   universe: number;
   route: Route;
   levels: Uint8Array;
@@ -64,6 +63,8 @@ export class Output {
 
   private streams: Stream[] = [];
   private parting: Stream[] = [];
+  /** Dark copies of the streams, for the Art-Net port-addresses that they had before. */
+  private renumbered: Stream[] = [];
   private withheld: Stream[] = [];
 
   constructor(
@@ -91,9 +92,12 @@ export class Output {
     for (const stream of this.parting) if (!wasParting.has(stream)) this.compose(stream, true, true);
   }
 
-  /** Before `route`: each port-address now has a universe number that is higher by this much, and keeps its stream. */
-  renumber(by: number): void {
-    for (const stream of [...this.streams, ...this.parting]) stream.universe += by;
+  /** Art-Net's first universe has changed. The port-addresses that this leaves behind get their dark frames. */
+  renumber(): void {
+    this.renumbered = [...this.streams, ...this.parting]
+      .filter(({ started }) => started)
+      .map(({ route }) => ({ ...createStream(route), partingFrames: PARTING_FRAMES }));
+    for (const stream of this.renumbered) this.compose(stream, true, true);
   }
 
   isStreaming(universe: number): boolean {
@@ -101,13 +105,18 @@ export class Output {
   }
 
   send(now: number): void {
-    const { streams, parting } = this;
+    const { streams, parting, renumbered } = this;
     for (let at = 0; at < streams.length; at++) {
       const stream = streams[at];
       this.record(stream, this.transport.send(stream.universe, this.compose(stream, this.blackout, false)), now);
     }
+    for (let at = 0; at < parting.length; at++) this.transport.send(parting[at].universe, parting[at].levels);
+    for (let at = renumbered.length - 1; at >= 0; at--) {
+      this.transport.sendToFormer(renumbered[at].universe, renumbered[at].levels);
+      if (--renumbered[at].partingFrames === 0) renumbered.splice(at, 1);
+    }
+    // Streams end only after the whole frame, which one sync packet closes.
     for (let at = parting.length - 1; at >= 0; at--) {
-      this.transport.send(parting[at].universe, parting[at].levels);
       if (--parting[at].partingFrames === 0) this.end(parting.splice(at, 1));
     }
   }
@@ -116,6 +125,7 @@ export class Output {
   stop(): void {
     this.end([...this.streams, ...this.parting.splice(0)].filter(({ started }) => started));
     this.streams = this.streams.map(({ route }) => createStream(route));
+    this.renumbered = [];
     this.hasSent = false;
   }
 
@@ -125,8 +135,14 @@ export class Output {
   }
 
   health(): UniverseHealth[] {
-    return this.streams.map(({ route: { universe, wireUniverse }, rate, result, faults }) => {
-      return { universe, wireUniverse, destinations: this.transport.destinations(universe), rate, result, faults };
+    return this.streams.map(({ route: { universe, hasTarget }, rate, result, faults }) => {
+      return {
+        universe,
+        deliveries: this.transport.deliveries(universe),
+        rate,
+        result: hasTarget ? result : 'noTarget',
+        faults,
+      };
     });
   }
 
@@ -145,7 +161,7 @@ export class Output {
   }
 
   private record(stream: Stream, result: SendResult, now: number): void {
-    if (result !== 'ok') stream.faults++;
+    if (result !== 'ok' && stream.route.hasTarget) stream.faults++;
     if (result !== stream.result) this.changes++;
     stream.result = result;
     // With one target unreachable, the frame still went to the others.

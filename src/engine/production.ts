@@ -1,8 +1,9 @@
 import type { Grade } from '../colour/colour';
 import { applyChange, type ProjectChange } from '../model/change';
 import { TIERS, type Tier } from '../model/licence';
-import { patchOf, samePatch, wireUniverse } from '../model/patch';
+import { patchOf, samePatch } from '../model/patch';
 import { liveSource } from '../model/sources';
+import { hasTarget, isAddressable } from '../model/target';
 import type { Project } from '../model/types';
 import { ChannelTest } from './channelTest';
 import { ConsoleInput } from './console/consoleInput';
@@ -58,13 +59,7 @@ export class Production {
     if (!before) return;
     const project = (this.project = applyChange(before, change));
     if (liveSource(project) !== liveSource(before)) this.picture.follow(liveSource(project));
-    if (
-      before.output.protocol === 'artnet' &&
-      project.output.protocol === 'artnet' &&
-      project.output !== before.output
-    ) {
-      this.output.renumber(before.output.artnetFirstUniverse - project.output.artnetFirstUniverse);
-    }
+    if (project.output.artnetFirstUniverse !== before.output.artnetFirstUniverse) this.output.renumber();
     this.patchPending ||= !samePatch(before, project);
     if (!this.patchPending) this.rig.edit(project.fixtures);
     const isRenamed = project.project.name !== before.project.name;
@@ -181,10 +176,9 @@ export class Production {
     const merged = this.input.merges.map(({ universe }) => universe);
     return [...new Set([...this.rig.universes, ...merged, ...this.test.universes()])]
       .flatMap((universe) => {
-        const onWire = wireUniverse(universe, output);
-        if (onWire === null) return [];
+        if (!isAddressable(universe, output)) return [];
         const channels = this.rig.channelsOf(universe);
-        return [{ universe, wireUniverse: onWire, channels, merge: this.input.mergeOf(universe) }];
+        return [{ universe, hasTarget: hasTarget(universe, output), channels, merge: this.input.mergeOf(universe) }];
       })
       .slice(0, allowed)
       .sort((a, b) => a.universe - b.universe);

@@ -9,3 +9,6 @@ export const isPlaying = ({ input, playing }: EngineStatus): boolean =>
 export const hasTestValues = ({ test }: EngineStatus): boolean => !!test.chase || test.set.length > 0;
 
 export const isListening = ({ input, merges }: EngineStatus): boolean => input.state !== 'off' || merges.length > 0;
+
+export const universesWithoutTarget = ({ universes }: EngineStatus): number[] =>
+  universes.flatMap(({ universe, result }) => (result === 'noTarget' ? universe : []));

@@ -9,6 +9,9 @@ export const MAX_UNIVERSES = 40;
 export const MAX_SOURCES = 8;
 export const MAX_GROUPS = 100;
 export const MAX_TARGETS = 32;
+/** As many as an Art-Net node can announce. */
+export const MAX_TARGET_UNIVERSES = 1024;
+export const MAX_TARGET_NAME = 64;
 export const CONTROL_CHANNELS = 16;
 export const MAX_PROJECT_BYTES = 20_000_000;
 /** Of generators, and of a Stage with no picture. */

@@ -2,10 +2,8 @@ import { addressOf, type Address } from './address';
 import { Fault } from './fault';
 import { footprintOf, type Footprint } from './footprint';
 import { TIERS, type Tier } from './licence';
-import { RANGES } from './limits';
+import { isAddressable } from './target';
 import type { Fixture, Mode, OutputConfig, Profile, Project } from './types';
-
-const LAST_PORT_ADDRESS = 32767;
 
 /** Why a fixture is not sent: its Send switch, a universe that the protocol cannot address, or the tier. */
 export type Withheld = 'off' | 'unaddressable' | 'tier';
@@ -28,14 +26,6 @@ export interface Patch {
 }
 
 type Patchable = Pick<Project, 'fixtures' | 'profiles' | 'output'>;
-type Numbering = Pick<OutputConfig, 'protocol' | 'artnetFirstUniverse'>;
-
-/** A universe's number in the packet, or null where the protocol cannot address it. */
-export function wireUniverse(universe: number, { protocol, artnetFirstUniverse }: Numbering): number | null {
-  if (protocol !== 'artnet') return universe <= RANGES.universe.max ? universe : null;
-  const portAddress = universe - 1 + artnetFirstUniverse;
-  return portAddress <= LAST_PORT_ADDRESS ? portAddress : null;
-}
 
 export function profileAndMode(
   profiles: readonly Profile[],
@@ -94,7 +84,7 @@ export function patchOf(project: Patchable, tier: Tier): Patch {
   const allowed = TIERS[tier].universes;
   const claimed = new Set<number>();
   const isClaimed = (universe: number) => claimed.has(universe);
-  const isUnaddressable = (universe: number) => wireUniverse(universe, project.output) === null;
+  const isUnaddressable = (universe: number) => !isAddressable(universe, project.output);
   const claim = (universes: number[]): Withheld | null => {
     if (universes.every(isClaimed)) return null;
     if (universes.some(isUnaddressable)) return 'unaddressable';
@@ -134,6 +124,9 @@ export const PATCH_FIELDS = [
   'send',
 ] as const;
 
+const addressing = ({ protocol, artnetFirstUniverse, targets }: OutputConfig): string =>
+  JSON.stringify([protocol, artnetFirstUniverse, targets]);
+
 /** Whether an edit left the patch as it was, as a drag or a colour does, so that the last `patchOf` still holds. */
 export function samePatch(a: Patchable, b: Patchable): boolean {
   const sameFixture = (fixture: Fixture, at: number) => {
@@ -142,8 +135,7 @@ export function samePatch(a: Patchable, b: Patchable): boolean {
   };
   return (
     a.profiles === b.profiles &&
-    a.output.protocol === b.output.protocol &&
-    a.output.artnetFirstUniverse === b.output.artnetFirstUniverse &&
+    (a.output === b.output || addressing(a.output) === addressing(b.output)) &&
     (a.fixtures === b.fixtures || (a.fixtures.length === b.fixtures.length && a.fixtures.every(sameFixture)))
   );
 }

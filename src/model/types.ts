@@ -21,6 +21,7 @@ export type Channel = z.output<typeof channelSchema>;
 export type Band = NonNullable<Channel['bands']>[number];
 export type Swatch = z.output<typeof swatchSchema>;
 export type OutputConfig = z.output<typeof outputSchema>;
+export type WrittenTarget = OutputConfig['targets'][number];
 export type InputConfig = z.output<typeof inputSchema>;
 export type Protocol = InputConfig['protocol'];
 export type MergeRule = z.output<typeof mergeRuleSchema>;

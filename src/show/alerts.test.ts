@@ -5,7 +5,7 @@ import { NO_LICENCE } from './licenceService';
 
 function titles(idle, phase) {
   const input = { state: 'off', master: 1, playback: 'app', overrides: [] };
-  const status = { output: true, idle, input, merges: [], network: { unreachable: [] }, test: { set: [] } };
+  const status = { output: true, idle, input, merges: [], universes: [], network: { targets: [] }, test: { set: [] } };
   const alerts = alertsOf({ status, media: { phase, name: 'drive.mov' }, licence: NO_LICENCE });
   return [...alerts].map(({ title }) => title);
 }

@@ -1,7 +1,9 @@
 import type { EngineStatus, Idle } from '../engine/messages';
-import { hasTestValues } from '../engine/status';
+import { hasTestValues, universesWithoutTarget } from '../engine/status';
 import type { Patch } from '../model/patch';
+import { noTargetTakes } from '../model/universeList';
 import type { ShowState } from './api';
+import { targetAlerts } from './targetAlerts';
 import { licenceAlert, withheldAlerts } from './tierAlerts';
 
 /** The screen or command that deals with an alert. */
@@ -80,7 +82,9 @@ export function* alertsOf(watched: Watched): Generator<Alert> {
   const trouble = mediaAlert(media);
   if (trouble && status.idle === 'noPicture') yield trouble;
   else if (status.idle && (status.output || status.idle === 'lockedGenerator')) yield IDLE[status.idle];
-  if (status.output && network.sendFault) yield { title: 'Not sending', detail: network.sendFault, remedy: 'Output' };
+  if (network.sendFault && (status.output || network.needsTarget)) {
+    yield { title: network.needsTarget ? 'Add a target' : 'Not sending', detail: network.sendFault, remedy: 'Output' };
+  }
   if (status.blackout) yield { title: 'Blackout', detail: 'Every light channel is at 0.', remedy: 'endBlackout' };
   yield* consoleAlerts(status);
   if (network.receiveFault) yield { title: 'Not receiving', detail: network.receiveFault, remedy: 'Input' };
@@ -90,13 +94,9 @@ export function* alertsOf(watched: Watched): Generator<Alert> {
     yield { title: 'Test values', detail: 'Test values lie over the picture.', remedy: 'testRelease' };
   }
   if (patch) yield* withheldAlerts(status, patch, tier);
-  if (status.output && network.unreachable.length > 0) {
-    yield {
-      title: 'Target unreachable',
-      detail: `Packets don’t reach ${network.unreachable.join(', ')}.`,
-      remedy: 'Output',
-    };
-  }
+  const untaken = universesWithoutTarget(status);
+  if (untaken.length > 0) yield { title: 'Universe has no target', detail: noTargetTakes(untaken), remedy: 'Output' };
+  if (status.output) yield* targetAlerts(network);
   if (status.output && network.warning) yield { title: 'Network warning', detail: network.warning, remedy: 'Output' };
   const ending = licenceAlert(watched);
   if (ending) yield ending;

@@ -61,6 +61,7 @@ export function createShow<Media>(ports: ShowPorts<Media>): Show {
       ...projectRequests({ places, media, shelf, links, document, notice }),
       ...storageRequests(storage, document),
       command: async (command) => playback.command(command),
+      findNodes: playback.findNodes,
       edit: document.edit,
       tryOut: async (projectId, change) => void (document.ifOpen(projectId) && document.tryOut(change)),
       listCaptureDevices: () => media.listCaptureDevices(),

@@ -1,6 +1,7 @@
 // Everything that the screens can ask of the show. Each entry gives a request its type and the check of its arguments.
 import * as z from 'zod';
 
+import type { FoundNodes } from '../engine/transport';
 import type { ProjectChange } from '../model/change';
 import { LICENCE_KINDS, PAID_TIERS } from '../model/licence';
 import { isObject } from '../model/reading/json';
@@ -79,6 +80,9 @@ export const REQUESTS = {
   /** Also dismisses the last failure. */
   cancelOptimize: takes().gives(),
   listCaptureDevices: takes().gives<CaptureDevice[]>(),
+
+  /** Polls for Art-Net nodes for a few seconds, also while Output is off. */
+  findNodes: takes().gives<FoundNodes>(),
 
   readSheet: takes(pickedSchema).gives<string>(),
   saveProfile: takes(profileSchema).gives(),

@@ -1,29 +1,14 @@
-import { execFileSync } from 'node:child_process';
-import { writeFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { expect } from 'vitest';
 
 import { startCapture } from '../support/capture';
-import { tempFolder } from '../support/cli';
 import { controlLevels } from '../support/console';
 import { APP, BROADCAST, RIG } from '../support/lab';
 import { playInLab } from '../support/labDapple';
 import { startOla } from '../support/ola';
+import { dissect } from './dissect';
 import { COLOUR, distinct, labTest, showOn } from './setup';
 
 const onWire = (protocol, universe) => (protocol === 'artnet' ? universe - 1 : universe);
-
-/** The universes that Wireshark finds, and its complaint about any malformed packet. */
-function dissect(pcap) {
-  const file = join(tempFolder(), 'dmx.pcap');
-  writeFileSync(file, pcap);
-  const fields = '-T fields -e acn.dmx.universe -e artnet.output.universe -e _ws.malformed';
-  const options = `-n --enable-heuristic acn -o udp.try_heuristic_first:TRUE -o acn.dmx_enable:TRUE ${fields}`.split(
-    ' ',
-  );
-  const output = execFileSync('tshark', ['-r', file, ...options], { encoding: 'utf8', stdio: 'pipe' });
-  return [...new Set(output.match(/[^\t\n]+/g))].sort();
-}
 
 labTest.for([
   ['sACN multicast', 'sacn', [], ['239.255.0.1', '239.255.0.2']],

@@ -38,7 +38,9 @@ describe('the generated config', () => {
   it('asks for the multicast entitlement only where the build has it', async () => {
     const entitlement = ['com.apple.developer.networking.multicast'];
     expect(config.ios.entitlements).not.toHaveProperty(entitlement);
-    expect((await introspect({ DAPPLE_MULTICAST: '1' })).ios.entitlements).toHaveProperty(entitlement, true);
+    const { ios } = await introspect({ DAPPLE_MULTICAST: '1' });
+    expect(ios.entitlements).toHaveProperty(entitlement, true);
+    expect([config.ios.infoPlist.DappleMulticast, ios.infoPlist.DappleMulticast]).toEqual([undefined, true]);
   });
 
   it('explains the three iOS permissions in its own words, and asks for no other', () => {

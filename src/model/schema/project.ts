@@ -1,11 +1,11 @@
 import * as z from 'zod';
 
 import { MAX_CELLS, MAX_GROUPS, MAX_SOURCES, MAX_TARGETS, MAX_UNIVERSES, RANGES } from '../limits';
-import { parseTarget, TARGET_HINT } from '../target';
 import { colourSchema, gradeSchema, swatchSchema } from './colour';
 import { date, id, oneOf, wholeWithin } from './fields';
 import { fixtureSchema } from './fixture';
 import { profileSchema } from './profile';
+import { targetSchema } from './target';
 
 export const FORMAT_VERSION = 2;
 
@@ -43,10 +43,8 @@ export const outputSchema = z.object({
   protocol: oneOf(['sacn', 'artnet', 'off']).default('sacn'),
   iface: oneOf(['wifi', 'ethernet']).nullable().default(null),
   ifaceName: optionalText,
-  targets: z
-    .array(z.string().refine(parseTarget, TARGET_HINT))
-    .max(MAX_TARGETS, `can list at most ${MAX_TARGETS} addresses`)
-    .default([]),
+  targets: z.array(targetSchema).max(MAX_TARGETS, `can list at most ${MAX_TARGETS} addresses`).default([]),
+  sync: z.boolean().default(false),
   priority: wholeWithin(RANGES.priority).default(100),
   fps: wholeWithin(RANGES.fps).default(RANGES.fps.max),
   artnetFirstUniverse: z.literal([0, 1], { error: 'must be 0 or 1' }).default(0),

@@ -11,7 +11,7 @@ import { Text } from '../../components/kit/Text';
 import { Panes } from '../../components/shell/Panes';
 import { Screen } from '../../components/shell/Screen';
 import { RANGES } from '../../model/limits';
-import { wireUniverse } from '../../model/patch';
+import { wireUniverse } from '../../model/target';
 import { changeInput } from '../../stores/networkSettings';
 import { usePatch } from '../../stores/patch';
 import { useProject } from '../../stores/project';
@@ -21,6 +21,7 @@ import { ChannelMap } from './ChannelMap';
 function StatusCard() {
   const { enabled, protocol } = useProject(({ input }) => input);
   const status = useShow((state) => state.status);
+  const unicastOnly = useShow(({ network }) => network.unicastOnly);
   const nic = status?.network.nic;
   return (
     <Card>
@@ -40,6 +41,9 @@ function StatusCard() {
         </Text>
       </View>
       {!!status?.network.warning && <Notice kind="warning" message={status.network.warning} />}
+      {unicastOnly && (
+        <Notice message="iOS keeps multicast and broadcast from this build of Dapple. Have the console send to this address." />
+      )}
       {protocol === 'artnet' && !status?.output && (
         <Notice message="While Output is off, Dapple answers no ArtPoll, so a console can’t find it. Switch Output on, or have the console send to this address." />
       )}

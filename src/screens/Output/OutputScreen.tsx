@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { NumberSpec } from '../../components/keypad/entry';
 import { NumberField } from '../../components/keypad/NumberField';
 import { Card } from '../../components/kit/Card';
+import { SwitchRow } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { Segments } from '../../components/kit/Segments';
 import { Text } from '../../components/kit/Text';
@@ -11,6 +12,7 @@ import { Panes } from '../../components/shell/Panes';
 import { Screen } from '../../components/shell/Screen';
 import { UniverseHealthList } from '../../components/UniverseHealthList';
 import { RANGES } from '../../model/limits';
+import { protocolOf, targetsInForce } from '../../model/target';
 import { PROTOCOL_NAMES } from '../../model/words';
 import { changeOutput } from '../../stores/networkSettings';
 import { useProject } from '../../stores/project';
@@ -36,6 +38,7 @@ function ExplainedNumber({ hint, ...spec }: NumberSpec & { hint: string }) {
 export function OutputScreen() {
   const output = useProject((project) => project.output);
   const hearsArtnet = useProject(({ input }) => input.protocol === 'artnet');
+  const sent = output.protocol === 'off' ? [] : targetsInForce(output).map((target) => protocolOf(target, output));
   const health = (
     <Section title="Universe health" icon="pulse">
       <UniverseHealthList />
@@ -52,7 +55,7 @@ export function OutputScreen() {
             value={output.protocol}
             onChange={(protocol) => changeOutput({ protocol })}
           />
-          {output.protocol === 'sacn' && (
+          {sent.includes('sacn') && (
             <ExplainedNumber
               label="Priority"
               hint="Of two sources on a universe, lamps follow the higher. Most consoles use 100."
@@ -61,7 +64,7 @@ export function OutputScreen() {
               onChange={(priority) => changeOutput({ priority })}
             />
           )}
-          {(output.protocol === 'artnet' || hearsArtnet) && (
+          {(sent.includes('artnet') || hearsArtnet) && (
             <Segments
               captioned
               label="Dapple’s universe 1 is"
@@ -81,6 +84,12 @@ export function OutputScreen() {
             value={output.fps}
             range={RANGES.fps}
             onChange={(fps) => changeOutput({ fps })}
+          />
+          <SwitchRow
+            label="Sync"
+            detail="Nodes show all universes of a frame at once, so a wall doesn’t tear. Lamps freeze if sync packets are lost, as on Wi-Fi."
+            value={output.sync}
+            onChange={(sync) => changeOutput({ sync })}
           />
         </Section>
         <HdmiSection />

@@ -1,92 +1,136 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { View } from 'react-native';
+import { useShallow } from 'zustand/shallow';
 
 import { Button, IconButton } from '../../components/kit/Button';
 import { Dialog } from '../../components/kit/Dialog';
 import { Notice } from '../../components/kit/Notice';
+import { Row } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
-import { TextField } from '../../components/kit/TextField';
 import { useOutputOn } from '../../components/shell/OutputSwitch';
-import { parseTarget } from '../../model/target';
+import { TARGET_STATES } from '../../components/UniverseHealthList';
+import { universesWithoutTarget } from '../../engine/status';
+import { EVERYONE, protocolOf, readTarget, titleOf, usualProtocol, type Target } from '../../model/target';
+import { nameUniverses, noTargetTakes } from '../../model/universeList';
+import { PROTOCOL_NAMES } from '../../model/words';
 import { changeOutput } from '../../stores/networkSettings';
 import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
-import { addTargets } from './addTargets';
+import { toast } from '../../stores/toast';
+import { NodesSheet } from './NodesSheet';
+import { draftOf, EMPTY_DRAFT } from './targetEdits';
+import { TargetDetails, TargetField } from './TargetFields';
+import { useTargetForm } from './targetForm';
+import { TargetSheet } from './TargetSheet';
 
-function TargetRow({ target, onRemove }: { target: string; onRemove(): void }) {
-  const isThisNode = (other: string) => parseTarget(other)?.address === parseTarget(target)?.address;
-  const unreachable = useShow(({ status }) => status?.network.unreachable.some(isThisNode));
+function TargetRow({ target, index, onRemove }: { target: Target; index: number; onRemove(): void }) {
+  const { name, address, universes } = target;
+  const protocol = useProject(({ output }) => protocolOf(target, output));
+  const state = useShow(({ status }) => (status?.output && !status.idle ? status.network.targets[index]?.state : null));
+  const form = useTargetForm(draftOf(target), index);
+  const [editing, setEditing] = useState(false);
+  const fault = state && TARGET_STATES[state].isFault && TARGET_STATES[state].word;
+  const tag = form.isChanged && !editing ? 'Edit not saved' : fault;
+  const facts = [
+    ...(name ? [address] : []),
+    PROTOCOL_NAMES[protocol],
+    universes ? nameUniverses(universes) : 'all universes',
+  ];
   return (
-    <View className="flex-row items-center gap-1 rounded-field bg-well pl-3">
-      <Text variant="label" className="flex-1">
-        {target}
-      </Text>
-      {unreachable && (
-        <Text variant="tag" tone="alarm">
-          Unreachable
-        </Text>
-      )}
-      <IconButton label={`Remove ${target}`} icon="close" onPress={onRemove} />
+    <View className="flex-row items-center rounded-field bg-well">
+      <Row
+        label={name || address}
+        detail={facts.join(' · ')}
+        trailing={
+          !!tag && (
+            <Text variant="tag" tone="alarm">
+              {tag}
+            </Text>
+          )
+        }
+        className="flex-1 pl-3"
+        onPress={() => setEditing(true)}
+      />
+      <IconButton label={`Remove ${titleOf(target)}`} icon="close" onPress={onRemove} />
+      {editing && <TargetSheet form={form} onClose={() => setEditing(false)} />}
     </View>
   );
 }
 
-export function TargetsSection() {
-  const { protocol, targets } = useProject(({ output }) => output);
+function NewTarget() {
+  const form = useTargetForm(EMPTY_DRAFT);
+  const navigation = useNavigation();
+  const { isChanged, save } = form;
+  useEffect(() => {
+    if (!isChanged) return;
+    return navigation.addListener('beforeRemove', () =>
+      toast('The target that you typed is not added. It waits in Output settings.'),
+    );
+  }, [navigation, isChanged]);
+  return (
+    <>
+      <View className="flex-row items-start gap-2">
+        <TargetField field="address" form={form} onSubmit={save} className="flex-1" />
+        <Button label="Add" icon="add" kind="primary" className="mt-5" onPress={save} />
+      </View>
+      {isChanged && <TargetDetails form={form} onSubmit={save} />}
+    </>
+  );
+}
+
+function Explanation({ hasTargets, everyone }: { hasTargets: boolean; everyone: string }) {
+  const unicastOnly = useShow(({ network }) => network.unicastOnly);
   const onWifi = useShow(({ status }) => status?.network.nic?.kind === 'wifi');
-  const [entry, setEntry] = useState<{ text: string; error?: string }>({ text: '' });
-  const toEveryone = protocol === 'artnet' ? 'broadcast' : 'multicast';
-  const isOn = useOutputOn();
-  const [asking, setAsking] = useState(false);
-
-  function remove(target: string) {
-    const rest = targets.filter((other) => other !== target);
-    if (isOn && rest.length === 0) setAsking(true);
-    else changeOutput({ targets: rest });
+  if (hasTargets) {
+    return (
+      <Text tone="muted">
+        Levels go to these alone.{!unicastOnly && ' An address can also be “multicast” or “broadcast”.'}
+      </Text>
+    );
   }
+  if (unicastOnly) return <Text tone="muted">Add a target first: find your nodes, or type an address.</Text>;
+  return (
+    <>
+      <Text tone="muted">Levels go by {everyone}. Add targets to send each node only its own universes.</Text>
+      {onWifi && <Notice message={`Wi-Fi loses ${everyone} packets. Add targets, or use Ethernet.`} />}
+    </>
+  );
+}
 
-  function add() {
-    const result = addTargets(targets, entry.text);
-    if ('error' in result) return setEntry({ ...entry, ...result });
-    changeOutput(result);
-    setEntry({ text: '' });
+export function TargetsSection() {
+  const output = useProject((project) => project.output);
+  const untaken = useShow(useShallow(({ status }) => (status ? universesWithoutTarget(status) : [])));
+  const mayReachEveryone = useShow(({ network }) => !network.unicastOnly);
+  const isOn = useOutputOn();
+  const [open, setOpen] = useState<'question' | 'nodes' | null>(null);
+  const everyone = EVERYONE[usualProtocol(output)];
+  const close = () => setOpen(null);
+
+  function remove(index: number) {
+    const targets = output.targets.filter((_, at) => at !== index);
+    if (isOn && mayReachEveryone && targets.length === 0) setOpen('question');
+    else changeOutput({ targets });
   }
 
   return (
     <Section title="Targets" icon="locate-outline">
-      <Text tone="muted">
-        {targets.length === 0
-          ? `Levels go by ${toEveryone}. Add a node’s address to send by unicast instead.`
-          : `Levels go by unicast to these alone. With no targets, they go by ${toEveryone}.`}
-      </Text>
-      {targets.length === 0 && onWifi && (
-        <Notice message={`Wi-Fi loses ${toEveryone} packets. Add targets, or use Ethernet.`} />
-      )}
-      {[...new Set(targets)].map((target) => (
-        <TargetRow key={target} target={target} onRemove={() => remove(target)} />
+      <Explanation hasTargets={output.targets.length > 0} everyone={everyone} />
+      {output.targets.map(readTarget).map((target, index) => (
+        <TargetRow key={`${index} ${target.address}`} target={target} index={index} onRemove={() => remove(index)} />
       ))}
-      <View className="flex-row items-start gap-2">
-        <TextField
-          label="Target address"
-          placeholder="10.0.0.20"
-          keyboardType="numbers-and-punctuation"
-          autoCapitalize="none"
-          value={entry.text}
-          error={entry.error}
-          onChangeText={(text) => setEntry({ text })}
-          onSubmitEditing={add}
-          className="flex-1"
-        />
-        <Button label="Add" icon="add" kind="primary" className="mt-5" onPress={add} />
-      </View>
-      {asking && (
+      {untaken.length > 0 && <Notice kind="warning" message={noTargetTakes(untaken)} />}
+      <Button label="Find nodes" icon="search" onPress={() => setOpen('nodes')} />
+      <NewTarget />
+      {open === 'nodes' && <NodesSheet onClose={close} />}
+      {open === 'question' && (
         <Dialog
           title="Send to the whole network?"
-          message={`Output is on, and with no targets levels go by ${toEveryone} to every node on these universes. To change a target, add the new one first.`}
+          message={`Output is on, and with no targets levels go by ${everyone} to every node on these universes. To change a target, tap it instead.`}
           cancelLabel="Keep target"
-          confirm={{ label: `Use ${toEveryone}`, kind: 'warning', onPress: () => changeOutput({ targets: [] }) }}
-          onClose={() => setAsking(false)}
+          confirm={{ label: `Use ${everyone}`, kind: 'warning', onPress: () => changeOutput({ targets: [] }) }}
+          onClose={close}
         />
       )}
     </Section>

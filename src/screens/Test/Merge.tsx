@@ -7,6 +7,7 @@ import { Segments } from '../../components/kit/Segments';
 import { Text } from '../../components/kit/Text';
 import { Fault } from '../../model/fault';
 import { MAX_UNIVERSES, RANGES } from '../../model/limits';
+import { protocolsFor } from '../../model/target';
 import type { MergeRule, Project } from '../../model/types';
 import { changeOutput } from '../../stores/networkSettings';
 import { edit, useProject } from '../../stores/project';
@@ -43,14 +44,15 @@ export function MergeMode({ universe }: { universe: number }) {
 }
 
 /** What a merge needs from Input Control and Output settings. */
-function MergeSettings() {
-  const { protocol, priority } = useProject(({ output }) => output);
+function MergeSettings({ universe }: { universe: number }) {
+  const priority = useProject(({ output }) => output.priority);
+  const sendsSacn = useProject(({ output }) => protocolsFor(universe, output).includes('sacn'));
   return (
     <View className="flex-row gap-2">
       <View className="flex-1">
         <InputProtocol />
       </View>
-      {protocol === 'sacn' && (
+      {sendsSacn && (
         <NumberField
           label="Dapple’s priority"
           value={priority}
@@ -65,12 +67,12 @@ function MergeSettings() {
 
 export function MergeStatus({ universe }: { universe: number }) {
   const mode = useMode(universe);
-  const sendsArtnet = useProject(({ output }) => output.protocol === 'artnet');
+  const sendsArtnet = useProject(({ output }) => protocolsFor(universe, output).includes('artnet'));
   const merge = useShow(({ status }) => status?.merges.find((each) => each.universe === universe));
   return (
     <>
       {merge && <ConsoleStatus {...merge} />}
-      {mode !== 'off' && <MergeSettings />}
+      {mode !== 'off' && <MergeSettings universe={universe} />}
       <Text variant="caption" tone="muted">
         {mode !== 'off' && `On each channel, ${WINNERS[mode]} wins. `}
         Dapple sends all 512 channels. To share a universe with a console, merge it and{' '}

@@ -8,7 +8,7 @@ import { Text } from '../../components/kit/Text';
 import { Column } from '../../components/shell/Panes';
 import { Screen } from '../../components/shell/Screen';
 import { tierLimitMessage, TIERS } from '../../model/licence';
-import { wireUniverse } from '../../model/patch';
+import { isAddressable } from '../../model/target';
 import { usePatch } from '../../stores/patch';
 import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
@@ -23,7 +23,7 @@ import { UniversePicker } from './UniversePicker';
 
 /** Says why this universe would not reach the lamps, even with a test value or a merge. */
 function UnsentNotice({ universe }: { universe: number }) {
-  const addressable = useProject(({ output }) => wireUniverse(universe, output) !== null);
+  const addressable = useProject(({ output }) => isAddressable(universe, output));
   const overTier = useShow(({ status, tier }) => {
     const sent = status?.universes ?? [];
     const isFull = tier !== 'none' && sent.length >= TIERS[tier].universes;

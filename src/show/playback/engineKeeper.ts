@@ -1,5 +1,6 @@
 import type { EngineCommand, EngineStatus, LiveCommand, LiveEvent, Resumption } from '../../engine/messages';
 import { isSending } from '../../engine/status';
+import type { FoundNodes } from '../../engine/transport';
 import type { StartThread } from '../ports';
 import { connectEngine, type EngineConnection } from './connectEngine';
 import { createLiveState } from './liveState';
@@ -21,6 +22,7 @@ interface Parts {
 /** Keeps an engine running: one that fails is replaced by one in the same state. */
 export function createEngineKeeper<Media>({ startEngine, onEvent, restore, notice }: Parts) {
   const live = createLiveState();
+  const awaitingNodes: ((found: FoundNodes) => void)[] = [];
   let engine: EngineConnection<Media> | null = null;
   let status: EngineStatus | null = null;
   let restTimer: ReturnType<typeof setTimeout> | undefined;
@@ -31,6 +33,7 @@ export function createEngineKeeper<Media>({ startEngine, onEvent, restore, notic
     engine = connectEngine(startEngine, cid, {
       onEvent(event) {
         if (event.type === 'checkpoint') return live.keep(event.checkpoint);
+        if (event.type === 'nodes') return awaitingNodes.splice(0).forEach((resolve) => resolve(event.found));
         if (event.type === 'status') {
           // A clip that ends switches Play off by itself, and the next source switches it on.
           if (status && status.playing !== event.status.playing) live.note({ type: 'play', on: event.status.playing });
@@ -50,6 +53,7 @@ export function createEngineKeeper<Media>({ startEngine, onEvent, restore, notic
     });
 
     restore(live.resumption());
+    if (awaitingNodes.length > 0) engine.command({ type: 'findNodes' });
   }
 
   function restart(cid: string) {
@@ -71,6 +75,11 @@ export function createEngineKeeper<Media>({ startEngine, onEvent, restore, notic
     },
     /** Another project starts with its switches at rest. */
     forgetLive: live.clear,
+    findNodes(): Promise<FoundNodes> {
+      const found = new Promise<FoundNodes>((resolve) => awaitingNodes.push(resolve));
+      engine?.command({ type: 'findNodes' });
+      return found;
+    },
     renewSockets: (): void => engine?.renewSockets(),
     settled: async (): Promise<void> => engine?.settled(),
     async close(): Promise<void> {

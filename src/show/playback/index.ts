@@ -79,6 +79,7 @@ export function createPlayback<Media>(ports: ShowPorts<Media>, document: Documen
   return {
     start: engine.start,
     status: engine.status,
+    findNodes: engine.findNodes,
     renewSockets: engine.renewSockets,
     whenReady: sources.whenReady,
     settled,

@@ -4,6 +4,7 @@ import { expect, jest } from '@jest/globals';
 import { File } from 'expo-file-system';
 
 import { decodeLevels } from '../../support/packets';
+import { isArtPoll, pollReplyPacket } from '../../support/pollReply';
 import { deliverFromCamera, startPass, videoObjects } from './video';
 
 export const WIFI = { name: 'en0', kind: 'wifi', address: '10.0.0.254', broadcast: '10.0.0.255' };
@@ -23,6 +24,10 @@ const newDevice = () => ({
   nics: [WIFI],
   sendResult: 'ok',
   refusesNetwork: false,
+  mayMulticast: true,
+  /** Art-Net nodes, which answer a poll to their own address. */
+  nodes: [],
+  polledNodes: [],
   probes: [],
   socketsOpened: 0,
   frames: [],
@@ -120,18 +125,24 @@ const OBJECTS = {
     open: () => ({ descriptor: ++device.socketsOpened, portInUse: false }),
     join: () => true,
     setSendBuffer() {},
-    send(_descriptor, _address, _port, length) {
-      const frame = decodeLevels(Buffer.from(this.outgoing.slice(0, length)));
+    send(_descriptor, address, _port, length) {
+      const packet = Buffer.from(this.outgoing.slice(0, length));
+      if (isArtPoll(packet)) device.polledNodes.push(...device.nodes.filter((node) => node.address === address));
+      const frame = decodeLevels(packet);
       if (frame && device.sendResult === 'ok') device.frames.push(frame);
       return device.sendResult;
     },
-    receive() {},
+    receive() {
+      const node = device.polledNodes.shift();
+      return node && { length: pollReplyPacket(node).copy(new Uint8Array(this.incoming)), sender: node.address };
+    },
     close() {},
   }),
   Connectivity: () => ({
     watch: jest.fn(),
     pin() {},
     hold: (held) => (device.wifiHeld = held),
+    mayMulticast: () => device.mayMulticast,
     isRefused: async (address) => device.probes.push(address) && device.refusesNetwork,
   }),
   ...videoObjects(device, createBuffer, expectNative),
