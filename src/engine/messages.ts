@@ -60,6 +60,16 @@ export type InputState = 'off' | 'waiting' | 'live' | 'lost';
 /** A part of the grade that a console can set. */
 export type Override = Exclude<keyof Grade, 'exposure'>;
 
+/** Sources are named by their ids. Null is the black picture of a project that has none. */
+export interface TakeStatus {
+  /** The one that the app or a console has made live. */
+  wantedId: string | null;
+  /** The one that the lamps follow. It stays so for as long as the wanted one is opening, missing or locked. */
+  liveId: string | null;
+  /** Those that are fading out. */
+  fadingIds: string[];
+}
+
 export interface EngineStatus {
   output: boolean;
   idle: Idle | null;
@@ -67,6 +77,7 @@ export interface EngineStatus {
   /** The app's own Play. It goes off at the end of a clip that does not loop. */
   playing: boolean;
   source: SourceHealth;
+  take: TakeStatus;
   universes: UniverseHealth[];
   network: TransportHealth;
   /** `master` is 0–1. `overrides` lists what the console holds at other values than the app's. */
@@ -76,6 +87,10 @@ export interface EngineStatus {
     master: number;
     playback: 'app' | 'cue' | 'stop' | 'play';
     overrides: Override[];
+    /** What the console has chosen with channels 17 to 19. Null leaves each to the app. */
+    sourceId: string | null;
+    speed: number | null;
+    fade: number | null;
   };
   merges: { universe: number; state: InputState; sourceName: string | null }[];
   test: { set: { universe: number; address: number }[]; chase: (Chase & { address: number }) | null };
@@ -90,8 +105,13 @@ export type LiveEvent =
   | { type: 'cells'; colours: Uint8Array }
   /** 512 levels for each watched universe, one after another, as the wire would carry them. */
   | { type: 'levels'; universes: number[]; levels: Uint8Array }
+  /** The live generator's frame. */
   | { type: 'picture'; frame: FoldedFrame }
-  /** The 16 control channels (null before the first packet), and the grade while a console overrides any of it. */
+  /** The previewed generator's. */
+  | { type: 'preview'; frame: FoldedFrame }
+  /** Where each running or previewed source stands, by its id. A clip's time counts from the start of its file. */
+  | { type: 'playheads'; seconds: Partial<Record<string, number>> }
+  /** The control channels (null before the first packet), and the grade while a console overrides any of it. */
   | { type: 'control'; levels: Uint8Array | null; grade: Grade | null };
 
 /** A checkpoint is for the show alone. The newest must reach it even if the engine fails straight after. */

@@ -129,12 +129,14 @@ export class Production {
 
   status(): EngineStatus {
     const { tier, transport } = this.around;
+    const liveId = (this.project && liveSource(this.project)?.id) ?? null;
     return {
       output: this.outputOn,
       idle: this.idle,
       blackout: this.output.blackout,
       playing: this.picture.playing,
       source: this.picture.health(),
+      take: { wantedId: liveId, liveId, fadingIds: [] },
       universes: tier === 'none' ? [] : this.output.health(),
       network: transport.health(),
       ...this.input.status(this.project?.project.grade),

@@ -12,6 +12,9 @@ const watchSchema = z.object({
   /** A generator's frames. Clips and cameras reach the screen without the engine. */
   picture: flag,
   control: flag,
+  playheads: flag.optional(),
+  /** A source that the screens show in place of the live one. It plays for them alone, unless it is running. */
+  previewId: z.string().optional(),
   // A fixture can run on past the last universe, and the screens still watch it.
   universes: z.array(z.int().min(1)).max(MAX_CELLS),
 });
@@ -26,6 +29,9 @@ export const liveCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('output'), on: flag }),
   z.object({ type: z.literal('blackout'), on: flag }),
   z.object({ type: z.literal('play'), on: flag }),
+  z.object({ type: z.literal('backToOne') }),
+  /** Moves a running or previewed clip, to a time counted from the start of its file. */
+  z.object({ type: z.literal('seek'), sourceId: z.string(), seconds: z.number().min(0) }),
   z.object({ type: z.literal('takeControl') }),
   z.object({
     type: z.literal('testSet'),

@@ -1,3 +1,4 @@
+import type { Frame } from '../engine/frameSource';
 import type { EngineEvent } from '../engine/messages';
 import type { NetworkView } from '../engine/transport';
 import type { Licence, Tier } from '../model/licence';
@@ -25,7 +26,7 @@ export interface CaptureDevice {
   kind: 'camera' | 'uvc';
 }
 
-/** The open project's clip or camera. */
+/** One of the open project's clips or cameras. */
 export interface MediaState {
   /** `interrupted` holds the last frame and recovers by itself. `missing` and `failed` never had a frame. */
   phase: 'opening' | 'ready' | 'slow' | 'interrupted' | 'missing' | 'failed';
@@ -75,7 +76,12 @@ export interface ShowState {
   settings: Settings;
   customProfiles: Profile[];
   network: NetworkView;
+  /** The clip or camera that the Stage shows. */
   media: MediaState | null;
+  /** By source id: every clip, and each camera that is in use. */
+  sources: Partial<Record<string, MediaState>>;
+  /** By source id: each clip's frame at its In. */
+  thumbnails: Partial<Record<string, Frame>>;
   /** A running pre-optimize's progress, 0–1. At 1 the copy is about to take over. */
   optimizing: number | null;
   /** Why the last pre-optimize failed. It is kept, since nobody watches a long one to its end. */

@@ -11,6 +11,8 @@ export const INITIAL_STATE: ShowState = {
   customProfiles: [],
   network: { interfaces: [], blocked: false },
   media: null,
+  sources: {},
+  thumbnails: {},
   optimizing: null,
   optimizeFault: null,
   displayConnected: false,

@@ -34,13 +34,24 @@ export type CellsOf = (fixtureId: string) => Uint8Array | undefined;
 
 const cells = topic<CellsOf>();
 const picture = topic<Frame>();
+const preview = topic<Frame>();
+const playheads = topic<Partial<Record<string, number>>>();
 const control = topic<Extract<EngineEvent, { type: 'control' }>>();
 const levels = new Map<number, ReturnType<typeof topic<Uint8Array>>>();
 let cellSpans = new Map<string, [start: number, end: number]>();
+let previewId: string | undefined;
 
 export const watchCells = cells.watch;
 export const watchGeneratorPicture = picture.watch;
 export const watchControl = control.watch;
+export const watchPlayheads = playheads.watch;
+
+/** Has the screens' picture show this source, one at a time. A generator's frames come to `listener`. */
+export function watchPreview(sourceId: string, listener: (frame: Frame) => void): () => void {
+  previewId = sourceId;
+  if (preview.isWatched()) sendWatch();
+  return preview.watch(listener);
+}
 
 export function watchLevels(universe: number, listener: (levels: Uint8Array) => void): () => void {
   const feed = levels.get(universe) ?? topic<Uint8Array>();
@@ -50,8 +61,14 @@ export function watchLevels(universe: number, listener: (levels: Uint8Array) => 
 
 export function sendWatch(): void {
   const universes = [...levels].filter(([, feed]) => feed.isWatched()).map(([universe]) => universe);
-  const watch = { cells: cells.isWatched(), picture: picture.isWatched(), control: control.isWatched(), universes };
-  command({ type: 'watch', watch });
+  const watch = {
+    cells: cells.isWatched(),
+    picture: picture.isWatched(),
+    control: control.isWatched(),
+    playheads: playheads.isWatched(),
+    universes,
+  };
+  command({ type: 'watch', watch: preview.isWatched() ? { ...watch, previewId } : watch });
 }
 
 export function publishLive(event: Exclude<EngineEvent, { type: 'status' }>): void {
@@ -74,6 +91,10 @@ export function publishLive(event: Exclude<EngineEvent, { type: 'status' }>): vo
       );
     case 'picture':
       return picture.publish(event.frame);
+    case 'preview':
+      return preview.publish(event.frame);
+    case 'playheads':
+      return playheads.publish(event.seconds);
     case 'control':
       return control.publish(event);
   }

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { applyChange, changeBetween } from '../model/change';
-import { breaksLock } from '../model/edits';
+import { breaksLock, keepLive } from '../model/edits';
 import { Fault, messageOf } from '../model/fault';
 import { keepIdentity } from '../model/keepIdentity';
 import { newId } from '../model/schema/fields';
@@ -27,8 +27,13 @@ const stageOf = ({ fixtures, groups, profiles, sources, project }: Project) => (
   profiles,
   sources,
   grade: project.grade,
+  sourceId: project.sourceId,
 });
 type Stage = ReturnType<typeof stageOf>;
+
+/** Going live is no step, like the master and the fade: they run the take, and Undo leaves them alone. */
+const isStep = (before: Project, after: Project) =>
+  !shallow({ ...stageOf(before), sourceId: null }, { ...stageOf(after), sourceId: null });
 
 interface History {
   past: Stage[];
@@ -97,7 +102,7 @@ function publish(state: Partial<ProjectStore> = {}): void {
 
 function withStep(history: History, before: Project, after: Project, step?: object): History {
   const { past, future, open } = history;
-  if (shallow(stageOf(before), stageOf(after)) || (step && step === open?.step)) return history;
+  if (!isStep(before, after) || (step && step === open?.step)) return history;
   return {
     past: [...past.slice(1 - UNDO_DEPTH), stageOf(before)],
     future: [],
@@ -198,8 +203,8 @@ export function endTrial(): void {
   publish();
 }
 
-function restore({ grade, ...stage }: Stage, history: History): void {
-  commit({ ...edited, ...stage, project: { ...edited.project, grade } }, history);
+function restore({ grade, sourceId, ...stage }: Stage, history: History): void {
+  commit(keepLive(edited, { ...edited, ...stage, project: { ...edited.project, grade, sourceId } }), history);
 }
 
 export function undo(): void {

@@ -3,14 +3,14 @@ import { unfold } from '../../engine/generators/folded';
 import { liveSource } from '../../model/sources';
 import { platform } from '../../services/platform';
 import { pictureOrigin } from '../../show/playback/displayFeed';
-import { watchGeneratorPicture } from '../../stores/live';
+import { watchGeneratorPicture, watchPreview } from '../../stores/live';
 import { currentProject, useProjectStore } from '../../stores/project';
 import { useShow } from '../../stores/show';
 
 const PREVIEW_STEPS = 768 + 432;
 const BLACK: Frame = { width: 1, height: 1, pixels: Uint8Array.of(0, 0, 0, 255), serial: -1 };
 
-/** Gives the source's ungraded frames, whatever the source is or becomes, until the returned function is called. */
+/** Gives the live source's ungraded frames, whatever the source is or becomes, until the returned function is called. */
 export function watchPicture(listener: (frame: Frame) => void): () => void {
   let origin: ReturnType<typeof pictureOrigin> | undefined;
   let stopFrames: (() => void) | undefined;
@@ -28,5 +28,14 @@ export function watchPicture(listener: (frame: Frame) => void): () => void {
 
   follow();
   const stops = [useProjectStore.subscribe(follow), useShow.subscribe(follow), () => stopFrames?.()];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** Like `watchPicture`, for a source that need not be live. It takes the live picture's place on the screens meanwhile. */
+export function watchSourcePicture(sourceId: string, listener: (frame: Frame) => void): () => void {
+  const stops = [
+    watchPreview(sourceId, (frame) => listener(unfold(frame, PREVIEW_STEPS))),
+    platform().onPreview((frame) => useShow.getState().sources[sourceId]?.size && listener(frame)),
+  ];
   return () => stops.forEach((stop) => stop());
 }

@@ -131,6 +131,9 @@ export class ConsoleInput {
         master: control.master(),
         playback: control.playback(),
         overrides: appGrade ? control.overridden(appGrade) : [],
+        sourceId: null,
+        speed: null,
+        fade: null,
       },
       merges: this.merges.map(({ universe, feed }) => ({ universe, state: feed.state, sourceName: feed.sourceName })),
     };

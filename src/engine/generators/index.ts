@@ -8,6 +8,7 @@ import { gradientSweep } from './gradientSweep';
 import { noiseFire } from './noiseFire';
 import { reactionDiffusion } from './reactionDiffusion';
 import { solid } from './solid';
+import { television } from './television';
 
 export const GENERATORS: Record<GeneratorType, Generator> = {
   solid,
@@ -15,6 +16,7 @@ export const GENERATORS: Record<GeneratorType, Generator> = {
   gradientSweep,
   chase,
   noiseFire,
+  television,
   reactionDiffusion,
 };
 

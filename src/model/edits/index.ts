@@ -9,6 +9,17 @@ export { carryOver, changeMode, hasFreeGrid } from './mode';
 export { placeFixtures } from './place';
 export { libraryIdOf } from './profiles';
 export {
+  goLive,
+  keepLive,
+  pinFixtures,
+  removalWarning,
+  removeSource,
+  renameSource,
+  reorderSource,
+  trimSource,
+  updateSource,
+} from './sources';
+export {
   brightest,
   dimTogether,
   findFixture,

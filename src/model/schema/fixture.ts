@@ -38,6 +38,8 @@ export const fixtureSchema = z.object({
     .prefault({}),
   wholePixels: z.boolean().default(false),
   send: z.boolean().default(true),
+  /** The source that it is pinned to. Null follows the live one. */
+  sourceId: z.string().min(1).nullable().default(null),
   dimmer: unit.default(1),
   /** In reading order. A cell past the end of the list is at full. */
   cellDimmers: z.array(unit).max(RANGES.cells.max).default([]),

@@ -1,8 +1,18 @@
 import * as z from 'zod';
 
-import { MAX_CELLS, MAX_GROUPS, MAX_SOURCES, MAX_TARGETS, MAX_UNIVERSES, RANGES } from '../limits';
+import {
+  ALL_CONTROL_CHANNELS,
+  CONTROL_CHANNELS,
+  lastControlAddress,
+  MAX_CELLS,
+  MAX_GROUPS,
+  MAX_SOURCES,
+  MAX_TARGETS,
+  MAX_UNIVERSES,
+  RANGES,
+} from '../limits';
 import { colourSchema, gradeSchema, swatchSchema } from './colour';
-import { date, id, oneOf, wholeWithin } from './fields';
+import { date, id, oneOf, wholeWithin, within } from './fields';
 import { fixtureSchema } from './fixture';
 import { profileSchema } from './profile';
 import { targetSchema } from './target';
@@ -10,16 +20,32 @@ import { targetSchema } from './target';
 export const FORMAT_VERSION = 2;
 
 const optionalText = z.string().min(1).nullable().default(null);
+const seconds = z.number({ error: 'must be a number of seconds' }).min(0);
 
 export const sourceSchema = z
   .object({
     id,
+    /** Null takes the clip's or the generator's own. */
+    name: z
+      .string()
+      .trim()
+      .transform((name) => name || null)
+      .nullable()
+      .default(null),
     kind: oneOf(['video', 'camera', 'uvc', 'generator']).optional(),
     videoUri: optionalText,
     optimizedUri: optionalText,
     /** The camera or capture device. Null takes the first of its kind. */
     deviceId: optionalText,
-    generatorType: oneOf(['solid', 'colourBars', 'gradientSweep', 'chase', 'noiseFire', 'reactionDiffusion'])
+    generatorType: oneOf([
+      'solid',
+      'colourBars',
+      'gradientSweep',
+      'chase',
+      'noiseFire',
+      'television',
+      'reactionDiffusion',
+    ])
       .nullable()
       .default(null),
     params: z
@@ -31,13 +57,18 @@ export const sourceSchema = z
       )
       .default({}),
     loop: z.boolean().default(true),
+    speed: within(RANGES.speed).default(1),
+    /** A clip plays the frames from `in` up to, but not including, `out`. Null is its end. */
+    in: seconds.default(0),
+    out: seconds.nullable().default(null),
   })
   .transform((source) => ({ ...source, kind: source.kind ?? (source.generatorType ? 'generator' : 'video') }))
   .refine((source) => source.kind !== 'video' || source.videoUri, { path: ['videoUri'], error: 'must name a clip' })
   .refine((source) => source.kind !== 'generator' || source.generatorType, {
     path: ['generatorType'],
     error: 'must name a generator',
-  });
+  })
+  .refine((source) => source.in < (source.out ?? Infinity), { path: ['in'], error: 'must come before out' });
 
 export const outputSchema = z.object({
   protocol: oneOf(['sacn', 'artnet', 'off']).default('sacn'),
@@ -51,12 +82,22 @@ export const outputSchema = z.object({
   hdmiMode: oneOf(['off', 'mirror', 'clean']).default('off'),
 });
 
-export const inputSchema = z.object({
-  enabled: z.boolean().default(false),
-  protocol: oneOf(['sacn', 'artnet']).default('sacn'),
-  universe: wholeWithin(RANGES.universe).default(10),
-  startAddress: wholeWithin(RANGES.controlAddress).default(1),
-});
+export const inputSchema = z
+  .object({
+    enabled: z.boolean().default(false),
+    protocol: oneOf(['sacn', 'artnet']).default('sacn'),
+    universe: wholeWithin(RANGES.universe).default(10),
+    startAddress: wholeWithin(RANGES.controlAddress).default(1),
+    channels: z
+      .literal([CONTROL_CHANNELS, ALL_CONTROL_CHANNELS], {
+        error: `must be ${CONTROL_CHANNELS} or ${ALL_CONTROL_CHANNELS}`,
+      })
+      .default(CONTROL_CHANNELS),
+  })
+  .refine(({ startAddress, channels }) => startAddress <= lastControlAddress(channels), {
+    path: ['startAddress'],
+    error: `must be at most ${lastControlAddress(ALL_CONTROL_CHANNELS)} for ${ALL_CONTROL_CHANNELS} channels`,
+  });
 
 export const mergeRuleSchema = z.object({
   universe: wholeWithin(RANGES.universe),
@@ -80,6 +121,9 @@ export const projectSchema = z.object({
       fileUri: optionalText,
       /** The live source. Null takes the first. */
       sourceId: optionalText,
+      /** The seconds over which a source goes live. */
+      fade: within(RANGES.fade).default(0),
+      master: within(RANGES.unit).default(1),
       /** The Stage's Lock. */
       locked: z.boolean().default(false),
       grade: gradeSchema.prefault({}),
