@@ -11,7 +11,7 @@ import { protocolsFor } from '../../src/model/target';
 import type { Project } from '../../src/model/types';
 import { count, PROTOCOL_NAMES, STOPPED_SENDING } from '../../src/model/words';
 import type { Show } from '../../src/show';
-import { alertsOf } from '../../src/show/alerts';
+import { alertsOf, type Alert } from '../../src/show/alerts';
 import type { ShowState } from '../../src/show/api';
 import { MissingClip, MissingDevice } from '../../src/show/media/service';
 import { dataFolder } from '../disk/storage';
@@ -61,14 +61,15 @@ const lacksFirstFrame = (media: ShowState['media']) =>
   !!media && ['opening', 'missing', 'failed'].includes(media.phase);
 
 /**
- * Keeps the status line up to date and prints each alert as it begins. Resolves at the first frame on the wire, or
- * rejects if the network can't take it and nobody asked to wait.
+ * Keeps the status line up to date and prints each alert as it begins and ends. Resolves at the first frame on the
+ * wire, or rejects if the network can't take it and nobody asked to wait.
  */
 function reportStatus(show: Show, project: Project, state: ShowState, wait: boolean): Promise<void> {
   let patch = patchOf(project, state.tier);
   let startedAt: number | null = null;
   let status: EngineStatus | null = null;
   let said = new Set<string>();
+  let whileSending: Alert[] = [];
 
   function progress({ universes }: EngineStatus): string[] {
     if (startedAt === null) return ['Waiting'];
@@ -87,6 +88,10 @@ function reportStatus(show: Show, project: Project, state: ShowState, wait: bool
     const alerts = [...alertsOf({ ...state, status, patch })];
     for (const { title, detail } of alerts) if (!said.has(detail)) say(`${title}. ${detail}`);
     said = new Set(alerts.map(({ detail }) => detail));
+    for (const { title, detail } of whileSending) {
+      if (!said.has(detail) && !alerts.some((alert) => alert.title === title)) say(`Cleared: ${title}.`);
+    }
+    if (startedAt !== null) whileSending = alerts;
     showStatus([...progress(status), ...alerts.map(({ title }) => title)].join(' · '));
   }
 

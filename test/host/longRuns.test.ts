@@ -31,6 +31,7 @@ it('dapple play sends through a lapse, and sees a renewal that another process m
 
   await runDapple(['licence', 'buy', 'pro', 'quarter'], { home });
   await expect.poll(() => wire.levels(3, 3)).toEqual(LAMP_LEVELS);
+  await expect.poll(() => play.output.stderr).toContain('Cleared: Licence has lapsed.');
   const { stdout } = await runDapple(['licence', 'buy', 'player', 'lifetime'], { home });
   expect(stdout).toMatch(/^Pro \(quarter\).* Then Player \(lifetime\): 2 universes\. Reaction diffusion stops/);
   expect(wire.terminated).toEqual([]);
