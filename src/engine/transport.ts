@@ -7,6 +7,7 @@ export interface NetworkInterface {
   name: string;
   kind: 'wifi' | 'ethernet';
   address: string;
+  netmask: string;
   broadcast: string;
   mac: string;
 }

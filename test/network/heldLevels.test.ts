@@ -67,7 +67,16 @@ describe('the first frame', () => {
 
   test('waits afresh for a network that comes up late', async () => {
     const show = await live(CONTROL, {}, { interfaces: [], ms: 5000 });
-    show.connect([{ name: 'eth0', kind: 'ethernet', address: '192.168.1.6', broadcast: '192.168.1.255', mac: '' }]);
+    show.connect([
+      {
+        name: 'eth0',
+        kind: 'ethernet',
+        address: '192.168.1.6',
+        netmask: '255.255.255.0',
+        broadcast: '192.168.1.255',
+        mac: '',
+      },
+    ]);
     await show.wait(800);
     show.desk.hold(10, controlLevels({ master: 0 }));
     await show.wait(200);

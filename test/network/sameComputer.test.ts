@@ -116,7 +116,7 @@ test('the watcher lists loopback at once', () => {
   const views = [];
   watchNetwork((view) => views.push(view))();
   expect(views[0].interfaces).toContainEqual(
-    expect.objectContaining({ address: '127.0.0.1', broadcast: '127.255.255.255' }),
+    expect.objectContaining({ address: '127.0.0.1', netmask: '255.0.0.0', broadcast: '127.255.255.255' }),
   );
 });
 

@@ -9,7 +9,14 @@ import { hasHermes, runOnHermes } from '../support/hermes';
 import { decodeLevels, sacnPacket } from '../support/packets';
 
 const FRAME_MS = 1000 / 44;
-const WIFI = { name: 'en0', kind: 'wifi', address: '10.0.0.5', broadcast: '10.0.0.255', mac: '00:00:00:00:00:00' };
+const WIFI = {
+  name: 'en0',
+  kind: 'wifi',
+  address: '10.0.0.5',
+  netmask: '255.255.255.0',
+  broadcast: '10.0.0.255',
+  mac: '00:00:00:00:00:00',
+};
 const runtime = readFileSync(path.join(__dirname, 'scriptedRuntime.js'), 'utf8');
 
 describe.runIf(hasHermes)("the phone's packed engine, on Hermes", () => {

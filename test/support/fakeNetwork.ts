@@ -5,17 +5,18 @@ import { outputSchema } from '../../src/model/schema/project';
 import type { OutputConfig } from '../../src/model/types';
 import { decodeLevels, type DecodedLevels } from './packets';
 
-const adapter = (name: string, address: string, broadcast: string): NetworkInterface => ({
+const adapter = (name: string, address: string, netmask: string, broadcast: string): NetworkInterface => ({
   name,
   kind: name.startsWith('wl') ? 'wifi' : 'ethernet',
   address,
+  netmask,
   broadcast,
   mac: '02:11:22:33:44:55',
 });
 
-export const LO = adapter('lo', '127.0.0.1', '127.255.255.255');
-export const WIFI = adapter('wlan0', '192.168.1.5', '192.168.1.255');
-export const ETHERNET = adapter('eth0', '10.0.0.5', '10.255.255.255');
+export const LO = adapter('lo', '127.0.0.1', '255.0.0.0', '127.255.255.255');
+export const WIFI = adapter('wlan0', '192.168.1.5', '255.255.255.0', '192.168.1.255');
+export const ETHERNET = adapter('eth0', '10.0.0.5', '255.0.0.0', '10.255.255.255');
 
 export const CID = '01234567-89ab-4def-8123-456789abcdef';
 

@@ -87,7 +87,7 @@ export function OutputScreen() {
           />
           <SwitchRow
             label="Sync"
-            detail="Nodes show all universes of a frame at once, so a wall doesn’t tear. Lamps freeze if sync packets are lost, as on Wi-Fi."
+            detail="Keeps a wall of several universes from tearing. Use a cable: lamps freeze when sync packets are lost."
             value={output.sync}
             onChange={(sync) => changeOutput({ sync })}
           />

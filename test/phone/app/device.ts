@@ -7,7 +7,13 @@ import { decodeLevels } from '../../support/packets';
 import { isArtPoll, pollReplyPacket } from '../../support/pollReply';
 import { deliverFromCamera, startPass, videoObjects } from './video';
 
-export const WIFI = { name: 'en0', kind: 'wifi', address: '10.0.0.254', broadcast: '10.0.0.255' };
+export const WIFI = {
+  name: 'en0',
+  kind: 'wifi',
+  address: '10.0.0.254',
+  netmask: '255.255.255.0',
+  broadcast: '10.0.0.255',
+};
 const HD = { width: 1920, height: 1080 };
 
 const natives = new WeakSet();

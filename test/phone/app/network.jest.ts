@@ -66,7 +66,13 @@ it('gives guidance while local network access is refused, and recovers once it i
 });
 
 it('without the multicast entitlement, asks for a target, finds a node by unicast and sends to it', async () => {
-  const usbCable = { name: 'en2', kind: 'ethernet', address: '169.254.3.4', broadcast: '169.254.255.255' };
+  const usbCable = {
+    name: 'en2',
+    kind: 'ethernet',
+    address: '169.254.3.4',
+    netmask: '255.255.0.0',
+    broadcast: '169.254.255.255',
+  };
   const nodes = [{ address: '10.0.0.200', longName: 'Wall', takes: [0] }];
   Object.assign(device, { mayMulticast: false, nics: [usbCable, WIFI], nodes });
   const { edit, requests, seen } = await startShow();
