@@ -106,6 +106,7 @@ labTest(
     const dapple = playInLab(lab, showOn([1], { output: { protocol: 'artnet' } }));
     await before.said('heard');
     await lab.app.start(script(join(__dirname, 'neighbour.ts'))).said('heard');
-    expect(dapple.stderr).not.toMatch(/port/);
+    await dapple.said('Art-Net leaves from another port');
+    expect(dapple.stderr).not.toMatch(/Not sending/);
   },
 );
