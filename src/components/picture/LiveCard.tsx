@@ -1,6 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 
+import { useIsShort } from '../../theme/useIsShort';
 import { useIsTablet } from '../../theme/useIsTablet';
 import { PictureView } from './PictureView';
 import { usePictureAspect } from './usePictureAspect';
@@ -11,7 +12,8 @@ const SHARE = { phone: 0.29, tablet: 0.42 };
 /** The live picture at its own aspect, on black. Children lie over the picture. */
 export function LiveCard({ maxHeight, children }: PropsWithChildren<{ maxHeight?: number }>) {
   const aspectRatio = usePictureAspect();
-  const usualHeight = useWindowDimensions().height * (useIsTablet() ? SHARE.tablet : SHARE.phone);
+  const isShort = useIsShort();
+  const usualHeight = useWindowDimensions().height * (useIsTablet() && !isShort ? SHARE.tablet : SHARE.phone);
   return (
     <View className="items-center overflow-hidden rounded-card border-2 border-outline bg-black">
       <View className="w-full" style={{ maxWidth: (maxHeight ?? usualHeight) * aspectRatio }}>

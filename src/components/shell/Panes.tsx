@@ -1,5 +1,8 @@
+import clsx from 'clsx';
 import type { PropsWithChildren, ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+
+import { useIsShort } from '../../theme/useIsShort';
 import { useIsTablet } from '../../theme/useIsTablet';
 
 /** A screen's scrolling column of cards. */
@@ -12,28 +15,34 @@ export function Column({ children }: PropsWithChildren) {
 }
 
 interface Props extends PropsWithChildren {
-  /** Stays above what scrolls, such as the live card. */
+  /** The live card. It stays above what scrolls, or moves to the right where the window is too low for that. */
+  preview?: ReactNode;
+  /** Stays above the children. */
   pinned?: ReactNode;
   /** The right pane on a tablet. On a phone it follows the children, or leads them with `sideFirst`. */
   side: ReactNode;
   sideFirst?: boolean;
 }
 
-export function Panes({ pinned, side, sideFirst, children }: Props) {
+export function Panes({ preview, pinned, side, sideFirst, children }: Props) {
   const isTablet = useIsTablet();
+  const isPreviewBeside = useIsShort() && !!preview;
+  const framed = !!preview && <View className={clsx('px-4', pinned ? 'pb-1' : 'pb-2')}>{preview}</View>;
   return (
     <View className="flex-1 flex-row">
       <View className="flex-1">
-        {!!pinned && <View className="gap-1 px-4 pb-2">{pinned}</View>}
+        {!isPreviewBeside && framed}
+        {!!pinned && <View className="px-4 pb-2">{pinned}</View>}
         <Column>
           {!isTablet && sideFirst && side}
           {children}
           {!isTablet && !sideFirst && side}
         </Column>
       </View>
-      {isTablet && (
-        <View className="-ml-4 w-dialog">
-          <Column>{side}</Column>
+      {(isTablet || isPreviewBeside) && (
+        <View className={clsx('-ml-4', isTablet ? 'w-dialog' : 'w-56')}>
+          {isPreviewBeside && framed}
+          {isTablet && <Column>{side}</Column>}
         </View>
       )}
     </View>

@@ -21,7 +21,7 @@ interface Kind extends ModeChoice {
   grid?: Grid;
 }
 
-interface Addition extends Kind {
+export interface Addition extends Kind {
   count?: number;
   /** The profile's by default. */
   name?: string;
@@ -63,7 +63,8 @@ function numbering(fixtures: readonly Fixture[]) {
 /** A typed name is kept for one fixture if it is free. Otherwise names are numbered, from its own number if it has one. */
 export function namesFor(fixtures: readonly Fixture[], { name, profile, count = 1 }: Addition): string[] {
   const typed = name?.trim();
-  if (typed && count === 1 && fixtures.every((fixture) => fixture.name !== typed)) return [typed];
+  const isTaken = fixtures.some((other) => other.name === typed || NUMBERED.exec(other.name)?.[1] === typed);
+  if (typed && count === 1 && !isTaken) return [typed];
   const [, stem = typed || profile.name, first = 1] = NUMBERED.exec(typed ?? '') ?? [];
   const next = numbering(fixtures);
   return Array.from({ length: count }, () => next(stem, Number(first)));

@@ -1,6 +1,14 @@
 // Each edit takes a project and returns the next, keeping the identity of whatever it leaves alone. One that cannot be
 // made throws a Fault. An id that the project does not hold changes nothing.
-export { addFixtures, duplicateFixtures, importFixtures, namesFor, restoreFixtures, type ImportedFixture } from './add';
+export {
+  addFixtures,
+  duplicateFixtures,
+  importFixtures,
+  namesFor,
+  restoreFixtures,
+  type Addition,
+  type ImportedFixture,
+} from './add';
 export { moveToFreeAddress, readdress, usualStart } from './addresses';
 export { changeGrid } from './grid';
 export { addGroup, refuseGroupName, removeGroup, updateGroup } from './groups';

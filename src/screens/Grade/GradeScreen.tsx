@@ -23,7 +23,7 @@ export function GradeScreen() {
   return (
     <Screen title="Grade">
       <Panes
-        pinned={<LiveCard />}
+        preview={<LiveCard />}
         side={
           <>
             <AmountSection title="Exposure" icon="sunny-outline" field="exposure" unit="EV" />

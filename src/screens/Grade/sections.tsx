@@ -12,6 +12,7 @@ import { RANGES } from '../../model/limits';
 import { gradeSchema } from '../../model/schema/colour';
 import { edit, useProject } from '../../stores/project';
 import { CHIPS } from '../../theme/tokens';
+import { useIsShort } from '../../theme/useIsShort';
 import { useIsTablet } from '../../theme/useIsTablet';
 import { Trackball } from './Trackball';
 
@@ -41,11 +42,12 @@ function ResettableSection({ fields, ...section }: PropsWithChildren<Heading & {
 }
 
 export function PanTiltSection() {
+  const isShort = useIsShort();
   const turn = useProject(useShallow(({ project: { grade } }) => ({ pan: grade.pan, tilt: grade.tilt })));
   return (
     <ResettableSection title="Pan and tilt" icon="globe-outline" fields={['pan', 'tilt']}>
       <View className="flex-row items-center justify-evenly gap-3">
-        <Trackball turn={turn} size={useIsTablet() ? 200 : 156} onChange={setGrade} />
+        <Trackball turn={turn} size={useIsTablet() && !isShort ? 200 : 156} onChange={setGrade} />
         <View className="w-24 gap-3">
           <NumberField
             label="Pan"

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -21,6 +22,7 @@ import { useCatalogue } from '../../components/library/useCatalogue';
 export function LibraryScreen({ route, navigation }: NativeStackScreenProps<Routes, 'Library'>) {
   const isShort = useIsShort();
   const hasPane = useIsTablet() && !isShort;
+  const isFocused = useIsFocused();
   const lamps = useCatalogue();
   const replacing = useProject(({ fixtures }) => fixtures.find(({ id }) => id === route.params?.replaceFor));
   const [lampId, setLampId] = useState(replacing && libraryIdOf(replacing.profileId));
@@ -81,8 +83,8 @@ export function LibraryScreen({ route, navigation }: NativeStackScreenProps<Rout
           </View>
         )}
       </View>
-      {lamp && !hasPane && (
-        <Sheet scroll={false} title={lamp.name} onClose={close}>
+      {lamp && !hasPane && isFocused && (
+        <Sheet full={isShort} scroll={false} title={lamp.name} onClose={close}>
           <View className="shrink p-3">{modes}</View>
         </Sheet>
       )}

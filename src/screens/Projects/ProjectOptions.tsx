@@ -4,6 +4,7 @@ import { Dialog, NameDialog } from '../../components/kit/Dialog';
 import { MenuSheet } from '../../components/kit/MenuSheet';
 import { useOutputOn } from '../../components/shell/OutputSwitch';
 import type { LinkState, ProjectSummary } from '../../show/api';
+import { refuseProjectName } from '../../show/projectName';
 import { show, useShow } from '../../stores/show';
 import { toastFailure } from '../../stores/toast';
 import { useOpenId } from './useOpenId';
@@ -11,6 +12,7 @@ import { useOpenId } from './useOpenId';
 interface Props {
   /** The project whose menu is showing. */
   project: ProjectSummary | null;
+  all: readonly ProjectSummary[];
   onClose(): void;
   onChanged(): void;
   onSaveToFolder(id: string): Promise<void>;
@@ -22,7 +24,7 @@ function aboutFile(link?: LinkState): string {
   return link.fault ? `This may be the only copy. ${link.fault} ` : `${link.file.name} stays in its folder. `;
 }
 
-export function ProjectOptions({ project, onClose, onChanged, onSaveToFolder }: Props) {
+export function ProjectOptions({ project, all, onClose, onChanged, onSaveToFolder }: Props) {
   const openId = useOpenId();
   const outputOn = useOutputOn();
   const links = useShow((state) => state.links);
@@ -66,6 +68,7 @@ export function ProjectOptions({ project, onClose, onChanged, onSaveToFolder }: 
         <NameDialog
           title="Rename project"
           name={renaming.name}
+          refuse={(name) => refuseProjectName(all, renaming.id, name)}
           onSave={(name) => finish(show().renameProject(renaming.id, name))}
           onClose={() => setRenaming(null)}
         />

@@ -115,6 +115,7 @@ export function ProjectsScreen() {
       {content()}
       <ProjectOptions
         project={chosen}
+        all={projects ?? []}
         onClose={() => setChosen(null)}
         onChanged={refresh}
         onSaveToFolder={saveToFolder}

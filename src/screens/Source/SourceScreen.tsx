@@ -60,20 +60,18 @@ export function SourceScreen() {
   return (
     <Screen title="Source">
       <Panes
-        pinned={
-          <>
-            {/* The progress lies over the picture's foot, and the taller of the two sets the height. */}
-            <View className="flex-row items-end">
-              <View className="w-full">
-                <LiveCard />
-              </View>
-              <View className="ml-[-100%] w-full">
-                <OptimizeProgress />
-              </View>
+        preview={
+          // The progress lies over the picture's foot, and the taller of the two sets the height.
+          <View className="flex-row items-end">
+            <View className="w-full">
+              <LiveCard />
             </View>
-            <DotTabs label="Kind of source" options={TABS} value={tab} onChange={setTab} />
-          </>
+            <View className="ml-[-100%] w-full">
+              <OptimizeProgress />
+            </View>
+          </View>
         }
+        pinned={<DotTabs label="Kind of source" options={TABS} value={tab} onChange={setTab} />}
         side={(isTablet || tab === playingTab) && <SourceControls />}
       >
         <SourceTrouble />

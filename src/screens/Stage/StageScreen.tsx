@@ -10,6 +10,7 @@ import { Notices } from './Notices';
 import { Panel } from './panel/Panel';
 import { SelectionSheets } from './sheets/SelectionSheets';
 import { TopBar } from './TopBar';
+import { useSelectionKeys } from './useSelectionKeys';
 import { StageView } from './view/StageView';
 
 /** The most of an upright window that the picture takes. */
@@ -28,6 +29,7 @@ export function StageScreen() {
   const isLow = useIsShort() && isWide;
   const isRoomy = isWide && height >= ROOMY_HEIGHT;
   const barHasRoom = width >= BAR.roomy;
+  useSelectionKeys();
   return (
     <Screen
       ownsPill

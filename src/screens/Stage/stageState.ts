@@ -8,8 +8,8 @@ interface StageState {
   sheet: 'options' | 'arrange' | 'readdress' | null;
   /** Where the rows and the selection's card take turns, whether the rows have theirs. */
   prefersRows: boolean;
-  /** Whether the card shows patch and position. */
-  isUnfolded: boolean;
+  /** Whether the card shows patch and position. Until the user says, it does where it has a column to itself. */
+  isUnfolded?: boolean;
   /** Whether places are in the source's pixels, or else in per cent. */
   inPixels: boolean;
 }
@@ -17,7 +17,6 @@ interface StageState {
 export const useStage = create<StageState>(() => ({
   sheet: null,
   prefersRows: false,
-  isUnfolded: false,
   inPixels: false,
 }));
 

@@ -3,6 +3,7 @@ import { projectSchema } from '../../model/schema/project';
 import type { Project } from '../../model/types';
 import type { Picked } from '../api';
 import type { ShowPorts } from '../ports';
+import { refuseProjectName } from '../projectName';
 import { readOutsideProject, withDetails } from '../projectText';
 import type { ShowRequests } from '../requests';
 import { sampleShow } from '../sample';
@@ -22,6 +23,12 @@ interface Parts extends Pick<ShowPorts<unknown>, 'places' | 'media'> {
 export function projectRequests({ places, media, shelf, links, document, notice }: Parts) {
   const inTurn = createQueue();
   const rename = (id: string, name: string) => document.update(id, () => ({ project: { name } }));
+
+  const summaries = async () =>
+    (await shelf.list()).map((stored) => {
+      const opened = document.ifOpen(stored.id);
+      return opened ? summaryOf(opened) : stored;
+    });
 
   async function addNew(project: Project, wanted = project.project.name): Promise<string> {
     const details = { name: await shelf.freeName(wanted), createdAt: new Date().toISOString(), fileUri: null };
@@ -61,14 +68,11 @@ export function projectRequests({ places, media, shelf, links, document, notice 
 
   return {
     async listProjects() {
-      const summaries = (await shelf.list()).map((stored) => {
-        const opened = document.ifOpen(stored.id);
-        return opened ? summaryOf(opened) : stored;
-      });
-      const gone = document.saveIfGone(summaries);
-      if (gone) summaries.push(summaryOf(gone));
-      for (const summary of summaries) if (!summary.fault) void links.check(summary);
-      return summaries.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
+      const listed = await summaries();
+      const gone = document.saveIfGone(listed);
+      if (gone) listed.push(summaryOf(gone));
+      for (const summary of listed) if (!summary.fault) void links.check(summary);
+      return listed.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
     },
     createProject: () => inTurn(() => addNew(projectSchema.parse({}))),
     async createSample() {
@@ -79,7 +83,11 @@ export function projectRequests({ places, media, shelf, links, document, notice 
     openProject: (id) => inTurn(() => open(id)),
     async renameProject(id, name) {
       if (!name.trim()) throw new Fault('A project needs a name.');
-      await inTurn(() => rename(id, name.trim()));
+      await inTurn(async () => {
+        const refusal = refuseProjectName(await summaries(), id, name);
+        if (refusal) throw new Fault(refusal);
+        await rename(id, name.trim());
+      });
     },
     duplicateProject: (id) =>
       inTurn(async () => {

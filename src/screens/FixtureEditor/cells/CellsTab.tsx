@@ -14,6 +14,7 @@ import { Panes } from '../../../components/shell/Panes';
 import { readingIndex } from '../../../model/cells';
 import type { PatchedFixture } from '../../../model/patch';
 import { SIZES } from '../../../theme/tokens';
+import { useIsTablet } from '../../../theme/useIsTablet';
 import { usePadHeight } from '../usePadHeight';
 import { Overview } from './Overview';
 import { PaintPad } from './PaintPad';
@@ -23,6 +24,7 @@ export function CellsTab({ patched: { id } }: { patched: PatchedFixture }) {
   const grid = { pixelCols: useFixtureField(id, 'pixelCols'), pixelRows: useFixtureField(id, 'pixelRows') };
   const dimmers = useFixtureField(id, 'cellDimmers');
   const wiring = useFixtureField(id, 'wiring');
+  const isTablet = useIsTablet();
   const [size, measure] = useSize();
   const [brush, setBrush] = useState(50);
   const [zoomedOut, setZoomedOut] = useState(0);
@@ -89,8 +91,41 @@ export function CellsTab({ patched: { id } }: { patched: PatchedFixture }) {
     </Card>
   );
 
+  const zoomer = pitches.length > 1 && (
+    <View className="w-full max-w-pane flex-row items-center justify-between gap-2 self-center">
+      <IconButton
+        kind="plain"
+        label="Zoom out"
+        icon="remove"
+        disabled={zoom === pitches.length - 1}
+        onPress={() => setZoomedOut(zoom + 1)}
+      />
+      {isWhole(sheet, area) ? (
+        <Text variant="caption" tone="muted">
+          Showing every cell
+        </Text>
+      ) : (
+        <Overview dimmers={dimmers} sheet={sheet} area={area} onCentre={setCentre} />
+      )}
+      <IconButton
+        kind="plain"
+        label="Zoom in"
+        icon="add"
+        disabled={zoom === 0}
+        onPress={() => setZoomedOut(zoom - 1)}
+      />
+    </View>
+  );
+
   return (
-    <Panes side={controls}>
+    <Panes
+      side={
+        <>
+          {isTablet && zoomer}
+          {controls}
+        </>
+      }
+    >
       <View onLayout={measure} className="m-0.5 items-center">
         {size && (
           <PaintPad
@@ -100,31 +135,7 @@ export function CellsTab({ patched: { id } }: { patched: PatchedFixture }) {
           />
         )}
       </View>
-      {pitches.length > 1 && (
-        <View className="w-full max-w-pane flex-row items-center justify-between gap-2 self-center">
-          <IconButton
-            kind="plain"
-            label="Zoom out"
-            icon="remove"
-            disabled={zoom === pitches.length - 1}
-            onPress={() => setZoomedOut(zoom + 1)}
-          />
-          {isWhole(sheet, area) ? (
-            <Text variant="caption" tone="muted">
-              Showing every cell
-            </Text>
-          ) : (
-            <Overview dimmers={dimmers} sheet={sheet} area={area} onCentre={setCentre} />
-          )}
-          <IconButton
-            kind="plain"
-            label="Zoom in"
-            icon="add"
-            disabled={zoom === 0}
-            onPress={() => setZoomedOut(zoom - 1)}
-          />
-        </View>
-      )}
+      {!isTablet && zoomer}
     </Panes>
   );
 }

@@ -41,9 +41,9 @@ interface Props {
 export const Panel = memo(function Panel({ hasNotices, hasUndo }: Props) {
   const ids = useSelection((selection) => selection.ids);
   const isEmpty = useProject(({ fixtures }) => fixtures.length === 0);
-  const { prefersRows, isUnfolded } = useStage();
   const [size, measure] = useSize();
   const isBeside = !!size && size.width >= ROOM_FOR_BOTH.width;
+  const { prefersRows, isUnfolded = isBeside } = useStage();
   const takesTurns = !!size && !isBeside && size.height < ROOM_FOR_BOTH[isUnfolded ? 'unfoldedHeight' : 'height'];
   const hasRows = ids.length === 0 || !takesTurns || prefersRows;
   const notices = hasNotices && <Notices className="p-1.5" />;
@@ -66,6 +66,7 @@ export const Panel = memo(function Panel({ hasNotices, hasUndo }: Props) {
           <SelectionCard
             ids={ids}
             takesTurns={takesTurns}
+            isUnfolded={isUnfolded}
             className={isBeside ? 'w-1/2' : clsx('shrink', !hasRows && 'grow')}
           />
         )}

@@ -80,9 +80,8 @@ function PatchAndPosition({ ids }: Selected) {
   );
 }
 
-function Controls({ ids, patched }: Selected & { patched: PatchedFixture[] }) {
+function Controls({ ids, patched, isUnfolded }: Selected & { patched: PatchedFixture[]; isUnfolded: boolean }) {
   const navigation = useNavigation();
-  const isUnfolded = useStage((stage) => stage.isUnfolded);
   const isLocked = useIsLocked();
   const [fixtureId] = ids;
   return (
@@ -123,10 +122,11 @@ function Controls({ ids, patched }: Selected & { patched: PatchedFixture[] }) {
 interface Props extends Selected {
   /** Whether it shares its room with the rows. Its title then turns from one to the other. */
   takesTurns: boolean;
+  isUnfolded: boolean;
   className: string;
 }
 
-export function SelectionCard({ ids, takesTurns, className }: Props) {
+export function SelectionCard({ ids, takesTurns, isUnfolded, className }: Props) {
   const { byId } = usePatch();
   const isShut = useStage(({ prefersRows }) => prefersRows) && takesTurns;
   const patched = ids.flatMap((id) => byId.get(id) ?? []);
@@ -138,7 +138,7 @@ export function SelectionCard({ ids, takesTurns, className }: Props) {
       aria-label="Properties"
       className={clsx('overflow-hidden rounded-card border-2 border-accent bg-card', className)}
     >
-      <View className="flex-row items-center pl-2.5">
+      <View className={clsx('flex-row items-center pl-2.5', takesTurns ? 'py-0' : 'py-1')}>
         {takesTurns ? (
           <Touch
             aria-expanded={!isShut}
@@ -154,7 +154,7 @@ export function SelectionCard({ ids, takesTurns, className }: Props) {
         <IconButton label="Fixture options" icon="ellipsis-vertical" onPress={() => showSheet('options')} />
         <IconButton label="Select none" icon="close" onPress={() => select([])} />
       </View>
-      {!isShut && <Controls ids={ids} patched={patched} />}
+      {!isShut && <Controls ids={ids} patched={patched} isUnfolded={isUnfolded} />}
     </View>
   );
 }

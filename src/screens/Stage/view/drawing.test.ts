@@ -4,6 +4,7 @@ import { findProfile } from '../../../fixtures/library';
 import { patchOf } from '../../../model/patch';
 import { projectSchema } from '../../../model/schema/project';
 import { cellRows } from './cellRows';
+import { numberPlaces } from './numberPlaces';
 import { outlinePaths } from './outlinePaths';
 
 const PICTURE = { x: 0, y: 0, width: 200, height: 100 };
@@ -47,4 +48,14 @@ it('paints only the front few of 500 fixtures that each cover the picture', () =
     Uint8Array.of(id === fixtures[499].id ? 9 : 0, 0, 0, 255),
   );
   expect(rows.map(({ first }) => pixels[4 * first])).toEqual([0, 0, 0, 9]);
+});
+
+it('staggers the numbers of tubes that stand close, and leaves a crowd unnumbered until it is zoomed', () => {
+  const tubes = (count, pitch) =>
+    Array.from({ length: count }, (_, at) => ({ rect: { x: at * pitch, y: 0, w: pitch, h: 1 }, rotation: 0 }));
+  const placesOf = (fixtures, picture = PICTURE) =>
+    numberPlaces(fixtures, picture, PICTURE).map(({ number, y }) => `${number} at ${y}`);
+  expect(placesOf(tubes(3, 0.04))).toEqual(['1 at 50', '2 at 68', '3 at 50']);
+  expect(placesOf(tubes(500, 0.002))).toEqual([]);
+  expect(placesOf(tubes(500, 0.002), { ...PICTURE, width: 10_000 })).toHaveLength(10);
 });

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 
 import { boxOf, pointOn } from '../../../model/box';
 import { moved, resized } from '../../../model/edits/place';
-import { cornerAt, CORNERS, fixtureAt, handleAt } from './geometry';
+import { boxBetween, cornerAt, CORNERS, fixtureAt, handleAt, knobOf, sweptBy } from './geometry';
 import { FITTED, panned, pictureBox, zoomed } from './viewport';
 
 const PICTURE = { x: 10, y: 20, width: 800, height: 400 };
@@ -95,6 +95,29 @@ describe('a touch', () => {
     expect(cornerAt(box, { x: 414, y: 224 })).toBeUndefined();
     expect(cornerAt(box, { x: 430, y: 200 })).toEqual({ x: 1, y: -1 });
   });
+});
+
+describe('the rotation handle', () => {
+  it('stands above the selection, or wherever it stays in view', () => {
+    const knobFor = (...place) => knobOf(boxOf(placed(...place), PICTURE), VIEW.size);
+    expect(knobFor(0.4, 0.4, 0.2, 0.2)).toEqual(near({ x: 410, y: 154 }));
+    expect(knobFor(0.4, 0, 0.2, 0.2)).toEqual(near({ x: 410, y: 126 }));
+    expect(knobFor(0, 0, 1, 1)).toEqual(near({ x: 410, y: 30 }));
+  });
+
+  it('leaves a neighbour the touches beyond its drawn disc', () => {
+    const [lamp, above] = [placed(0.4, 0.4, 0.2, 0.2), placed(0.4, 0.2, 0.2, 0.18)];
+    expect(handleAt([lamp], [lamp], VIEW, { x: 428, y: 154 })).toBe('turn');
+    expect(handleAt([lamp], [lamp, above], VIEW, { x: 428, y: 154 })).toBeUndefined();
+    expect(handleAt([lamp], [lamp, above], VIEW, { x: 415, y: 154 })).toBe('turn');
+  });
+});
+
+it('sweeps up what it touches, but not the wall behind or a slanting tube that it only comes near', () => {
+  const [wall, tube, slanting] = [placed(0, 0, 1, 1), placed(0.1, 0.1, 0.02, 0.8), placed(0.2, 0.49, 0.5, 0.02, -45)];
+  const sweptTo = (corner) => sweptBy(boxBetween({ x: 50, y: 90 }, corner), [wall, tube, slanting], PICTURE);
+  expect(sweptTo({ x: 330, y: 150 })).toEqual([tube]);
+  expect(sweptTo({ x: 500, y: 150 })).toEqual([tube, slanting]);
 });
 
 describe('zooming', () => {

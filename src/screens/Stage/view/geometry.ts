@@ -19,7 +19,7 @@ const HANDLE_RADIUS = 6;
 const MOVING_RADIUS = 12;
 
 /** The rotation handle as it is drawn, and how far outside the frame it stands. */
-const KNOB = { radius: 10, distance: 26 };
+const KNOB = { radius: 10, distance: 26, nearest: 12 };
 
 /** The point that lies this far from a box's centre along its longer side. */
 export const alongLength = (box: Box, distance: number): Point =>
@@ -105,6 +105,7 @@ export function knobOf(frame: Box, view: Size): Point {
   const sides = [
     pointOn(frame, 0, -down),
     pointOn(frame, 0, down),
+    pointOn(frame, 0, -frame.halfHeight - KNOB.nearest),
     pointOn(frame, across, 0),
     pointOn(frame, -across, 0),
   ];
