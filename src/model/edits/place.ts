@@ -43,11 +43,18 @@ export function roomToMove(fixtures: readonly Placed[], axis: keyof Point) {
   return room;
 }
 
-/** All stop when one meets an edge, so they keep their spacing. */
+/** As much of a move as there is room for. All stop when one meets an edge, so they keep their spacing. */
+export function allowedMove(fixtures: readonly Placed[], picture: PictureBox, by: Point): Point {
+  const along = (axis: keyof Point, whole: number) => {
+    const { min, max } = roomToMove(fixtures, axis);
+    return clamp(by[axis], min * whole, max * whole);
+  };
+  return { x: along('x', picture.width), y: along('y', picture.height) };
+}
+
 export function moved<T extends Placed>(fixtures: readonly T[], picture: PictureBox, by: Point): T[] {
-  const [across, down] = [roomToMove(fixtures, 'x'), roomToMove(fixtures, 'y')];
-  const dx = clamp(by.x / picture.width, across.min, across.max);
-  const dy = clamp(by.y / picture.height, down.min, down.max);
+  const allowed = allowedMove(fixtures, picture, by);
+  const [dx, dy] = [allowed.x / picture.width, allowed.y / picture.height];
   return fixtures.map((fixture) => {
     const { x, y, w, h } = fixture.rect;
     return { ...fixture, rect: { x: round(x + dx, DECIMALS), y: round(y + dy, DECIMALS), w, h } };

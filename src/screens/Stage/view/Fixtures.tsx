@@ -1,10 +1,12 @@
-import { useMemo, useRef } from 'react';
+import { useMemo, useRef, type PropsWithChildren } from 'react';
+import { View } from 'react-native';
 import { shallow } from 'zustand/shallow';
 
 import type { Fixture } from '../../../model/types';
 import { useProject } from '../../../stores/project';
 import { useSelection } from '../../../stores/selection';
 import { Cells } from './Cells';
+import { useGuides } from './drags';
 import { lyingOn } from './geometry';
 import { Guides } from './Guides';
 import { Handles } from './Handles';
@@ -24,21 +26,37 @@ function useFixturesWhere(isWanted: (fixture: Fixture) => boolean): Fixture[] {
   });
 }
 
+function Carried({ children }: PropsWithChildren) {
+  const { x = 0, y = 0 } = useGuides(({ carried }) => carried?.by) ?? {};
+  return (
+    <View
+      className="pointer-events-none absolute inset-0 web:will-change-transform"
+      style={{ transform: [{ translateX: x }, { translateY: y }] }}
+    >
+      {children}
+    </View>
+  );
+}
+
 /** The selection has layers of its own, so that dragging it draws none of the others again. */
 export function Fixtures(view: Omit<LayerProps, 'fixtures'>) {
   const ids = useSelection((selection) => selection.ids);
   const chosen = useMemo(() => new Set(ids), [ids]);
-  const selected = useFixturesWhere(({ id }) => chosen.has(id));
+  const carried = useGuides((guides) => guides.carried?.fixtures);
+  const placed = useFixturesWhere(({ id }) => chosen.has(id));
   const others = useFixturesWhere(({ id }) => !chosen.has(id));
+  const selected = carried ?? placed;
   return (
     <>
       <Cells fixtures={others} {...view} />
-      <Cells fixtures={[...selected, ...lyingOn(selected, others, view.picture)]} {...view} />
-      <Outlines fixtures={others} {...view} />
-      {selected.length > 0 && <Outlines selected fixtures={selected} {...view} />}
+      <Carried>
+        <Cells fixtures={carried ?? [...selected, ...lyingOn(selected, others, view.picture)]} {...view} />
+      </Carried>
+      {others.length > 0 && <Outlines fixtures={others} {...view} />}
+      <Carried>{selected.length > 0 && <Outlines selected fixtures={selected} {...view} />}</Carried>
       <Numbers {...view} />
       <Guides {...view} />
-      {selected.length > 0 && <Handles fixtures={selected} {...view} />}
+      <Carried>{selected.length > 0 && <Handles fixtures={selected} {...view} />}</Carried>
     </>
   );
 }

@@ -2,13 +2,15 @@
 import { create } from 'zustand';
 
 import { frameOf, pointOn, type Box, type PictureBox, type Point } from '../../../model/box';
-import { moved, resized, turnedBy, wrapped } from '../../../model/edits/place';
+import { allowedMove, moved, resized, turnedBy, wrapped } from '../../../model/edits/place';
 import { linesOf, snapped, snappedAngle, snapTargets, type Lines } from '../../../model/edits/snap';
 import type { Fixture } from '../../../model/types';
+import type { Size } from '../../../show/media/sizes';
 import { cancelStep, currentProject } from '../../../stores/project';
 import { select, selectedFixtures, selectedIds } from '../../../stores/selection';
 import { placeSelection } from '../placeSelection';
 import { boxBetween, sweptBy } from './geometry';
+import { CROWD } from './viewport';
 
 export interface Drag {
   /** `by` is the finger's whole way so far. */
@@ -17,22 +19,56 @@ export interface Drag {
   cancel?(): void;
 }
 
+interface Guides {
+  caught?: Partial<Point>;
+  sweep?: Box;
+  swept?: Fixture[];
+  angle?: number;
+  /** A crowd that is being moved is drawn once, as it was, and that drawing is slid. */
+  carried?: { fixtures: Fixture[]; by: Point };
+}
+
 /** What a drag draws over the picture while it lasts. */
-export const useGuides = create<{ caught?: Partial<Point>; sweep?: Box; swept?: Fixture[]; angle?: number }>(
-  () => ({}),
-);
+export const useGuides = create<Guides>(() => ({}));
 
 export const clearGuides = (): void => useGuides.setState({}, true);
 
 /** In points, so zooming in makes it finer. */
 const SNAP_REACH = 5;
 
-function placing(place: (by: Point, snaps: boolean) => Fixture[]): Drag {
+/** The more fixtures an edit places, the longer the next one waits, so that a crowd never holds up a finger. */
+const REST_MS_PER_FIXTURE = 0.2;
+
+/** `aim` runs on every move. The function that it gives works out the places, when the next edit is due. */
+function placing(aim: (by: Point, snaps: boolean) => () => Fixture[]): Drag {
   const step = {};
-  return { move: (by, snaps) => placeSelection(() => place(by, snaps), step), cancel: () => cancelStep(step) };
+  const count = selectedIds().length;
+  let due: (() => Fixture[]) | undefined;
+  let rest: ReturnType<typeof setTimeout> | undefined;
+
+  function send() {
+    rest = due && count > CROWD ? setTimeout(send, REST_MS_PER_FIXTURE * count) : undefined;
+    if (due) placeSelection(due, step);
+    due = undefined;
+  }
+
+  return {
+    move(by, snaps) {
+      due = aim(by, snaps);
+      if (!rest) send();
+    },
+    finish() {
+      clearTimeout(rest);
+      if (due) placeSelection(due, step);
+    },
+    cancel() {
+      clearTimeout(rest);
+      cancelStep(step);
+    },
+  };
 }
 
-function snapping(picture: PictureBox, moving: Lines, place: (by: Point) => Fixture[]): Drag {
+function snapping(picture: PictureBox, moving: Lines, aim: (by: Point) => () => Fixture[]): Drag {
   const selected = new Set(selectedIds());
   const neighbours = currentProject().fixtures.filter(({ id }) => !selected.has(id));
   const targets = snapTargets(neighbours, picture);
@@ -40,20 +76,26 @@ function snapping(picture: PictureBox, moving: Lines, place: (by: Point) => Fixt
     const { by, caught } = snapped(moving, wanted, targets, snaps ? SNAP_REACH : 0);
     const shown = useGuides.getState().caught;
     if (caught.x !== shown?.x || caught.y !== shown?.y) useGuides.setState({ caught });
-    return place(by);
+    return aim(by);
   });
 }
 
-export function moving(picture: PictureBox): Drag {
+export function moving(picture: PictureBox, view: Size): Drag {
   const fixtures = selectedFixtures();
-  return snapping(picture, linesOf([frameOf(fixtures, picture)]), (by) => moved(fixtures, picture, by));
+  const lines = linesOf([frameOf(fixtures, picture)]);
+  const isInView = lines.x.every((x) => x >= 0 && x <= view.width) && lines.y.every((y) => y >= 0 && y <= view.height);
+  const isCarried = isInView && fixtures.length > CROWD;
+  return snapping(picture, lines, (by) => {
+    if (isCarried) useGuides.setState({ carried: { fixtures, by: allowedMove(fixtures, picture, by) } });
+    return () => moved(fixtures, picture, by);
+  });
 }
 
 export function resizing(picture: PictureBox, corner: Point): Drag {
   const fixtures = selectedFixtures();
   const frame = frameOf(fixtures, picture);
   const { x, y } = pointOn(frame, corner.x * frame.halfWidth, corner.y * frame.halfHeight);
-  return snapping(picture, { x: [x], y: [y] }, (by) => resized(fixtures, picture, corner, by));
+  return snapping(picture, { x: [x], y: [y] }, (by) => () => resized(fixtures, picture, corner, by));
 }
 
 export function turning(picture: PictureBox, from: Point): Drag {
@@ -65,7 +107,7 @@ export function turning(picture: PictureBox, from: Point): Drag {
     const wanted = start + bearing(by) - bearing({ x: 0, y: 0 });
     const angle = wrapped(snaps ? snappedAngle(wanted) : Math.round(wanted));
     useGuides.setState({ angle });
-    return turnedBy(fixtures, picture, angle - start);
+    return () => turnedBy(fixtures, picture, angle - start);
   });
 }
 

@@ -1,21 +1,20 @@
 import { boxOf, type PictureBox, type Placed, type Point } from '../../../model/box';
 import type { Size } from '../../../show/media/sizes';
 import { alongLength } from './geometry';
+import { CROWD } from './viewport';
 
 /** In points. */
 const DIGIT = { width: 8.5, height: 16 };
-/** With more than this in view, numbers would hide the picture. Zooming in brings them back. */
-const MOST_NUMBERED = 150;
 /** A number that would touch another tries these distances along its fixture. */
 const SHIFTS = [0, 18, 36];
 
-/** Where each fixture's number goes. One with no room of its own has none. */
+/** Where each fixture's number goes. One with no room has none, and nor has a crowd until it is zoomed. */
 export function numberPlaces(fixtures: readonly Placed[], picture: PictureBox, view: Size) {
   const inView = [];
   for (const [at, fixture] of fixtures.entries()) {
     const box = boxOf(fixture, picture);
     if (box.x >= 0 && box.y >= 0 && box.x <= view.width && box.y <= view.height) inView.push({ box, number: at + 1 });
-    if (inView.length > MOST_NUMBERED) return [];
+    if (inView.length > CROWD) return [];
   }
 
   const places: (Point & { number: number; width: number })[] = [];

@@ -66,7 +66,7 @@ export class Touches {
   }
 
   private dragFrom(from: Point): Drag {
-    const { picture } = this.surface;
+    const { picture, size } = this.surface;
     if (this.keys.adds) return sweeping(picture, from, selectedIds());
     const handle = this.handleAt(from);
     if (handle) return handle === 'turn' ? turning(picture, from) : resizing(picture, handle);
@@ -74,7 +74,7 @@ export class Touches {
     if (!fixture) return sweeping(picture, from, []);
     if (currentProject().project.locked) return { move() {}, finish: explainLock };
     if (!selectedIds().includes(fixture.id)) select([fixture.id]);
-    return moving(picture);
+    return moving(picture, size);
   }
 
   dragTo(to: Point): void {

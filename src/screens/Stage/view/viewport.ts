@@ -22,6 +22,9 @@ interface Viewport extends Size {
 
 export const FITTED: Zoom = { scale: 1, x: 0.5, y: 0.5 };
 
+/** More fixtures than this are too many to number, or to draw again on every frame. */
+export const CROWD = 150;
+
 /** Room for the handles of a fixture at the picture's edge. */
 export const MARGIN = 8;
 
