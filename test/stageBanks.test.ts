@@ -199,6 +199,23 @@ it('lets a locked Stage select and dim, and nothing remap it, also after a reloa
   await expectBars(null, null, null);
 });
 
+it('walks Identify down the rig, keeps it in the status through a reload, and never saves it', async () => {
+  await openThree({ size: 'small' });
+  await press(/^B 1\//, 'Identify');
+  await expectBars(0, 0, 2);
+  await expectBars(0, null, 2);
+  await app.press('Next fixture');
+  await expectBars(0, 1, 0);
+  expect(await app.axe()).toEqual([]);
+  expect(await app.control('Undo').isDisabled()).toBe(true);
+
+  await app.reload();
+  await press('Output on Identify', 'Stop', /^A 1\//);
+  expect(await app.control('Identify').isChecked()).toBe(false);
+  await expectBars(0, 1, 2);
+  expect(JSON.stringify(app.saved())).not.toMatch(/identif/i);
+});
+
 it('adds with a name and an address, keeps those choices through a turn, and remembers them', async () => {
   await openThree({ size: 'tablet' });
   await goTo(app, 'Add fixture');

@@ -1,5 +1,6 @@
 import { drivesOf } from '../model/drive';
 import { UNIVERSE_SIZE } from '../model/limits';
+import { Identify } from './identify';
 import type { Chase, EngineStatus } from './messages';
 import { LIGHT, OTHER, type PatchedChannels } from './patchedChannels';
 import type { Rig } from './rig';
@@ -30,9 +31,10 @@ function dimmersOver({ universes, compiled }: Rig, universe: number, slot: numbe
   return [];
 }
 
-/** The Test screen's set channels and its chase. */
+/** The Test screen's set channels and its chase, with the Stage's Identify over them. */
 export class ChannelTest {
   chase: EngineStatus['test']['chase'] = null;
+  readonly identify: Identify;
 
   private values: TestValue[] = [];
   /** `dimmersOver` the chased slot, kept until the chase or the patch moves. */
@@ -40,7 +42,9 @@ export class ChannelTest {
   /** Null until the tick after the chase was last moved by hand. */
   private steppedAt: number | null = null;
 
-  constructor(private readonly rig: Rig) {}
+  constructor(private readonly rig: Rig) {
+    this.identify = new Identify(rig);
+  }
 
   set(universe: number, address: number, value: number | null): void {
     const known = this.values.find((each) => each.universe === universe && each.address === address);
@@ -75,6 +79,7 @@ export class ChannelTest {
 
   /** Returns whether the chase moved. It never skips a channel, even after a stall. */
   advance(now: number): boolean {
+    this.identify.advance(now);
     if (!this.chase) return false;
     const interval = 1000 / this.chase.stepsPerSecond;
     if (this.steppedAt === null || interval === Infinity) this.steppedAt = now;
@@ -91,7 +96,8 @@ export class ChannelTest {
   }
 
   universes(): number[] {
-    return [...this.values, ...(this.chase ? [this.chase] : [])].map(({ universe }) => universe);
+    const tested = [...this.values, ...(this.chase ? [this.chase] : [])].map(({ universe }) => universe);
+    return [...tested, ...this.identify.universes()];
   }
 
   /** In a blackout only the values on channels that give no light remain. */
@@ -105,12 +111,14 @@ export class ChannelTest {
       if (values[at].universe === universe && (!blackout || kinds[slot] === OTHER)) levels[slot] = values[at].value;
     }
     if (chased !== null && kinds[chased] !== OTHER) levels[chased] = full[chased];
+    if (!blackout) this.identify.apply(universe, levels);
   }
 
   status(): EngineStatus['test'] {
     return {
       set: this.values.map(({ universe, address }) => ({ universe, address })),
       chase: this.chase && { ...this.chase },
+      identified: this.identify.count(),
     };
   }
 

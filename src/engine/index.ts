@@ -76,6 +76,9 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
       case 'testChase':
         production.test.setChase(command.chase);
         break;
+      case 'identify':
+        production.test.identify.set(command.ids);
+        break;
       case 'testRelease':
         production.test.release();
         break;

@@ -75,13 +75,13 @@ export class LiveEvents {
   }
 
   private publishCells(): void {
-    const { rig, output } = this.production;
+    const { rig, output, test } = this.production;
     const relaid = rig.compiled !== this.compiled && this.publishLayout(rig.compiled);
-    const renders = output.blackout ? -1 : rig.renders;
+    const renders = output.blackout ? -1 : rig.renders + test.identify.renders;
     if (renders === this.renders && !relaid) return;
     this.renders = renders;
     if (output.blackout) this.cellPixels.fill(OPAQUE_BLACK);
-    if (output.blackout || paintCells(rig.compiled, this.cellPixels) || relaid) this.emit(this.cells);
+    if (output.blackout || paintCells(test.identify.shown(), this.cellPixels) || relaid) this.emit(this.cells);
   }
 
   private publishLayout(compiled: readonly CompiledFixture[]): boolean {

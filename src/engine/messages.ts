@@ -93,7 +93,12 @@ export interface EngineStatus {
     fade: number | null;
   };
   merges: { universe: number; state: InputState; sourceName: string | null }[];
-  test: { set: { universe: number; address: number }[]; chase: (Chase & { address: number }) | null };
+  test: {
+    set: { universe: number; address: number }[];
+    chase: (Chase & { address: number }) | null;
+    /** How many fixtures Identify is flashing. */
+    identified: number;
+  };
 }
 
 /** For the screens. Each comes at a bounded rate, when it changes or is first watched. A newer one replaces an unread one of its kind. */

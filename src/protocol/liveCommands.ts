@@ -42,6 +42,7 @@ export const liveCommandSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('testChase'), chase: chaseSchema.nullable() }),
   z.object({ type: z.literal('testStep'), by: z.literal([1, -1]) }),
   z.object({ type: z.literal('testRelease') }),
+  z.object({ type: z.literal('identify'), ids: z.array(z.string()).max(MAX_CELLS) }),
   z.object({ type: z.literal('watch'), watch: watchSchema }),
 ]);
 

@@ -2,13 +2,14 @@ import type { EngineStatus, Idle } from '../engine/messages';
 import { hasTestValues, universesWithoutTarget } from '../engine/status';
 import type { Patch } from '../model/patch';
 import { noTargetTakes } from '../model/universeList';
+import { count } from '../model/words';
 import type { ShowState } from './api';
 import { targetAlerts } from './targetAlerts';
 import { licenceAlert, withheldAlerts } from './tierAlerts';
 
 /** The screen or command that deals with an alert. */
 export type Remedy =
-  'Licence' | 'Output' | 'Input' | 'Source' | 'Library' | 'takeControl' | 'testRelease' | 'endBlackout';
+  'Licence' | 'Output' | 'Input' | 'Source' | 'Library' | 'takeControl' | 'testRelease' | 'endIdentify' | 'endBlackout';
 
 /** Something that keeps the lamps from showing the picture, or the project from being saved, for as long as it lasts. */
 export interface Alert {
@@ -86,6 +87,13 @@ export function* alertsOf(watched: Watched): Generator<Alert> {
     yield { title: network.needsTarget ? 'Add a target' : 'Not sending', detail: network.sendFault, remedy: 'Output' };
   }
   if (status.blackout) yield { title: 'Blackout', detail: 'Every light channel is at 0.', remedy: 'endBlackout' };
+  if (status.test.identified > 0) {
+    const lamps = `${count(status.test.identified, 'fixture')} flashing`;
+    const detail = status.output
+      ? `${lamps}, with the first cell red.`
+      : `${lamps} on the Stage. Lamps need Output on.`;
+    yield { title: 'Identify', detail, remedy: 'endIdentify' };
+  }
   yield* consoleAlerts(status);
   if (network.receiveFault) yield { title: 'Not receiving', detail: network.receiveFault, remedy: 'Input' };
   if (trouble && status.idle !== 'noPicture') yield trouble;

@@ -38,6 +38,13 @@ export function selectThrough(id: string): void {
   useSelection.setState({ ids: [...new Set([...selectedIds(), ...run])], revealedId: id });
 }
 
+/** Selects the fixture before or after the leading one, going round at the list's ends. */
+export function selectNext(by: 1 | -1): void {
+  const { fixtures } = currentProject();
+  const next = fixtures.at((fixtures.findIndex(({ id }) => id === selectedIds()[0]) + by) % fixtures.length);
+  if (next) select([next.id]);
+}
+
 // Fixtures that arrive are selected, wherever they were added. Those that have gone are not.
 useProjectStore.subscribe(({ project: now }, { project: before }) => {
   if (now.project.id !== before.project.id) return select([]);

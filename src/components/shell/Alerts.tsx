@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 
 import type { Remedy } from '../../show/alerts';
 import { useAlerts } from '../../stores/alerts';
+import { identify } from '../../stores/identify';
 import { command } from '../../stores/show';
 import { Notice } from '../kit/Notice';
 
@@ -13,6 +14,7 @@ const LABELS: Record<Remedy, string> = {
   Library: 'Add',
   takeControl: 'Take control',
   testRelease: 'Release',
+  endIdentify: 'Stop',
   endBlackout: 'End',
 };
 
@@ -23,6 +25,7 @@ export function Alerts({ onRemedy }: { onRemedy?(): void }) {
   function apply(remedy: Remedy) {
     onRemedy?.();
     if (remedy === 'endBlackout') command({ type: 'blackout', on: false });
+    else if (remedy === 'endIdentify') identify(false);
     else if (remedy === 'takeControl' || remedy === 'testRelease') command({ type: remedy });
     else navigation.navigate(remedy);
   }

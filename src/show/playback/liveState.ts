@@ -15,7 +15,9 @@ export function createLiveState() {
         else commands.set(slot, command);
       } else if (command.type === 'testRelease') {
         for (const [key, { type }] of commands) if (type.startsWith('test')) commands.delete(key);
-      } else if ('on' in command || command.type === 'testChase') commands.set(command.type, command);
+      } else if ('on' in command || command.type === 'testChase' || command.type === 'identify') {
+        commands.set(command.type, command);
+      }
     },
     keep(latest: Checkpoint): void {
       checkpoint = latest;

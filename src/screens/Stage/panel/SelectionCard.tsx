@@ -14,9 +14,10 @@ import { Touch } from '../../../components/kit/Touch';
 import { findFixtures, updateFixtures } from '../../../model/edits';
 import type { PatchedFixture } from '../../../model/patch';
 import { count } from '../../../model/words';
+import { identify, useIsIdentifying } from '../../../stores/identify';
 import { usePatch } from '../../../stores/patch';
 import { edit, useIsLocked, useProject } from '../../../stores/project';
-import { select } from '../../../stores/selection';
+import { select, selectNext } from '../../../stores/selection';
 import { showSheet, useStage } from '../stageState';
 import { useSelectionName } from '../useSelectionName';
 import { PlaceFields } from './PlaceFields';
@@ -24,6 +25,9 @@ import { PlaceFields } from './PlaceFields';
 interface Selected {
   ids: readonly string[];
 }
+
+/** The buttons down the card's right side are one width. */
+const ACTION = 'basis-2/5';
 
 function Title({ ids, patched }: Selected & { patched: PatchedFixture[] }) {
   const name = useSelectionName(ids);
@@ -83,12 +87,22 @@ function PatchAndPosition({ ids }: Selected) {
 function Controls({ ids, patched, isUnfolded }: Selected & { patched: PatchedFixture[]; isUnfolded: boolean }) {
   const navigation = useNavigation();
   const isLocked = useIsLocked();
+  const isIdentifying = useIsIdentifying();
   const [fixtureId] = ids;
   return (
     <ScrollView className="grow-0" contentContainerClassName="gap-1.5 px-2.5 pb-2 pt-0.5">
       <DimmerSlider compact ids={ids} />
       <View className="flex-row gap-1.5">
         <FixtureSwatch fixtureId={fixtureId} className="grow" />
+        <Button
+          role="switch"
+          aria-checked={isIdentifying}
+          label="Identify"
+          icon={isIdentifying ? 'flashlight' : 'flashlight-outline'}
+          kind={isIdentifying ? 'warning' : 'plain'}
+          className={ACTION}
+          onPress={() => identify(!isIdentifying)}
+        />
       </View>
       {ids.length === 1 && <PatchNotices patched={patched[0]} />}
       <SplitPixelNotice patched={patched} />
@@ -107,11 +121,18 @@ function Controls({ ids, patched, isUnfolded }: Selected & { patched: PatchedFix
         {ids.length === 1 ? (
           <Button
             label="Edit"
+            className={ACTION}
             icon="create-outline"
             onPress={() => navigation.navigate('FixtureEditor', { fixtureId })}
           />
         ) : (
-          <Button label="Arrange" icon="grid-outline" disabled={isLocked} onPress={() => showSheet('arrange')} />
+          <Button
+            label="Arrange"
+            className={ACTION}
+            icon="grid-outline"
+            disabled={isLocked}
+            onPress={() => showSheet('arrange')}
+          />
         )}
       </View>
       {isUnfolded && <PatchAndPosition ids={ids} />}
@@ -129,6 +150,7 @@ interface Props extends Selected {
 export function SelectionCard({ ids, takesTurns, isUnfolded, className }: Props) {
   const { byId } = usePatch();
   const isShut = useStage(({ prefersRows }) => prefersRows) && takesTurns;
+  const isWalking = useIsIdentifying() && ids.length === 1;
   const patched = ids.flatMap((id) => byId.get(id) ?? []);
   if (patched.length === 0) return null;
   const title = <Title ids={ids} patched={patched} />;
@@ -152,7 +174,14 @@ export function SelectionCard({ ids, takesTurns, isUnfolded, className }: Props)
           title
         )}
         <IconButton label="Fixture options" icon="ellipsis-vertical" onPress={() => showSheet('options')} />
-        <IconButton label="Select none" icon="close" onPress={() => select([])} />
+        {isWalking ? (
+          <>
+            <IconButton label="Previous fixture" icon="arrow-up" onPress={() => selectNext(-1)} />
+            <IconButton label="Next fixture" icon="arrow-down" onPress={() => selectNext(1)} />
+          </>
+        ) : (
+          <IconButton label="Select none" icon="close" onPress={() => select([])} />
+        )}
       </View>
       {!isShut && <Controls ids={ids} patched={patched} isUnfolded={isUnfolded} />}
     </View>
