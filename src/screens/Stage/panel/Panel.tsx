@@ -12,11 +12,15 @@ import { useSelection } from '../../../stores/selection';
 import { Notices } from '../Notices';
 import { useStage } from '../stageState';
 import { FixtureList } from './FixtureList';
+import { ROW_HEIGHT } from './FixtureRow';
 import { GroupChips } from './GroupChips';
 import { SelectionCard } from './SelectionCard';
 
 /** The room in which the rows show as well as the selection's card: beside it, over it, or over it unfolded. */
 const ROOM_FOR_BOTH = { width: 640, height: 320, unfoldedHeight: 560 };
+
+/** In this much room the rows are sure of this many places, and a card with notices scrolls. */
+const TALL = { height: 600, rows: 8 };
 
 function EmptyStage({ children }: PropsWithChildren) {
   const navigation = useNavigation();
@@ -46,6 +50,7 @@ export const Panel = memo(function Panel({ hasNotices, hasUndo }: Props) {
   const { prefersRows, isUnfolded = isBeside } = useStage();
   const takesTurns = !!size && !isBeside && size.height < ROOM_FOR_BOTH[isUnfolded ? 'unfoldedHeight' : 'height'];
   const hasRows = ids.length === 0 || !takesTurns || prefersRows;
+  const leastRows = !!size && size.height >= TALL.height && !isUnfolded ? TALL.rows : 1;
   const notices = hasNotices && <Notices className="p-1.5" />;
 
   return (
@@ -58,7 +63,10 @@ export const Panel = memo(function Panel({ hasNotices, hasUndo }: Props) {
       )}
       <View onLayout={measure} className={clsx('flex-1', isBeside ? 'flex-row gap-3' : 'gap-1.5')}>
         {hasRows && (
-          <View className="min-h-target flex-1 overflow-hidden rounded-card border-2 border-outline bg-card">
+          <View
+            style={{ minHeight: leastRows * ROW_HEIGHT + 4 }}
+            className="flex-1 overflow-hidden rounded-card border-2 border-outline bg-card"
+          >
             {isEmpty ? <EmptyStage>{notices}</EmptyStage> : <FixtureList header={notices} />}
           </View>
         )}

@@ -104,8 +104,6 @@ function Controls({ ids, patched, isUnfolded }: Selected & { patched: PatchedFix
           onPress={() => identify(!isIdentifying)}
         />
       </View>
-      {ids.length === 1 && <PatchNotices patched={patched[0]} />}
-      <SplitPixelNotice patched={patched} />
       <View className="flex-row gap-1.5">
         <Touch
           aria-expanded={isUnfolded}
@@ -135,6 +133,8 @@ function Controls({ ids, patched, isUnfolded }: Selected & { patched: PatchedFix
           />
         )}
       </View>
+      {ids.length === 1 && <PatchNotices patched={patched[0]} />}
+      <SplitPixelNotice patched={patched} />
       {isUnfolded && <PatchAndPosition ids={ids} />}
     </ScrollView>
   );

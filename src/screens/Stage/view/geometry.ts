@@ -12,6 +12,7 @@ export const CORNERS: readonly Point[] = [
   { x: -1, y: 1 },
 ];
 
+const AIM = 8;
 const HANDLE_INSET = 10;
 /** Of a handle as it is drawn. */
 const HANDLE_RADIUS = 6;
@@ -34,6 +35,10 @@ function missOf(box: Box, touch: Point): number {
   if (Math.abs(x) > Math.max(box.halfWidth, reach) || Math.abs(y) > Math.max(box.halfHeight, reach)) return Infinity;
   return Math.max(0, Math.abs(x) - box.halfWidth, Math.abs(y) - box.halfHeight);
 }
+
+/** Whether a touch is on the fixture as it is drawn, give or take a fingertip's error. */
+export const isOn = (fixture: Placed, picture: PictureBox, touch: Point): boolean =>
+  missOf(boxOf(fixture, picture), touch) <= AIM;
 
 export const areaOf = ({ rect }: Placed): number => rect.w * rect.h;
 

@@ -4,7 +4,7 @@ import { currentProject, explainLock } from '../../../stores/project';
 import { select, selectedFixtures, selectedIds, toggleSelected } from '../../../stores/selection';
 import { showOptions, showSheet } from '../stageState';
 import { clearGuides, moving, resizing, sweeping, turning, type Drag } from './drags';
-import { fixtureAt, handleAt } from './geometry';
+import { fixtureAt, handleAt, isOn } from './geometry';
 
 export interface Surface {
   picture: PictureBox;
@@ -71,7 +71,9 @@ export class Touches {
     const handle = this.handleAt(from);
     if (handle) return handle === 'turn' ? turning(picture, from) : resizing(picture, handle);
     const fixture = this.hit(from, true);
-    if (!fixture) return sweeping(picture, from, []);
+    // Thumb-sized targets for all would leave a dense rig no empty space, and a sweep would move a lamp instead.
+    const isAlone = selectedIds().length === 1 && selectedIds()[0] === fixture?.id;
+    if (!fixture || !(isAlone || isOn(fixture, picture, from))) return sweeping(picture, from, []);
     if (currentProject().project.locked) return { move() {}, finish: explainLock };
     if (!selectedIds().includes(fixture.id)) select([fixture.id]);
     return moving(picture, size);
