@@ -198,6 +198,23 @@ describe('a gesture', () => {
     },
   );
 
+  it('does one thing in the selection’s sheets and on its card', async () => {
+    await goLive([KEY, FILL], BOTH);
+    const options = ['Fixture options', 'Stage > Group 1'];
+    const arrange = ['Arrange', 'Stage > Arrange'];
+    await walk(['All', 'Stage'], ['Save as a group', 'Stage > Group of 2 fixtures'], ['Save', 'Stage']);
+    for (const way of ['Row', 'Column', 'Same size', 'Reverse', /^Grid of/]) await walk(arrange, [way, 'Stage']);
+    await walk(options, ['Readdress', 'Stage > Readdress'], ['Run on from 1/1', 'Stage']);
+    await walk(options, arrange, ['Close', 'Stage'], ['Select none', 'Stage'], ['Lock', 'Stage']);
+    expect(await app.control('Lock').isChecked()).toBe(true);
+
+    // On a small phone the card takes the rows' place, and its Dimmer comes under the finger.
+    await app.resize('small');
+    await walk(['Lock', 'Stage'], [/^Fill 1\//, 'Stage'], [/^Fill Universe/, 'Stage'], ['Group 1', 'Stage']);
+    await app.resize('phone');
+    await walk(['Patch and position', 'Stage']);
+  });
+
   it('leaves Blind on, and the colour unsent, through double taps in the picker’s sheets', async () => {
     await goLive([KEY, FILL], BOTH);
     await press(/^Colour of Fill/, 'Blind');

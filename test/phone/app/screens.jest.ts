@@ -49,6 +49,7 @@ async function visitSources() {
 }
 
 async function visitEditors() {
+  await press('Lock', 'Lock', 'Identify', 'Identify', 'Patch and position', 'Pixels', 'Patch and position');
   await press(
     'Edit',
     'Cells',
