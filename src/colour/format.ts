@@ -1,4 +1,5 @@
 import type { Colour, HsiColour, Primaries, Triple, White } from './colour';
+import type { Match } from './match';
 import { round } from './maths';
 import type { Xy } from './primaries';
 import type { Readout } from './readout';
@@ -28,6 +29,8 @@ export function formatWhite(white: White | null): string {
   const tint = formatTint(white.duv);
   return tint === '0' ? formatKelvin(white.kelvin) : `${formatKelvin(white.kelvin)} ${tint}`;
 }
+
+export const formatMatch = ({ asked, read }: Match): string => `${formatWhite(asked)} read ${formatWhite(read)}`;
 
 export const formatHsi = ({ hue, saturation, intensity }: HsiColour): string =>
   `${round(hue)} ${round(100 * saturation)} ${round(100 * intensity)}`;

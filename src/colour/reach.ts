@@ -68,7 +68,7 @@ export function shortfallOf(colour: Colour, reach: Reach, lead = 'Sends'): strin
 
   if (!reach.kelvin) return 'This lamp has no colour. Sends only a level.';
   const sent = white && whiteMadeFor(white, reach);
-  if (!sent) return 'This lamp makes only white. Sends a level.';
+  if (!sent) return `This lamp makes only white. ${lead} ${formatWhite(whiteOrNearerEnd(colour, reach.kelvin))}.`;
   const { min, max } = reach.kelvin;
   const sends = `${lead} ${formatWhite(sent)}.`;
   if (sent.kelvin !== white.kelvin) return `Outside ${min}–${formatKelvin(max)}. ${sends}`;

@@ -131,7 +131,7 @@ describe('readouts', () => {
     [white(2000), biColour, 'Outside 2700–6500 K. Sends 2700 K.'],
     [white(4300, 0.005), biColour, 'This lamp has no tint. Sends 4300 K.'],
     [white(4300, 0.03), { ...biColour, hasTint: true }, 'Past the lamp’s tint. Sends 4300 K +100.'],
-    [rgbColour([0, 0, 255]), biColour, 'This lamp makes only white. Sends a level.'],
+    [rgbColour([0, 0, 255]), biColour, 'This lamp makes only white. Sends 6500 K.'],
     [white(3200), { kelvin: null, hasTint: false }, 'This lamp has no colour. Sends only a level.'],
   ])('%o on %o says what is sent instead', (colour, reach, shortfall) => {
     expect(shortfallOf(colour, reach)).toEqual(shortfall);

@@ -32,6 +32,12 @@ test('reads a colour from each line of standard input, skipping empty rows', asy
   ]);
 });
 
+test('adds CTO and CTB, and reads a meter’s bare figures', async () => {
+  const input = '3200K full CTB\n6500 full CTO\n4300\n0.4369 0.4041 0.159';
+  const kelvins = linesOf(await runDapple(['colour', '--json'], { input })).map(({ kelvin }) => Math.round(kelvin));
+  expect(kelvins).toEqual([5698, 3196, 4300, 3001]);
+});
+
 test('reads and shows RGB in the given primaries', async () => {
   const input = '255 0 0\nxy 0.265 0.69\nxy 0.17 0.797';
   expect(linesOf(await runDapple(['colour', '--json', '--primaries', 'p3'], { input }))).toMatchObject([

@@ -83,7 +83,7 @@ test('as Level, a fire clip flickers a lamp at 2000 K', async () => {
   await expect.poll(() => app.receiver.levels(1, 1)[0]).toBeGreaterThan(200);
 });
 
-test('one colour goes to twelve fixtures, and an unticked one gets its own back', async () => {
+test('one colour goes to twelve fixtures, and an unticked one stops following', async () => {
   const tubes = Array.from({ length: 12 }, (_, at) => ({
     ...TUNGSTEN_KEY,
     name: `Tube ${at + 1}`,
@@ -102,7 +102,8 @@ test('one colour goes to twelve fixtures, and an unticked one gets its own back'
   await app.press('Apply to…');
   await app.press(/^Tube 12 /);
   await app.press('Pick for 11 fixtures');
-  await app.expectWire([...times(11, DAYLIGHT), ...TUNGSTEN]);
+  await app.press('3200 K');
+  await app.expectWire([...times(11, TUNGSTEN), ...DAYLIGHT]);
   await app.press('Close');
   await app.expectWire(times(12, TUNGSTEN));
 });
@@ -139,10 +140,13 @@ test('a saturated xy reaches a P3 lamp whole, and is marked on a Rec.709 one', a
   await app.press(app.text('CIE xy'));
   await app.type('xy 0.68 0.32');
   await app.expectReadout('CIE xy 0.6800 0.3200');
-  await app.text('Outside Rec.709. Sends xy 0.6400 0.3300.').waitFor();
+  await app.text('1 of 2 can’t make this colour.').waitFor();
   await app.expectWire([255, 0, 0, 233, 0, 0]);
   await app.press('Done');
   await expect.poll(() => app.saved().fixtures[1].colour?.value.xy).toEqual([0.68, 0.32]);
+  await app.pick();
+  for (const name of ['Apply to…', /^Wide/, 'Pick for 1 fixture']) await app.press(name);
+  await app.text('Outside Rec.709. Sends xy 0.6400 0.3300.').waitFor();
 });
 
 test('on a phone on its side, the readouts, pad and gels are all in sight', async () => {

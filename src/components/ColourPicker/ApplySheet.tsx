@@ -6,6 +6,7 @@ import type { Fixture } from '../../model/types';
 import { count } from '../../model/words';
 import { usePatch } from '../../stores/patch';
 import { useProject } from '../../stores/project';
+import { select } from '../../stores/selection';
 import { Button } from '../kit/Button';
 import { Empty } from '../kit/Placeholder';
 import { CheckRow } from '../kit/Row';
@@ -13,12 +14,12 @@ import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 import { useDraft, usePick } from './pick';
 
-/** Ticks the other fixtures that take the same colour. The ticks count once its button is pressed. */
+/** Changes the selection, all of which follows the picker. The ticks count once a button is pressed. */
 export function ApplySheet({ fixtureId, onClose }: { fixtureId: string; onClose(): void }) {
-  const { change } = usePick();
+  const pick = usePick();
   const chosen = useDraft(({ others }) => others);
   const isSet = useDraft((draft) => draft.isSet);
-  const [ticked, setTicked] = useState(chosen);
+  const [ticked, setTicked] = useState(() => new Set(chosen));
   const byId = usePatch((patch) => patch.byId);
   const others = useProject(({ fixtures }) => fixtures).filter(({ id }) => id !== fixtureId);
 
@@ -43,7 +44,7 @@ export function ApplySheet({ fixtureId, onClose }: { fixtureId: string; onClose(
     <View className="mb-1 border-b border-outline pb-1">
       <Text variant="caption" tone="muted">
         {isSet
-          ? 'Those you tick take this colour with the button below.'
+          ? 'Pick gives this colour to those you tick. Select leaves them their own, for a gel or a step.'
           : 'Those you tick keep their own colours until you pick one.'}
       </Text>
       <CheckRow label="All fixtures" detail={count(others.length, 'other')} {...tickOf(others)} />
@@ -52,16 +53,24 @@ export function ApplySheet({ fixtureId, onClose }: { fixtureId: string; onClose(
       ))}
     </View>
   );
+
+  function finish(takeColour: boolean) {
+    pick.select([...ticked]);
+    select([fixtureId, ...ticked]);
+    if (takeColour && ticked.size > 0) pick.choose({});
+    onClose();
+  }
+
   const footer = (
-    <Button
-      kind="primary"
-      label={`Pick for ${count(ticked.size + 1, 'fixture')}`}
-      className="flex-1"
-      onPress={() => {
-        if (ticked !== chosen) change({ others: ticked });
-        onClose();
-      }}
-    />
+    <>
+      {isSet && <Button label="Select" onPress={() => finish(false)} />}
+      <Button
+        kind="primary"
+        label={`Pick for ${count(ticked.size + 1, 'fixture')}`}
+        className="flex-1"
+        onPress={() => finish(isSet)}
+      />
+    </>
   );
 
   return (

@@ -2,6 +2,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { create } from 'zustand';
 
+import { intensityOf } from '../../colour/adjust';
 import type { Colour } from '../../colour/colour';
 import { shortfallOf, type Reach } from '../../colour/reach';
 import { Text } from '../kit/Text';
@@ -21,7 +22,9 @@ interface Props {
 const PICTURE: Reach = { primaries: '709' };
 
 function GamutNote() {
-  const shortfall = useDraft(({ colour }) => shortfallOf(colour, PICTURE));
+  const shortfall = useDraft(({ colour }) =>
+    intensityOf(colour) === 0 ? 'Intensity is 0%, so the colour is black.' : shortfallOf(colour, PICTURE),
+  );
   return shortfall ? (
     <Note text={shortfall} />
   ) : (

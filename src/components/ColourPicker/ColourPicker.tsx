@@ -36,6 +36,8 @@ interface Props {
   onClose(): void;
 }
 
+const SNUG = { paddingHorizontal: 6 };
+
 function BlindTool() {
   const { setBlind } = usePick();
   const blind = useDraft((draft) => draft.blind);
@@ -80,16 +82,15 @@ export function ColourPicker({ title, pick, reach, ofPicture, strip, channels, n
     onClose();
   }
 
-  function cancel() {
+  function leave(mayRegret: boolean) {
     pick.cancel();
     onClose();
+    if (mayRegret) offerToKeep(keep);
   }
 
-  // A swipe or Escape cancels too, but may be a slip, so the colour can still be had.
-  function dismiss() {
-    cancel();
-    if (pick.store.getState().isChanged) offerToKeep(keep);
-  }
+  // A meter's reading is slow to take again, and a swipe or Escape may be a slip, so those can still be kept.
+  const cancel = () => leave(pick.store.getState().matches.size > 0);
+  const dismiss = () => leave(pick.store.getState().isChanged);
 
   const menu: MenuItem[] = [
     {
@@ -112,15 +113,18 @@ export function ColourPicker({ title, pick, reach, ofPicture, strip, channels, n
       onPress: () => copyColour(pick),
     },
   ];
+  // Nothing here is cut short: with large text, Cancel and Done take a row of their own.
   const footer = (
-    <>
-      <View className="-ml-1 flex-1 flex-row">
+    <View className="flex-1 flex-row flex-wrap gap-1">
+      <View className="-ml-2 grow flex-row">
         {tools}
         <BlindTool />
       </View>
-      <Button label="Cancel" onPress={cancel} />
-      <Button kind="primary" label="Done" onPress={done} />
-    </>
+      <View className="grow flex-row gap-2">
+        <Button label="Cancel" className="grow" style={SNUG} onPress={cancel} />
+        <Button kind="primary" label="Done" className="grow" style={SNUG} onPress={done} />
+      </View>
+    </View>
   );
 
   return (

@@ -8,7 +8,7 @@ import { USES } from './uses';
 
 /** How the colour is used, and which other fixtures get it. */
 export function FixtureTools({ fixtureId }: { fixtureId: string }) {
-  const { change, store } = usePick();
+  const { choose } = usePick();
   const current = useDraft(({ isSet, use }) => (isSet ? use : 'none'));
   const [over, setOver] = useState<'use' | 'apply'>();
   const close = () => setOver(undefined);
@@ -16,7 +16,7 @@ export function FixtureTools({ fixtureId }: { fixtureId: string }) {
   const uses = (['filter', 'level', 'fixed', 'none'] as const).map((use) => ({
     ...USES[use],
     chosen: use === current,
-    onPress: () => change(use === 'none' ? { isSet: false, cleared: store.getState().others } : { isSet: true, use }),
+    onPress: () => choose(use === 'none' ? { isSet: false } : { isSet: true, use }),
   }));
   return (
     <>

@@ -1,8 +1,12 @@
+import { useState } from 'react';
+
 import { hasTestValues } from '../../engine/status';
 import { tierLimitMessage } from '../../model/licence';
 import type { Withheld } from '../../model/patch';
 import { count } from '../../model/words';
 import { alertsOf } from '../../show/alerts';
+import { usePatch } from '../../stores/patch';
+import { currentProject } from '../../stores/project';
 import { useShow, type ShowStore } from '../../stores/show';
 import { Note } from './Note';
 import { useDraft } from './pick';
@@ -30,13 +34,38 @@ function obstacleOf(show: ShowStore, lamp?: FixtureState): string | undefined {
   if (hasTestValues(status)) return 'Test values may lie over this colour.';
 }
 
-export function FollowNote({ lamp }: { lamp?: FixtureState }) {
+function useStates(fixtureIds: readonly string[]): FixtureState[] {
+  const byId = usePatch((patch) => patch.byId);
+  // No dimmer can change while the picker is open.
+  const [dimmers] = useState(() => new Map(currentProject().fixtures.map(({ id, dimmer }) => [id, dimmer])));
+  return fixtureIds.map((id) => {
+    const patched = byId.get(id);
+    return { withheld: patched?.withheld ?? null, overlaps: !!patched?.overlaps, dimmer: dimmers.get(id) ?? 1 };
+  });
+}
+
+/** Why these fixtures cannot follow the picker. Of several, it counts those that cannot, and gives the first one's cause. */
+export function useObstacle(fixtureIds: readonly string[]): string | undefined {
+  const lamps = useStates(fixtureIds);
+  const stuck = lamps.filter(({ withheld, overlaps, dimmer }) => withheld || overlaps || dimmer === 0);
+  return useShow((show) => {
+    const obstacle = obstacleOf(show, stuck.at(0));
+    if (lamps.length < 2 || obstacle === obstacleOf(show)) return obstacle;
+    return `${stuck.length} of ${lamps.length} can’t follow. ${obstacle?.replace('This fixture’s', 'A fixture’s')}`;
+  });
+}
+
+export function FollowNote({ fixtureIds = [] }: { fixtureIds?: readonly string[] }) {
   const blind = useDraft((draft) => draft.blind);
-  const others = useDraft((draft) => draft.others.size);
-  const obstacle = useShow((show) => obstacleOf(show, lamp));
-  if (blind) return <Note text="Blind: the lamp holds until Done." />;
+  const lamps = useStates(fixtureIds);
+  const obstacle = useObstacle(fixtureIds);
+  if (blind) return <Note text={`Blind: the ${lamps.length === 1 ? 'lamp holds' : 'lamps hold'} until Done.`} />;
   if (obstacle) return <Note text={obstacle} />;
-  const lamps = others ? count(others + 1, 'fixture') : lamp ? 'the lamp' : 'the lamps';
-  const dimmed = lamp && lamp.dimmer < 1 ? `, with its dimmer at ${Math.round(100 * lamp.dimmer)}%` : '';
-  return <Note icon="radio-outline" text={`Live on ${lamps}${dimmed}.`} />;
+  if (lamps.length !== 1)
+    return (
+      <Note icon="radio-outline" text={`Live on ${lamps.length > 0 ? count(lamps.length, 'fixture') : 'the lamps'}.`} />
+    );
+  const [{ dimmer }] = lamps;
+  const dimmed = dimmer < 1 ? `, with its dimmer at ${Math.round(100 * dimmer)}%` : '';
+  return <Note icon="radio-outline" text={`Live on the lamp${dimmed}.`} />;
 }

@@ -30,7 +30,7 @@ export function HexField() {
   useImperativeHandle(useContext(EnterHex), () => () => !!typed?.refused || enter());
 
   return (
-    <View className="flex-row items-start gap-2">
+    <View className="mb-1 flex-row items-start gap-2">
       <TextField
         label="Hex"
         value={typed?.text ?? hex}

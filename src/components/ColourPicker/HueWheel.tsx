@@ -61,7 +61,7 @@ const Face = memo(function Face({ size }: { size: number }) {
 });
 
 export function HueWheel({ size }: { size: number }) {
-  const { adjust } = usePick();
+  const { adjust, step } = usePick();
   const hsi = hsiOf(useDraftColour());
 
   function onDrag({ x, y }: DragPoint) {
@@ -71,7 +71,9 @@ export function HueWheel({ size }: { size: number }) {
   }
 
   function nudge(right: number, up: number) {
-    adjust((colour) => (up ? nudged(colour, SATURATION, up) : HUE.write(colour, turned(round(hsi.hue) + right))));
+    step(HUE, (colour) =>
+      up ? nudged(colour, SATURATION, up) : HUE.write(colour, turned(round(hsiOf(colour).hue) + right)),
+    );
   }
 
   return (
@@ -84,7 +86,7 @@ export function HueWheel({ size }: { size: number }) {
       aria-valuetext={`Hue ${round(hsi.hue)}°, saturation ${round(100 * hsi.saturation)}%`}
       {...nudgeProps(nudge)}
       onDrag={onDrag}
-      className="mt-1.5 self-center rounded-full web:cursor-crosshair"
+      className="my-1.5 self-center rounded-full web:cursor-crosshair"
       style={{ width: size, height: size }}
     >
       <Face size={size} />

@@ -8,6 +8,8 @@ import { Text } from '../kit/Text';
 import { KELVIN_PRESETS, KELVIN_SCALE, TINT_SCALE } from './scales';
 
 const LABELLED_KELVINS = [2000, 3200, 5600];
+/** Under this height the Kelvins move up, clear of the word "Magenta". */
+const LOW_PAD = 104;
 const ROWS = 20;
 /** A lamp with no tint makes only a line of the pad. This much is left clear above and below, so that it shows. */
 const LINE_MARGIN = 0.06;
@@ -67,8 +69,8 @@ export function PadGuides({ reach, width, height }: Props) {
           key={kelvin}
           variant="caption"
           tone="ink"
-          className="absolute top-1/2 -ml-8 mt-3.5 w-16 text-center"
-          style={{ left: KELVIN_SCALE.toPlace(kelvin) * width }}
+          className="absolute top-1/2 -ml-8 w-16 text-center"
+          style={{ left: KELVIN_SCALE.toPlace(kelvin) * width, marginTop: height < LOW_PAD ? 5 : 14 }}
         >
           {kelvin}
         </Text>

@@ -1,7 +1,7 @@
 import { Slider } from '../kit/Slider';
 import { Painting } from './Painting';
 import type { Part } from './parts';
-import { useDraftColour } from './pick';
+import { useDraftColour, usePick } from './pick';
 import { usePartNumber } from './usePartNumber';
 
 /** Shows where the slider leads from the present colour. */
@@ -11,5 +11,8 @@ function Track({ part: { range, scale, write, paint = write } }: { part: Part })
 }
 
 export function PartSlider({ part }: { part: Part }) {
-  return <Slider {...usePartNumber(part)} compact track={<Track part={part} />} />;
+  const { nudge } = usePick();
+  return (
+    <Slider {...usePartNumber(part)} onStep={(steps) => nudge(part, steps)} compact track={<Track part={part} />} />
+  );
 }

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { hsiOf } from '../../colour/adjust';
+import { hsiOf, whiteOf } from '../../colour/adjust';
 import type { Colour } from '../../colour/colour';
 import { bytesOf } from '../../colour/convert';
 import { DASH, explainWhite, formatHex, formatHsi, formatKelvin, formatTint, formatXy } from '../../colour/format';
@@ -12,6 +12,7 @@ import { Touch } from '../kit/Touch';
 import { fillOf, textOn } from './fill';
 import { KELVIN, TINT } from './parts';
 import { useDraft, useDraftColour, usePick, type Draft } from './pick';
+import { useIsCramped } from './useIsCramped';
 import { usePartNumber } from './usePartNumber';
 
 function Patch({ name, colour, isSet }: Pick<Draft, 'colour' | 'isSet'> & { name: string }) {
@@ -47,13 +48,18 @@ function Figure({ write }: { write(colour: Colour): string }) {
   );
 }
 
-/** Half of a phone on its side may be too narrow for all four in a row. */
+/** A small phone, or half of one on its side, is too narrow for all four in a row. */
 function Figures({ onPress }: { onPress(): void }) {
-  const inPairs = useIsShort();
+  const [isShort, isCramped] = [useIsShort(), useIsCramped()];
+  const inPairs = isShort || isCramped;
   return (
     <Touch accessibilityHint="Type a colour" onPress={onPress} className="flex-row flex-wrap content-center">
       {FIGURES.map(({ name, share, write }) => (
-        <View key={name} className={inPairs ? 'w-1/2 flex-row' : 'flex-col'} style={!inPairs && { flex: share }}>
+        <View
+          key={name}
+          className={inPairs ? 'min-w-[50%] flex-row gap-1' : 'flex-col'}
+          style={!inPairs && { flex: share }}
+        >
           <Text variant="caption" tone="muted" className="min-w-target">
             {name}
           </Text>
@@ -66,8 +72,10 @@ function Figures({ onPress }: { onPress(): void }) {
 
 /** Kelvin and tint, which open the keypad: on a small phone their sliders lie below the fold. */
 function Headline() {
-  const readout = readoutOf(useDraftColour());
-  const { white } = readout;
+  const colour = useDraftColour();
+  // A white that is dimmed to nothing still has the Kelvin that it was given.
+  const white = whiteOf(colour);
+  const variant = useIsCramped() ? 'title' : 'readout';
   const kelvin = white ? formatKelvin(white.kelvin) : `${DASH} K`;
   const tone = useDraft(({ isSet }) => (isSet ? 'plain' : 'muted'));
   const typeKelvin = useKeypadProps(usePartNumber(KELVIN));
@@ -75,12 +83,12 @@ function Headline() {
   return (
     <View className="flex-1 flex-row flex-wrap justify-between">
       <Touch aria-label={`Colour temperature ${kelvin}`} {...typeKelvin} className="grow pb-4">
-        <Text variant="readout" tone={tone} className="tracking-tight">
+        <Text variant={variant} tone={tone} className="tracking-tight">
           {kelvin}
         </Text>
       </Touch>
       <Touch {...typeTint} className="pb-4">
-        <Text variant="readout" tone={tone} className="tracking-tight">
+        <Text variant={variant} tone={tone} className="tracking-tight">
           <Text variant="caption" tone="muted">
             {'Tint  '}
           </Text>
@@ -93,7 +101,7 @@ function Headline() {
         numberOfLines={1}
         className="pointer-events-none absolute inset-x-0 bottom-0"
       >
-        {explainWhite(readout)}
+        {explainWhite({ ...readoutOf(colour), white })}
       </Text>
     </View>
   );

@@ -8,7 +8,7 @@ import { Row } from '../kit/Row';
 import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
 import { usePick } from './pick';
-import { deleteSwatch, placeSwatch } from './swatchLists';
+import { deleteSwatch, placeSwatch, recolourSwatch } from './swatchLists';
 
 interface Props {
   swatches: Swatch[];
@@ -21,9 +21,9 @@ export function SwatchOptions({ swatches, index, onClose }: Props) {
   const [renaming, setRenaming] = useState(false);
   const swatch = swatches[index];
 
-  function replace(changed: Partial<Swatch>) {
+  function rename(name: string) {
     onClose();
-    placeSwatch({ ...swatch, ...changed }, index);
+    placeSwatch({ ...swatch, name }, index);
   }
 
   const move = (by: number) => ({
@@ -45,7 +45,10 @@ export function SwatchOptions({ swatches, index, onClose }: Props) {
         <Row
           icon="color-fill-outline"
           label="Replace with the picker’s colour"
-          onPress={() => replace({ colour: store.getState().colour })}
+          onPress={() => {
+            onClose();
+            recolourSwatch(swatch, store.getState().colour);
+          }}
         />
         <Row
           icon="trash-outline"
@@ -58,12 +61,7 @@ export function SwatchOptions({ swatches, index, onClose }: Props) {
         />
       </View>
       {renaming && (
-        <NameDialog
-          title="Rename swatch"
-          name={swatch.name}
-          onSave={(name) => replace({ name })}
-          onClose={() => setRenaming(false)}
-        />
+        <NameDialog title="Rename swatch" name={swatch.name} onSave={rename} onClose={() => setRenaming(false)} />
       )}
     </Sheet>
   );

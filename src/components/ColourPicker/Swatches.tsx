@@ -1,5 +1,5 @@
-import { useState, type PropsWithChildren, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useState, type PropsWithChildren } from 'react';
+import { FlatList, View } from 'react-native';
 
 import type { Colour } from '../../colour/colour';
 import { bytesOf } from '../../colour/convert';
@@ -10,20 +10,17 @@ import { Button } from '../kit/Button';
 import { NameDialog } from '../kit/Dialog';
 import { Text } from '../kit/Text';
 import { useDraft, usePick } from './pick';
-import { LIGHT_SOURCES, PURE_COLOURS, saveSwatch } from './swatchLists';
+import { checkRoomForSwatch, LIGHT_SOURCES, nextSwatchName, PURE_COLOURS, saveSwatch } from './swatchLists';
 import { SwatchOptions } from './SwatchOptions';
 import { SwatchTile } from './SwatchTile';
 
-function Group({ title, actions, children }: PropsWithChildren<{ title: string; actions?: ReactNode }>) {
+function Heading({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
-    <View role="group" aria-label={title} className="mb-2 gap-1">
-      <View className="flex-row items-center">
-        <Text role="heading" aria-level={3} variant="label" className="flex-1">
-          {title}
-        </Text>
-        {actions}
-      </View>
-      <View className="-m-0.5 flex-row flex-wrap">{children}</View>
+    <View className="mb-0.5 flex-row items-center px-0.5">
+      <Text role="heading" aria-level={3} variant="label" className="flex-1">
+        {title}
+      </Text>
+      {children}
     </View>
   );
 }
@@ -54,63 +51,78 @@ function Choice({ name, colour, editing, onOptions }: ChoiceProps) {
   );
 }
 
-function OwnSwatches() {
-  const { store } = usePick();
-  const swatches = useProject(({ project }) => project.swatches);
-  const [editing, setEditing] = useState(false);
-  const [saving, setSaving] = useState<Colour>();
-  const [openId, setOpenId] = useState<string>();
-  const openAt = swatches.findIndex(({ id }) => id === openId);
-  const actions = (
-    <>
-      {swatches.length > 0 && (
-        <Button kind="link" label={editing ? 'Finish' : 'Edit'} onPress={() => setEditing(!editing)} />
-      )}
-      <Button icon="add" label="Save colour" onPress={() => setSaving(store.getState().colour)} />
-    </>
-  );
-  return (
-    <Group title="This project" actions={actions}>
-      {swatches.map(({ id, ...swatch }) => (
-        <Choice key={id} {...swatch} editing={editing} onOptions={() => setOpenId(id)} />
-      ))}
-      {swatches.length === 0 && (
-        <Text variant="caption" tone="muted" className="px-0.5">
-          Colours that you save are kept with the project.
-        </Text>
-      )}
-      {saving && (
-        <NameDialog
-          title="Save swatch"
-          name={`Swatch ${swatches.length + 1}`}
-          onSave={(name) => saveSwatch(name, saving)}
-          onClose={() => setSaving(undefined)}
-        />
-      )}
-      {openAt >= 0 && <SwatchOptions swatches={swatches} index={openAt} onClose={() => setOpenId(undefined)} />}
-    </Group>
-  );
-}
-
-export function Swatches() {
+function OtherSwatches() {
   const recent = useShow(({ settings }) => settings.recentColours);
   const groups = {
     Recent: recent.map((colour) => ({ name: formatHex(bytesOf(colour)), colour })),
     'Light sources': LIGHT_SOURCES,
     Colours: PURE_COLOURS,
   };
+  return Object.entries(groups)
+    .filter(([, swatches]) => swatches.length > 0)
+    .map(([title, swatches]) => (
+      <View key={title} role="group" aria-label={title} className="mt-3">
+        <Heading title={title} />
+        <View className="flex-row flex-wrap">
+          {swatches.map((swatch, at) => (
+            <Choice key={at} {...swatch} />
+          ))}
+        </View>
+      </View>
+    ));
+}
+
+/** The project's own swatches, of which there may be a thousand, and then the others. */
+export function Swatches() {
+  const { store } = usePick();
+  const swatches = useProject(({ project }) => project.swatches);
+  const [editing, setEditing] = useState(false);
+  const [saving, setSaving] = useState<Colour>();
+  const [openId, setOpenId] = useState<string>();
+  const openAt = swatches.findIndex(({ id }) => id === openId);
+  const heading = (
+    <Heading title="This project">
+      {swatches.length > 0 && (
+        <Button kind="link" label={editing ? 'Finish' : 'Edit'} onPress={() => setEditing(!editing)} />
+      )}
+      <Button
+        icon="add"
+        label="Save colour"
+        onPress={() => checkRoomForSwatch() && setSaving(store.getState().colour)}
+      />
+    </Heading>
+  );
+  const empty = (
+    <Text variant="caption" tone="muted" className="px-0.5">
+      Colours that you save are kept with the project.
+    </Text>
+  );
   return (
     <>
-      <OwnSwatches />
-      {Object.entries(groups)
-        .filter(([, swatches]) => swatches.length > 0)
-        .map(([title, swatches]) => (
-          <Group key={title} title={title}>
-            {swatches.map((swatch, at) => (
-              <Choice key={at} {...swatch} />
-            ))}
-          </Group>
-        ))}
+      <FlatList
+        data={swatches}
+        extraData={editing}
+        numColumns={4}
+        initialNumToRender={6}
+        windowSize={5}
+        className="flex-1"
+        contentContainerClassName="px-2.5 py-2"
+        ListHeaderComponent={heading}
+        ListEmptyComponent={empty}
+        ListFooterComponent={OtherSwatches}
+        renderItem={({ item: { id, ...swatch } }) => (
+          <Choice {...swatch} editing={editing} onOptions={() => setOpenId(id)} />
+        )}
+      />
+      {saving && (
+        <NameDialog
+          title="Save swatch"
+          name={nextSwatchName(swatches)}
+          onSave={(name) => saveSwatch(name, saving)}
+          onClose={() => setSaving(undefined)}
+        />
+      )}
+      {openAt >= 0 && <SwatchOptions swatches={swatches} index={openAt} onClose={() => setOpenId(undefined)} />}
     </>
   );
 }

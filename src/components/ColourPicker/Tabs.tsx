@@ -1,19 +1,22 @@
 import clsx from 'clsx';
 import { useState, type PropsWithChildren } from 'react';
-import { ScrollView, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
+import { whiteOf } from '../../colour/adjust';
 import type { Colour } from '../../colour/colour';
 import { clamp } from '../../colour/maths';
 import type { Reach } from '../../colour/reach';
 import { Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
+import { useSize } from '../kit/useSize';
 import { HexField } from './HexField';
 import { HueWheel } from './HueWheel';
 import { HUE, INTENSITY, KELVIN, RGB, SATURATION, TINT, type Part } from './parts';
 import { PartSlider } from './PartSlider';
 import { usePick } from './pick';
 import { Swatches } from './Swatches';
-import { WhiteKeys } from './WhiteKeys';
+import { TabBody } from './TabBody';
+import { ABREAST_WIDTH, keysHeight, WhiteKeys } from './WhiteKeys';
 import { WhitePad } from './WhitePad';
 
 const TABS: { id: Colour['model'] | 'swatches'; label: string; parts: Part[] }[] = [
@@ -23,16 +26,20 @@ const TABS: { id: Colour['model'] | 'swatches'; label: string; parts: Part[] }[]
   { id: 'swatches', label: 'Swatches', parts: [] },
 ];
 
-/** The heights, with their gaps, of what lies under the pad and the wheel. These two take the rest of the room. */
-const KEYS_HEIGHT = 148;
-const SLIDERS_HEIGHT = 172;
+/** With their gaps and the tab's padding. The pad and the wheel take the room that is left. */
+const SLIDERS_HEIGHT = 160;
+const LEAST_MARGIN = 6;
 
 /** The ways in. It opens on the one through which the colour was entered. Its children end the row of tabs. */
 export function Tabs({ reach, children }: PropsWithChildren<{ reach: Reach }>) {
-  const { model } = usePick().opened.colour;
-  const [open, setOpen] = useState<(typeof TABS)[number]['id']>(model === 'xy' ? 'hsi' : model);
-  const [room, setRoom] = useState(0);
-  const leastPad = clamp(room - KEYS_HEIGHT - 32, 96, 120);
+  const { colour } = usePick().opened;
+  const [open, setOpen] = useState<(typeof TABS)[number]['id']>(
+    colour.model !== 'xy' ? colour.model : whiteOf(colour) ? 'cct' : 'hsi',
+  );
+  const [size, measure] = useSize();
+  const room = size?.height ?? 0;
+  const { fontScale } = useWindowDimensions();
+  const abreast = !size || size.width >= ABREAST_WIDTH * Math.max(fontScale, 1) + 2 * LEAST_MARGIN;
   return (
     <View className="flex-1">
       <View className="flex-row border-b border-outline pl-3 pr-1">
@@ -56,26 +63,23 @@ export function Tabs({ reach, children }: PropsWithChildren<{ reach: Reach }>) {
         </View>
         {children}
       </View>
-      <ScrollView
-        key={open}
-        className="flex-1"
-        contentContainerClassName="gap-2 px-3 py-2"
-        keyboardShouldPersistTaps="handled"
-        onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout.height)}
-      >
-        {open === 'cct' && (
-          <>
-            <WhitePad reach={reach} height={clamp(room - KEYS_HEIGHT - SLIDERS_HEIGHT, leastPad, 280)} />
-            <WhiteKeys />
-          </>
-        )}
-        {open === 'hsi' && <HueWheel size={clamp(room - SLIDERS_HEIGHT - 6, 170, 280)} />}
-        {open === 'rgb' && <HexField />}
-        {open === 'swatches' && <Swatches />}
-        {TABS.find(({ id }) => id === open)?.parts.map((part) => (
-          <PartSlider key={part.label} part={part} />
-        ))}
-      </ScrollView>
+      {open === 'swatches' ? (
+        <Swatches />
+      ) : (
+        <TabBody key={open} height={room} onLayout={measure}>
+          {open === 'cct' && (
+            <>
+              <WhitePad reach={reach} height={clamp(room - keysHeight(abreast) - SLIDERS_HEIGHT, 84, 280)} />
+              <WhiteKeys abreast={abreast} />
+            </>
+          )}
+          {open === 'hsi' && <HueWheel size={clamp(room - SLIDERS_HEIGHT - 12, 170, 280)} />}
+          {open === 'rgb' && <HexField />}
+          {TABS.find(({ id }) => id === open)?.parts.map((part) => (
+            <PartSlider key={part.label} part={part} />
+          ))}
+        </TabBody>
+      )}
     </View>
   );
 }

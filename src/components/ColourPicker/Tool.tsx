@@ -17,11 +17,11 @@ export function Tool({ icon, label, lit, ...props }: Props) {
   return (
     <Touch
       aria-label={label}
-      className={clsx('max-w-20 shrink grow items-center justify-center rounded-field', lit && 'bg-warning')}
+      className={clsx('grow items-center justify-center rounded-field', lit && 'bg-warning')}
       {...props}
     >
       <Icon name={icon} tone={tone} />
-      <Text variant="tag" tone={tone} numberOfLines={1}>
+      <Text variant="tag" tone={tone}>
         {label}
       </Text>
     </Touch>

@@ -9,7 +9,7 @@ import { pasteColour, takeText } from './clipboard';
 import { usePick } from './pick';
 
 const EXAMPLES = {
-  White: '3200K +10  ·  4300K -1/8',
+  White: '3200K +10  ·  4300K -1/8  ·  3200K 1/2 CTB',
   Meter: 'xy 0.4369 0.4041  ·  5600K duv -0.003',
   Colour: '#FFB46B  ·  255 180 107  ·  hsi 30 58 100',
 };

@@ -1,98 +1,132 @@
 import clsx from 'clsx';
+import { memo } from 'react';
 import { View } from 'react-native';
 
-import { DAYLIGHT, withPreset, withWhite } from '../../colour/adjust';
-import type { CctColour, Colour } from '../../colour/colour';
+import { DAYLIGHT, whiteOf, withPreset } from '../../colour/adjust';
 import { formatKelvin } from '../../colour/format';
-import { duvOf, GELS } from '../../colour/tint';
-import { hapticTick } from '../kit/haptics';
+import { GELS, tintOf } from '../../colour/tint';
+import { SIZES } from '../../theme/tokens';
 import { Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
-import { fillOf } from './fill';
-import { useDraft, usePick } from './pick';
+import { GreenKeys, KelvinGelKeys, Key, KeyStrip } from './GelKeys';
+import { TINT } from './parts';
+import { useDraft, usePick, type Draft } from './pick';
 import { KELVIN_PRESETS } from './scales';
 
-interface KeyProps {
-  text: string;
-  label?: string;
-  stripe?: Colour;
-  matches(colour: CctColour): boolean;
-  recipe(colour: Colour): Colour;
+const GAP = 4;
+/** What the green gels and the CTO and CTB need, to stand side by side. */
+export const ABREAST_WIDTH = 2 * GELS.length * SIZES.target + GAP;
+export const keysHeight = (abreast: boolean): number => (abreast ? 3 : 5) * (SIZES.target + GAP);
+
+const KEY_TINTS = [0, ...GELS.flatMap(({ tint }) => [tint, -tint])];
+
+// Each is null between the keys' values, so that a drag does not draw the keys again.
+const presetOf = ({ colour, isSet }: Draft) =>
+  isSet && colour.model === 'cct' && KELVIN_PRESETS.includes(colour.kelvin) ? colour.kelvin : null;
+const keyTintOf = ({ colour, isSet }: Draft) =>
+  isSet && colour.model === 'cct' && KEY_TINTS.includes(tintOf(colour.duv)) ? tintOf(colour.duv) : null;
+
+function Presets() {
+  const { adjust } = usePick();
+  const chosen = useDraft(presetOf);
+  return KELVIN_PRESETS.map((kelvin) => (
+    <Key
+      key={kelvin}
+      text={`${kelvin}`}
+      label={formatKelvin(kelvin)}
+      stripe={{ ...DAYLIGHT, kelvin }}
+      chosen={kelvin === chosen}
+      onPress={() => adjust((colour) => withPreset(colour, kelvin))}
+    />
+  ));
 }
 
-function Key({ text, label, stripe, matches, recipe }: KeyProps) {
-  const { adjust } = usePick();
-  const chosen = useDraft(({ colour, isSet }) => isSet && colour.model === 'cct' && matches(colour));
+function useSetTint() {
+  const { step } = usePick();
+  return (tint: number) => step(TINT, (colour) => TINT.write(colour, tint));
+}
+
+function Greens() {
+  return (
+    <View className="flex-1 gap-1">
+      <GreenKeys chosen={useDraft(keyTintOf)} onPress={useSetTint()} />
+    </View>
+  );
+}
+
+function KelvinGels() {
+  const disabled = useDraft(({ colour, isSet, others }) => isSet && others.length === 0 && !whiteOf(colour));
+  return (
+    <View className="flex-1 gap-1">
+      <KelvinGelKeys disabled={disabled} onPress={usePick().addGel} />
+    </View>
+  );
+}
+
+function Remover({
+  lines,
+  narrow,
+  ...props
+}: {
+  lines: string[];
+  narrow?: boolean;
+  disabled?: boolean;
+  onPress(): void;
+}) {
+  const label = lines.join(' ');
   return (
     <Touch
       aria-label={label}
-      aria-current={chosen}
-      onPress={() => {
-        hapticTick();
-        adjust(recipe);
-      }}
-      className={clsx(
-        'flex-1 items-center justify-center gap-0.5 rounded-field border-2',
-        chosen ? 'border-plain bg-action' : 'border-edge bg-well',
-      )}
+      meaning={label}
+      className={clsx('items-center justify-center', narrow ? 'w-target' : 'w-16')}
+      {...props}
     >
-      <Text
-        variant={chosen ? 'label' : 'body'}
-        tone={chosen ? 'white' : 'plain'}
-        className="text-center tracking-tight"
-      >
-        {text}
+      <Text variant="tag" tone="link" maxFontSizeMultiplier={1.1} className="text-center tracking-tight">
+        {lines.join('\n')}
       </Text>
-      {stripe && <View className="h-1.5 w-9 rounded-full border border-outline" style={fillOf(stripe)} />}
     </Touch>
   );
 }
 
-function TintKey({ tint, ...key }: Pick<KeyProps, 'text' | 'label' | 'stripe'> & { tint: number }) {
-  const duv = duvOf(tint);
-  return <Key {...key} matches={(colour) => colour.duv === duv} recipe={(colour) => withWhite(colour, { duv })} />;
+function NoTint({ narrow }: { narrow?: boolean }) {
+  const setTint = useSetTint();
+  return <Remover lines={['No', 'tint']} narrow={narrow} onPress={() => setTint(0)} />;
 }
 
-const GEL_ROWS = [
-  { direction: 1, symbol: '+', name: 'plus green', hue: 125 },
-  { direction: -1, symbol: '−', name: 'minus green', hue: 310 },
-];
+function TakeOff() {
+  const last = useDraft(({ gels }) => gels.at(-1)?.name);
+  return <Remover lines={['Take off', last ?? 'gel']} disabled={!last} onPress={usePick().takeOffGel} />;
+}
 
-/** The Kelvin presets, over a row each of plus and minus green. */
-export function WhiteKeys() {
-  return (
+/** The Kelvin presets and the gels. What takes each kind of gel off stands over it, or else beside it. */
+export const WhiteKeys = memo(function WhiteKeys({ abreast }: { abreast: boolean }) {
+  return abreast ? (
     <View className="gap-1">
-      <View className="flex-row gap-1">
-        {KELVIN_PRESETS.map((kelvin) => (
-          <Key
-            key={kelvin}
-            text={formatKelvin(kelvin)}
-            stripe={{ ...DAYLIGHT, kelvin }}
-            matches={(colour) => colour.kelvin === kelvin}
-            recipe={(colour) => withPreset(colour, kelvin)}
-          />
-        ))}
+      <View className="flex-row">
+        <NoTint narrow />
+        <KeyStrip className="flex-1">
+          <Presets />
+        </KeyStrip>
+        <TakeOff />
       </View>
-      <View className="-mr-1 flex-row">
-        <View className="w-1/5 pr-1">
-          <TintKey text={'No\ntint'} label="No tint" tint={0} />
-        </View>
-        <View className="flex-1 gap-1 pr-1">
-          {GEL_ROWS.map(({ direction, symbol, name, hue }) => (
-            <View key={name} className="flex-row gap-1">
-              {GELS.map(({ tint, sign }, stop) => (
-                <TintKey
-                  key={sign}
-                  text={`${symbol} ${sign}`}
-                  label={`${sign} ${name}`}
-                  tint={direction * tint}
-                  stripe={{ model: 'hsi', hue, saturation: 0.2 * (stop + 1), intensity: 0.9 }}
-                />
-              ))}
-            </View>
-          ))}
-        </View>
+      <View className="w-full flex-row gap-1 self-center" style={{ minWidth: ABREAST_WIDTH }}>
+        <Greens />
+        <KelvinGels />
+      </View>
+    </View>
+  ) : (
+    <View className="gap-1">
+      <KeyStrip>
+        <Presets />
+      </KeyStrip>
+      <View className="flex-row gap-1">
+        <Greens />
+        <NoTint />
+      </View>
+      <View className="flex-row gap-1">
+        <KelvinGels />
+        <TakeOff />
       </View>
     </View>
   );
-}
+});

@@ -11,7 +11,7 @@ import { hapticTick } from '../kit/haptics';
 import { nudgeProps } from '../kit/keys';
 import { PadGuides } from './PadGuides';
 import { Painting } from './Painting';
-import { KELVIN, nudged, TINT } from './parts';
+import { KELVIN, TINT } from './parts';
 import { useDraftColour, usePick } from './pick';
 import { KELVIN_PRESETS, KELVIN_RANGE, KELVIN_SCALE, TINT_SCALE } from './scales';
 import { Thumb } from './Thumb';
@@ -36,7 +36,7 @@ const Face = memo(function Face(props: { reach: Reach; width: number; height: nu
 
 /** Kelvin across and tint up and down. */
 export function WhitePad({ reach, height }: { reach: Reach; height: number }) {
-  const { adjust } = usePick();
+  const { adjust, nudge } = usePick();
   const white = whiteOf(useDraftColour());
   const { kelvin, duv } = white ?? DAYLIGHT;
   const [width, setWidth] = useState(0);
@@ -61,7 +61,7 @@ export function WhitePad({ reach, height }: { reach: Reach; height: number }) {
       aria-valuemax={KELVIN_RANGE.max}
       aria-valuenow={Math.round(kelvin)}
       aria-valuetext={white ? `${formatKelvin(kelvin)}, tint ${formatTint(duv)}` : 'No Kelvin'}
-      {...nudgeProps((right, up) => adjust((colour) => nudged(colour, right ? KELVIN : TINT, right + up)))}
+      {...nudgeProps((right, up) => nudge(right ? KELVIN : TINT, right + up))}
       onDrag={onDrag}
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
       className="rounded-card web:cursor-crosshair"

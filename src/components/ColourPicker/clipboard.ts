@@ -1,6 +1,6 @@
 import { getStringAsync, setStringAsync } from 'expo-clipboard';
 
-import { intensityOf, storable } from '../../colour/adjust';
+import { keptIntensity, storable } from '../../colour/adjust';
 import { copyText } from '../../colour/format';
 import { parseColour } from '../../colour/parse';
 import { toast } from '../../stores/toast';
@@ -8,7 +8,7 @@ import type { ColourPick } from './pick';
 
 /** Sets the colour from text. Where the text is no colour, nothing changes and the reason is returned. */
 export function takeText({ store, adjust }: ColourPick, text: string): string | null {
-  const parsed = parseColour(text, intensityOf(store.getState().colour));
+  const parsed = parseColour(text, keptIntensity(store.getState().colour));
   if ('problem' in parsed) return parsed.problem;
   adjust(() => storable(parsed.colour));
   return null;

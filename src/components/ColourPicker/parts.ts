@@ -1,5 +1,14 @@
-import { DAYLIGHT, hsiOf, intensityOf, rgbColour, whiteOf, withIntensity, withWhite } from '../../colour/adjust';
-import type { Colour } from '../../colour/colour';
+import {
+  DAYLIGHT,
+  hsiOf,
+  intensityOf,
+  movedWhite,
+  rgbColour,
+  whiteOf,
+  withIntensity,
+  withWhite,
+} from '../../colour/adjust';
+import type { Colour, White } from '../../colour/colour';
 import { bytesOf } from '../../colour/convert';
 import { clamp, round } from '../../colour/maths';
 import { duvOf, TINT_RANGE, tintOf } from '../../colour/tint';
@@ -9,7 +18,7 @@ import type { SliderProps } from '../kit/Slider';
 import { KELVIN_PRESETS, KELVIN_RANGE, KELVIN_SCALE, TINT_SCALE } from './scales';
 
 /** One number of a colour, and the slider that sets it. */
-export interface Part extends Omit<SliderProps, 'value' | 'onChange' | 'track'> {
+export interface Part extends Omit<SliderProps, 'value' | 'onChange' | 'onStep' | 'track'> {
   /** Null where the colour has no such number. The slider then starts from `rest`. */
   read(colour: Colour): number | null;
   rest?: number;
@@ -22,6 +31,10 @@ const atFull = (write: Part['write']): Pick<Part, 'write' | 'paint'> => ({
   write,
   paint: (colour, value) => withIntensity(write(colour, value), 1),
 });
+
+/** A white that is mixed from colours stays mixed, or a step would drop the lamp back to its own white. */
+const changedWhite = (colour: Colour, change: Partial<White>) =>
+  colour.model === 'xy' && whiteOf(colour) ? movedWhite(colour, () => change) : withWhite(colour, change);
 
 const FINE_PERCENT = { ...PERCENT, decimals: 1, increment: 1 };
 const toPercent = (fraction: number) => round(100 * fraction, 1);
@@ -36,7 +49,7 @@ export const KELVIN: Part = {
   detents: KELVIN_PRESETS,
   rest: DAYLIGHT.kelvin,
   read: (colour) => whiteOf(colour)?.kelvin ?? null,
-  ...atFull((colour, kelvin) => withWhite(colour, { kelvin })),
+  ...atFull((colour, kelvin) => changedWhite(colour, { kelvin })),
 };
 
 export const TINT: Part = {
@@ -50,7 +63,7 @@ export const TINT: Part = {
     const white = whiteOf(colour);
     return white && tintOf(white.duv);
   },
-  ...atFull((colour, tint) => withWhite(colour, { duv: duvOf(tint) })),
+  ...atFull((colour, tint) => changedWhite(colour, { duv: duvOf(tint) })),
 };
 
 export const HUE: Part = {
@@ -88,7 +101,7 @@ const level = (label: string, key: 'r' | 'g' | 'b'): Part => ({
 
 export const RGB = [level('Red', 'r'), level('Green', 'g'), level('Blue', 'b')];
 
-/** The colour after some presses of an arrow key. */
+/** The colour after some presses of −, + or an arrow key. */
 export function nudged(colour: Colour, { read, rest = 0, write, range, increment, decimals }: Part, steps: number) {
   return write(colour, clamp(round((read(colour) ?? rest) + steps * increment, decimals), range.min, range.max));
 }

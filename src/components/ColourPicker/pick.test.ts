@@ -8,7 +8,7 @@ import { updateFixtures } from '../../model/edits';
 import { currentProject, edit, redo, undo, useProjectStore } from '../../stores/project';
 import { useToast } from '../../stores/toast';
 import { createPick } from './pick';
-import { deleteSwatch, saveSwatch } from './swatchLists';
+import { deleteSwatch, nextSwatchName, recolourSwatch, saveSwatch } from './swatchLists';
 
 const editKey = (fields, step) => edit((project) => updateFixtures(project, ['lamp'], fields), step);
 const key = () => currentProject().fixtures[0];
@@ -90,4 +90,34 @@ test('a deleted swatch can be put back in its place', () => {
   expect(swatchNames()).toEqual(['A', 'C']);
   useToast.getState().toast.action.run();
   expect(swatchNames()).toEqual(['A', 'B', 'C']);
+});
+
+test('a replaced swatch can be put back too', () => {
+  const first = () => currentProject().project.swatches[0];
+  saveSwatch('A', DAYLIGHT);
+  recolourSwatch(first(), { ...DAYLIGHT, kelvin: 3200 });
+  expect(first().colour.kelvin).toBe(3200);
+  useToast.getState().toast.action.run();
+  expect([swatchNames(), first().colour]).toEqual([['A'], DAYLIGHT]);
+});
+
+test('no two swatches get one name', () => {
+  const saveNext = () => saveSwatch(nextSwatchName(currentProject().project.swatches), DAYLIGHT);
+  saveNext();
+  saveNext();
+  deleteSwatch(currentProject().project.swatches[0]);
+  saveNext();
+  for (const name of ['Fire', 'Fire']) saveSwatch(name, DAYLIGHT);
+  expect(swatchNames()).toEqual(['Swatch 2', 'Swatch 3', 'Fire', 'Fire 2']);
+});
+
+test('a project of version 1 with over 1,000 swatches opens whole, but takes no more', async () => {
+  const swatches = Array.from({ length: 1001 }, (_, at) => ({ name: `Old ${at}`, colour: DAYLIGHT }));
+  await show.openWritten('b', { formatVersion: 1, project: { swatches } });
+  await page.settle();
+  const countAfterSaving = () => (saveSwatch('New', DAYLIGHT), swatchNames().length);
+  expect(countAfterSaving()).toBe(1001);
+  expect(useToast.getState().toast.message).toContain('at most 1,000 swatches');
+  for (let deleted = 0; deleted < 2; deleted++) deleteSwatch(currentProject().project.swatches[0]);
+  expect([countAfterSaving(), countAfterSaving()]).toEqual([1000, 1000]);
 });

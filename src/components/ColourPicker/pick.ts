@@ -1,58 +1,119 @@
 import { createContext, useContext, useEffect, useLayoutEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 
+import { whiteOf, withGel } from '../../colour/adjust';
 import type { Colour } from '../../colour/colour';
-import type { FixtureColour } from '../../model/types';
+import type { Match } from '../../colour/match';
 import { endTrial, TRIAL } from '../../stores/project';
+import { movedEach, sameForAll, type Colours, type Recipe } from './colours';
+import { nudged, type Part } from './parts';
 
-export type Use = FixtureColour['use'];
+interface Gel {
+  name: string;
+  mireds: number;
+}
 
-export interface Draft {
-  colour: Colour;
-  /** False for "None". The controls still need a colour to stand at. */
-  isSet: boolean;
-  use: Use;
-  /** The ids of the fixtures ticked in "Apply to…". */
-  others: ReadonlySet<string>;
-  /** Those that were ticked when "None" was chosen. The rest keep their own colours until one is picked. */
-  cleared?: ReadonlySet<string>;
+export interface Draft extends Colours {
+  /** The matches that this visit has changed, by fixture id. */
+  matches: ReadonlyMap<string, Match | null>;
+  /** The lamp is held at its white, for a meter to read. */
+  metering: boolean;
+}
+
+interface PickState extends Draft {
+  blind: boolean;
+  isChanged: boolean;
+  /** The CTO and CTB that can still come off, the latest last. */
+  gels: (Gel & { before: Colours; after: Colours })[];
 }
 
 /** Writes a draft into the project, by one `edit` with this step. Until Done that is only a trial. */
 type Apply = (draft: Draft, step: object) => void;
 
+const kelvinOf = (colour: Colour) => Math.round(whiteOf(colour)?.kelvin ?? 0);
+
 /** One visit to the picker. It is a store so that a drag draws only the parts that it changes. */
-export function createPick(start: Partial<Draft> & Pick<Draft, 'colour'>, apply: Apply) {
-  const opened: Draft = { isSet: true, use: 'fixed', others: new Set(), ...start };
-  const store = createStore(() => ({ ...opened, blind: false, isChanged: false }));
+export function createPick(start: Partial<Colours> & Pick<Colours, 'colour'>, apply: Apply) {
+  const opened: Colours = { isSet: true, use: 'fixed', others: [], theirs: new Map(), ...start };
+  const store = createStore<PickState>(() => ({
+    ...opened,
+    matches: new Map(),
+    metering: false,
+    blind: false,
+    isChanged: false,
+    gels: [],
+  }));
+  const now = store.getState;
 
-  function follow(): void {
-    const { blind, isChanged } = store.getState();
-    if (isChanged && !blind) apply(store.getState(), TRIAL);
+  function follow(state: Partial<PickState> = {}): void {
+    store.setState(state);
+    const { blind, isChanged, metering } = now();
+    if (blind) return;
+    if (isChanged || metering) apply(now(), TRIAL);
+    else endTrial();
   }
 
-  function change(changed: Partial<Draft>): void {
-    store.setState({ ...changed, isChanged: true });
-    follow();
+  function change(changed: Partial<PickState>): void {
+    // None, or a new Kelvin, is a fresh start, with no gel on it.
+    const isFresh = changed.isSet === false || (changed.colour && kelvinOf(changed.colour) !== kelvinOf(now().colour));
+    follow({ ...(isFresh && { gels: [] }), ...changed, isChanged: true });
   }
 
-  function setBlind(blind: boolean): void {
-    store.setState({ blind });
-    follow();
+  /** Gives every fixture the same colour. */
+  function choose(chosen: Partial<Pick<Colours, 'colour' | 'isSet' | 'use'>>): void {
+    change(sameForAll({ ...now(), ...chosen }));
+  }
+
+  const adjust = (recipe: Recipe) => choose({ colour: recipe(now().colour), isSet: true });
+
+  /** Changes one part of each fixture's own colour. Of several, one that has no such part stays as it is. */
+  function step({ read }: Part, recipe: Recipe): void {
+    if (now().others.length === 0) return adjust(recipe);
+    change(movedEach(now(), (colour) => (read(colour) === null ? colour : recipe(colour))));
+  }
+
+  function addGel(gel: Gel): void {
+    const { colour, isSet, use, others, theirs, gels } = now();
+    const before = { colour, isSet, use, others, theirs };
+    // With no video to lay it over, a lone lamp's gel goes on the white that the controls show.
+    const isShown = isSet || (use === 'fixed' && others.length === 0);
+    const after = movedEach({ ...before, isSet: isShown }, (own) => withGel(own, gel.mireds));
+    change({ ...after, gels: [...gels, { ...gel, before, after }] });
+  }
+
+  /** Where nothing else has changed, the colours come back exactly, even from the end of the Kelvin range. */
+  function takeOffGel(): void {
+    const { gels, colour, theirs } = now();
+    const gel = gels.at(-1);
+    if (!gel) return;
+    const isUntouched = colour === gel.after.colour && theirs === gel.after.theirs;
+    const bare = isUntouched ? gel.before : movedEach(now(), (own) => withGel(own, -gel.mireds));
+    change({ ...bare, gels: gels.slice(0, -1) });
   }
 
   return {
     store,
     opened,
     change,
-    setBlind,
-    adjust: (recipe: (colour: Colour) => Colour) => change({ colour: recipe(store.getState().colour), isSet: true }),
+    choose,
+    adjust,
+    step,
+    nudge: (part: Part, steps: number) => step(part, (colour) => nudged(colour, part, steps)),
+    addGel,
+    takeOffGel,
+    /** Changes no lamp. */
+    select: (others: readonly string[]) => store.setState({ others, gels: [] }),
+    setMatch(ids: readonly string[], match: Match | null) {
+      change({ matches: new Map([...now().matches, ...ids.map((id) => [id, match] as const)]) });
+    },
+    setMetering: (metering: boolean) => follow({ metering }),
+    setBlind: (blind: boolean) => follow({ blind }),
     compare(held: boolean) {
-      if (held && !store.getState().blind) endTrial();
+      if (held && !now().blind) endTrial();
       else follow();
     },
     commit() {
-      if (store.getState().isChanged) apply(store.getState(), {});
+      if (now().isChanged) apply({ ...now(), metering: false }, {});
       endTrial();
     },
     cancel: endTrial,
@@ -78,7 +139,7 @@ export function usePick(): ColourPick {
   return pick;
 }
 
-export function useDraft<T>(select: (draft: Draft & { blind: boolean }) => T): T {
+export function useDraft<T>(select: (draft: PickState) => T): T {
   return useStore(usePick().store, select);
 }
 

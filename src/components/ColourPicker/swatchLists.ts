@@ -2,6 +2,7 @@ import { DAYLIGHT } from '../../colour/adjust';
 import type { Colour } from '../../colour/colour';
 import { copyText } from '../../colour/format';
 import { duvOf } from '../../colour/tint';
+import { freeAmong } from '../../model/freeAmong';
 import { newId } from '../../model/schema/fields';
 import type { Swatch } from '../../model/types';
 import { currentProject, edit } from '../../stores/project';
@@ -9,6 +10,7 @@ import { changeSettings, useShow } from '../../stores/show';
 import { toast } from '../../stores/toast';
 
 const RECENT_COUNT = 8;
+const MAX_SWATCHES = 1000;
 
 const white = (name: string, kelvin: number, tint = 0) => ({ name, colour: { ...DAYLIGHT, kelvin, duv: duvOf(tint) } });
 
@@ -49,23 +51,48 @@ function editSwatches(recipe: (swatches: Swatch[]) => Swatch[]): void {
   edit((whole) => ({ ...whole, project: { ...whole.project, swatches: recipe(whole.project.swatches) } }));
 }
 
-export function saveSwatch(name: string, colour: Colour): void {
-  editSwatches((swatches) => [...swatches, { id: newId(), name, colour }]);
+const namesOf = (swatches: Swatch[]) => swatches.map(({ name }) => name);
+
+export function nextSwatchName(swatches: Swatch[]): string {
+  const taken = new Set(namesOf(swatches));
+  let number = swatches.length + 1;
+  while (taken.has(`Swatch ${number}`)) number++;
+  return `Swatch ${number}`;
 }
 
-/** Adds, replaces or moves a swatch, so that it stands at `index`. */
+/** Says so where there is no room. A project that came with more than the limit keeps them all. */
+export function checkRoomForSwatch(): boolean {
+  const hasRoom = currentProject().project.swatches.length < MAX_SWATCHES;
+  if (!hasRoom)
+    toast(`A project holds at most ${MAX_SWATCHES.toLocaleString('en')} swatches. Delete some to save this one.`);
+  return hasRoom;
+}
+
+export function saveSwatch(name: string, colour: Colour): void {
+  if (checkRoomForSwatch()) placeSwatch({ id: newId(), name, colour }, Infinity);
+}
+
+/** Adds, replaces or moves a swatch, so that it stands at `index`. A new name that another has gets a number. */
 export function placeSwatch(swatch: Swatch, index: number): void {
   editSwatches((swatches) => {
     const others = swatches.filter(({ id }) => id !== swatch.id);
-    return [...others.slice(0, index), swatch, ...others.slice(index)];
+    const isRenamed = swatches.find(({ id }) => id === swatch.id)?.name !== swatch.name;
+    const name = isRenamed ? freeAmong(namesOf(others), swatch.name) : swatch.name;
+    return [...others.slice(0, index), { ...swatch, name }, ...others.slice(index)];
   });
 }
 
-export function deleteSwatch(swatch: Swatch): void {
+/** Puts another swatch, or none, in the place of one, and offers to put it back. */
+function swapSwatch(swatch: Swatch, replacements: Swatch[], verb: string): void {
   const { id: projectId, swatches } = currentProject().project;
-  editSwatches(() => swatches.filter(({ id }) => id !== swatch.id));
-  toast(`Deleted “${swatch.name}”.`, {
+  editSwatches(() => swatches.flatMap((each) => (each.id === swatch.id ? replacements : each)));
+  toast(`${verb} “${swatch.name}”.`, {
     label: 'Undo',
     run: () => currentProject().project.id === projectId && placeSwatch(swatch, swatches.indexOf(swatch)),
   });
 }
+
+export const deleteSwatch = (swatch: Swatch): void => swapSwatch(swatch, [], 'Deleted');
+
+export const recolourSwatch = (swatch: Swatch, colour: Colour): void =>
+  swapSwatch(swatch, [{ ...swatch, colour }], 'Replaced');

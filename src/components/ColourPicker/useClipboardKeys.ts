@@ -19,7 +19,8 @@ export function useClipboardKeys(pick: ColourPick): void {
     if (Platform.OS !== 'web') return;
     // The event carries the text, so the browser need not ask for leave to read the clipboard.
     function paste(event: ClipboardEvent) {
-      const problem = !isInField(event) && takeText(pick, event.clipboardData?.getData('text') ?? '');
+      if (isInField(event) || pick.store.getState().metering) return;
+      const problem = takeText(pick, event.clipboardData?.getData('text') ?? '');
       if (problem) toast(problem);
     }
     window.addEventListener('paste', paste);

@@ -1,5 +1,5 @@
 import type { IconName } from '../kit/Icon';
-import type { Use } from './pick';
+import type { Use } from './colours';
 
 export const USES: Record<Use | 'none', { label: string; detail: string; icon: IconName }> = {
   filter: { label: 'Filter', detail: 'The video through this colour, like a gel', icon: 'color-filter-outline' },

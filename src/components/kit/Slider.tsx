@@ -23,6 +23,8 @@ export interface SliderProps extends Omit<NumberSpec, 'onChange'> {
   increment: number;
   /** `step` is the same object throughout one drag, or while one key is held. */
   onChange(value: number, step?: object): void;
+  /** Takes −, + and the arrow keys in place of `onChange`, for a slider that stands for several values. */
+  onStep?(steps: number, step?: object): void;
   scale?: Scale;
   /** Values that a drag catches on. */
   detents?: readonly number[];
@@ -60,6 +62,7 @@ const Stepper = memo(function Stepper({ label, by, nudge }: StepperProps) {
 export function Slider({
   increment,
   onChange,
+  onStep,
   scale,
   detents = [],
   track,
@@ -80,7 +83,7 @@ export function Slider({
     if (taken !== value || spec.display) onChange(taken, step);
   }
 
-  const nudge = (steps: number, step?: object) => set(value + steps * increment, step);
+  const nudge = onStep ?? ((steps: number, step?: object) => set(value + steps * increment, step));
   const latestNudge = useRef(nudge);
   useLayoutEffect(() => void (latestNudge.current = nudge));
 

@@ -63,6 +63,8 @@ export function changeMode(project: Project, id: string, choice: ModeChoice & { 
 
   const { profiles, profileId } = carry(project.profiles, choice);
   if (profileId === fixture.profileId && mode.name === fixture.modeName) return changeGrid(project, id, grid);
-  const replacement = { ...regridded(fixture, grid), profileId, modeName: mode.name, channelValues };
+  // A match is the error of the lamp that was read, and would be wrong for another.
+  const match = libraryIdOf(fixture.profileId) === choice.profile.id ? fixture.match : null;
+  const replacement = { ...regridded(fixture, grid), profileId, modeName: mode.name, channelValues, match };
   return withReplaced(project, replacement, profiles);
 }

@@ -1,10 +1,11 @@
 import { View } from 'react-native';
 
 import { PRIMARIES } from '../../colour/colour';
-import { PRIMARIES_NAMES } from '../../colour/format';
+import { formatMatch, PRIMARIES_NAMES } from '../../colour/format';
 import { FixtureSwatch } from '../../components/ColourPicker/FixtureSwatch';
 import { editFixture, useFixtureField } from '../../components/fixture/editFixture';
 import { FixtureChannels } from '../../components/fixture/FixtureChannels';
+import { Button } from '../../components/kit/Button';
 import { Section } from '../../components/kit/Section';
 import { Segments } from '../../components/kit/Segments';
 import { Text } from '../../components/kit/Text';
@@ -22,6 +23,7 @@ const WHITE_MIXES = [
 export function ColourTab({ patched: { id, mode } }: { patched: PatchedFixture }) {
   const primaries = useFixtureField(id, 'primaries');
   const whiteMix = useFixtureField(id, 'whiteMix');
+  const match = useFixtureField(id, 'match');
   const fields = (
     <>
       <Section title="Picked colour" icon="color-palette-outline">
@@ -31,6 +33,12 @@ export function ColourTab({ patched: { id, mode } }: { patched: PatchedFixture }
             Tap the swatch to pick a colour by Kelvin and tint, HSI or RGB.
           </Text>
         </View>
+        {match && (
+          <View className="flex-row items-center gap-3">
+            <Text className="flex-1">Matched to a meter: {formatMatch(match)}.</Text>
+            <Button label="Clear match" onPress={() => editFixture(id, { match: null })} />
+          </View>
+        )}
       </Section>
       <Section title="Lamp" icon="bulb-outline">
         <Segments

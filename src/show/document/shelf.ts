@@ -3,6 +3,7 @@ import { MAX_PROJECT_BYTES } from '../../model/limits';
 import { formatProject, PROJECT_EXTENSION } from '../../model/projectFile';
 import { hasNotes } from '../../model/reading/keys';
 import { newId } from '../../model/schema/fields';
+import { freeAmong } from '../../model/freeAmong';
 import type { Project } from '../../model/types';
 import type { ProjectSummary } from '../api';
 import { FOLDERS, type Storage, type StoredFile } from '../ports';
@@ -31,12 +32,6 @@ const isProject = ({ name }: StoredFile) => name.endsWith(PROJECT_EXTENSION) && 
 
 /** Dapple writes the name near the top, so most damaged files still have it. */
 const salvageName = (text = '') => /"name":\s*"([^"\\]{1,80})"/.exec(text)?.[1];
-
-function freeAmong(taken: string[], name: string): string {
-  let free = name;
-  for (let number = 2; taken.includes(free); number++) free = `${name} ${number}`;
-  return free;
-}
 
 export function summaryOf({ project: { id, name, updatedAt }, fixtures }: Project): ProjectSummary {
   return { id, name, updatedAt, fixtureCount: fixtures.length, fault: null };

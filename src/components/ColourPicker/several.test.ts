@@ -1,0 +1,96 @@
+import { expect, test } from 'vitest';
+
+import { makeProject } from '../../../test/support/engine';
+import { withPreset } from '../../colour/adjust';
+import { formatWhite } from '../../colour/format';
+import { readoutOf } from '../../colour/readout';
+import { patchOf } from '../../model/patch';
+import { fixturePick } from './fixturePick';
+import { INTENSITY, KELVIN } from './parts';
+import { createPick } from './pick';
+import { mixedFromColours, warningFor } from './warnings';
+
+const fixed = (kelvin, duv = 0) => ({ colour: { use: 'fixed', value: { model: 'cct', kelvin, duv } } });
+const rgb = (r, g, b) => ({ colour: { use: 'fixed', value: { model: 'rgb', r, g, b } } });
+const generic = (key) => ({ profileId: `bundled:generic/${key}` });
+const QUARTER_CTO = { name: '¼ CTO', mireds: 64 };
+const FULL_CTB = { name: 'full CTB', mireds: -137 };
+
+function pickFor(...written) {
+  const project = makeProject({ fixtures: written });
+  const fixtures = fixturePick(
+    project,
+    patchOf(project, 'pro'),
+    project.fixtures.map(({ id }) => id),
+  );
+  const pick = createPick(fixtures.start, () => {});
+  const selected = () => fixtures.selected(pick.store.getState());
+  return {
+    ...pick,
+    selected,
+    preset: (kelvin) => pick.adjust((colour) => withPreset(colour, kelvin)),
+    whites: () =>
+      selected().map(({ colour }) => colour && `${colour.use} ${formatWhite(readoutOf(colour.value).white)}`),
+  };
+}
+
+test('gels and steps move each fixture from its own colour, and a pick gives all the same', () => {
+  const pick = pickFor(fixed(3200), fixed(5600, 0.002), {}, rgb(255, 0, 0));
+  pick.addGel(QUARTER_CTO);
+  expect(pick.whites()).toEqual(['fixed 2656 K', 'fixed 4122 K +10', 'filter 4593 K +16', 'fixed –']);
+  pick.nudge(KELVIN, 1);
+  expect(pick.whites()).toEqual(['fixed 2706 K', 'fixed 4172 K +10', 'filter 4643 K +16', 'fixed –']);
+  pick.preset(4300);
+  expect(pick.whites()).toEqual(Array(4).fill('fixed 4300 K'));
+});
+
+test('gels stack, and come off again exactly, even from the end of the range', () => {
+  const pick = pickFor(fixed(3200), {});
+  pick.addGel(FULL_CTB);
+  pick.addGel(FULL_CTB);
+  expect(pick.whites()).toEqual(['fixed 20000 K', 'filter 20000 K +16']);
+  pick.takeOffGel();
+  expect(pick.whites()[0]).toBe('fixed 5698 K');
+  pick.takeOffGel();
+  expect(pick.whites()).toEqual(['fixed 3200 K', null]);
+});
+
+test('a gel comes off after a change of intensity, but not after a new Kelvin', () => {
+  const pick = pickFor(fixed(3200));
+  pick.addGel(QUARTER_CTO);
+  pick.nudge(INTENSITY, -10);
+  pick.takeOffGel();
+  expect([pick.whites(), pick.store.getState().colour.intensity]).toEqual([['fixed 3200 K'], 0.9]);
+  pick.addGel(QUARTER_CTO);
+  pick.preset(5600);
+  pick.takeOffGel();
+  expect(pick.whites()).toEqual(['fixed 5600 K']);
+});
+
+test('from black, a preset lights', () => {
+  const pick = pickFor(rgb(0, 0, 0));
+  pick.preset(4300);
+  expect(pick.whites()).toEqual(['fixed 4300 K']);
+});
+
+test.each([
+  [['rgb', 'cct-rgbw', 'cct-rgbw'], '2 of 3 stop at 2800 K.'],
+  [['rgb', 'bi-colour'], '1 of 2 stops at 2700 K.'],
+  [['dimmer', 'bi-colour', 'cct-rgbw'], '2 of 3 stop at 2700–2800 K, and 1 more can’t make this colour.'],
+  [['cct-rgbw'], 'Its own white stops at 2800 K.'],
+  [['rgb', 'rgbw'], undefined],
+])('a candle on %j warns “%s”', (keys, text) => {
+  const pick = pickFor(...keys.map(generic));
+  pick.choose({ use: 'fixed' });
+  pick.preset(1950);
+  expect(warningFor(pick.selected())?.text).toBe(text);
+});
+
+test('only the lamps whose own white stops short mix it from colours, and they go on mixing through steps and gels', () => {
+  const pick = pickFor(...['rgb', 'cct-rgbw'].map((key) => ({ ...generic(key), ...fixed(2300) })));
+  pick.change(mixedFromColours(pick.store.getState(), pick.selected()));
+  pick.nudge(KELVIN, 1);
+  pick.addGel(QUARTER_CTO);
+  expect(pick.selected().map(({ colour }) => colour.value.model)).toEqual(['cct', 'xy']);
+  expect([pick.whites(), warningFor(pick.selected())]).toEqual([['fixed 2043 K', 'fixed 2043 K'], null]);
+});
