@@ -67,20 +67,20 @@ const stripeOf = (hue: number, stop: number): Colour => ({
 });
 
 const GREENS = [
-  { direction: 1, symbol: '+', name: 'plus green', hue: 125 },
-  { direction: -1, symbol: '−', name: 'minus green', hue: 310 },
+  { direction: 1, name: 'plus', hue: 125 },
+  { direction: -1, name: 'minus', hue: 310 },
 ];
 
 /** A row each of plus and minus green. */
 export function GreenKeys({ chosen, onPress }: { chosen?: number | null; onPress(tint: number): void }) {
-  return GREENS.map(({ direction, symbol, name, hue }) => (
+  return GREENS.map(({ direction, name, hue }) => (
     <KeyStrip key={name}>
       {GELS.map(({ tint, sign }, stop) => (
         <Key
           key={sign}
-          text={symbol + sign}
-          caption="green"
-          label={`${sign} ${name}`}
+          text={sign}
+          caption={name}
+          label={`${sign} ${name} green`}
           stripe={stripeOf(hue, stop)}
           chosen={chosen === direction * tint}
           onPress={() => onPress(direction * tint)}

@@ -105,7 +105,7 @@ export function MeterReading({ asked, onRead, children }: Props) {
           {fields.map((each, at) => (
             <Touch
               key={each.label}
-              aria-label={`${each.label} read: ${formatNumber(specOf(each))}`}
+
               aria-current={at === place}
               onPress={() => setPlace(at)}
               className={clsx(
