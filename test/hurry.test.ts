@@ -224,7 +224,7 @@ describe('a gesture', () => {
     await press(/^Red: /, '9');
     await app.doubleTap(done);
     await expectSteady(BOTH);
-    expect(await titles()).toBe('Stage > Fill');
+    expect(await titles()).toBe('Stage > Fill and 1 more');
     expect(await app.control('Blind').isChecked()).toBe(true);
     await app.press('Done');
     await expectWire([9, 0, 255, 9, 0, 255]);
@@ -340,7 +340,7 @@ describe('until it is confirmed', () => {
     await goLive([KEY, FILL], BOTH);
     await press(/^Colour of Fill/, 'Apply to…', /^All fixtures/, 'Close', 'Done');
     const pickForAll = [/^Colour of Key/, 'Apply to…', /^All fixtures/, 'Pick for 2 fixtures'];
-    await press(...pickForAll, 'Done', ...pickForAll);
+    await press(...pickForAll, 'Done', /^Colour of Key/);
     await expectSteady(BOTH);
     await press(/^Use: /, /^None/);
     await expectWire([...LAMP_LEVELS, ...LAMP_LEVELS]);

@@ -35,9 +35,9 @@ function xyColour(xText: string, yText: string, intensity: number): Colour {
 /** How far from 1 a meter's x, y and z may add up, each being rounded. */
 const XYZ_SLACK = 0.002;
 
-const FRACTION = String.raw`(0?\.\d+)`;
+const FRACTION = String.raw`(0?\.\d+|\d\.\d+e-\d+)`;
 /** To three places or more, as meters give x and y. */
-const COORDINATE = String.raw`(0?\.\d{3,})`;
+const COORDINATE = String.raw`(0?\.\d{3,}|\d\.\d{2,}e-\d+)`;
 const NUMBER = String.raw`([+-]?(?:\d+(?:\.\d+)?|\.\d+)(?:e[+-]?\d+)?)`;
 const STRENGTH = `(${GELS.map(({ typed }) => typed).join('|')})`;
 const GEL = `([+-])${STRENGTH}`;
