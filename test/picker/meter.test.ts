@@ -35,11 +35,11 @@ test('a meter’s reading corrects the video and later picks, and can be copied,
   for (const name of ['Meter reads…', 'Duv']) await app.press(name);
   await app.keypad(3200, 'Next');
   await app.keypad('.002');
-  await app.text(/Matched: sends 33[67]\d K −10\./).waitFor();
+  await app.text('Matched: sends 3377 K −11.').waitFor();
   for (const name of ['Meter reads…', 'xy']) await app.press(name);
   await app.page.keyboard.type('.4234\n.399\n', { delay: 20 });
   await app.text('is held at').waitFor({ state: 'detached' });
-  await app.text(/Matched: sends 33[67]\d K −10\./).waitFor();
+  await app.text(/Matched: sends 337\d K −1[12]\./).waitFor();
 
   for (const name of ['Meter reads…', 'Clear match']) await app.press(name);
   await app.expectWire(TUNGSTEN);

@@ -1,7 +1,8 @@
 import { rgbColour } from '../../colour/adjust';
+import { findFixture } from '../../model/edits';
 import { usePatch } from '../../stores/patch';
 import { useFixtureField } from '../fixture/editFixture';
-import { openFixturePicker, useIsPickingAnother } from './FixturePickerHost';
+import { openFixturePicker, useIsPicking, useProjectUnderPicker } from './FixturePickerHost';
 import { SwatchTile } from './SwatchTile';
 import { useLiveColour } from './useLiveColour';
 import { USES } from './uses';
@@ -17,9 +18,8 @@ interface Props {
 /** A fixture's live colour. One tap opens its picker in the screen's FixturePickerHost. */
 export function FixtureSwatch({ fixtureId, bare, className }: Props) {
   const name = useFixtureField(fixtureId, 'name');
-  // The picker covers the other swatches, and its drag has better use for their time.
-  const live = useLiveColour(fixtureId, useIsPickingAnother(fixtureId));
-  const picked = useFixtureField(fixtureId, 'colour');
+  const live = useLiveColour(fixtureId, useIsPicking());
+  const picked = useProjectUnderPicker((project) => findFixture(project, fixtureId)?.colour ?? null);
   const primaries = useFixtureField(fixtureId, 'primaries');
   const mode = usePatch(({ byId }) => byId.get(fixtureId)?.mode);
   return (

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import { memo, useRef } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 
+import { useProjectUnderPicker } from '../../../components/ColourPicker/FixturePickerHost';
 import { FixtureSwatch } from '../../../components/ColourPicker/FixtureSwatch';
 import { TROUBLES, troublesOf } from '../../../components/fixture/patchWords';
 import { DragArea, type DragPoint } from '../../../components/kit/DragArea';
@@ -76,7 +77,9 @@ function Grip({
 export const FixtureRow = memo(function FixtureRow({ patched, place, selected, lifted, landing, onMove }: Props) {
   const { id, overlaps, withheld } = patched;
   const name = useProject(({ fixtures }) => fixtures.at(place)?.name ?? '');
-  const settings = useProject(({ fixtures }) => (place < fixtures.length ? describeSettings(fixtures[place]) : ''));
+  const settings = useProjectUnderPicker(({ fixtures }) =>
+    place < fixtures.length ? describeSettings(fixtures[place]) : '',
+  );
   const isLocked = useIsLocked();
   const tier = useShow((show) => show.tier);
   const trouble = troublesOf(patched, tier).at(0);

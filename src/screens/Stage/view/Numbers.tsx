@@ -1,8 +1,8 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 
+import { useProjectUnderPicker } from '../../../components/ColourPicker/FixturePickerHost';
 import { Text } from '../../../components/kit/Text';
-import { useProject } from '../../../stores/project';
 import { numberPlaces } from './numberPlaces';
 import type { LayerProps } from './viewport';
 
@@ -21,7 +21,7 @@ const Tag = memo(function Tag({ number, x, y, width }: ReturnType<typeof numberP
 
 /** Each fixture's place in the list, on its rectangle. */
 export function Numbers({ picture, size }: Omit<LayerProps, 'fixtures'>) {
-  const fixtures = useProject((project) => project.fixtures);
+  const fixtures = useProjectUnderPicker((project) => project.fixtures);
   return (
     <View aria-hidden className="pointer-events-none absolute inset-0 web:select-none web:will-change-transform">
       {numberPlaces(fixtures, picture, size).map((place) => (
