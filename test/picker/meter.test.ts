@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 
-import { KEY, openShow, TUNGSTEN, TUNGSTEN_KEY, white } from './open';
+import { KEY, openShow, TUNGSTEN, TUNGSTEN_KEY } from './open';
 
 const WHITE_VIDEO = { generatorType: 'solid', params: { colour: { model: 'rgb', r: 255, g: 255, b: 255 } } };
 const FULL = [255, 255, 255];
