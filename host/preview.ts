@@ -50,7 +50,7 @@ function openFeed(socket: WebSocket, media: Pick<NodeMedia, 'watch'>) {
     configure(setup: DisplaySetup): void {
       tell({ setup });
       if (setup.mode === 'clean' && setup.picture === 'decoder') {
-        stopWatching ??= media.watch(send);
+        stopWatching ??= media.watch('display', send);
       } else {
         stopWatching?.();
         stopWatching = undefined;
@@ -107,7 +107,7 @@ export function createPictureServer(media: Pick<NodeMedia, 'watch'>) {
       server.handleUpgrade(request, connection, head, (socket) => {
         socket.on('error', () => socket.terminate());
         if (request.url?.startsWith(FEED_PATH)) addFeed(socket);
-        else socket.on('close', media.watch(frameSender(socket, previewFactor)));
+        else socket.on('close', media.watch('preview', frameSender(socket, previewFactor)));
       });
     },
     close(): void {

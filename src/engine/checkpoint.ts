@@ -1,7 +1,7 @@
 import type { SavedInput } from './console/consoleInput';
 import { resumeHeld, saveHeld, type HeldValues } from './heldValues';
 import type { EngineEvent, EngineStatus } from './messages';
-import type { SavedPlayhead } from './picture';
+import type { SavedPicture } from './picture';
 import type { Production } from './production';
 import type { DmxTransport } from './transport';
 
@@ -12,7 +12,7 @@ const ROUTINE_GAP_MS = 250;
 export interface Checkpoint {
   input: SavedInput;
   held: HeldValues;
-  playhead: SavedPlayhead | null;
+  picture: SavedPicture;
   chase: EngineStatus['test']['chase'];
   hasSent: boolean;
   sequences: Uint32Array;
@@ -43,8 +43,11 @@ export class Checkpoints {
       this.routineAt = now;
       this.held = null;
     }
+    // A fade is saved with every frame, so that it neither jumps nor goes back.
+    const isFading = this.production.picture.lineup.fade.isUnderWay();
+    if (isFading) this.post(0);
     // The engine may die at any time before the next one, and the playhead must not go back.
-    if (isRoutine || version !== this.version) this.post(ROUTINE_GAP_MS);
+    else if (isRoutine || version !== this.version) this.post(ROUTINE_GAP_MS);
     this.version = version;
   }
 
@@ -54,11 +57,11 @@ export class Checkpoints {
   }
 
   /** For a production that is settled and has been given the live commands. */
-  resume({ input, held, playhead, chase, hasSent, sequences }: Checkpoint): void {
+  resume({ input, held, picture, chase, hasSent, sequences }: Checkpoint): void {
     const { production } = this;
     production.input.resume(input);
     resumeHeld(production.rig.compiled, held);
-    production.picture.resume(playhead);
+    production.picture.resume(picture);
     production.test.resume(chase);
     production.output.hasSent = hasSent;
     this.transport.resume(sequences);
@@ -69,7 +72,7 @@ export class Checkpoints {
     const checkpoint: Checkpoint = {
       input: input.save(),
       held: (this.held ??= saveHeld(rig.compiled)),
-      playhead: picture.save(lead),
+      picture: picture.save(lead),
       chase: test.chase,
       hasSent: output.hasSent,
       sequences: this.transport.sequences(),

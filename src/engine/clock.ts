@@ -19,6 +19,9 @@ export function createClock() {
 
   return {
     deadline: () => deadline,
+    /** The times that the last tick and the next one stand for, however late they run. */
+    slot: () => slot - tickMs,
+    nextSlot: () => slot,
 
     /** With no rate the clock rests. */
     setRate(fps: number | null): void {

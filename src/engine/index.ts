@@ -12,6 +12,7 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
     transport,
     sampler,
     isWatched: false,
+    previewId: null,
     tier: 'none',
     network: { interfaces: [], blocked: false },
   };
@@ -22,9 +23,12 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
   let busy = false;
   /** Whether the last tick left the cells' means ready for this one. */
   let prepared = false;
+  let pictureChanges = NaN;
   let time = 0;
 
-  transport.onPacket((incoming) => production.input.hear(incoming, time));
+  transport.onPacket((incoming) => production.input.hear(incoming, time, production.project?.sources ?? []));
+
+  const deckOf = ({ sourceId }: { sourceId: string }) => production.picture.lineup.find(sourceId);
 
   function obey(command: EngineCommand<Media>): void {
     switch (command.type) {
@@ -33,6 +37,7 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
       case 'watch':
         live = new LiveEvents(command.watch, production, emit);
         around.isWatched = live.needsPicture();
+        around.previewId = command.watch.previewId ?? null;
         return;
       case 'blackout':
         production.output.blackout = command.on;
@@ -40,6 +45,10 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
       case 'play':
         production.picture.playing = command.on;
         return;
+      case 'backToOne':
+        return production.picture.backToOne();
+      case 'seek':
+        return deckOf(command)?.seek(1000 * command.seconds);
       case 'takeControl':
         return production.input.takeControl();
       case 'findNodes':
@@ -62,10 +71,13 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
         around.network = command.network;
         break;
       case 'media':
-        production.picture.open(openFrames(command.media), command);
+        deckOf(command)?.open(openFrames(command.media), command);
         break;
       case 'sourceMissing':
-        production.sourceMissing = true;
+        deckOf(command)?.lose('missing');
+        break;
+      case 'mediaClosed':
+        deckOf(command)?.lose('closed');
         break;
       case 'output':
         production.outputOn = command.on;
@@ -95,6 +107,7 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
   function handle(command: EngineCommand<Media>): void {
     const wasSending = production.sending;
     const { awaitsPicture } = production.output;
+    const { wanted } = production.picture.lineup;
     obey(command);
     const { project, sending, picture, input, output } = production;
     // What was prepared before sending began may be black, or a locked generator's picture.
@@ -102,9 +115,12 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
     // The master and the grade return in the same frame.
     if (command.type === 'takeControl') prepared = false;
     if (command.type === 'media' && !picture.isReady()) prepared = false;
-    if (command.type !== 'change') touch();
+    // The next frame has been made, but a cut or a jump is worth making it again for.
+    const jumps = command.type === 'backToOne' || command.type === 'seek' || picture.lineup.wanted !== wanted;
+    if (prepared && jumps) production.prepare(clock.nextSlot());
+    if (command.type !== 'change' || command.change.project?.master !== undefined) touch();
 
-    busy = sending || live.needsPicture() || picture.isMedia() || input.isListening();
+    busy = sending || live.needsPicture() || picture.needsTicks() || input.isListening();
     clock.setRate(project && busy ? project.output.fps : null);
   }
 
@@ -117,23 +133,26 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
     if (!clock.startTick(now)) return clock.deadline();
     const { input, picture, rig } = production;
     // A clip plays on while nothing is sent, because its preview follows it.
-    const runs = production.sending || live.needsPicture() || picture.isMedia();
-    const { playing, changes } = picture;
-    const health = picture.health();
-    const masterBefore = input.control.master();
+    const runs = production.sending || live.needsPicture() || picture.needsTicks();
+    const { playing } = picture;
+    const masterBefore = production.master();
     const awaited = input.awaited();
 
     time = now;
     transport.receive(now);
-    const master = input.control.master();
+    const master = production.master();
     if (production.test.advance(now)) touch();
-    if (runs && !prepared) production.prepare(now);
+    if (runs && !prepared) production.prepare(clock.slot());
     else if (runs) production.collect();
     const { sending } = production;
     // Levels are made only while the wire or a screen wants them.
     const wanted = sending || live.needsPicture();
     if (wanted) rig.render(master);
-    if (sending && clock.startFrame()) production.output.send(now);
+    const sends = sending && clock.startFrame();
+    if (sends) production.output.send(now);
+    if (sends || (runs && !sending)) picture.noteFrame();
+    if (picture.changes() !== pictureChanges) touch();
+    pictureChanges = picture.changes();
 
     transport.maintain(now);
     input.expire(now);
@@ -141,11 +160,11 @@ export function createEngine<Media>(ports: EnginePorts<Media>): Engine<Media> {
     live.publish(now);
     if (input.awaited() !== awaited) production.settle();
 
-    if (runs) production.prepare(clock.deadline());
+    if (runs) production.prepare(clock.nextSlot());
     prepared = runs;
     // The next frame's levels are made now, unless a fade is under way and would only make them again.
     if (wanted && master === masterBefore) rig.render(master);
-    if (picture.playing !== playing || picture.changes !== changes || picture.health() !== health) touch();
+    if (picture.playing !== playing) touch();
     return clock.deadline();
   }
 

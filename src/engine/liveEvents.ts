@@ -2,6 +2,7 @@ import { UNIVERSE_SIZE } from '../model/limits';
 import { OPAQUE_BLACK, paintCells } from './fixtures/appearance';
 import type { CompiledFixture } from './fixtures/compiledFixture';
 import type { EngineEvent, Watch } from './messages';
+import type { Deck } from './playback/deck';
 import type { Production } from './production';
 
 /** Numbers and chips need no more than 25 updates a second. Pictures come with every tick. */
@@ -11,6 +12,7 @@ const STATUS_GAP_MS = 90;
 const STATUS_POLL_MS = 1000;
 
 type EventOf<Type> = Extract<EngineEvent, { type: Type }>;
+type FrameEvent = EventOf<'picture' | 'preview'>;
 
 /** Tells the screens what they watch, when it changes. A new one starts by telling them everything. */
 export class LiveEvents {
@@ -22,8 +24,8 @@ export class LiveEvents {
   private layout = '';
   private cellPixels = new Int32Array(0);
   private renders = NaN;
-  private picture: EventOf<'picture'> | null = null;
-  private pictureSerial = NaN;
+  private readonly frames: { [Type in FrameEvent['type']]?: { event: FrameEvent; serial: number } } = {};
+  private playheads = '';
   private controlVersion = NaN;
   private levelsSent = false;
 
@@ -41,7 +43,8 @@ export class LiveEvents {
   }
 
   needsPicture(): boolean {
-    return this.watch.cells || this.watch.picture || this.watch.universes.length > 0;
+    const { cells, picture, playheads, previewId, universes } = this.watch;
+    return cells || picture || !!playheads || previewId !== undefined || universes.length > 0;
   }
 
   /** Has the status looked at on the next tick. */
@@ -53,12 +56,15 @@ export class LiveEvents {
     const { watch } = this;
     this.publishStatus(now);
     if (watch.cells) this.publishCells();
-    if (watch.picture) this.publishPicture();
+    const { lineup } = this.production.picture;
+    if (watch.picture) this.publishFrame('picture', lineup.fade.live());
+    this.publishFrame('preview', lineup.previewed);
     const showsLevels = watch.universes.length > 0;
-    if (!(showsLevels || watch.control) || now - this.readoutsAt < READOUT_GAP_MS) return;
+    if (!(showsLevels || watch.control || watch.playheads) || now - this.readoutsAt < READOUT_GAP_MS) return;
     this.readoutsAt = now;
     if (showsLevels) this.publishLevels();
     if (watch.control) this.publishControl();
+    if (watch.playheads) this.publishPlayheads();
   }
 
   private publishStatus(now: number): void {
@@ -97,12 +103,26 @@ export class LiveEvents {
     return true;
   }
 
-  private publishPicture(): void {
-    const frame = this.production.picture.generatedFrame();
-    if (!frame || (frame === this.picture?.frame && frame.serial === this.pictureSerial)) return;
-    if (frame !== this.picture?.frame) this.picture = { type: 'picture', frame };
-    this.pictureSerial = frame.serial;
-    this.emit(this.picture);
+  private publishFrame(type: FrameEvent['type'], deck: Deck | null): void {
+    const frame = deck?.generator?.footage.frame;
+    if (frame !== this.frames[type]?.event.frame)
+      this.frames[type] = frame ? { event: { type, frame }, serial: NaN } : undefined;
+    const last = this.frames[type];
+    if (!last || last.event.frame.serial === last.serial) return;
+    last.serial = last.event.frame.serial;
+    this.emit(last.event);
+  }
+
+  private publishPlayheads(): void {
+    const { running, previewed } = this.production.picture.lineup;
+    const seconds = Object.fromEntries(
+      [...running, ...(previewed ? [previewed] : [])].flatMap(({ source, player }) =>
+        source && player ? [[source.id, player.playhead.position / 1000]] : [],
+      ),
+    );
+    const text = JSON.stringify(seconds);
+    if (text !== this.playheads) this.emit({ type: 'playheads', seconds });
+    this.playheads = text;
   }
 
   private publishLevels(): void {

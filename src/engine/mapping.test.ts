@@ -97,7 +97,7 @@ describe('the mean', () => {
       fc.property(anyFrame, anyGrade, anyPlace, fc.constantFrom(16 / 9, 1, 0.5), (frame, grade, place, aspect) => {
         const draft = { ...lampOf(channels, place, { pixelChannels: [0, 1, 2, 3, 4, 5] }), project: { grade } };
         const { project, command, levels } = startEngine(draft, null);
-        command({ type: 'media', media: standInCamera(() => frame), aspect });
+        command({ type: 'media', sourceId: 's0', media: standInCamera(() => frame), aspect });
         const sent = levels();
         cellMeans(frame, aspect, project.project.grade, project.fixtures[0])
           .flat()

@@ -38,9 +38,11 @@ export type EngineCommand<Media = unknown> =
   | { type: 'network'; network: NetworkView }
   /** A `nodes` event answers it. */
   | { type: 'findNodes' }
-  /** The source can't be opened. Until it has a frame, the universes of Test and merges are sent as over black. */
-  | { type: 'sourceMissing' }
-  | ({ type: 'media'; media: Media } & MediaFacts);
+  /** The source can't be opened. Until it has a frame, the universes of Test, merges and pins are sent as over black. */
+  | { type: 'sourceMissing'; sourceId: string }
+  /** A camera that is neither running nor previewed has been switched off. */
+  | { type: 'mediaClosed'; sourceId: string }
+  | ({ type: 'media'; sourceId: string; media: Media } & MediaFacts);
 
 /** Why nothing is sent even with Output on. */
 export type Idle = 'noLicence' | 'protocolOff' | 'lockedGenerator' | 'noPicture' | 'noUniverses' | 'awaitingConsole';
@@ -68,6 +70,11 @@ export interface TakeStatus {
   liveId: string | null;
   /** Those that are fading out. */
   fadingIds: string[];
+  pinnedIds: string[];
+  /** Generators that the tier does not send. */
+  lockedIds: string[];
+  /** Of those that are not simply ready. */
+  health: Partial<Record<string, SourceHealth>>;
 }
 
 export interface EngineStatus {
@@ -76,7 +83,8 @@ export interface EngineStatus {
   blackout: boolean;
   /** The app's own Play. It goes off at the end of a clip that does not loop. */
   playing: boolean;
-  source: SourceHealth;
+  /** The app's own, 0–1. */
+  master: number;
   take: TakeStatus;
   universes: UniverseHealth[];
   network: TransportHealth;

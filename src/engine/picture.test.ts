@@ -11,7 +11,7 @@ const reds = ({ transport }) => transport.frames.map(({ levels }) => levels[0]);
 function handInClip(run, ...frames) {
   const times = [...frames, 0].map((_, at) => (at * 1000) / 44);
   const clip = standInClip({ times, pictureOf: (at) => rowOf([frames[at], 0, 0]) });
-  run.command({ type: 'media', media: clip.decoder, aspect: 1 });
+  run.command({ type: 'media', sourceId: 's0', media: clip.decoder, aspect: 1 });
   return clip;
 }
 

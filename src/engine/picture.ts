@@ -1,154 +1,218 @@
-import type { Tier } from '../model/licence';
-import { DEFAULT_ASPECT } from '../model/limits';
-import type { Source } from '../model/types';
-import type { Frame } from './frameSource';
-import { createGeneratorSource, isLocked, type GeneratorSource } from './generators';
-import type { EngineStatus, MediaFacts } from './messages';
-import { ClipFootage } from './playback/clip';
-import type { DecoderPort } from './playback/decoderPort';
-import type { SourceHealth } from './playback/footage';
-import { GeneratedFootage } from './playback/generated';
-import type { Means } from './playback/means';
-import { Player, playerOf, type Scene } from './playback/player';
-import type { Playback } from './playback/playhead';
+import type { Fixture, Project } from '../model/types';
+import { Blend } from './blend';
+import type { EngineStatus, TakeStatus } from './messages';
+import { covers } from './playback/aim';
+import { Deck, type SavedPlayhead } from './playback/deck';
+import { Lineup, type SavedFade } from './playback/lineup';
+import type { Scene } from './playback/player';
+import { elapsedIn, type Playback } from './playback/playhead';
+import { Standby } from './playback/standby';
 import type { FrameSampler } from './ports';
+import type { Rig } from './rig';
 
-const BLACK_FRAME: Frame = { width: 1, height: 1, pixels: new Uint8Array([0, 0, 0, 255]), serial: 0 };
-const BLACK: GeneratorSource = { frameAt: () => BLACK_FRAME, pace: () => 0, setParams() {}, resolve() {} };
 const CONSOLE_PLAYBACK = { cue: 'cue', stop: 'hold', play: 'play' } as const;
 
-export interface SavedPlayhead {
-  isGenerator: boolean;
-  position: number;
-  ended: boolean;
+export interface SavedPicture {
+  fade: SavedFade;
+  playheads: { id: string | null; playhead: SavedPlayhead | null }[];
 }
 
-/** Which source is playing. A clip or camera takes over only once its first means are ready. */
+const hasEnded = (deck: Deck) => deck.player !== null && deck.player.playhead.ended;
+const hasCome = (deck: Deck) => deck.player !== null || deck.isMissing();
+const idsOf = (decks: readonly Deck[]) => decks.flatMap((deck) => deck.id() ?? []);
+const isMedia = (deck: Deck) => deck.isMedia();
+
+/** Plays the project's sources, and gives the rig what each fixture is to show. */
 export class Picture {
+  readonly lineup: Lineup;
   /** The app's own Play. */
   playing = true;
-  /** Counts the sources that have taken over. */
-  changes = 0;
 
-  private player: Player | null = null;
-  /** One that `joins` is another file of the playing clip, and takes over at the playing frame. */
-  private incoming: { player: Player; joins: boolean } | null = null;
-  private generator: { source: Source; footage: GeneratedFootage } | null = null;
-  private resumed: SavedPlayhead | null = null;
+  private readonly standby = new Standby();
+  private readonly blends = new Map<string | null, Blend>();
   private playback: Playback | null = null;
-  private loop = true;
+  private time = NaN;
+  /** Whether the sources that were running at the start have all given a frame, or are known to have none. */
+  private hasOpened = false;
+  private takeovers = 0;
+  private healthChanges = 0;
 
-  constructor(private readonly sampler: FrameSampler) {}
+  constructor(project: Project | null, sampler: FrameSampler) {
+    const onReplace = (deck: Deck, joins: boolean) => {
+      this.takeovers++;
+      if (!joins && deck.role === 'running') this.playing ||= this.hasRunOut();
+    };
+    this.lineup = new Lineup(project, (source) => new Deck(source, sampler, onReplace));
+  }
 
+  /** Differs from the last tick's whenever `status` may. */
+  changes(): number {
+    return this.lineup.changes + this.takeovers + this.healthChanges;
+  }
+
+  isOpening(): boolean {
+    this.hasOpened ||= this.lineup.running.every(hasCome);
+    return !this.hasOpened;
+  }
+
+  /** Whether the live source has a frame. */
   isReady(): boolean {
-    return this.player !== null;
+    return !this.isOpening() && this.lineup.fade.live().player !== null;
   }
 
-  /** Whether a decoder depends on the engine's ticks. */
-  isMedia(): boolean {
-    return this.incoming !== null || (this.player !== null && !(this.player.footage instanceof GeneratedFootage));
+  isLocked(): boolean {
+    return this.lineup.isLocked(this.lineup.fade.live());
   }
 
-  isLocked(tier: Tier): boolean {
-    return isLocked(this.generator?.source ?? null, tier);
+  /** The pinned sources that can be sent. */
+  litPins(): string[] {
+    const { lineup } = this;
+    return idsOf(lineup.pinned.filter((deck) => deck.player && !lineup.isLocked(deck)));
   }
 
-  generatedFrame(): Frame | null {
-    return this.generator?.footage.frame ?? null;
+  /** Whether it has work to do even while nothing is sent or shown. */
+  needsTicks(): boolean {
+    const { lineup } = this;
+    return lineup.decks.some(isMedia) || lineup.isChanging() || lineup.fade.isUnderWay();
   }
 
-  means(): Means | null {
-    return this.player?.footage.means ?? null;
+  /** Whether no running source has yet to sample a cell of these fixtures, apart from those that cannot. */
+  covers(fixtures: readonly Fixture[]): boolean {
+    return this.lineup.running.every((deck) => {
+      const means = deck.means();
+      return !means || deck.health === 'interrupted' || covers(means.aim.layout, fixtures);
+    });
   }
 
-  health(): SourceHealth {
-    return (this.incoming?.player ?? this.player)?.footage.health() ?? 'ready';
+  backToOne(): void {
+    for (const deck of this.lineup.running) deck.backToOne();
   }
 
-  follow(source: Source | null): void {
-    if (source && source.loop !== this.loop) {
-      this.loop = source.loop;
-      this.playback = null;
-    }
-    if (source && source.kind !== 'generator') return;
-    if (source && this.generator?.source.generatorType === source.generatorType) {
-      return this.generator.footage.source.setParams(source.params);
-    }
-    const footage = new GeneratedFootage(source ? createGeneratorSource(source) : BLACK, this.sampler);
-    this.incoming?.player.footage.close();
-    this.replace(new Player(footage, DEFAULT_ASPECT), false);
-    this.generator = source && { source, footage };
+  noteFrame(): void {
+    const { running } = this.lineup;
+    for (let at = 0; at < running.length; at++) running[at].noteFrame();
   }
 
-  open(decoder: DecoderPort, { joins = false, ...facts }: MediaFacts): void {
-    const { incoming, resumed } = this;
-    const player = playerOf(decoder, facts);
-    if (resumed && !resumed.isGenerator) player.playhead.join(resumed);
-    incoming?.player.footage.close();
-    this.incoming = { player, joins: joins && (incoming?.joins ?? this.player?.footage instanceof ClipFootage) };
-  }
+  /** Moves the playheads and the fade for the tick at `time`. */
+  advance(time: number, fromConsole: EngineStatus['input']['playback'], consoleSpeed: number | null): void {
+    const { lineup } = this;
+    const elapsed = elapsedIn(time - this.time);
+    // A fade that was under way when an engine failed stands still until its sources are back.
+    this.time = this.isOpening() ? NaN : time;
+    lineup.advance(elapsed);
+    this.standby.advance(elapsed);
 
-  /** Moves the playhead for the tick at `time`. */
-  advance(time: number, fromConsole: EngineStatus['input']['playback']): void {
-    const { player, incoming } = this;
     const playback = fromConsole !== 'app' ? CONSOLE_PLAYBACK[fromConsole] : this.playing ? 'play' : 'hold';
-    incoming?.player.playhead.advance(time, playback);
-    if (!player) return;
-
-    const { playhead } = player;
-    if (playhead.ended && playback === 'play' && this.playback !== 'play') playhead.rewind();
-    const hadEnded = playhead.ended;
-    this.playback = playback;
-    playhead.loop = this.loop;
-    playhead.advance(time, playback);
-    if (incoming?.joins) incoming.player.playhead.join(playhead);
-    if (playhead.ended && !hadEnded) {
-      this.playing = false;
-      // So that a Play before the next tick still starts the clip again.
-      if (fromConsole === 'app') this.playback = null;
+    const isStarting = playback === 'play' && this.playback !== 'play';
+    const { decks, fade, wanted } = lineup;
+    for (let at = 0; at < decks.length; at++) {
+      const deck = decks[at];
+      const role = lineup.roleOf(deck);
+      // One that is fading out keeps the speed that it had.
+      if (deck === fade.live() || deck === wanted) deck.consoleSpeed = consoleSpeed;
+      else if (!fade.has(deck)) deck.consoleSpeed = null;
+      if (role === 'running' && isStarting && (this.playback === 'cue' || hasEnded(deck))) deck.backToOne();
+      deck.advance(time, role, playback);
     }
+    this.playback = playback;
+    if (playback !== 'play' || !this.hasRunOut()) return;
+    this.playing = false;
+    // So that a Play before the next tick still starts the clip again.
+    if (fromConsole === 'app') this.playback = null;
   }
 
   supply(scene: Scene): void {
-    this.player?.supply(scene);
-    this.incoming?.player.supply(scene);
+    const { decks, resting, fade } = this.lineup;
+    for (let at = 0; at < decks.length; at++) if (!resting.includes(decks[at])) decks[at].supply(scene);
+    this.standby.supply(resting, scene, fade.live().player?.aim ?? null);
   }
 
-  /** Takes the decoders' answers. Returns whether another source has taken over. */
-  collect(): boolean {
-    const { incoming } = this;
-    this.player?.collect();
-    incoming?.player.collect();
-    if (!incoming?.player.isReady()) return false;
-    this.replace(incoming.player, incoming.joins);
-    return true;
+  /** Takes the decoders' answers. */
+  collect(): void {
+    const { decks } = this.lineup;
+    for (let at = 0; at < decks.length; at++) {
+      const { health } = decks[at];
+      decks[at].collect();
+      if (decks[at].health !== health) this.healthChanges++;
+    }
   }
 
-  /** Where the playhead will stand in `lead` milliseconds. */
-  save(lead: number): SavedPlayhead | null {
-    if (!this.player) return this.resumed;
-    const { playhead } = this.player;
-    // A console that holds Play would start an ended clip again. From its last frame, the clip only ends once more.
-    const ended = playhead.ended && this.playback !== 'play';
-    return { isGenerator: this.generator !== null, position: playhead.positionAfter(lead), ended };
+  /** Puts the wanted source live, if it is ready. */
+  change(fadeMs: number): void {
+    const { lineup } = this;
+    const { fade } = lineup;
+    if (!lineup.isChanging()) return;
+    const [live, hadRunOut] = [fade.live(), this.hasRunOut()];
+    lineup.change(fadeMs);
+    if (!hadRunOut || fade.live() === live) return;
+    // Only a Pause carries over to a new source. The end of the last clip does not, and that clip stays at its end.
+    this.playing = true;
+    this.playback = 'play';
   }
 
-  resume(saved: SavedPlayhead | null): void {
-    this.resumed = saved;
-    if (saved?.isGenerator) this.player?.playhead.join(saved);
+  /** Fixtures hold while their source is on its way. One that is missing is black, as is a locked one that is sent. */
+  light(rig: Rig, isSending: boolean): void {
+    const { fade, pinned } = this.lineup;
+    const mix = this.blendFor(null);
+    let isWhole = true;
+    for (let at = 0; at < fade.parts.length && isWhole; at++) {
+      isWhole = this.addTo(mix, fade.parts[at].source, fade.parts[at].weight, isSending);
+    }
+    if (isWhole) rig.take(mix);
+    for (let at = 0; at < pinned.length; at++) {
+      const blend = this.blendFor(pinned[at].id());
+      if (this.addTo(blend, pinned[at], 1, isSending)) rig.take(blend);
+    }
+  }
+
+  status(): TakeStatus {
+    const { lineup } = this;
+    const { wanted, fade, decks, pinned } = lineup;
+    return {
+      wantedId: wanted.id(),
+      liveId: fade.live().id(),
+      fadingIds: idsOf(fade.parts.slice(0, -1).map(({ source }) => source)),
+      pinnedIds: idsOf(pinned),
+      lockedIds: idsOf(decks.filter((deck) => lineup.isLocked(deck))),
+      health: Object.fromEntries(
+        decks.filter(({ health }) => health !== 'ready').map((deck) => [deck.id(), deck.health]),
+      ),
+    };
+  }
+
+  /** With each playhead where it will stand in `lead` milliseconds. */
+  save(lead: number): SavedPicture {
+    const { lineup } = this;
+    const isPlaying = this.playback === 'play';
+    const playheads = lineup.running.map((deck) => ({ id: deck.id(), playhead: deck.save(lead, isPlaying) }));
+    return { fade: lineup.save(), playheads };
+  }
+
+  resume({ fade, playheads }: SavedPicture): void {
+    this.lineup.resume(fade);
+    for (const { id, playhead } of playheads) this.lineup.find(id)?.resume(playhead);
+    this.hasOpened = false;
   }
 
   close(): void {
-    this.player?.footage.close();
-    this.incoming?.player.footage.close();
+    for (const deck of this.lineup.decks) deck.close();
   }
 
-  private replace(player: Player, joins: boolean): void {
-    // Only a Pause carries over to a new source. The end of the last clip does not.
-    if (!joins && this.player?.playhead.ended) this.playing = true;
-    this.player?.footage.close();
-    this.player = player;
-    this.changes++;
-    this.incoming = this.generator = this.resumed = null;
+  /** A clip that ends switches Play off only if nothing else is still running. */
+  private hasRunOut(): boolean {
+    return this.lineup.running.every(hasEnded);
+  }
+
+  private blendFor(sourceId: string | null): Blend {
+    const blend = this.blends.get(sourceId) ?? new Blend(sourceId);
+    this.blends.set(sourceId, blend);
+    blend.begin();
+    return blend;
+  }
+
+  private addTo(blend: Blend, deck: Deck, weight: number, isSending: boolean): boolean {
+    const means = deck.means();
+    blend.add(isSending && this.lineup.isLocked(deck) ? null : means, weight);
+    return means !== null || deck.isMissing();
   }
 }

@@ -1,8 +1,7 @@
 import type { Grade } from '../colour/colour';
-import { applyChange, type ProjectChange } from '../model/change';
+import { applyChange, changesSources, type ProjectChange } from '../model/change';
 import { TIERS, type Tier } from '../model/licence';
 import { patchOf, samePatch } from '../model/patch';
-import { liveSource } from '../model/sources';
 import { hasTarget, isAddressable } from '../model/target';
 import type { Project } from '../model/types';
 import { ChannelTest } from './channelTest';
@@ -10,7 +9,6 @@ import { ConsoleInput } from './console/consoleInput';
 import type { EngineStatus, Idle } from './messages';
 import { Output, type Route } from './output';
 import { Picture } from './picture';
-import { covers } from './playback/aim';
 import type { Scene } from './playback/player';
 import type { FrameSampler } from './ports';
 import { Rig } from './rig';
@@ -22,6 +20,7 @@ export interface Surroundings {
   readonly sampler: FrameSampler;
   /** Whether a screen shows live values. */
   isWatched: boolean;
+  previewId: string | null;
   tier: Tier;
   network: NetworkView;
 }
@@ -35,8 +34,6 @@ export class Production {
   readonly output: Output;
   outputOn = false;
   sending = false;
-  /** Whether the first frame is no longer just on its way. */
-  sourceMissing = false;
 
   private scene: Scene | null = null;
   private patchedTier: Tier | null = null;
@@ -44,21 +41,23 @@ export class Production {
   private unsettled = false;
   private idle: Idle | null = null;
   private hasBegun = false;
+  private pictureChanges = NaN;
+  private settledPicture = '';
 
   constructor(
     public project: Project | null,
     private readonly around: Surroundings,
   ) {
-    this.picture = new Picture(around.sampler);
+    this.picture = new Picture(project, around.sampler);
     this.output = new Output(around.transport, this.test);
-    if (project) this.picture.follow(liveSource(project));
   }
 
   change(change: ProjectChange): void {
     const before = this.project;
     if (!before) return;
     const project = (this.project = applyChange(before, change));
-    if (liveSource(project) !== liveSource(before)) this.picture.follow(liveSource(project));
+    const recasts = changesSources(change) || change.order !== undefined;
+    if (recasts) this.picture.lineup.follow(project);
     if (project.output.artnetFirstUniverse !== before.output.artnetFirstUniverse) this.output.renumber();
     this.patchPending ||= !samePatch(before, project);
     if (!this.patchPending) this.rig.edit(project.fixtures);
@@ -67,7 +66,8 @@ export class Production {
     // What a console overrides is shown against the app's grade.
     if (project.input.enabled && project.project.grade !== before.project.grade) this.input.changes++;
     // Patching is slow, so it waits until the next frame has gone, unless the edit may forbid that frame.
-    if (!this.sending || project.output !== before.output || liveSource(project) !== liveSource(before)) this.settle();
+    if (!this.sending || project.output !== before.output) this.settle();
+    else this.followPicture();
   }
 
   /** Brings the patch, the streams and the transport into line with the project and the switches. */
@@ -78,11 +78,14 @@ export class Production {
     // Without a licence nothing is sent, but the screens still show every level.
     const shownTier = tier === 'none' ? 'pro' : tier;
     const sameTier = tier === this.patchedTier;
+    this.picture.lineup.permit(shownTier, this.outputOn);
+    this.choose();
     if ((this.patchPending && this.hasMeansFor(project)) || !sameTier) {
       this.rig.repatch(project.fixtures, patchOf(project, shownTier));
       this.patchPending = false;
     }
     this.unsettled = false;
+    this.settledPicture = this.pictureState();
     this.patchedTier = tier;
     this.input.configure(project.input, project.mergeRules);
     this.configure(project, this.outputOn && tier !== 'none' && project.output.protocol !== 'off');
@@ -96,30 +99,37 @@ export class Production {
     this.sending ||= wasSending && this.outputOn && ready.length === 0 && this.whyBarred(project) === null;
     if (wasSending && !this.sending) this.output.stop();
     const withheld = this.sending ? routes.filter((route) => !ready.includes(route)) : [];
-    this.output.awaitsPicture = !this.picture.isReady() && !this.sourceMissing;
+    this.output.awaitsPicture = this.picture.isOpening();
     this.output.route(this.sending ? ready : routes, withheld, sameTier);
   }
 
-  /** Moves the playhead, and asks for the cells' means, for the tick at `time`. */
+  /** Moves the playheads, and asks for the cells' means, for the tick at `time`. */
   prepare(time: number): void {
     const { project } = this;
     if (!project) return;
     if (this.unsettled || this.patchPending) this.settle();
-    this.picture.advance(time, this.playback());
+    this.choose();
+    this.picture.advance(time, this.playback(), this.input.control.speed());
     this.supply(project);
     this.collect();
   }
 
   /** Gives the rig the newest means that have come. */
   collect(): void {
-    if (this.picture.collect()) this.settle();
-    const means = this.picture.means();
-    if (means) this.rig.take(means);
+    this.picture.collect();
+    this.picture.change(this.fadeMs());
+    this.followPicture();
+    this.picture.light(this.rig, this.sending);
+  }
+
+  /** The app's and the console's together. */
+  master(): number {
+    return (this.project?.project.master ?? 1) * this.input.control.master();
   }
 
   /** The console's playback. A clip that is to be sent from its first frame stands there while Dapple waits to send. */
   playback(): EngineStatus['input']['playback'] {
-    this.hasBegun ||= this.picture.isReady() && this.idle !== 'awaitingConsole';
+    this.hasBegun ||= this.picture.isReady() ? this.idle !== 'awaitingConsole' : this.idle === null;
     return this.hasBegun ? this.input.control.playback() : 'stop';
   }
 
@@ -129,17 +139,16 @@ export class Production {
 
   status(): EngineStatus {
     const { tier, transport } = this.around;
-    const liveId = (this.project && liveSource(this.project)?.id) ?? null;
     return {
       output: this.outputOn,
       idle: this.idle,
       blackout: this.output.blackout,
       playing: this.picture.playing,
-      source: this.picture.health(),
-      take: { wantedId: liveId, liveId, fadingIds: [] },
+      master: this.project?.project.master ?? 1,
+      take: this.picture.status(),
       universes: tier === 'none' ? [] : this.output.health(),
       network: transport.health(),
-      ...this.input.status(this.project?.project.grade),
+      ...this.input.status(this.project),
       test: this.test.status(),
     };
   }
@@ -154,6 +163,37 @@ export class Production {
     this.output.stop();
   }
 
+  /** All that `settle` asks of the picture. A cut in mid-show changes none of it. */
+  private pictureState(): string {
+    const { picture } = this;
+    return [
+      picture.isOpening(),
+      picture.isReady(),
+      picture.isLocked(),
+      picture.litPins(),
+      this.awaitsConsoleSource(),
+    ].join();
+  }
+
+  private followPicture(): void {
+    if (this.picture.changes() === this.pictureChanges) return;
+    this.pictureChanges = this.picture.changes();
+    if (this.pictureState() !== this.settledPicture) this.settle();
+  }
+
+  private awaitsConsoleSource(): boolean {
+    return !this.output.hasSent && this.input.control.sourceId !== null && this.picture.lineup.isChanging();
+  }
+
+  private choose(): void {
+    this.picture.lineup.choose(this.input.control.sourceId, this.around.previewId);
+  }
+
+  /** A console's source that is heard before the first frame is on from that frame. */
+  private fadeMs(): number {
+    return this.idle === 'awaitingConsole' ? 0 : 1000 * (this.input.control.fade() ?? this.project?.project.fade ?? 0);
+  }
+
   private supply(project: Project): void {
     const grade = this.consoleGrade() ?? project.project.grade;
     const scene = (this.scene ??= { fixtures: [], grade, isAttended: false });
@@ -166,11 +206,10 @@ export class Production {
   /** A fixture with new cells is patched only once they have been sampled, or it would send a black frame first. */
   private hasMeansFor(project: Project): boolean {
     const { picture } = this;
-    if (!picture.isReady() || picture.health() === 'interrupted') return true;
+    if (picture.isOpening()) return true;
     this.supply(project);
     picture.collect();
-    const means = picture.means();
-    return !means || covers(means.aim.layout, project.fixtures);
+    return picture.covers(project.fixtures);
   }
 
   /** The fixtures' universes count against the tier first, then those of merges, then those of tests. */
@@ -188,23 +227,28 @@ export class Production {
 
   /** The routes whose levels are known. A merged universe that began before its console was heard would send zeros. */
   private ready(routes: Route[]): Route[] {
-    const tested = new Set(this.test.universes());
+    const { picture } = this;
+    const isWhole = picture.isReady() && !picture.isLocked();
+    const pins: (string | null)[] = isWhole ? [] : picture.litPins();
+    const pinned = pins.length > 0 ? this.rig.compiled.filter(({ fixture }) => pins.includes(fixture.sourceId)) : [];
+    const lit = new Set([...this.test.universes(), ...pinned.flatMap(({ patched }) => patched.universes)]);
     return routes.filter(({ universe, merge }) => {
       if (merge?.feed.awaited && !this.output.isStreaming(universe)) return false;
-      return this.picture.isReady() || (this.sourceMissing && (merge !== null || tested.has(universe)));
+      return isWhole || (!picture.isOpening() && (merge !== null || lit.has(universe)));
     });
   }
 
   private whyBarred({ output }: Project): Idle | null {
     if (this.around.tier === 'none') return 'noLicence';
     if (output.protocol === 'off') return 'protocolOff';
-    return this.picture.isLocked(this.around.tier) ? 'lockedGenerator' : null;
+    return this.picture.isLocked() && this.picture.litPins().length === 0 ? 'lockedGenerator' : null;
   }
 
   private whyWaiting(routes: Route[]): Idle | null {
     if (routes.length === 0 && !this.picture.isReady()) return 'noPicture';
     const isFirstFrame = !this.output.hasSent || routes.length === 0;
     if (this.outputOn && isFirstFrame && this.input.awaited() > 0) return 'awaitingConsole';
+    if (this.outputOn && !this.sending && this.awaitsConsoleSource()) return 'awaitingConsole';
     return routes.length === 0 ? 'noUniverses' : null;
   }
 

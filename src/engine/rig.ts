@@ -2,11 +2,10 @@ import { cellCount } from '../model/cells';
 import { UNIVERSE_SIZE } from '../model/limits';
 import type { Patch } from '../model/patch';
 import type { Fixture } from '../model/types';
+import type { Blend } from './blend';
 import { lightLevelsOf } from './fixtures/channels';
 import { CompiledFixture } from './fixtures/compiledFixture';
 import { createChannels, EMPTY_UNIVERSE, LIGHT, OTHER, universeWithin, type PatchedChannels } from './patchedChannels';
-import type { Layout } from './playback/aim';
-import type { Means } from './playback/means';
 
 const hasSameCells = (a: Fixture, b: Fixture) =>
   a === b || (a.profileId === b.profileId && a.modeName === b.modeName && cellCount(a) === cellCount(b));
@@ -36,11 +35,8 @@ export class Rig {
 
   private channels = createChannels(0);
   private byUniverse = new Map<number, PatchedChannels>();
-  /** The means that were last taken, and where each fixture's cells lie among them. */
-  private means: Means | null = null;
-  private meansSerial = NaN;
-  private layout: Layout | null = null;
-  private places: ReturnType<Layout['get']>[] = [];
+  /** Counts the changes in the fixtures, and in the sources that they are pinned to. */
+  private cast = 0;
   private master = 1;
   private stale = false;
 
@@ -51,7 +47,7 @@ export class Rig {
   repatch(fixtures: readonly Fixture[], patch: Patch): void {
     const known = compiledFor(fixtures, this.compiled);
     const starts = new Map(patch.universes.map((universe, at) => [universe, at * UNIVERSE_SIZE]));
-    this.means = this.layout = null;
+    this.cast++;
     this.universes = patch.universes;
     this.channels = createChannels(patch.universes.length);
     this.byUniverse = new Map(patch.universes.map((universe, at) => [universe, universeWithin(this.channels, at)]));
@@ -74,36 +70,14 @@ export class Rig {
     const { compiled } = this;
     for (let at = 0; at < compiled.length; at++) {
       if (compiled[at].fixture === fixtures[at]) continue;
+      if (compiled[at].fixture.sourceId !== fixtures[at].sourceId) this.cast++;
       compiled[at].edit(fixtures[at]);
       this.stale ||= compiled[at].stale;
     }
   }
 
-  /** Gives each fixture its cells' means. It costs nothing where it already has them. */
-  take(means: Means): void {
-    if (means === this.means && means.serial === this.meansSerial) return;
-    const { values, full, aim } = means;
-    // Means lag an edit by a moment, so their fixtures may not be quite the rig's.
-    if (aim.layout !== this.layout) this.lookUp(aim.layout);
-    const { compiled, places } = this;
-    for (let index = 0, count = compiled.length; index < count; index++) {
-      const place = places[index];
-      if (!place) continue;
-      const each = compiled[index];
-      const { red, green, blue } = each.means;
-      // While a decoder is down, a fixture with another number of cells takes the nearest of its old ones.
-      const stretch = place.cells / each.cells;
-      for (let cell = 0, cells = each.cells, at = 3 * place.first; cell < cells; cell++) {
-        if (stretch !== 1) at = 3 * (place.first + Math.floor(cell * stretch));
-        red[cell] = values[at++] / full;
-        green[cell] = values[at++] / full;
-        blue[cell] = values[at++] / full;
-      }
-      each.stale = true;
-    }
-    this.means = means;
-    this.meansSerial = means.serial;
-    this.stale = true;
+  take(blend: Blend): void {
+    if (blend.pour(this.compiled, this.cast)) this.stale = true;
   }
 
   /** Brings the levels up to date. It costs nothing where they already are. */
@@ -120,11 +94,6 @@ export class Rig {
     this.master = master;
     this.stale = false;
     this.renders++;
-  }
-
-  private lookUp(layout: Layout): void {
-    this.layout = layout;
-    this.places = this.compiled.map(({ fixture }) => layout.get(fixture.id));
   }
 
   private markChannels(): void {

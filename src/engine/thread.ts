@@ -48,9 +48,9 @@ function quietMsFor(command: EngineCommand): number {
   if (command.type === 'output' || command.type === 'blackout') return -Infinity;
   if (command.type !== 'change') return QUIET_MS.usual;
   // An edit that leaves the patch and the network alone compiles in a moment, and a finger is waiting for it.
-  const { fixtures = [], order, profiles, output, input, mergeRules } = command.change;
+  const { fixtures = [], order, profiles, output, input, mergeRules, project } = command.change;
   const repatches = fixtures.some((fields) => PATCH_FIELDS.some((field) => field !== 'id' && field in fields));
-  if (repatches || order || profiles || output || input || mergeRules) return QUIET_MS.usual;
+  if (repatches || order || profiles || output || input || mergeRules || project?.sourceId) return QUIET_MS.usual;
   return QUIET_MS.quickEdit + fixtures.length * QUIET_MS.perFixture;
 }
 

@@ -12,6 +12,10 @@ export interface ProjectChange extends Partial<Omit<Project, 'project' | 'fixtur
   order?: string[];
 }
 
+/** Whether a change touches the sources, which of them is live, or a fixture's pin. */
+export const changesSources = ({ sources, project, fixtures = [] }: ProjectChange): boolean =>
+  sources !== undefined || project?.sourceId !== undefined || fixtures.some(({ sourceId }) => sourceId !== undefined);
+
 function changedFields<T extends object>(before: T, after: T): Partial<T> {
   const fields: Partial<T> = {};
   for (const key in after) if (before[key] !== after[key]) fields[key] = after[key];

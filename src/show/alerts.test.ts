@@ -4,8 +4,18 @@ import { alertsOf } from './alerts';
 import { NO_LICENCE } from './licenceService';
 
 function titles(idle, phase) {
-  const input = { state: 'off', master: 1, playback: 'app', overrides: [] };
-  const status = { output: true, idle, input, merges: [], universes: [], network: { targets: [] }, test: { set: [] } };
+  const input = { state: 'off', master: 1, playback: 'app', overrides: [], sourceId: null, speed: null, fade: null };
+  const take = { wantedId: 'a', liveId: 'a', fadingIds: [], pinnedIds: [] };
+  const status = {
+    output: true,
+    idle,
+    input,
+    take,
+    merges: [],
+    universes: [],
+    network: { targets: [] },
+    test: { set: [] },
+  };
   const alerts = alertsOf({ status, media: { phase, name: 'drive.mov' }, licence: NO_LICENCE });
   return [...alerts].map(({ title }) => title);
 }

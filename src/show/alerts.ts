@@ -4,6 +4,7 @@ import type { Patch } from '../model/patch';
 import { noTargetTakes } from '../model/universeList';
 import { count } from '../model/words';
 import type { ShowState } from './api';
+import { mediaAlert, otherSourceAlerts, takeAlerts } from './takeAlerts';
 import { targetAlerts } from './targetAlerts';
 import { licenceAlert, withheldAlerts } from './tierAlerts';
 
@@ -16,6 +17,8 @@ export interface Alert {
   title: string;
   detail: string;
   remedy?: Remedy;
+  /** The source that it is about. */
+  sourceId?: string;
   /** It changes no light for now, so the universe health stays green. */
   isAdvice?: boolean;
 }
@@ -36,18 +39,6 @@ const IDLE: Record<Idle, Alert> = {
   },
   noUniverses: { title: 'Nothing to send', detail: 'Add a fixture, or switch one’s Send on.', remedy: 'Library' },
 };
-
-const MEDIA_TITLES = {
-  slow: 'Clip is too slow',
-  interrupted: 'Holding last frame',
-  missing: 'Clip is missing',
-  failed: 'Source can’t be played',
-};
-
-function mediaAlert(media: ShowState['media']): Alert | null {
-  if (!media || media.phase === 'opening' || media.phase === 'ready') return null;
-  return { title: MEDIA_TITLES[media.phase], detail: media.message ?? media.name, remedy: 'Source' };
-}
 
 function* consoleAlerts({ input, merges, playing }: EngineStatus): Generator<Alert> {
   if (input.state === 'lost' || merges.some(({ state }) => state === 'lost')) {
@@ -70,7 +61,7 @@ function* consoleAlerts({ input, merges, playing }: EngineStatus): Generator<Ale
   }
 }
 
-type Watched = Pick<ShowState, 'media' | 'saveFault' | 'licence' | 'tier' | 'graceUntil'> & {
+type Watched = Pick<ShowState, 'media' | 'sources' | 'saveFault' | 'licence' | 'tier' | 'graceUntil'> & {
   status: EngineStatus | null;
   patch?: Patch;
 };
@@ -80,7 +71,7 @@ export function* alertsOf(watched: Watched): Generator<Alert> {
   const { status, media, saveFault, tier, patch } = watched;
   if (!status) return;
   const { network } = status;
-  const trouble = mediaAlert(media);
+  const trouble = mediaAlert(media, status.take.liveId);
   if (trouble && status.idle === 'noPicture') yield trouble;
   else if (status.idle && (status.output || status.idle === 'lockedGenerator')) yield IDLE[status.idle];
   if (network.sendFault && (status.output || network.needsTarget)) {
@@ -95,8 +86,10 @@ export function* alertsOf(watched: Watched): Generator<Alert> {
     yield { title: 'Identify', detail, remedy: 'endIdentify' };
   }
   yield* consoleAlerts(status);
+  yield* takeAlerts(status);
   if (network.receiveFault) yield { title: 'Not receiving', detail: network.receiveFault, remedy: 'Input' };
   if (trouble && status.idle !== 'noPicture') yield trouble;
+  yield* otherSourceAlerts(status, watched.sources);
   if (saveFault) yield { title: 'Save problem', detail: saveFault, isAdvice: true };
   if (hasTestValues(status)) {
     yield { title: 'Test values', detail: 'Test values lie over the picture.', remedy: 'testRelease' };

@@ -47,7 +47,7 @@ export function createShow<Media>(ports: ShowPorts<Media>): Show {
   const playback = createPlayback(ports, document, reporter);
   const licensing = createLicensing(ports.licences, reporter, playback);
   const jobs = createSourceJobs({ media, document, playback, reporter });
-  const stopWatchingClips = watchClips({ places, document, choose: jobs.choose, notice });
+  const stopWatchingClips = watchClips({ places, document, choose: jobs.choose, onGone: playback.noteGone, notice });
   const started = Promise.all([preferences.cid().then(playback.start), preferences.load(), licensing.refresh()]);
 
   // Saving outside can change the project, by moving it to a new file.

@@ -36,12 +36,16 @@ const tungsten = ['Key 2K', 'Fill 1K', 'Back 650'].map((name, at) => ({
   rect: { x: 0.32 + at * 0.14, y: 0.78, w: 0.08, h: 0.14 },
 }));
 
-/** A small film rig under the sample clip, or under a fire where there is none. */
+/** A small film rig with a fire and a television, after the sample clip where the platform can make one. */
 export function sampleShow(videoUri: string | undefined): Project {
   return readProject(
     writeVersioned({
-      project: { name: SAMPLE_NAME },
-      sources: [videoUri ? { videoUri } : { generatorType: 'noiseFire' }],
+      project: { name: SAMPLE_NAME, fade: 1 },
+      sources: [
+        ...(videoUri ? [{ name: 'Night drive', videoUri }] : []),
+        { name: 'Fire', generatorType: 'noiseFire' },
+        { generatorType: 'television' },
+      ],
       fixtures: [...tubes, panel, ...tungsten],
     }),
   );

@@ -1,7 +1,8 @@
 import { Fault, messageOf } from '../model/fault';
 import { sourceSchema } from '../model/schema/project';
-import { putSource } from '../model/sources';
+import { findSource, putSource } from '../model/sources';
 import type { Project, Source } from '../model/types';
+import { fileNameOf } from '../model/words';
 import type { Document } from './document/document';
 import type { MediaService } from './media/service';
 import type { Playback } from './playback';
@@ -26,6 +27,15 @@ const contentOf = ({ kind, videoUri, optimizedUri, deviceId, generatorType }: So
   generatorType,
 });
 
+/** A trim belongs to its footage. A clip of the same name, or one that is found for a missing one, is that footage. */
+function withChoice(old: Source | null, choice: Source, wasMissing: boolean): Source {
+  if (!old) return choice;
+  const isSameName = fileNameOf(old.videoUri ?? '') === fileNameOf(choice.videoUri ?? '');
+  const trim = choice.kind === 'video' && (wasMissing || isSameName) ? old : choice;
+  const { params, name } = choice;
+  return { ...old, ...contentOf(choice), params, name: name ?? old.name, in: trim.in, out: trim.out };
+}
+
 const clipAt = ({ sourceId }: SourcePlace, videoUri: string, optimizedUri?: string) =>
   sourceSchema.parse({ id: sourceId, videoUri, optimizedUri });
 
@@ -43,8 +53,8 @@ export function createSourceJobs({ media, document, playback, reporter }: Parts)
     latest.set(key, own);
     if (reporter.state().optimizeFault) reporter.setState({ optimizeFault: null });
 
-    const sourceIn = (project: Project) => project.sources.find(({ id }) => id === sourceId);
-    const describe = (source?: Source) => JSON.stringify(source && contentOf(source));
+    const sourceIn = (project: Project) => findSource(project, sourceId);
+    const describe = (source: Source | null) => JSON.stringify(source && contentOf(source));
     try {
       const atStart = describe(sourceIn(await document.read(projectId)));
       const source = await make();
@@ -54,9 +64,8 @@ export function createSourceJobs({ media, document, playback, reporter }: Parts)
           const old = sourceIn(project);
           isWanted = latest.get(key) === own && describe(old) === atStart;
           if (!isWanted || describe(source) === atStart) return null;
-          return {
-            sources: putSource(project, { ...(old ?? source), ...contentOf(source), params: source.params }).sources,
-          };
+          const wasMissing = reporter.state().sources[sourceId]?.phase === 'missing';
+          return { sources: putSource(project, withChoice(old, source, wasMissing)).sources };
         });
         return isWanted;
       };

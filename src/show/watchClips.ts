@@ -10,11 +10,12 @@ interface Parts {
   places: Places;
   document: Document;
   choose: SourceJobs['choose'];
+  onGone(sourceId: string): void;
   notice(message: string): void;
 }
 
 /** Has a clip read afresh when its file returns or changes on disk, once it is whole. Returns the function that stops. */
-export function watchClips({ places: { stampOfClip }, document, choose, notice }: Parts): () => void {
+export function watchClips({ places: { stampOfClip }, document, choose, onGone, notice }: Parts): () => void {
   /** By source and file: its stamp when it was last read or tried, and at the last check. */
   let stamps = new Map<string, { read?: string | null; seen?: string | null; isBusy?: boolean }>();
 
@@ -48,6 +49,7 @@ export function watchClips({ places: { stampOfClip }, document, choose, notice }
         const hasGone = stamp === null && !!seen && !optimizedUri;
         if (hasGone) notice(`${fileNameOf(videoUri)} has gone from its folder. It is read again when it returns.`);
         Object.assign(file, { seen: stamp, read: hasSettled ? stamp : read });
+        if (stamp === null && seen && !optimizedUri) onGone(id);
         // An original that only comes back leaves its optimized copy as good as it was.
         if (hasSettled && (read !== null || !optimizedUri)) await readAfresh(project.project.id, source, videoUri);
         file.isBusy = false;

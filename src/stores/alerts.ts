@@ -4,9 +4,10 @@ import { alertsOf, type Alert } from '../show/alerts';
 import { usePatch } from './patch';
 import { useShow, type ShowStore } from './show';
 
-const watched = ({ status, media, saveFault, licence, tier, graceUntil }: ShowStore) => ({
+const watched = ({ status, media, sources, saveFault, licence, tier, graceUntil }: ShowStore) => ({
   status,
   media,
+  sources,
   saveFault,
   licence,
   tier,

@@ -66,7 +66,7 @@ async function sentFor(clip, draft) {
   const decoder = await openDecoder(await readClip(clip), onThisThread);
   const { engine, command, tick, transport } = startEngine(draft, null);
   onTestFinished(() => (engine.close(), decoder.close()));
-  command({ type: 'media', media: openFrames(decoder.media), aspect: WIDTH / HEIGHT });
+  command({ type: 'media', sourceId: 's0', media: openFrames(decoder.media), aspect: WIDTH / HEIGHT });
   await expect.poll(() => (tick(), transport.frames.length)).toBeGreaterThan(0);
   return Array.from({ length: 15 }, (_, at) => [...(transport.last(at + 1) ?? [])]).flat();
 }

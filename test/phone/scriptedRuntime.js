@@ -95,7 +95,7 @@ globalThis.play = ({ startEngineThread }, { steps, until }) => {
   const actions = {
     send,
     ask: (name) => deliver({ name, args: [], id: 1 }),
-    showClip: (rgb) => send({ type: 'media', media: clipOf(rgb), aspect: 1, seconds: 3600 }),
+    showClip: (rgb) => send({ type: 'media', sourceId: 's0', media: clipOf(rgb), aspect: 1, seconds: 3600 }),
     breakDecoder: () => (isBroken = true),
     arrive: (bytes) =>
       Object.values(sockets)

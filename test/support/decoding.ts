@@ -86,6 +86,6 @@ export async function openMedia(from: string | MediaInput, draft?: Draft) {
   const service = createNodeMedia({ optimizedFolder: tmpdir(), clipsFolder: tmpdir() }, onThisThread);
   const decoder = await service.open(typeof from === 'string' ? { kind: 'video', uri: from } : from);
   onTestFinished(() => decoder.close());
-  decoder.present();
+  service.present({ preview: decoder, display: decoder });
   return { service, decoder, ...(await playFrames(decoder, draft)) };
 }

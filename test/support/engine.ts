@@ -28,7 +28,7 @@ export type Draft = Omit<z.input<typeof projectSchema>, 'fixtures'> & {
 type Picture = Frame | Triple;
 
 /**
- * A project from as little as a person would write. Its source is a clip, its fixtures' ids are `f0`, `f1` and so on, and
+ * A project from as little as a person would write. Its source is a clip with the id `s0`, its fixtures' ids are `f0`, `f1` and so on, and
  * they use its first profile, or else generic RGB.
  */
 export function makeProject({ source = { videoUri: 'clip.mov' }, ...draft }: Draft): Project {
@@ -41,7 +41,7 @@ export function makeProject({ source = { videoUri: 'clip.mov' }, ...draft }: Dra
     const mode = profile.modes.find(({ name }) => name === fixture.modeName) ?? profile.modes[0];
     return { id: `f${at}`, name: profile.name, profileId, modeName: mode.name, ...defaultGrid(mode), ...fixture };
   });
-  return projectSchema.parse({ sources: source ? [source] : [], ...draft, profiles, fixtures });
+  return projectSchema.parse({ sources: source ? [{ id: 's0', ...source }] : [], ...draft, profiles, fixtures });
 }
 
 const isRole = (word: string): word is ChannelRole => CHANNEL_ROLES.some((role) => role === word);
@@ -89,7 +89,7 @@ export function startEngine(draft: Draft, picture: Picture | null, tier: Tier = 
   engine.command({ type: 'load', project });
   if (picture) {
     const media = standInCamera(() => frame);
-    engine.command({ type: 'media', media, aspect: frame.width / frame.height });
+    engine.command({ type: 'media', sourceId: 's0', media, aspect: frame.width / frame.height });
   }
   engine.command({ type: 'output', on: true });
 

@@ -70,8 +70,9 @@ export function startScriptedEngine(project: Project, { onSend, emit }: Observer
   const engine = createEngine({ transport: createDmxTransport(sockets, CID), openFrames: endlessClip, sampler, emit });
   engine.command({ type: 'tier', tier: 'pro' });
   engine.command({ type: 'load', project });
-  if (project.sources[0]?.kind === 'video')
-    engine.command({ type: 'media', media: null, aspect: 16 / 9, seconds: 3600 });
+  for (const { id: sourceId, kind } of project.sources) {
+    if (kind === 'video') engine.command({ type: 'media', sourceId, media: null, aspect: 16 / 9, seconds: 3600 });
+  }
   engine.command({ type: 'output', on: true });
   return {
     engine,

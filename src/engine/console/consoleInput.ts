@@ -1,5 +1,5 @@
-import type { Grade } from '../../colour/colour';
-import type { InputConfig, MergeRule } from '../../model/types';
+import { findSource } from '../../model/sources';
+import type { InputConfig, MergeRule, Project, Source } from '../../model/types';
 import type { EngineStatus } from '../messages';
 import type { IncomingLevels } from '../transport';
 import { Control, type SavedControl } from './control';
@@ -90,10 +90,10 @@ export class ConsoleInput {
     return null;
   }
 
-  hear(incoming: IncomingLevels, now: number): void {
+  hear(incoming: IncomingLevels, now: number, sources: readonly Source[]): void {
     const { config, control } = this;
     if (config?.enabled && incoming.universe === config.universe && incoming.length >= config.startAddress) {
-      if (!control.feed.isPartial(incoming) && control.take(incoming, config.startAddress)) this.changes++;
+      if (!control.feed.isPartial(incoming) && control.take(incoming, config, sources)) this.changes++;
       if (control.feed.hear(incoming, now)) this.changes++;
     }
     const merge = this.mergeOf(incoming.universe);
@@ -122,7 +122,7 @@ export class ConsoleInput {
     this.changes++;
   }
 
-  status(appGrade: Grade | undefined): Pick<EngineStatus, 'input' | 'merges'> {
+  status(project: Project | null): Pick<EngineStatus, 'input' | 'merges'> {
     const { control } = this;
     return {
       input: {
@@ -130,10 +130,10 @@ export class ConsoleInput {
         sourceName: control.feed.sourceName,
         master: control.master(),
         playback: control.playback(),
-        overrides: appGrade ? control.overridden(appGrade) : [],
-        sourceId: null,
-        speed: null,
-        fade: null,
+        overrides: project ? control.overridden(project.project.grade) : [],
+        sourceId: (project && findSource(project, control.sourceId)?.id) ?? null,
+        speed: control.speed(),
+        fade: control.fade(),
       },
       merges: this.merges.map(({ universe, feed }) => ({ universe, state: feed.state, sourceName: feed.sourceName })),
     };

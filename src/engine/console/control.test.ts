@@ -79,6 +79,9 @@ test('after 3 s of silence the input is lost and its values hold, until Take con
   expect(run.status().input).toEqual({
     state: 'live',
     sourceName: 'Console',
+    sourceId: null,
+    speed: null,
+    fade: null,
     master: 0.2,
     playback: 'stop',
     overrides: ['gain'],

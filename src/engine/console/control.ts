@@ -1,7 +1,7 @@
 import type { Grade } from '../../colour/colour';
 import { clamp } from '../../colour/maths';
-import { CONTROL_CHANNELS, RANGES } from '../../model/limits';
-import type { InputConfig } from '../../model/types';
+import { ALL_CONTROL_CHANNELS, CONTROL_CHANNELS, RANGES } from '../../model/limits';
+import type { InputConfig, Source } from '../../model/types';
 import type { EngineStatus, Override } from '../messages';
 import type { IncomingLevels } from '../transport';
 import { Feed, type SavedFeed } from './feed';
@@ -15,6 +15,9 @@ const GAIN = 8;
 const SATURATION = 11;
 const PAN = 12;
 const TILT = 14;
+const SOURCE = 16;
+const SPEED = 17;
+const FADE = 18;
 
 /** A grade channel that moves further than this in one packet has snapped, not faded. */
 const SNAP = 32;
@@ -29,12 +32,15 @@ export interface SavedControl {
   levels: Uint8Array;
   taken: Uint8Array;
   heardPlace: string;
+  sourceId: string | null;
 }
 
-/** The 16 channels with which a console drives playback, the master and the grade. */
+/** The channels with which a console drives playback, the master, the grade and the sources. */
 export class Control {
   readonly feed = new Feed();
-  readonly levels = new Uint8Array(CONTROL_CHANNELS);
+  readonly levels = new Uint8Array(ALL_CONTROL_CHANNELS);
+  /** The source that the channel's number meant when it was set, wherever that is in the list by now. */
+  sourceId: string | null = null;
   /** Which channels have been above 0 since their group was last all 0. A console sends 0 for what nobody patched. */
   private readonly taken = new Uint8Array(CONTROL_CHANNELS);
   private overrides = false;
@@ -58,36 +64,46 @@ export class Control {
   }
 
   /** The values hold until the console is heard at its new place, so that an edit made in steps never flashes the rig. */
-  listenAt({ protocol, universe, startAddress }: InputConfig): void {
+  listenAt({ protocol, universe, startAddress, channels }: InputConfig): void {
     const place = `${protocol} ${universe}/${startAddress}`;
     if (place !== this.place) this.feed.waitAgain();
     this.place = place;
+    this.levels.fill(0, channels);
+    if (this.levels[SOURCE] === 0) this.sourceId = null;
   }
 
   /** Forgets the console, and returns everything to the app. */
   release(): void {
     this.feed.forget();
     this.levels.fill(0);
+    this.sourceId = null;
     this.levels[MASTER] = 255;
     this.takeGroups();
   }
 
   /** Channels past the end of a short frame keep their values. Returns whether any changed. */
-  take({ levels, length }: IncomingLevels, startAddress: number): boolean {
+  take(
+    { levels, length }: IncomingLevels,
+    { startAddress, channels }: InputConfig,
+    sources: readonly Source[],
+  ): boolean {
     let changed = this.place !== this.heardPlace;
     if (changed) this.taken.fill(0);
     this.heardPlace = this.place;
     let gradeSnaps = false;
     const masterBefore = this.levels[MASTER];
-    for (let offset = 0, slot = startAddress - 1; offset < CONTROL_CHANNELS && slot < length; offset++, slot++) {
+    const sourceBefore = this.sourceId;
+    for (let offset = 0, slot = startAddress - 1; offset < channels && slot < length; offset++, slot++) {
       if (this.levels[offset] === levels[slot]) continue;
-      const isCoarseGrade = offset >= LIFT && offset !== PAN + 1 && offset !== TILT + 1;
+      const isCoarseGrade = offset >= LIFT && offset < SOURCE && offset !== PAN + 1 && offset !== TILT + 1;
       gradeSnaps ||= isCoarseGrade && Math.abs(levels[slot] - (this.taken[offset] ? this.levels[offset] : 128)) > SNAP;
       changed = true;
       this.levels[offset] = levels[slot];
+      if (offset === SOURCE)
+        this.sourceId = levels[slot] === 0 ? null : (sources[levels[slot] - 1]?.id ?? sourceBefore);
     }
-    // This tick's picture is already graded, so a new master would show the old grade. Only dark need not wait.
-    if (gradeSnaps && this.levels[MASTER] > 0) this.lateMaster = masterBefore;
+    // This tick's picture is already made, so a new master would show the old grade or source. Only dark need not wait.
+    if ((gradeSnaps || this.sourceId !== sourceBefore) && this.levels[MASTER] > 0) this.lateMaster = masterBefore;
     this.takeGroups();
     return changed;
   }
@@ -103,6 +119,15 @@ export class Control {
 
   playback(): EngineStatus['input']['playback'] {
     return PLAYBACKS[this.levels[PLAYBACK] >> 6];
+  }
+
+  speed(): number | null {
+    return this.levels[SPEED] === 0 ? null : this.levels[SPEED] / 128;
+  }
+
+  /** In seconds. */
+  fade(): number | null {
+    return this.levels[FADE] === 0 ? null : (this.levels[FADE] - 1) / 10;
   }
 
   /** The app's grade with the console's values over it, or null if it has taken none. The object is reused. */
@@ -128,15 +153,16 @@ export class Control {
   }
 
   save(): SavedControl {
-    const { levels, taken, heardPlace } = this;
-    return { feed: this.feed.save(), levels, taken, heardPlace };
+    const { levels, taken, heardPlace, sourceId } = this;
+    return { feed: this.feed.save(), levels, taken, heardPlace, sourceId };
   }
 
-  resume({ feed, levels, taken, heardPlace }: SavedControl): void {
+  resume({ feed, levels, taken, heardPlace, sourceId }: SavedControl): void {
     this.feed.resume(feed);
     this.levels.set(levels);
     this.taken.set(taken);
     this.heardPlace = heardPlace;
+    this.sourceId = sourceId;
     this.takeGroups();
   }
 

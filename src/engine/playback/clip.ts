@@ -1,6 +1,6 @@
 import type { Aim } from './aim';
 import { MOST_SAMPLES, type DecoderPort } from './decoderPort';
-import { isOn, ROUNDING_MS, type Course, type Footage, type SourceHealth, type Span } from './footage';
+import { exactly, isOn, ROUNDING_MS, type Course, type Footage, type SourceHealth, type Span } from './footage';
 import { Lateness } from './lateness';
 import { glide, renewMeans, type Means } from './means';
 import { Passes } from './passes';
@@ -16,7 +16,7 @@ const AHEAD_MS = 100;
 /** After an edit, remembered frames play on for this long while the decoder catches up. Then the clip waits for it. */
 const OUTDATED_MS = 2000;
 
-/** A cued clip remembers this much more than a new pass needs to catch up, and is sampled again this long after an edit. */
+/** A cued clip remembers this much more than a new pass needs to catch up. */
 const CUED_MS = 1000;
 
 interface Sample extends Span {
@@ -28,6 +28,8 @@ export class ClipFootage implements Footage {
   readonly pace = 1;
   length = Infinity;
   means: Means | null = null;
+  /** Whether it is cued, and is still decoding the opening that it will remember. */
+  isCueing = false;
 
   private readonly passes: Passes;
   private readonly reel = new Reel();
@@ -87,6 +89,7 @@ export class ClipFootage implements Footage {
     const { passes, reel } = this;
     const { position, first, end, speed } = course;
     const isNewAim = aim !== this.aim;
+    this.isCueing = false;
     if (isNewAim) {
       if (this.aim) this.aimAge = 0;
       this.aim = aim;
@@ -134,7 +137,7 @@ export class ClipFootage implements Footage {
     if (!frame) return;
     this.passes.show(course.position);
     const next = course.speed < 1 ? this.sampledAfter(frame, course) : null;
-    const share = next ? Math.max(0, course.position - frame.start) / (frame.end - frame.start) : 0;
+    const share = next ? Math.max(0, exactly(course.position) - frame.start) / (frame.end - frame.start) : 0;
     const hasNewAim = frame.aim !== this.means?.aim;
     if (!hasNewAim && frame.start === shown.start && share === shown.share) return;
     // In mid-glide, the next frame's new means are on their way. Without them the cells would step back.
@@ -167,7 +170,9 @@ export class ClipFootage implements Footage {
       this.shown.end = this.shown.start;
     }
     const to = Math.min(end, first + this.opening(speed));
-    const gap = this.aimAge >= CUED_MS ? reel.gapIn(first, to, aim) : null;
+    const gap = reel.gapIn(first, to, aim);
+    reel.keepAfter(first, first, to - first);
+    this.isCueing = gap !== null && !passes.isFailing;
     passes.serve({ position: gap ?? first, first, end }, gap, null);
     if (gap !== null) this.sample(gap, AHEAD_MS, to);
   }

@@ -4,6 +4,9 @@ import type { Means } from './means';
 /** Some containers round timestamps to whole milliseconds, so a time this close to a frame's start is in that frame. */
 export const ROUNDING_MS = 0.501;
 
+/** A position without the rounding errors of the steps that led to it, which differ from take to take. */
+export const exactly = (position: number): number => Math.round(position * 1024) / 1024;
+
 /** When a frame is on, in milliseconds. */
 export interface Span {
   start: number;

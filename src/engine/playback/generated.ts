@@ -2,7 +2,7 @@ import type { GeneratorSource } from '../generators';
 import type { FoldedFrame } from '../generators/folded';
 import type { FrameSampler } from '../ports';
 import type { Aim } from './aim';
-import { ENDLESS, type Course, type Footage, type SourceHealth } from './footage';
+import { ENDLESS, exactly, type Course, type Footage, type SourceHealth } from './footage';
 import type { Means } from './means';
 
 /** A generator's means. Its pictures are small, so they are painted and sampled on the spot, after a frame has gone. */
@@ -31,7 +31,7 @@ export class GeneratedFootage implements Footage {
 
   supply({ position }: Course, aim: Aim): void {
     if (aim.grids !== this.means?.aim.grids) this.source.resolve(aim.grids);
-    const frame = this.source.frameAt(position);
+    const frame = this.source.frameAt(exactly(position));
     this.frame = frame.folded ?? frame;
     if (frame.serial === this.sampledSerial && aim === this.means?.aim) return;
     if (this.means?.values.length !== 3 * aim.cells) {

@@ -1,7 +1,7 @@
 import type { Grade } from '../../colour/colour';
 import type { Fixture } from '../../model/types';
 import type { MediaFacts } from '../messages';
-import { createAimer } from './aim';
+import { createAimer, type Aim } from './aim';
 import { CameraFootage } from './camera';
 import { ClipFootage } from './clip';
 import type { DecoderPort } from './decoderPort';
@@ -19,6 +19,8 @@ export interface Scene {
 /** One source: its footage, its playhead and its means. One that is cued stays ready to play at once. */
 export class Player {
   readonly playhead: Playhead;
+  /** That of the last scene. */
+  aim: Aim | null = null;
 
   private readonly aimOf: ReturnType<typeof createAimer>;
 
@@ -37,7 +39,15 @@ export class Player {
 
   /** Follows each move of the playhead, and each change of the scene. */
   supply({ fixtures, grade, isAttended }: Scene): void {
-    this.footage.supply(this.playhead, this.aimOf(fixtures, grade), isAttended);
+    this.aim = this.aimOf(fixtures, grade);
+    this.footage.supply(this.playhead, this.aim, isAttended);
+  }
+
+  /** In place of `supply`, for a cued one that keeps to its last scene. */
+  rest(): void {
+    // First, so that the screens have its first frame before its readers close.
+    this.collect();
+    if (this.aim) this.footage.supply(this.playhead, this.aim, false);
   }
 
   collect(): void {

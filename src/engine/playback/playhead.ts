@@ -11,6 +11,9 @@ const MOST_OWED_MS = 100;
 /** This far before a frame's end is still in that frame. */
 const INSIDE_MS = 2 * ROUNDING_MS;
 
+/** How much of the gap between two ticks counts as played. */
+export const elapsedIn = (gap: number): number => (gap > 0 && gap < LONGEST_STEP_MS ? gap : 0);
+
 /** Decides which moment of a source is on: play, pause, loop, In and Out, speed and seeking, for every kind of source. */
 export class Playhead implements Course {
   position = 0;
@@ -76,7 +79,7 @@ export class Playhead implements Course {
   advance(time: number, playback: Playback): void {
     const { footage } = this;
     const gap = time - this.lastTime;
-    const elapsed = gap > 0 && gap < LONGEST_STEP_MS ? gap : 0;
+    const elapsed = elapsedIn(gap);
     if (!(gap < 0)) this.lastTime = time;
     footage.poll(this, elapsed);
     this.findEnds();

@@ -21,7 +21,7 @@ export type MediaInput = { kind: 'video'; uri: string } | { kind: CaptureDevice[
 
 export type DecoderHealth = SourceHealth;
 
-/** An open clip or camera. Two are open at once during a switch. A clip waits on its first frame for the engine. */
+/** An open clip or camera. A clip waits on its first frame for the engine. */
 export interface Decoder<Media> {
   /** What the engine's `openFrames` is given. */
   media: Media;
@@ -31,12 +31,15 @@ export interface Decoder<Media> {
   size: Size;
   /** Null for a camera. */
   seconds: number | null;
-  /** Makes it the one that the preview and the external display show. */
-  present(): void;
+  /** A clip's frame at a time, as RGBA of this size. It leaves the playing frame alone. */
+  thumbnail?(seconds: number, size: Size): Promise<Uint8Array>;
   /** Set by the show. A camera that turns with the screen calls it once `media` and `size` have changed. */
   onReshape?(): void;
   close(): Promise<void>;
 }
+
+/** The decoders whose frames the screens and the external display show. */
+export type Presentation<Media> = Record<'preview' | 'display', Decoder<Media> | null>;
 
 export interface DisplaySetup {
   /** Always `clean` under a watermark. */
@@ -61,6 +64,9 @@ export interface ExternalDisplay {
 export interface MediaService<Media> {
   /** Resolves once the first frame is ready. Rejects with MissingClip, UNPLAYABLE, CAMERA_DENIED or another Fault. */
   open(input: MediaInput): Promise<Decoder<Media>>;
+  present(decoders: Presentation<Media>): void;
+  /** Whether opening a second camera may stop the first. */
+  hasOneCamera?: boolean;
   listCaptureDevices(): Promise<CaptureDevice[]>;
   /** Returns the picked clip's `videoUri`. */
   importClip(file: Picked): Promise<string>;

@@ -6,6 +6,7 @@ export interface Size {
 const MOST_SAMPLED_PIXELS = 2_300_000;
 const PREVIEW_PIXELS = 768 * 432;
 const PREVIEW_MIN_WIDTH = 640;
+const THUMBNAIL_PIXELS = 160 * 90;
 const COPY_PIXELS = 1920 * 1080;
 
 const scaleFor = ({ width, height }: Size, pixels: number) => Math.sqrt(pixels / (width * height));
@@ -20,6 +21,8 @@ export const sameSize = (a: Size, b: Size): boolean => a.width === b.width && a.
 /** The size of the frames that the screens show. Nothing is enlarged. */
 export const previewSize = (size: Size): Size =>
   shrink(size, Math.max(scaleFor(size, PREVIEW_PIXELS), PREVIEW_MIN_WIDTH / size.width));
+
+export const thumbnailSize = (size: Size): Size => shrink(size, scaleFor(size, THUMBNAIL_PIXELS));
 
 /** The size at which a source is sampled: its own, divided by the smallest whole factor that makes it small enough. */
 export function sampledSize({ width, height }: Size): Size {

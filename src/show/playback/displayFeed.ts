@@ -19,8 +19,8 @@ interface Scene {
 
 /** A generator stays up until the clip or camera that replaces it has a frame. */
 export function pictureOrigin(source: Source | null, hasDecoder: boolean): DisplaySetup['picture'] {
-  if (!source) return 'none';
-  return source.kind !== 'generator' && hasDecoder ? 'decoder' : 'generator';
+  if (hasDecoder) return 'decoder';
+  return source ? 'generator' : 'none';
 }
 
 function setupOf({ project, tier, hasDecoder }: Scene): DisplaySetup {

@@ -1,29 +1,30 @@
 import type { LiveCommand } from '../../engine/messages';
 import { changeBetween } from '../../model/change';
 import type { Tier } from '../../model/licence';
-import { liveSource } from '../../model/sources';
 import type { Document } from '../document/document';
 import type { ShowPorts } from '../ports';
 import type { Reporter } from '../reporter';
 import { createDisplayFeed } from './displayFeed';
 import { createEngineKeeper } from './engineKeeper';
-import { createSourceSwitch } from './sourceSwitch';
+import { createSourceBank } from './sourceBank';
+import { createThumbnails } from './thumbnails';
 
 export type Playback = ReturnType<typeof createPlayback>;
 
-/** Plays the document's project: it keeps the engine, the source and HDMI in step with it, the tier and the network. */
+/** Plays the document's project: it keeps the engine, the sources and HDMI in step with it, the tier and the network. */
 export function createPlayback<Media>(ports: ShowPorts<Media>, document: Document, reporter: Reporter) {
   const { media: service, startEngine } = ports;
   const { notice, setState } = reporter;
   let isOutputOn = false;
-  let isMissing = false;
+  /** Thumbnails are of no use until a screen has come. */
+  let hasScreen = false;
   let firstFrame = Promise.resolve();
 
   const engine = createEngineKeeper<Media>({
     startEngine,
     notice,
     onEvent(event) {
-      if (event.type === 'status') sources.setHealth(event.status.source);
+      if (event.type === 'status') sources.hear(event.status);
       feed.hear(event);
       reporter.emit(event);
     },
@@ -33,21 +34,21 @@ export function createPlayback<Media>(ports: ShowPorts<Media>, document: Documen
       command({ type: 'network', network });
       command({ type: 'load', project: document.live(), resume });
       sources.resend();
-      tellIfMissing();
       feed.resend();
     },
   });
   const { command, settled } = engine;
-  const tellIfMissing = () => isMissing && command({ type: 'sourceMissing' });
 
   const feed = createDisplayFeed(service.display, (watch) => command({ type: 'watch', watch }));
-  const sources = createSourceSwitch({ service, command, settled, notice }, (media) => {
-    const wasMissing = isMissing;
-    isMissing = media?.phase === 'missing' || media?.phase === 'failed';
-    // Later, so that a caller who gives up at this fault closes the engine before it has sent anything.
-    if (isMissing && !wasMissing) setTimeout(tellIfMissing, 0);
-    setState({ media });
-    feed.update({ hasDecoder: !!media?.size });
+  const sources = createSourceBank({ service, command, settled, notice }, (state) => {
+    setState(state);
+    feed.update({ hasDecoder: !!state.media?.size });
+    thumbnails.review();
+  });
+  const thumbnails = createThumbnails({
+    sources: () => (hasScreen ? (document.live()?.sources ?? []) : []),
+    decoderOf: sources.decoderOf,
+    report: (made) => setState({ thumbnails: made }),
   });
 
   const stops = [
@@ -56,13 +57,14 @@ export function createPlayback<Media>(ports: ShowPorts<Media>, document: Documen
       if (project && before && !isOpening) {
         command({ type: 'change', change: changeBetween(before, project) });
         feed.update({ project });
-        return sources.follow(liveSource(project));
+        sources.follow(project);
+        return thumbnails.review();
       }
       isOutputOn = false;
       engine.forgetLive();
       command({ type: 'load', project });
-      feed.update({ project, hasDecoder: false });
-      firstFrame = sources.load(project && liveSource(project));
+      firstFrame = sources.load(project);
+      feed.update({ project });
       // A project whose clip is missing still opens, and the state says what is wrong.
       firstFrame.catch(() => undefined);
     }),
@@ -81,6 +83,7 @@ export function createPlayback<Media>(ports: ShowPorts<Media>, document: Documen
     status: engine.status,
     findNodes: engine.findNodes,
     renewSockets: engine.renewSockets,
+    noteGone: sources.noteGone,
     whenReady: sources.whenReady,
     settled,
     /** Resolves at the first frame of the project that was opened last, or rejects with why there is none. */
@@ -88,9 +91,12 @@ export function createPlayback<Media>(ports: ShowPorts<Media>, document: Documen
     isOutputOn: () => isOutputOn,
     command(live: LiveCommand): void {
       if (live.type === 'output') isOutputOn = live.on;
+      if (live.type !== 'watch') return engine.commandLive(live);
       // The engine also reports what the external display needs.
-      if (live.type === 'watch') feed.update({ watch: live.watch });
-      else engine.commandLive(live);
+      feed.update({ watch: live.watch });
+      sources.preview(live.watch.previewId);
+      hasScreen = true;
+      thumbnails.review();
     },
     setTier(tier: Tier): void {
       command({ type: 'tier', tier });
@@ -98,6 +104,7 @@ export function createPlayback<Media>(ports: ShowPorts<Media>, document: Documen
     },
     async close(): Promise<void> {
       for (const stop of stops) stop?.();
+      thumbnails.close();
       await engine.close();
       await sources.close();
     },

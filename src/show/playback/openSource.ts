@@ -19,9 +19,14 @@ export function mediaKey(source: Source | null): string | null {
   return JSON.stringify(kind === 'video' ? [kind, videoUri, optimizedUri] : [kind, deviceId]);
 }
 
-export function mediaName({ kind, videoUri }: Source): string {
+function mediaName({ kind, videoUri }: Source): string {
   if (kind === 'video') return fileNameOf(videoUri ?? '');
   return kind === 'uvc' ? 'UVC input' : 'Camera';
+}
+
+/** The state of a source that has no frame. */
+export function waitingState(source: Source, phase: MediaState['phase'], message: string | null = null): MediaState {
+  return { phase, message, name: mediaName(source), size: null, seconds: null, isOptimized: false };
 }
 
 function healthMessage(health: DecoderHealth, { kind, optimizedUri }: Source, name: string): string | null {

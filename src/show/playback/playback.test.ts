@@ -18,7 +18,7 @@ const PLACE = { projectId: ID, sourceId: ID };
 const OPEN_MS = 100;
 const SETTLE_MS = 10;
 const UNWATCHED = { cells: false, picture: false, control: false, universes: [] };
-const RESTING = { playing: true, test: { set: [], chase: null } };
+const RESTING = { playing: true, input: {}, test: { set: [], chase: null } };
 const wait = (milliseconds = OPEN_MS + SETTLE_MS) => vi.advanceTimersByTimeAsync(milliseconds);
 const withClip = (videoUri, more = {}) =>
   projectSchema.parse({ project: { id: ID }, sources: [{ id: ID, videoUri, ...more }] });
@@ -38,7 +38,7 @@ function start() {
     if (seen.absent.has(uri)) throw new MissingClip(`${uri} is missing`);
     if (uri === 'bad') throw new Fault(UNPLAYABLE);
     const close = async () => seen.log.push(`close ${uri}`) && seen.open.delete(decoder);
-    const decoder = { media: uri, size: { width: 400, height: 200 }, seconds: 5, present() {}, close };
+    const decoder = { media: uri, size: { width: 400, height: 200 }, seconds: 5, close };
     seen.open.add(decoder);
     seen.log.push(`open ${uri}`);
     return decoder;
@@ -49,7 +49,7 @@ function start() {
   );
   reporter.setAttended(true);
   const document = createDocument(null, reporter);
-  const media = { open, display, optimize: seen.optimize };
+  const media = { open, present() {}, display, optimize: seen.optimize };
   function startEngine(_, receive) {
     const engine = createRpc(receive, {
       command({ type, media, joins, watch }) {
@@ -60,7 +60,11 @@ function start() {
       close() {},
     });
     seen.emit = (event) => engine.tell('onEvent', event);
-    seen.onHealth = (source) => seen.emit({ type: 'status', status: { ...RESTING, source } });
+    seen.onHealth = (health) =>
+      seen.emit({
+        type: 'status',
+        status: { ...RESTING, take: { liveId: ID, fadingIds: [], health: { [ID]: health } } },
+      });
     return { send: engine.receive };
   }
   const playback = createPlayback({ media, startEngine, watchNetwork: () => () => null }, document, reporter);

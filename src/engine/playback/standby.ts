@@ -1,0 +1,34 @@
+import type { Aim } from './aim';
+import type { Deck } from './deck';
+import type { Scene } from './player';
+
+/** During a drag or a console's move, they would be sampled in vain. */
+const STAND_MS = 300;
+
+/** Keeps the resting sources ready for a cut. They catch up with an edit one at a time, since each needs a decoder. */
+export class Standby {
+  private aim: Aim | null = null;
+  private stoodMs = Infinity;
+  private turn = 0;
+  private scene: Scene | null = null;
+
+  advance(elapsed: number): void {
+    this.stoodMs += elapsed;
+  }
+
+  /** `aim` is the live source's, which changes whenever the scene does. */
+  supply(resting: readonly Deck[], { fixtures, grade }: Scene, aim: Aim | null): void {
+    if (this.aim && aim !== this.aim) this.stoodMs = 0;
+    this.aim = aim;
+    let isFree = this.stoodMs >= STAND_MS && resting.length > 0;
+    for (let at = 0; at < resting.length; at++) {
+      resting[at].rest();
+      isFree &&= !resting[at].isCueing();
+    }
+    if (!isFree) return;
+    const scene = (this.scene ??= { fixtures, grade, isAttended: false });
+    scene.fixtures = fixtures;
+    scene.grade = grade;
+    resting[this.turn++ % resting.length].supply(scene);
+  }
+}
