@@ -6,7 +6,7 @@ import { formatSlot } from '../../src/model/address';
 import { Fault } from '../../src/model/fault';
 import { tierLimitMessage, TIERS, type Tier } from '../../src/model/licence';
 import { patchOf, type Patch, type Withheld } from '../../src/model/patch';
-import { liveSource } from '../../src/model/sources';
+import { liveSource, sourceName } from '../../src/model/sources';
 import { protocolsFor } from '../../src/model/target';
 import type { Project } from '../../src/model/types';
 import { count, PROTOCOL_NAMES, STOPPED_SENDING } from '../../src/model/words';
@@ -14,6 +14,7 @@ import type { Show } from '../../src/show';
 import { alertsOf, type Alert } from '../../src/show/alerts';
 import type { ShowState } from '../../src/show/api';
 import { MissingClip, MissingDevice } from '../../src/show/media/service';
+import { mediaAlert } from '../../src/show/takeAlerts';
 import { dataFolder } from '../disk/storage';
 import { readProjectFile } from '../files';
 import { createMedia, runShow } from '../show';
@@ -40,6 +41,9 @@ function checkPlayable(project: Project, tier: Tier): void {
     throw new Fault(
       `${generatorOf(source)?.name} needs Pro, and this licence is ${TIERS[tier].name}. Nothing is sent.`,
     );
+  }
+  for (const other of project.sources.filter((each) => isLocked(each, tier))) {
+    say(`${sourceName(other)} needs Pro, and is not sent.`);
   }
   if (output.protocol === 'off') throw new Fault('output.protocol is "off". Make it "sacn" or "artnet" to send.');
 
@@ -86,6 +90,11 @@ function reportStatus(show: Show, project: Project, state: ShowState, wait: bool
     const isWaitingForClip = wait && (media?.phase === 'missing' || media?.phase === 'failed');
     if (startedAt === null && !isWaitingForClip && (status.idle === 'noPicture' || lacksFirstFrame(media))) return;
     const alerts = [...alertsOf({ ...state, status, patch })];
+    // Here no tile shows the fault of a source that is not running.
+    for (const [id, source] of Object.entries(state.sources)) {
+      const trouble = mediaAlert(source, id);
+      if (trouble && !alerts.some(({ sourceId }) => sourceId === id)) alerts.push(trouble);
+    }
     for (const { title, detail } of alerts) if (!said.has(detail)) say(`${title}. ${detail}`);
     said = new Set(alerts.map(({ detail }) => detail));
     for (const { title, detail } of whileSending) {

@@ -91,7 +91,16 @@ test('after 3 s of silence the input is lost and its values hold, until Take con
   expect(run.levels(3)).toEqual([40, 40, 10]);
   run.command({ type: 'takeControl' });
   expect(run.levels(3)).toEqual(PICTURE);
-  expect(run.status().input).toEqual({ state: 'waiting', sourceName: null, master: 1, playback: 'app', overrides: [] });
+  expect(run.status().input).toEqual({
+    sourceId: null,
+    speed: null,
+    fade: null,
+    state: 'waiting',
+    sourceName: null,
+    master: 1,
+    playback: 'app',
+    overrides: [],
+  });
 });
 
 test('Take control does not flash a rig that a live console holds down', () => {
