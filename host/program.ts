@@ -72,6 +72,7 @@ export function createProgram(): Command {
   program
     .command('fixtures [words...]')
     .description('search the fixture library, or list it all')
+    .option('--add <gdtf>', 'add a GDTF file’s lamp to your profiles')
     .option('--json', 'print JSON')
     .action(async (words, options) => (await import('./commands/fixtures')).run(words, options));
 

@@ -1,8 +1,9 @@
-import { readFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
 import { putFile, runDapple, tempFolder } from './support/cli';
+import { GLOWWORM, zipped } from './support/gdtf';
 
 const SHEET = 'Name;Universe;Address;Profile;Mode\nKey\x1b[2J;1;1;SkyPanel S60-C;P01\nFill;1;600;RGB;\n';
 const fileOf = (name, content) => putFile(join(tempFolder(), name), content);
@@ -10,12 +11,32 @@ const fileOf = (name, content) => putFile(join(tempFolder(), name), content);
 describe('dapple fixtures', () => {
   it('lists the whole library, or the lamps that match', async () => {
     const all = JSON.parse((await runDapple(['fixtures', '--json'])).stdout);
-    expect(all.filter(({ id }) => id.startsWith('ofl:')).flatMap(({ modes }) => modes)).toHaveLength(2798);
+    expect(all.filter(({ id }) => id.startsWith('ofl:')).flatMap(({ modes }) => modes)).toHaveLength(3249);
 
     const [lamp] = JSON.parse((await runDapple(['fixtures', 'skypanel', 's60-c', '--json'])).stdout);
     expect(lamp).toMatchObject({ id: 'ofl:arri/skypanel-s60c', manufacturer: 'ARRI' });
     expect(lamp.modes[0]).toEqual({ name: 'P01: CCT & RGBW 8bit', channelCount: 12, cellCount: 1 });
     expect((await runDapple(['fixtures', 'vortex'])).stdout).toContain('not yet checked against a lamp');
+  });
+
+  it('adds a GDTF lamp, which searches, sheets and hand-written projects then find', async () => {
+    const home = tempFolder();
+    const dapple = (...words) => runDapple(words, { home });
+    const gdtf = join(tempFolder(), 'lamp.gdtf');
+    writeFileSync(gdtf, zipped(GLOWWORM));
+    const { stdout } = await dapple('fixtures', '--add', gdtf);
+    expect(stdout).toContain('Split  (left out)  It needs 2 start addresses');
+
+    const id = 'gdtf:norrowick/glowworm';
+    expect(JSON.parse((await dapple('fixtures', 'glowworm', '--json')).stdout)).toEqual([
+      { id, manufacturer: 'Norrowick', name: 'Glowworm', modes: [{ name: 'Pixels', channelCount: 6, cellCount: 2 }] },
+    ]);
+    const project = fileOf('show.dapple', { fixtures: [{ profileId: id }] });
+    await dapple('import', fileOf('patch.csv', 'Name,Address,Type\nTube,21,Glowworm'), '--into', project);
+    expect(JSON.parse(readFileSync(project, 'utf8')).fixtures).toMatchObject([{ pixelCols: 2 }, { profileId: id }]);
+
+    const refused = await dapple('fixtures', '--add', fileOf('notes.gdtf', 'Notes'));
+    expect(refused).toMatchObject({ status: 1, stderr: expect.stringContaining('notes.gdtf can’t be imported') });
   });
 });
 

@@ -1,8 +1,10 @@
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 
 import { tierLimitMessage } from '../src/model/licence';
 import { putFile, tempFolder } from './support/cli';
+import { GLOWWORM, zipped } from './support/gdtf';
 import { goTo, openRig } from './support/rig';
 
 const ORANGE = { generatorType: 'solid', params: { colour: { model: 'rgb', r: 200, g: 100, b: 50 } } };
@@ -18,6 +20,31 @@ async function chooseSheet(app, rows) {
 }
 
 describe('the fixture library', () => {
+  it('imports a GDTF lamp, refuses a damaged one, and keeps the fixture when the lamp is deleted', async () => {
+    const { app, wire } = await openRig({ source: ORANGE }, { size: 'small' });
+    async function importGdtf(bytes) {
+      const path = join(tempFolder(), 'lamp.gdtf');
+      writeFileSync(path, bytes);
+      await app.press('Import GDTF');
+      await type(app, 'Path', path);
+      await app.page.keyboard.press('Enter');
+    }
+    await goTo(app, 'Add fixture');
+    await importGdtf(zipped(GLOWWORM).slice(0, 99));
+    await app.text(/^lamp.gdtf can’t be imported. It is damaged/).waitFor();
+    await importGdtf(zipped(GLOWWORM));
+    await app.text(/It needs 2 start addresses/).waitFor();
+    await expect.poll(app.axe).toEqual([]);
+    await app.press('Add');
+
+    await goTo(app, 'Add fixture');
+    for (const name of [/^Glowworm/, 'Delete profile', 'Delete']) await app.press(name);
+    await app.text('Glowworm').waitFor({ state: 'hidden' });
+    await switchOutputOn(app);
+    await expect.poll(() => wire.levels(1, 6)).toEqual([200, 100, 50, 200, 100, 50]);
+    expect(app.errors).toEqual([]);
+  });
+
   it('adds real lamps that light at once, and changes a fixture’s mode', async () => {
     const { app, wire } = await openRig({ source: ORANGE }, { size: 'small' });
     await goTo(app, 'Add fixture');
@@ -120,6 +147,8 @@ describe('the profile builder', () => {
     await app.press('Edit profile');
     await app.setNumber('Cells', 5);
     await app.press('Save');
+    await app.text('Update 1 fixture?').waitFor();
+    await app.press('Not now');
     await app.press(/^Wand My profile/);
     await app.text('16 channels, 5 pixels').waitFor();
     await app.press('Edit profile');

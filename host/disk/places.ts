@@ -23,19 +23,22 @@ export function pickPath(written: string): Picked {
   return { uri, name: basename(uri) || uri };
 }
 
-async function read({ uri, name }: Picked, maxBytes: number): Promise<string> {
+async function read({ uri, name }: Picked, maxBytes: number): Promise<Uint8Array> {
   const stats = await stat(uri);
   if (!stats.isFile()) throw new Fault(`${name} is not a file.`);
   if (stats.size > maxBytes) throw tooBig(name, stats.size, maxBytes);
-  return new TextDecoder().decode(await readFile(uri));
+  return readFile(uri);
 }
+
+const readBytes: Places['readBytes'] = (file, maxBytes) =>
+  read(file, maxBytes)
+    .catch(nullIfAbsent)
+    .catch(failWith(`${file.name} can’t be read`));
 
 /** On a computer, a `uri` is a full path. */
 export const places: Places = {
-  read: (file, maxBytes) =>
-    read(file, maxBytes)
-      .catch(nullIfAbsent)
-      .catch(failWith(`${file.name} can’t be read`)),
+  readBytes,
+  read: (file, maxBytes) => readBytes(file, maxBytes).then((bytes) => bytes && new TextDecoder().decode(bytes)),
   write: (file, text) => replaceFile(file.uri, text).catch(failWith(`${file.name} can’t be written`)),
   inside: (folder, name) => pickPath(join(folder.uri, name)),
   folderOf: (file) => pickPath(dirname(file.uri)),

@@ -17,6 +17,7 @@ const KINDS: Record<PickKind, { noun: string; extensions: string[] }> = {
   clip: CLIP,
   libraryClip: CLIP,
   sheet: { noun: 'a patch sheet', extensions: ['.csv', '.tsv', '.txt'] },
+  gdtf: { noun: 'a GDTF file', extensions: ['.gdtf', '.zip'] },
   project: { noun: 'a project', extensions: [PROJECT_EXTENSION] },
   folder: { noun: 'a folder', extensions: [] },
 };

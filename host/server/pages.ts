@@ -15,6 +15,7 @@ const requestsForPages = ({ requests }: Show): HostRequests => ({
   importProject: ({ uri }) => requests.importProject(pickOfKind(uri, 'project')),
   importClip: (place, { uri }) => requests.importClip(place, pickOfKind(uri, 'clip')),
   readSheet: ({ uri }) => requests.readSheet(pickOfKind(uri, 'sheet')),
+  importGdtf: ({ uri }) => requests.importGdtf(pickOfKind(uri, 'gdtf')),
   saveToFolder: (id, { uri }) => requests.saveToFolder(id, pickPath(uri)),
 });
 

@@ -1,38 +1,20 @@
-import type { OflCapability, OflChannel, OflFixture } from './format';
-import { areasOf, forPixel, type Pixel } from './matrix';
-
-export interface Range extends OflCapability {
-  from: number;
-  to: number;
-  /** Its comment and effect name, for rules that go by wording. */
-  words: string;
-}
+import type { Control, Range } from '../../src/fixtures/rules/control';
+import type { OflChannel, OflFixture } from './format';
+import { areasOf, forPixel } from './matrix';
 
 /** One parameter of a lamp, whichever number of bytes a mode gives it. */
-export interface Control {
+export interface Parameter extends Pick<Control, 'name' | 'plainName' | 'pixelKey' | 'pixels'> {
   key: string;
-  name: string;
-  /** The name without the pixel that it serves. */
-  plainName: string;
-  pixelKey: string | null;
-  pixels: Pixel[];
   source: OflChannel;
 }
 
-/** A control as one mode has it, with values that count up to `top`: 255, or 65535 with a fine half. */
-export interface SizedControl extends Control {
-  top: number;
-  ranges: Range[];
-  defaultValue: number | null;
-}
-
 /** What a key in a mode's channel list stands for. */
-export type KeyMeaning = { control: Control; byte: number } | { trigger: Control };
+export type KeyMeaning = { control: Parameter; byte: number } | { trigger: Parameter };
 
 const capabilitiesOf = ({ capabilities, capability }: OflChannel) => capabilities ?? (capability ? [capability] : []);
 
 export function meaningsOf(fixture: OflFixture): Map<string, KeyMeaning> {
-  const controls = new Map<string, Control>();
+  const controls = new Map<string, Parameter>();
   for (const [pixelKey, pixels] of areasOf(fixture.matrix)) {
     for (const [template, channel] of Object.entries(fixture.templateChannels ?? {})) {
       const key = forPixel(template, pixelKey);
@@ -56,7 +38,7 @@ export function meaningsOf(fixture: OflFixture): Map<string, KeyMeaning> {
   return meanings;
 }
 
-export function sized(control: Control, bytes = 1): SizedControl {
+export function sized(control: Parameter, bytes = 1): Control {
   const { dmxValueResolution, fineChannelAliases = [], defaultValue } = control.source;
   const writtenBytes = dmxValueResolution ? parseInt(dmxValueResolution) / 8 : 1 + fineChannelAliases.length;
   const scale = 256 ** (bytes - writtenBytes);
@@ -71,17 +53,4 @@ export function sized(control: Control, bytes = 1): SizedControl {
   const scaled = (value: number | string) =>
     Math.floor(typeof value === 'string' ? (parseFloat(value) / 100) * top : value * scale);
   return { ...control, top, ranges, defaultValue: defaultValue === undefined ? null : scaled(defaultValue) };
-}
-
-/** A quantity at the two ends of a range, as written, or null where the range does not state it. */
-export function endsOf(range: Range, quantity: string): [string, string] | null {
-  const start = range[`${quantity}Start`] ?? range[quantity];
-  const end = range[`${quantity}End`] ?? range[quantity];
-  return start === undefined ? null : [String(start), String(end)];
-}
-
-/** A value safely inside a range: charts are often one out at the borders between ranges. */
-export function valueWithin({ from, to }: Range, top: number): number {
-  if (from === 0) return 0;
-  return to === top ? top : Math.round((from + to) / 2);
 }

@@ -1,15 +1,10 @@
 // The parts of the Open Fixture Library's file format that the converter reads.
+import type { Capability } from '../../src/fixtures/rules/control';
+import type { Setting } from '../../src/fixtures/rules/resting';
 
-/** What a run of DMX values does. A quantity such as `brightness` is given whole, or as `…Start` and `…End`. */
-export interface OflCapability {
-  type: string;
+export interface OflCapability extends Capability {
   dmxRange?: [number, number];
   comment?: string;
-  color?: string;
-  shutterEffect?: string;
-  wheel?: string | string[];
-  switchChannels?: Record<string, string | null>;
-  [quantity: string]: unknown;
 }
 
 export interface OflChannel {
@@ -46,7 +41,7 @@ export interface OflFixture {
   shortName?: string;
   categories: string[];
   matrix?: OflMatrix;
-  wheels?: Record<string, { slots: { type: string; name?: string }[] }>;
+  wheels?: Setting['wheels'];
   availableChannels?: Record<string, OflChannel>;
   templateChannels?: Record<string, OflChannel>;
   modes: OflMode[];

@@ -3,7 +3,7 @@ import type { OflInsert, OflMatrix, OflMode, OflPixelGroup } from './format';
 const AXES = ['x', 'y', 'z'] as const;
 type Axis = (typeof AXES)[number];
 
-export type Pixel = { key: string } & Record<Axis, number>;
+type Pixel = { key: string } & Record<Axis, number>;
 
 const inNaturalOrder = new Intl.Collator('en', { numeric: true }).compare;
 

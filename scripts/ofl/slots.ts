@@ -1,9 +1,7 @@
-import { sized, type Control, type KeyMeaning, type Range, type SizedControl } from './controls';
-import { isEmitter, purposeOf } from './purpose';
-import { rangeAt, restingValue, type Setting } from './resting';
-
-/** One address of a mode: a byte of a control, or null where it is unused. */
-export type Slot = { control: SizedControl; byte: number } | null;
+import type { Control, Range, Slot } from '../../src/fixtures/rules/control';
+import { isEmitter, purposeOf } from '../../src/fixtures/rules/purpose';
+import { brightest, rangeAt, restingValue, type Setting } from '../../src/fixtures/rules/resting';
+import { sized, type KeyMeaning, type Parameter } from './controls';
 
 /** The ranges of a trigger that turn the most of its channels into colours and dimmers. */
 function brightestRanges(ranges: Range[], meanings: Map<string, KeyMeaning>): Range[] {
@@ -13,15 +11,13 @@ function brightestRanges(ranges: Range[], meanings: Map<string, KeyMeaning>): Ra
     const purpose = purposeOf(sized(meaning.control));
     return purpose === 'dimmer' || isEmitter(purpose);
   };
-  const scores = ranges.map(({ switchChannels = {} }) => Object.values(switchChannels).filter(givesLight).length);
-  const best = Math.max(...scores);
-  return ranges.filter((_, at) => scores[at] === best);
+  return brightest(ranges, ({ switchChannels = {} }) => Object.values(switchChannels).filter(givesLight).length);
 }
 
 /** Resolves a mode's keys, taking each switched channel as it is while its trigger rests. */
 export function slotsOf(keys: (string | null)[], meanings: Map<string, KeyMeaning>, setting: Setting): Slot[] {
-  const narrowed = (control: SizedControl) => ({ ...control, ranges: brightestRanges(control.ranges, meanings) });
-  const resolve = (key: string | null): { control: Control; byte: number } | null => {
+  const narrowed = (control: Control) => ({ ...control, ranges: brightestRanges(control.ranges, meanings) });
+  const resolve = (key: string | null): { control: Parameter; byte: number } | null => {
     if (key === null) return null;
     const meaning = meanings.get(key);
     if (!meaning) throw new Error(`No channel is called "${key}".`);
@@ -31,7 +27,7 @@ export function slotsOf(keys: (string | null)[], meanings: Map<string, KeyMeanin
   };
 
   const resolved = keys.map(resolve);
-  const controls = new Map<Control, SizedControl>();
+  const controls = new Map<Parameter, Control>();
   for (const { control } of resolved.flatMap((slot) => (slot?.byte === 0 ? slot : []))) {
     const hasFine = resolved.some((slot) => slot?.control === control && slot.byte === 1);
     controls.set(control, narrowed(sized(control, hasFine ? 2 : 1)));

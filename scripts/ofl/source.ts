@@ -30,14 +30,16 @@ export function readEdition(path: string): { lamps: SourceLamp[]; licence: strin
         .map((file) => {
           const content = readJson<OflFixture | OflRedirect>(join(folder, makerKey, file));
           const key = `${makerKey}/${basename(file, '.json')}`;
-          return { names: { key, maker: makers[makerKey].name, name: content.name }, content };
+          return { names: { id: `ofl:${key}`, maker: makers[makerKey].name, name: content.name }, content };
         }),
     );
 
-  const aliasesOf = (key: string) =>
-    files.filter(({ content }) => 'redirectTo' in content && content.redirectTo === key).map(({ names }) => names);
+  const aliasesOf = (id: string) =>
+    files
+      .filter(({ content }) => 'redirectTo' in content && `ofl:${content.redirectTo}` === id)
+      .map(({ names }) => names);
   const lamps = files.flatMap(({ names, content }) =>
-    'redirectTo' in content ? [] : { ...names, fixture: content, aliases: aliasesOf(names.key) },
+    'redirectTo' in content ? [] : { ...names, fixture: content, aliases: aliasesOf(names.id) },
   );
   return { lamps, licence: readFileSync(licenceFile, 'utf8').trim() };
 }

@@ -17,7 +17,7 @@ export function checkCellCap(grids: readonly Grid[]): void {
 
 /** Whether the number of cells is the lamp's own, so that a grid can only arrange them. */
 export function hasFixedCells(profile: Profile, mode: Mode): boolean {
-  const isRealLamp = profile.source === 'library' || (profile.source === 'bundled' && !isGeneric(profile));
+  const isRealLamp = ['library', 'gdtf', 'bundled'].includes(profile.source) && !isGeneric(profile);
   return isRealLamp || mode.channels.some(({ cell }) => cell !== undefined);
 }
 

@@ -58,7 +58,7 @@ export function createShow<Media>(ports: ShowPorts<Media>): Show {
       ...jobs.requests,
       ...licensing.requests,
       ...preferences.requests,
-      ...projectRequests({ places, media, shelf, links, document, notice }),
+      ...projectRequests({ places, media, shelf, links, document, notice, state: reporter.state }),
       ...storageRequests(storage, document),
       command: async (command) => playback.command(command),
       findNodes: playback.findNodes,

@@ -30,6 +30,8 @@ export interface Storage {
 export interface Places {
   /** Null if there is no such file. Rejects with `tooBig` past `maxBytes`, and if the place is out of reach. */
   read(file: Picked, maxBytes: number): Promise<string | null>;
+  /** The same for a picked file that is not text. */
+  readBytes(file: Picked, maxBytes: number): Promise<Uint8Array | null>;
   /** Never makes a folder, so that a lost drive is noticed. */
   write(file: Picked, text: string): Promise<void>;
   /** Names a file in a folder, whether or not it exists. */

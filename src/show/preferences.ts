@@ -1,10 +1,14 @@
 import * as z from 'zod';
 
-import { messageOf } from '../model/fault';
+import { MAX_GDTF_BYTES } from '../fixtures/gdtf/limits';
+import { readGdtf } from '../fixtures/gdtf';
+import { Fault, messageOf } from '../model/fault';
 import { profileSchema } from '../model/schema/profile';
 import { settingsSchema } from '../model/schema/settings';
 import type { Profile } from '../model/types';
-import type { ShowPorts, Storage } from './ports';
+import type { Picked } from './api';
+import type { Places, ShowPorts, Storage } from './ports';
+import { notFound } from './projectText';
 import { storedRecord, type StoredRecord } from './record';
 import type { Reporter } from './reporter';
 import type { ShowRequests } from './requests';
@@ -12,8 +16,26 @@ import type { ShowRequests } from './requests';
 export const customProfilesIn = (storage: Storage) =>
   storedRecord(storage, 'profiles', z.object({ profiles: z.array(profileSchema) }));
 
+/** A profile that is there already keeps its place. */
+export const withProfile = (profiles: Profile[], profile: Profile): Profile[] => [
+  ...new Map([...profiles, profile].map((each) => [each.id, each])).values(),
+];
+
+export async function readGdtfFile(places: Places, file: Picked): Promise<Profile> {
+  const bytes = await places.readBytes(file, MAX_GDTF_BYTES);
+  if (!bytes) throw notFound(file);
+  try {
+    return readGdtf(bytes);
+  } catch (error) {
+    throw new Fault(`${file.name} can’t be imported. ${messageOf(error)}`);
+  }
+}
+
 /** What belongs to the installation and to no project: settings, custom profiles and the sACN identity. */
-export function createPreferences(ports: Pick<ShowPorts<unknown>, 'storage' | 'randomUuid'>, reporter: Reporter) {
+export function createPreferences(
+  ports: Pick<ShowPorts<unknown>, 'storage' | 'places' | 'randomUuid'>,
+  reporter: Reporter,
+) {
   const { storage } = ports;
   const settings = storedRecord(storage, 'settings', settingsSchema);
   const custom = customProfilesIn(storage);
@@ -30,13 +52,17 @@ export function createPreferences(ports: Pick<ShowPorts<unknown>, 'storage' | 'r
     reporter.setState({ customProfiles: profiles });
   }
 
-  const requests: Pick<ShowRequests, 'changeSettings' | 'saveProfile' | 'deleteProfile'> = {
+  const requests: Pick<ShowRequests, 'changeSettings' | 'saveProfile' | 'importGdtf' | 'deleteProfile'> = {
     async changeSettings(changed) {
       reporter.setState({ settings: settingsSchema.parse({ ...reporter.state().settings, ...changed }) });
       await settings.update(() => reporter.state().settings);
     },
-    saveProfile: (profile) =>
-      changeProfiles((profiles) => [...new Map([...profiles, profile].map((each) => [each.id, each])).values()]),
+    saveProfile: (profile) => changeProfiles((profiles) => withProfile(profiles, profile)),
+    async importGdtf(file) {
+      const profile = await readGdtfFile(ports.places, file);
+      await requests.saveProfile(profile);
+      return profile.id;
+    },
     deleteProfile: (id) => changeProfiles((profiles) => profiles.filter((profile) => profile.id !== id)),
   };
 

@@ -4,7 +4,7 @@ import { findProfile } from '../fixtures/library';
 import { Fault, messageOf } from '../model/fault';
 import { MAX_PROJECT_BYTES } from '../model/limits';
 import { formatProject, parseProject } from '../model/projectFile';
-import type { Project } from '../model/types';
+import type { Profile, Project } from '../model/types';
 import type { Picked } from './api';
 import type { Places } from './ports';
 
@@ -13,9 +13,9 @@ export const withDetails = (project: Project, details: Partial<Project['project'
   project: { ...project.project, ...details },
 });
 
-/** Reads a project and resolves its library ids. */
-export function readProject(text: string): Project {
-  const project = parseProject(text, findProfile);
+/** Reads a project and looks up the profiles that it does not carry, in the library and among the user's `own`. */
+export function readProject(text: string, own: readonly Profile[] = []): Project {
+  const project = parseProject(text, (id) => findProfile(id) ?? own.find((profile) => profile.id === id));
   project.sources.forEach(checkGeneratorParams);
   return project;
 }
@@ -40,10 +40,14 @@ async function readOutside(places: Places, file: Picked, maxBytes: number): Prom
 export const readSheet = (places: Places, file: Picked): Promise<string> => readOutside(places, file, MAX_SHEET_BYTES);
 
 /** A project from outside Dapple's storage. Its `fileUri` is dropped: a file never chooses where Dapple writes. */
-export async function readOutsideProject(places: Places, file: Picked): Promise<{ project: Project; text: string }> {
+export async function readOutsideProject(
+  places: Places,
+  file: Picked,
+  own?: readonly Profile[],
+): Promise<{ project: Project; text: string }> {
   const text = await readOutside(places, file, MAX_PROJECT_BYTES);
   try {
-    const project = withClips(readProject(text), (written) => places.resolveClip(file, written));
+    const project = withClips(readProject(text, own), (written) => places.resolveClip(file, written));
     const isNamed = !/^\s*(Untitled)?$/.test(project.project.name);
     const name = isNamed ? project.project.name : file.name.replace(/\.\w+$/, '');
     return { project: withDetails(project, { name, fileUri: null }), text };

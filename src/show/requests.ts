@@ -86,6 +86,8 @@ export const REQUESTS = {
 
   readSheet: takes(pickedSchema).gives<string>(),
   saveProfile: takes(profileSchema).gives(),
+  /** Adds a GDTF file's lamp to the user's profiles, and gives its id. */
+  importGdtf: takes(pickedSchema).gives<string>(),
   deleteProfile: takes(text).gives(),
 
   listProducts: takes().gives<Product[]>(),

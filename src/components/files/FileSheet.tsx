@@ -18,6 +18,7 @@ const CLIP = { title: 'Choose a clip', icon: 'film-outline', none: 'No clips in 
 const KINDS: Record<PickKind, { title: string; icon: IconName; none: string }> = {
   clip: CLIP,
   libraryClip: CLIP,
+  gdtf: { title: 'Choose a GDTF file', icon: 'bulb-outline', none: 'No GDTF files in this folder.' },
   sheet: { title: 'Choose a patch sheet', icon: 'document-text-outline', none: 'No patch sheets in this folder.' },
   project: { title: 'Open a project', icon: 'albums-outline', none: 'No projects in this folder.' },
   folder: { title: 'Choose a folder', icon: 'document-outline', none: 'No folders in this folder.' },

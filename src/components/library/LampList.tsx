@@ -5,14 +5,17 @@ import { FlatList, Keyboard, View } from 'react-native';
 import { Button } from '../kit/Button';
 import { ChoiceField } from '../kit/ChoiceField';
 import { Icon } from '../kit/Icon';
+import { Notice } from '../kit/Notice';
 import { Empty } from '../kit/Placeholder';
 import { Row } from '../kit/Row';
 import { Text } from '../kit/Text';
 import { TextField } from '../kit/TextField';
 import { isOwn, isUnchecked, UNCHECKED_NOTE, type Lamp } from '../../fixtures/catalogue';
 import { LIBRARY_CREDIT } from '../../fixtures/credit';
+import { describeSize } from '../../fixtures/describe';
 import { searchLamps, type Query } from '../../fixtures/search';
 import { count } from '../../model/words';
+import { ImportGdtf } from './ImportGdtf';
 
 const EVERYTHING: Required<Query> = { text: '', maker: null, category: null };
 
@@ -28,9 +31,11 @@ interface RowProps {
 }
 
 const LampRow = memo(function LampRow({ lamp, isChosen, onPick }: RowProps) {
+  const [first, second] = lamp.modes;
   const facts = [
     lamp.manufacturer,
-    isOwn(lamp) ? 'My profile' : count(lamp.modes.length, 'mode'),
+    isOwn(lamp) && 'My profile',
+    isOwn(lamp) && !second ? `${first.name}: ${describeSize(first)}` : count(lamp.modes.length, 'mode'),
     isUnchecked(lamp) && UNCHECKED_NOTE,
   ];
   return (
@@ -58,6 +63,7 @@ interface Props extends Pick<RowProps, 'onPick'> {
 export function LampList({ lamps, chosenId, firstSearch = '', onPick }: Props) {
   const list = useRef<FlatList<Lamp>>(null);
   const [query, setQuery] = useState({ ...EVERYTHING, text: firstSearch });
+  const [importFault, setImportFault] = useState<string | null>(null);
   const results = useMemo(() => searchLamps(lamps, query), [lamps, query]);
   const [makers, categories] = useMemo(
     () => [
@@ -74,22 +80,34 @@ export function LampList({ lamps, chosenId, firstSearch = '', onPick }: Props) {
   );
 
   function ask(changed: Partial<Query>) {
+    setImportFault(null);
     setQuery({ ...query, ...changed });
     list.current?.scrollToOffset({ offset: 0, animated: false });
   }
 
   return (
     <View className="flex-1 gap-2">
-      <TextField
-        hideLabel
-        label="Search lamps"
-        placeholder="Search by maker or model"
-        autoCapitalize="none"
-        returnKeyType="search"
-        clearButtonMode="while-editing"
-        value={query.text}
-        onChangeText={(text) => ask({ text })}
-      />
+      <View className="flex-row items-center gap-2">
+        <TextField
+          className="flex-1"
+          hideLabel
+          label="Search lamps"
+          placeholder="Search lamps"
+          autoCapitalize="none"
+          returnKeyType="search"
+          clearButtonMode="while-editing"
+          value={query.text}
+          onChangeText={(text) => ask({ text })}
+        />
+        <ImportGdtf
+          onFault={setImportFault}
+          onImported={(lampId) => {
+            ask(EVERYTHING);
+            onPick(lampId);
+          }}
+        />
+      </View>
+      {importFault && <Notice kind="error" message={importFault} />}
       <View className="flex-row gap-2">
         <ChoiceField
           hideLabel
@@ -120,7 +138,7 @@ export function LampList({ lamps, chosenId, firstSearch = '', onPick }: Props) {
           <Empty
             icon="search"
             title="No lamp matches"
-            message="Try fewer words, or build a profile from the lamp’s DMX chart."
+            message="Try fewer words, import the maker’s GDTF file, or build a profile from the lamp’s DMX chart."
           >
             <Button label="Show all lamps" onPress={() => ask(EVERYTHING)} />
           </Empty>

@@ -88,6 +88,18 @@ export function ModeList({ lamp, mode, onChange }: Props) {
             {isShort && each.name === mode.name && details}
           </Fragment>
         ))}
+        {lamp.leftOut?.map(({ name, reason }) => (
+          <Row
+            key={name}
+            role="radio"
+            aria-checked={false}
+            disabled
+            icon="ban-outline"
+            label={name}
+            detail={reason}
+            onPress={() => null}
+          />
+        ))}
       </ScrollView>
       {!isShort && details}
     </View>

@@ -31,11 +31,13 @@ function fingerprintOf(mode: Mode): string {
 export function carry(profiles: Profile[], choice: ModeChoice): { profiles: Profile[]; profileId: string } {
   const mode = chosenMode(choice);
   const fingerprint = fingerprintOf(mode);
+  const { source, manufacturer, name } = choice.profile;
   for (let version = 1; ; version++) {
     const profileId = version === 1 ? choice.profile.id : `${choice.profile.id}~${version}`;
     const held = profiles.find(({ id }) => id === profileId);
-    if (!held) return { profileId, profiles: [...profiles, { ...choice.profile, id: profileId, modes: [mode] }] };
-    if (held.source !== choice.profile.source || held.name !== choice.profile.name) continue;
+    if (!held)
+      return { profileId, profiles: [...profiles, { id: profileId, source, manufacturer, name, modes: [mode] }] };
+    if (held.source !== source || held.name !== name) continue;
 
     const heldMode = held.modes.find(({ name }) => name === mode.name);
     if (!heldMode) {

@@ -58,8 +58,10 @@ export const modeSchema = z
 
 export const profileSchema = z.object({
   id: z.string().min(1),
-  source: oneOf(['library', 'bundled', 'custom', 'csv']).default('custom'),
+  source: oneOf(['library', 'bundled', 'custom', 'csv', 'gdtf']).default('custom'),
   manufacturer: z.string().default(''),
   name: z.string(),
   modes: z.array(modeSchema).min(1, { error: 'needs at least one mode' }),
+  /** The modes of an imported file that Dapple can't patch. */
+  leftOut: z.array(z.object({ name: z.string(), reason: z.string() })).optional(),
 });

@@ -13,6 +13,7 @@ import { Text } from '../../components/kit/Text';
 import { TextField } from '../../components/kit/TextField';
 import { ModeList, modeOrFirst } from '../../components/library/ModeList';
 import { usePictureAspect } from '../../components/picture/usePictureAspect';
+import { DeleteProfileButton } from '../../components/library/DeleteProfile';
 import { isOwn, type Lamp } from '../../fixtures/catalogue';
 import type { Address } from '../../model/address';
 import { cellCount, defaultGrid, type Grid } from '../../model/cells';
@@ -134,7 +135,11 @@ export function AddLamp({ lamp, choices, onChoose, replacing, onLeave }: Props) 
     <View className={clsx('shrink gap-3', isShort ? 'flex-row' : 'flex-col')}>
       <View className={clsx('shrink gap-3 overflow-hidden', isShort && 'flex-1')}>
         <ModeList lamp={lamp} mode={mode} onChange={(modeName) => onChoose({ modeName })} />
-        {isOwn(lamp) && <Button label="Edit profile" onPress={editProfile} />}
+        {lamp.source === 'gdtf' ? (
+          <DeleteProfileButton lamp={lamp} />
+        ) : (
+          isOwn(lamp) && <Button label="Edit profile" onPress={editProfile} />
+        )}
       </View>
       <ScrollView
         className={isShort ? 'flex-1' : 'shrink-0 grow-0'}

@@ -13,7 +13,7 @@ interface Props {
   onSelect(index: number): void;
 }
 
-/** The channels in order, with a bracket round those that repeat for each cell. */
+/** The channels in order, with a bracket round those that repeat for each cell. Both halves of a 16-bit pair show its numbers. */
 export function ChannelStrip({ mode, selected, onSelect }: Props) {
   const numbers = channelNumbers(mode);
   const runs: { repeats: boolean; indexes: number[] }[] = [];
@@ -23,14 +23,18 @@ export function ChannelStrip({ mode, selected, onSelect }: Props) {
     else runs.push({ repeats, indexes: [at] });
   }
 
+  const fineHalves = new Map(mode.channels.map(({ fineOf }, at) => [fineOf, at]));
+
   const chip = (at: number) => {
-    const { type, name } = mode.channels[at];
+    const { type, name, fineOf } = mode.channels[at];
+    const fine = fineHalves.get(fineOf ?? at);
     return (
       <ChannelChip
         key={at}
         type={type}
         label={chipOf(mode, at).label}
         caption={numbers[at]}
+        value={fine === undefined ? undefined : `${numbers[fineOf ?? at]}+${numbers[fine]}`}
         name={`Channel ${numbers[at]}, ${name || CHIPS[type].name}`}
         selected={at === selected}
         onPress={() => onSelect(at)}

@@ -25,12 +25,16 @@ import {
   profileOf,
   type Draft,
 } from '../../fixtures/draft';
+import { outdatedFixtures, withProfileUpdated } from '../../fixtures/updateFixtures';
 import { channelCount } from '../../model/footprint';
 import { RANGES } from '../../model/limits';
+import type { Profile } from '../../model/types';
 import { count } from '../../model/words';
+import { currentProject, edit } from '../../stores/project';
 import { show, useShow } from '../../stores/show';
 import { dismissToast, toast, toastFailure } from '../../stores/toast';
 import { CHIPS } from '../../theme/tokens';
+import { DeleteProfileDialog } from '../../components/library/DeleteProfile';
 import { LampPicker } from '../../components/library/LampPicker';
 import { ChannelSheet } from './ChannelSheet';
 import { ChannelStrip } from './ChannelStrip';
@@ -49,6 +53,7 @@ export function ProfileBuilderScreen({ route }: NativeStackScreenProps<Routes, '
   const [draft, setDraft] = useState(first);
   const [selectedKey, setSelectedKey] = useState<string>();
   const [asking, setAsking] = useState<'start' | 'delete'>();
+  const [offer, setOffer] = useState<{ profile: Profile; fixtureCount: number }>();
   const [hasTriedSaving, setTriedSaving] = useState(false);
   const [isBusy, setBusy] = useState(false);
   const { leave, question } = useLeaving(draft !== first);
@@ -60,17 +65,22 @@ export function ProfileBuilderScreen({ route }: NativeStackScreenProps<Routes, '
   const fault = channelFault(draft);
   const change = (fields: Partial<Draft>) => setDraft((old) => ({ ...old, ...fields }));
 
-  function finish(request: Promise<void>) {
+  function finish(request: Promise<void>, then = leave) {
     dismissToast();
     setBusy(true);
-    request.then(leave, toastFailure).finally(() => setBusy(false));
+    request.then(then, toastFailure).finally(() => setBusy(false));
   }
 
   function save() {
     setTriedSaving(true);
     const refusal = nameFault ?? fault;
-    if (refusal) toast(`Not saved. ${refusal}`);
-    else finish(show().saveProfile(profileOf(draft, identity)));
+    if (refusal) return toast(`Not saved. ${refusal}`);
+    const profile = profileOf(draft, identity);
+    finish(show().saveProfile(profile), () => {
+      const fixtureCount = outdatedFixtures(currentProject(), profile).length;
+      if (fixtureCount > 0) setOffer({ profile, fixtureCount });
+      else leave();
+    });
   }
 
   return (
@@ -160,11 +170,22 @@ export function ProfileBuilderScreen({ route }: NativeStackScreenProps<Routes, '
         />
       )}
       {asking === 'delete' && (
-        <Dialog
-          title={`Delete “${first.name}”?`}
-          message="Projects that use this profile keep their own copy."
-          confirm={{ label: 'Delete', kind: 'danger', onPress: () => finish(show().deleteProfile(identity.id)) }}
+        <DeleteProfileDialog
+          name={first.name}
+          onDelete={() => finish(show().deleteProfile(identity.id))}
           onClose={() => setAsking(undefined)}
+        />
+      )}
+      {offer && (
+        <Dialog
+          title={`Update ${count(offer.fixtureCount, 'fixture')}?`}
+          message="The profile is saved, and this project still uses its earlier version. Updating keeps each fixture’s address, and changes what it sends at once."
+          cancelLabel="Not now"
+          confirm={{ label: 'Update', onPress: () => edit((project) => withProfileUpdated(project, offer.profile)) }}
+          onClose={() => {
+            setOffer(undefined);
+            leave();
+          }}
         />
       )}
       {question}

@@ -82,7 +82,10 @@ export function createLinks(
   async function newerSave(id: string): Promise<Project | null> {
     const link = (await recall(id))?.link;
     if (!link || (await places.read(link.file, MAX_PROJECT_BYTES)) === link.text) return null;
-    const [{ project, text }, stored] = await Promise.all([readOutsideProject(places, link.file), document.read(id)]);
+    const [{ project, text }, stored] = await Promise.all([
+      readOutsideProject(places, link.file, reporter.state().customProfiles),
+      document.read(id),
+    ]);
     // Only this Dapple moves the date on and keeps the id: another one gives the project a new id as it opens the file.
     const { updatedAt } = project.project;
     const isLater = text.includes(updatedAt) && Date.parse(updatedAt) > Date.parse(stored.project.updatedAt);

@@ -1,7 +1,7 @@
 import { Fault } from '../../model/fault';
 import { projectSchema } from '../../model/schema/project';
 import type { Project } from '../../model/types';
-import type { Picked } from '../api';
+import type { Picked, ShowState } from '../api';
 import type { ShowPorts } from '../ports';
 import { refuseProjectName } from '../projectName';
 import { readOutsideProject, withDetails } from '../projectText';
@@ -17,10 +17,11 @@ interface Parts extends Pick<ShowPorts<unknown>, 'places' | 'media'> {
   links: Links;
   document: Document;
   notice(message: string): void;
+  state(): ShowState;
 }
 
 /** What the Projects screen does with stored projects, open or not. */
-export function projectRequests({ places, media, shelf, links, document, notice }: Parts) {
+export function projectRequests({ places, media, shelf, links, document, notice, state }: Parts) {
   const inTurn = createQueue();
   const rename = (id: string, name: string) => document.update(id, () => ({ project: { name } }));
 
@@ -45,7 +46,7 @@ export function projectRequests({ places, media, shelf, links, document, notice 
 
   async function importProject(file: Picked): Promise<string> {
     await Promise.all([document.flush(), links.flush()]);
-    const { project, text } = await readOutsideProject(places, file);
+    const { project, text } = await readOutsideProject(places, file, state().customProfiles);
     // A phone's picker hands over only a copy, so there is nowhere to save back to.
     if (!places.folderOf(file)) return addNew(project);
     const earlier = await linkedTo(file);

@@ -7,6 +7,7 @@ import { Dimensions, Linking } from 'react-native';
 import { getWarnings, registerCSS, setupAllComponents } from 'react-native-css-interop/test';
 
 import { SCHEMES } from '../../../src/theme/tokens';
+import { GLOWWORM, zipped } from '../../support/gdtf';
 import { device, lastLevels, putClip } from './device';
 import { launch, press, wait } from './launch';
 
@@ -71,7 +72,12 @@ async function visitEditors() {
   new File(device.picked.uri).write('Name,Universe,Address,Profile\nKey,2,1,Generic Dimmer\n');
   await press('Back', 'Import CSV', 'Choose file');
   shows(/Key/);
-  await press('Back', 'Back');
+  device.picked = { uri: `${Paths.cache.uri}lamp.gdtf`, name: 'lamp.gdtf' };
+  new File(device.picked.uri).write(zipped(GLOWWORM));
+  await press('Back', 'Import GDTF');
+  shows('6 channels, 2 pixels');
+  if (screen.queryByRole('button', { name: 'Close' })) await press('Close');
+  await press('Back');
 }
 
 async function visitTheRest() {
