@@ -36,6 +36,13 @@ async function main() {
       output: ['Back', 'Menu', 'Output'],
     },
   );
+  await shoot(
+    { size: 'phone' },
+    {
+      'picker-meter': ['Output', /^Colour of Tube 1/, '3200 K', 'Meter reads…', ...'3050', 'Next', ...'25'],
+      'picker-matched': ['Set'],
+    },
+  );
 }
 
 void main();
