@@ -1,7 +1,14 @@
 const { mkdirSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
-const { withDangerousMod, withEntitlementsPlist, withInfoPlist, withPlugins } = require('expo/config-plugins');
+const {
+  AndroidConfig,
+  withAndroidManifest,
+  withDangerousMod,
+  withEntitlementsPlist,
+  withInfoPlist,
+  withPlugins,
+} = require('expo/config-plugins');
 
 const { bundleTranscodePage } = require('./transcodePage');
 const { withSetUp } = require('./withSetUp');
@@ -25,9 +32,24 @@ const withFeedScene = (config) =>
   withInfoPlist(config, (mod) => {
     const manifest = structuredClone(mod.modResults.UIApplicationSceneManifest);
     manifest.UISceneConfigurations.UIWindowSceneSessionRoleExternalDisplayNonInteractive = [
-      { UISceneConfigurationName: 'Feed', UISceneDelegateClassName: 'DappleFeedScene' },
+      {
+        UISceneConfigurationName: 'Feed',
+        UISceneClassName: 'DappleFeedWindowScene',
+        UISceneDelegateClassName: 'DappleFeedScene',
+      },
     ];
     mod.modResults.UIApplicationSceneManifest = manifest;
+    return mod;
+  });
+
+/** A keyboard, a dock or a display changes these. Android recreates an activity that does not list them. */
+const HANDLED_CHANGES = ['navigation', 'touchscreen', 'density', 'fontScale', 'colorMode'];
+
+const withHandledChanges = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const { $: activity } = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults);
+    const listed = activity['android:configChanges'].split('|');
+    activity['android:configChanges'] = [...new Set([...listed, ...HANDLED_CHANGES])].join('|');
     return mod;
   });
 
@@ -43,4 +65,11 @@ const withTranscodePage = (config) =>
   ]);
 
 module.exports = (config) =>
-  withPlugins(config, [withSetUp, withMulticast, withMulticastKey, withFeedScene, withTranscodePage]);
+  withPlugins(config, [
+    withSetUp,
+    withMulticast,
+    withMulticastKey,
+    withFeedScene,
+    withHandledChanges,
+    withTranscodePage,
+  ]);

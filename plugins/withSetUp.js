@@ -3,7 +3,9 @@ const { execSync } = require('node:child_process');
 const { existsSync, readFileSync, writeFileSync } = require('node:fs');
 const { join } = require('node:path');
 
-const { withDangerousMod } = require('expo/config-plugins');
+const { WarningAggregator, withDangerousMod } = require('expo/config-plugins');
+
+const { xcodeFault } = require('./xcode');
 
 /** Prebuild lists Expo and React again under `dependencies`, which the installed `dapple` command would pull in. */
 function dropRepeatedDependencies(file, manifestIn) {
@@ -25,4 +27,11 @@ function setUp(mod) {
   return mod;
 }
 
-exports.withSetUp = (config) => withDangerousMod(withDangerousMod(config, ['ios', setUp]), ['android', setUp]);
+function setUpIos(mod) {
+  // Another system can generate the project, for a Mac to build.
+  const fault = process.platform === 'darwin' && xcodeFault();
+  if (fault) WarningAggregator.addWarningIOS('Xcode', fault);
+  return setUp(mod);
+}
+
+exports.withSetUp = (config) => withDangerousMod(withDangerousMod(config, ['ios', setUpIos]), ['android', setUp]);

@@ -1,6 +1,7 @@
 // What package.json's scripts run. Each task first installs and builds what it lacks, so this imports no library.
 import { spawn } from 'node:child_process';
 
+import { xcodeFault } from '../plugins/xcode.js';
 import { build } from './buildParts.mjs';
 import { closedNetwork, installPrograms, TEST_PROGRAMS } from './programs.mjs';
 import { EXPO, installLibraries, root, step } from './runProgram.mjs';
@@ -54,5 +55,10 @@ const TASKS = {
 };
 
 const [task, ...args] = process.argv.slice(2);
+const fault = task === 'ios' && xcodeFault();
+if (fault) {
+  console.error(fault);
+  process.exit(1);
+}
 installLibraries();
 await TASKS[task](args);

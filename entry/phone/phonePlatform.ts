@@ -1,6 +1,6 @@
 import { createLicenceService } from '@dapple/licence';
 import { randomUUID } from 'expo-crypto';
-import { Linking } from 'react-native';
+import { Linking, Platform as System } from 'react-native';
 
 import { createConnectivity, createUdp } from '../../modules/dmx-transport/phone/natives';
 import { createNetworkWatch } from '../../modules/dmx-transport/phone/watchNetwork';
@@ -9,6 +9,7 @@ import { pick } from '../../modules/places/pick';
 import { places } from '../../modules/places/places';
 import { createStorage } from '../../modules/places/storage';
 import { createPhoneMedia } from '../../modules/video/phone';
+import { createCapture } from '../../modules/video/phone/natives';
 import type { Platform } from '../../src/services/platform';
 import { createShowClient } from '../../src/services/showClient';
 import { createShow } from '../../src/show';
@@ -16,21 +17,24 @@ import { REQUESTS } from '../../src/show/requests';
 import { servePage } from '../../src/show/servePage';
 import { toast, toastFailure } from '../../src/stores/toast';
 import { followLifecycle } from './lifecycle';
-import { startRuntime } from './startRuntime';
+import { logFailure, logFailures } from './logFailures';
+import { createEngineStarter } from './startRuntime';
 
 /** On a phone the show runs beside the screens, so it is always connected. */
 export function createPhonePlatform(): Platform {
   const connectivity = createConnectivity();
-  const network = createNetworkWatch(createUdp(), connectivity);
-  const media = createPhoneMedia();
-  const storage = createStorage();
+  const udp = createUdp();
+  const cameras = createCapture();
+  const network = createNetworkWatch(udp, connectivity);
+  const media = logFailures(createPhoneMedia());
+  const storage = logFailures(createStorage());
 
   const show = createShow({
     storage,
-    places,
+    places: logFailures(places),
     media,
     licences: createLicenceService(storage),
-    startEngine: (cid, receive) => startRuntime(connectivity, cid, receive),
+    startEngine: createEngineStarter(connectivity),
     watchNetwork: network.watch,
     randomUuid: randomUUID,
   });
@@ -42,9 +46,12 @@ export function createPhonePlatform(): Platform {
 
   connectivity.watch(renewSockets);
   show.subscribe((event) => event.type === 'status' && network.hear(event.status));
+  show.subscribe((event) => event.type === 'state' && media.takeFaults().forEach(logFailure));
   show.subscribe(
     followLifecycle({
       holdWifi: (held) => connectivity.hold(held),
+      keepRunning: (on) => connectivity.keepRunning(on),
+      suspendCameras: (suspended) => cameras.suspendAll(suspended),
       save: () => show.flush().catch(toastFailure),
       renewSockets,
       notice: toast,
@@ -53,7 +60,7 @@ export function createPhonePlatform(): Platform {
 
   return {
     show: client,
-    files: { by: 'system', pick },
+    files: logFailures({ by: 'system', pick }),
     onConnection(listener) {
       listener({ state: 'connected' });
       return () => {};
@@ -62,5 +69,10 @@ export function createPhonePlatform(): Platform {
     onPreview: media.onPreview,
     onOpenFile,
     openSystemSettings: () => void Linking.openSettings(),
+    describeDevice: () => [
+      System.OS === 'android' ? `Android API ${System.Version}, ${System.constants.Model}` : `iOS ${System.Version}`,
+      `Multicast: ${connectivity.mayMulticast() ? 'allowed' : 'no entitlement'}`,
+      `Last socket error: ${udp.fault || 'none'}`,
+    ],
   };
 }

@@ -36,6 +36,8 @@ export interface Platform {
   onOpenFile?(listener: (file: Picked) => void): () => void;
   /** Opens the system's settings, where a permission was refused. */
   openSystemSettings?(): void;
+  /** Lines for the diagnostic text. */
+  describeDevice?(): string[];
 }
 
 let installed: Platform | undefined;

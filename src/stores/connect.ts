@@ -1,15 +1,21 @@
 import { messageOf } from '../model/fault';
 import { platform, type Connection } from '../services/platform';
+import { logProblem } from '../services/problemLog';
 import type { ShowEvent } from '../show/api';
 import { publishLive, sendWatch } from './live';
 import { adoptSnapshot, dropEdits, resendEdits } from './project';
 import { show, useShow } from './show';
 import { toast } from './toast';
 
+function onNotice(message: string): void {
+  logProblem(message);
+  toast(message);
+}
+
 function onEvent(event: ShowEvent): void {
   if (event.type === 'state') useShow.setState(event.state);
   else if (event.type === 'status') useShow.setState({ status: event.status });
-  else if (event.type === 'notice') toast(event.message);
+  else if (event.type === 'notice') onNotice(event.message);
   else if (event.type === 'project') adoptSnapshot(event);
   else publishLive(event);
 }

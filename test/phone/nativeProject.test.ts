@@ -55,7 +55,9 @@ describe('the generated config', () => {
   it("declares the app's scene and the external display's", () => {
     expect(config.ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
       UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
-      UIWindowSceneSessionRoleExternalDisplayNonInteractive: [{ UISceneDelegateClassName: 'DappleFeedScene' }],
+      UIWindowSceneSessionRoleExternalDisplayNonInteractive: [
+        { UISceneClassName: 'DappleFeedWindowScene', UISceneDelegateClassName: 'DappleFeedScene' },
+      ],
     });
   });
 
@@ -81,6 +83,9 @@ describe('the generated config', () => {
       'CAMERA',
       'CHANGE_NETWORK_STATE',
       'CHANGE_WIFI_MULTICAST_STATE',
+      'FOREGROUND_SERVICE',
+      'FOREGROUND_SERVICE_CAMERA',
+      'FOREGROUND_SERVICE_CONNECTED_DEVICE',
       'INTERNET',
       'READ_EXTERNAL_STORAGE',
       'VIBRATE',
@@ -88,6 +93,21 @@ describe('the generated config', () => {
       'WRITE_EXTERNAL_STORAGE',
     ]);
     expect(named(true).sort()).toEqual(['RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW']);
+  });
+
+  it('keeps its activity when a keyboard or a display is plugged in', () => {
+    const [activity] = config._internal.modResults.android.manifest.manifest.application[0].activity;
+    expect(activity.$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining([
+        'keyboard',
+        'keyboardHidden',
+        'navigation',
+        'touchscreen',
+        'density',
+        'colorMode',
+        'screenSize',
+      ]),
+    );
   });
 
   it('leaves out the barcode scanner', () => {

@@ -10,6 +10,7 @@ import { Screen } from '../../components/shell/Screen';
 import { changeSettings, useShow } from '../../stores/show';
 import { CurrentLicence } from '../../components/CurrentLicence';
 import { AboutSection } from './AboutSection';
+import { DiagnosticsSection } from './DiagnosticsSection';
 import { StorageSection } from './StorageSection';
 
 const THEMES = [
@@ -46,6 +47,7 @@ export function SettingsScreen() {
               <Button label="See tiers" onPress={() => navigation.navigate('Licence')} />
             </CurrentLicence>
           </Section>
+          <DiagnosticsSection />
           <AboutSection />
         </View>
       </Column>

@@ -30,8 +30,10 @@ export function createEngineKeeper<Media>({ startEngine, onEvent, restore, notic
 
   function start(cid: string) {
     if (isClosed) return;
+    let hasRun = false;
     engine = connectEngine(startEngine, cid, {
       onEvent(event) {
+        hasRun = true;
         if (event.type === 'checkpoint') return live.keep(event.checkpoint);
         if (event.type === 'nodes') return awaitingNodes.splice(0).forEach((resolve) => resolve(event.found));
         if (event.type === 'status') {
@@ -47,7 +49,8 @@ export function createEngineKeeper<Media>({ startEngine, onEvent, restore, notic
       },
       onFailure(message) {
         engine = null;
-        notice(`The show stopped for a moment after a fault in Dapple (${message}), and is running again.`);
+        if (hasRun) notice(`The show stopped for a moment after a fault in Dapple (${message}), and is running again.`);
+        else notice(`Dapple’s engine can’t start (${message}), so nothing is sent. Restart Dapple.`);
         if (restTimer === undefined) restart(cid);
       },
     });

@@ -38,7 +38,18 @@ const newDevice = () => ({
   socketsOpened: 0,
   frames: [],
   wifiHeld: false,
+  serviceStarts: 0,
+  serviceRuns: false,
+  camerasSuspended: true,
+  /** The window's flag, and whether Expo believes that it is set. */
   awake: false,
+  hasAwakeTag: false,
+  /** What making a Nitro object, or loading the engine, fails with. */
+  missingObject: null,
+  bytecodeError: null,
+  /** Each worklet runtime, with how it was first entered. */
+  runtimes: [],
+  log: [],
   cameraAllowed: true,
   screenTurns: 0,
   cameras: [
@@ -61,6 +72,8 @@ const newDevice = () => ({
 
 export const device = newDevice();
 export const resetDevice = () => Object.assign(device, newDevice());
+export const goTo = (...states: string[]) =>
+  states.forEach((state) => device.appStateListeners.forEach((listener) => listener(state)));
 export const lastLevels = (count = 3) => [...(device.frames.at(-1)?.levels.subarray(0, count) ?? [])];
 
 /** A "clip" is a file that holds its facts and its one colour. */
@@ -123,10 +136,16 @@ function transcoder(canRead, leastSize = null) {
 const OBJECTS = {
   Clock: () => ({ nowMs: () => jest.now() % 1e9, sleepUntil() {}, raisePriority() {} }),
   // Node cannot run the bytecode, so it gets the source.
-  ScriptLoader: () => ({ evaluate: () => jest.requireActual('../../../entry/phone/engineThread') }),
+  ScriptLoader: () => ({
+    evaluate() {
+      if (device.bytecodeError) throw new Error(device.bytecodeError);
+      return jest.requireActual('../../../entry/phone/engineThread');
+    },
+  }),
   Udp: () => ({
     outgoing: new ArrayBuffer(1500),
     incoming: new ArrayBuffer(1500),
+    fault: '',
     interfaces: () => device.nics,
     open: () => ({ descriptor: ++device.socketsOpened, portInUse: false }),
     join: () => true,
@@ -148,6 +167,10 @@ const OBJECTS = {
     watch: jest.fn(),
     pin() {},
     hold: (held) => (device.wifiHeld = held),
+    keepRunning(on) {
+      device.serviceRuns = on;
+      if (on) device.serviceStarts++;
+    },
     mayMulticast: () => device.mayMulticast,
     isRefused: async (address) => device.probes.push(address) && device.refusesNetwork,
   }),
@@ -170,6 +193,7 @@ const OBJECTS = {
     aim(sink) {
       this.sink = sink;
     },
+    suspendAll: (suspended) => (device.camerasSuspended = suspended),
     list: async () => device.cameras,
     async start(id) {
       this.camera = device.cameras.find((camera) => camera.id === id);
@@ -196,8 +220,19 @@ const OBJECTS = {
   }),
 };
 
+export const imageManipulator = {
+  manipulate: (uri: string) => ({
+    release() {},
+    async renderAsync() {
+      if (clipAt(uri).damaged) throw new Error('Unknown format');
+      return { release() {}, saveAsync: async ({ format }) => putClip(`${uri}.${format}`, { ...clipAt(uri), format }) };
+    },
+  }),
+};
+
 export const nitro = {
   createHybridObject(name: string) {
+    if (name === device.missingObject) throw new Error(`${name} is not registered.`);
     const object = OBJECTS[name]();
     (device.made[name] ??= []).push(object);
     natives.add(object);

@@ -3,7 +3,7 @@ import { afterEach, beforeEach, jest } from '@jest/globals';
 import { AppState, NativeModules } from 'react-native';
 
 import { __resetMockFileSystem } from '../../../node_modules/expo-file-system/mocks/FileSystem';
-import { device, folders, resetDevice } from './device';
+import { device, folders, imageManipulator, resetDevice } from './device';
 
 jest.mock('../../../global.css', () => ({}));
 jest.mock(
@@ -13,11 +13,18 @@ jest.mock(
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
 jest.mock('react-native-nitro-modules', () => ({ NitroModules: jest.requireActual('./device').nitro }));
 jest.mock('react-native-worklets', () => {
-  const { cloneDeep, freezeAsSent } = jest.requireActual('./device');
+  const { cloneDeep, device, freezeAsSent } = jest.requireActual('./device');
   return {
     ...jest.requireActual('react-native-worklets/src/mock'),
-    createWorkletRuntime: () => ({}),
-    scheduleOnRuntime: (_runtime, worklet, ...args) => setTimeout(worklet, 1, ...freezeAsSent(args)),
+    createWorkletRuntime: () => device.runtimes[device.runtimes.push({}) - 1],
+    runOnRuntimeSync(runtime, worklet, ...args) {
+      runtime.firstCall ??= { thread: 'caller', args };
+      return worklet(...freezeAsSent(args));
+    },
+    scheduleOnRuntime(runtime, worklet, ...args) {
+      runtime.firstCall ??= { thread: 'own', args };
+      setTimeout(worklet, 1, ...freezeAsSent(args));
+    },
     scheduleOnRN: (receiver, ...args) => setTimeout(receiver, 1, ...cloneDeep(args)),
   };
 });
@@ -30,7 +37,11 @@ const picked = async () => ({ canceled: !device.picked, assets: device.picked &&
 Object.assign(globalThis.expo.modules, {
   DappleFolders: folders,
   ExpoCamera: { requestCameraPermissionsAsync: async () => ({ granted: device.cameraAllowed }) },
-  ExpoKeepAwake: { activate: async () => (device.awake = true), deactivate: async () => (device.awake = false) },
+  ExpoKeepAwake: {
+    activate: async () => Object.assign(device, { awake: device.awake || !device.hasAwakeTag, hasAwakeTag: true }),
+    deactivate: async () => Object.assign(device, { awake: false, hasAwakeTag: false }),
+  },
+  ExpoImageManipulator: imageManipulator,
   ExpoDocumentPicker: { getDocumentAsync: picked },
   ExponentImagePicker: { launchImageLibraryAsync: picked },
 });
@@ -39,6 +50,9 @@ AppState.addEventListener = (_, listener) => {
   device.appStateListeners.push(listener);
   return { remove() {} };
 };
+
+const { warn } = console;
+console.warn = (...words) => (/^Dapple: /.test(words[0]) ? device.log.push(words[0]) : warn(...words));
 
 beforeEach(() => {
   resetDevice();

@@ -1,11 +1,8 @@
 import { expect, it, jest } from '@jest/globals';
 
 import { useToast } from '../../../src/stores/toast';
-import { device, WIFI } from './device';
+import { device, goTo, WIFI } from './device';
 import { answer, pass, startShow } from './startShow';
-
-const goTo = (...states: string[]) =>
-  states.forEach((state) => device.appStateListeners.forEach((listener) => listener(state)));
 
 it('keeps the screen and Wi-Fi awake only while output is on', async () => {
   const { command } = await startShow();
@@ -111,7 +108,7 @@ it('replaces an engine that failed, and the stream goes on with no goodbye or bl
     throw new Error('Broken.');
   });
   await pass(3000);
-  expect(device.made.Clock).toHaveLength(2);
+  expect(device.made.ScriptLoader).toHaveLength(2);
   expect(device.frames.length).toBeGreaterThan(44);
   expect(device.frames.filter(({ terminated, levels }) => terminated || levels[0] !== 200)).toEqual([]);
 });

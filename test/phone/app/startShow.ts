@@ -2,7 +2,7 @@ import { jest } from '@jest/globals';
 import { Directory, Paths } from 'expo-file-system';
 
 import { createPlatform } from '../../../entry/platform';
-import { importClip as keepClip } from '../../../modules/video/phone/clipFiles';
+import { importClip as keepClip } from '../../../modules/video/phone/importClip';
 import { makeProject } from '../../support/engine';
 import { operate } from '../../support/operator';
 import { putClip } from './device';

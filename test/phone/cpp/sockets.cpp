@@ -41,15 +41,19 @@ void echo(uint16_t port) {
 
 void fail() {
   UdpSocket alone({"127.0.0.1", 0, "", ""});
+  CHECK(lastSocketFault().empty());
   try {
     UdpSocket second({"127.0.0.1", portOf(alone), "", ""});
     CHECK(false);
   } catch (const std::system_error& error) {
     CHECK(error.code() == std::errc::address_in_use);
+    CHECK(lastSocketFault() == "open: Address already in use");
   }
   CHECK(throws<std::system_error>([] { UdpSocket({"lamp", 0, "", ""}); }));
   CHECK(alone.send("lamp", 5568, incoming) == SendResult::Unreachable);
+  CHECK(lastSocketFault() == "send: Invalid argument");
   CHECK(!alone.join("lamp"));
+  CHECK(!alone.join("127.0.0.1") && lastSocketFault().starts_with("join: "));
   CHECK(sendResultOf(EPERM) == SendResult::Blocked);
   CHECK(sendResultOf(ENOBUFS) == SendResult::Busy);
   CHECK(sendResultOf(EHOSTUNREACH) == SendResult::Unreachable);
