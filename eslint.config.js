@@ -75,6 +75,14 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['src/**', 'entry/**', 'modules/**'],
+    ignores: [...TESTS, 'modules/*/node/**'],
+    rules: {
+      // Node and Jest have it, so only a device would show the fault.
+      'no-restricted-properties': ['error', { property: 'toSorted', message: 'React Native’s Hermes lacks it.' }],
+    },
+  },
+  {
     files: PORTABLE_LAYERS.map((layer) => `src/${layer}/**`),
     ignores: TESTS,
     rules: {

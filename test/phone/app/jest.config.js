@@ -6,6 +6,7 @@ const UNBUILT = [
   'standard-navigation',
   'nativewind',
   'nanoid',
+  'saxen',
 ];
 
 module.exports = {

@@ -118,7 +118,7 @@ describe('clips', () => {
   });
 
   it('can be stills, of which a damaged or oversized one is refused undecoded', async () => {
-    const { importClip, playClip, setSource, seen } = await startShow();
+    const { playClip, seen } = await startShow();
     const png = realFile('a.png');
     await playClip({ boxes: png });
     await pass(5000);
