@@ -9,8 +9,8 @@ import { updateFixtures } from './update';
 /** A fixture's least width and height, as a part of the picture's: under one pixel of a 4K clip. */
 export const SMALLEST = 0.0002;
 
-/** Enough for a place that was typed in pixels to take nothing from the next pixel. */
-const DECIMALS = 8;
+/** Fine enough that a place typed in pixels takes nothing from the next pixel. `round` would be half of a crowd's drag. */
+const trimmed = (part: number) => Math.round(part * 1e8) / 1e8 + 0;
 
 const isLevel = (rotation: number) => rotation % 180 === 0;
 
@@ -23,9 +23,9 @@ function limitsOf(side: number, rotation: number) {
 /** The fixture with a box's centre and size, as far as the limits allow. */
 export function placedAt<T extends Placed>(fixture: T, box: Box, picture: PictureBox): T {
   const along = (centre: number, half: number, whole: number) => {
-    const side = round(clamp((2 * half) / whole, SMALLEST, 1), DECIMALS);
+    const side = trimmed(clamp((2 * half) / whole, SMALLEST, 1));
     const { min, max } = limitsOf(side, fixture.rotation);
-    return [round(clamp(centre / whole - side / 2, min, max), DECIMALS), side];
+    return [trimmed(clamp(centre / whole - side / 2, min, max)), side];
   };
   const [x, w] = along(box.x - picture.x, box.halfWidth, picture.width);
   const [y, h] = along(box.y - picture.y, box.halfHeight, picture.height);
@@ -57,7 +57,7 @@ export function moved<T extends Placed>(fixtures: readonly T[], picture: Picture
   const [dx, dy] = [allowed.x / picture.width, allowed.y / picture.height];
   return fixtures.map((fixture) => {
     const { x, y, w, h } = fixture.rect;
-    return { ...fixture, rect: { x: round(x + dx, DECIMALS), y: round(y + dy, DECIMALS), w, h } };
+    return { ...fixture, rect: { x: trimmed(x + dx), y: trimmed(y + dy), w, h } };
   });
 }
 
