@@ -39,7 +39,7 @@ async function openThree(options, more = {}) {
   await expectBars(0, 1, 2);
 }
 
-it('puts twelve tubes into three named, evenly spaced banks in 30 taps, and dims one in 4', async () => {
+it('puts twelve tubes into three named, evenly spaced banks in 30 taps, and dims or warms one in 4', async () => {
   ({ app, wire } = await openRig({ source: WHITE }));
   app.page.setDefaultTimeout(20_000);
   await app.press('Output');
@@ -89,6 +89,12 @@ it('puts twelve tubes into three named, evenly spaced banks in 30 taps, and dims
   const half = Array(3).fill(expect.closeTo(128, -1));
   await expect.poll(firstPixels).toEqual([half, half, BARS[0]]);
   expect(await tapsSince()).toBe(2);
+
+  await press('Undo', 'Right');
+  await tapsSince();
+  await press('Left', /^Colour of Tube 1:/, '3200 K', 'Done');
+  await expect.poll(firstPixels).toEqual([[255, 190, 122], [255, 190, 122], BARS[0]]);
+  expect(await tapsSince()).toBe(4);
 });
 
 it('sweeps, moves, turns, scales and readdresses by finger, each as one undo step', async () => {

@@ -50,7 +50,7 @@ async function visitSources() {
 }
 
 async function visitEditors() {
-  await press('Lock', 'Lock', 'Identify', 'Identify', 'Patch and position', 'Pixels', 'Patch and position');
+  await press('Lock', 'Lock', 'Identify', 'Stop', 'Patch and position', 'Pixels', 'Patch and position');
   await press(
     'Edit',
     'Cells',

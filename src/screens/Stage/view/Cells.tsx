@@ -5,10 +5,11 @@ import { useIsCovered } from '../../../components/shell/cover';
 import { watchCells, type CellsOf } from '../../../stores/live';
 import { CellCanvas } from './CellCanvas';
 import { cellRows, type CellCanvasHandle } from './cellRows';
+import { useGuides } from './drags';
 import type { LayerProps } from './viewport';
 
 /** The more rows there are to paint, the less often, so that a crowd of fixtures never holds up a finger. */
-const REST_MS_PER_ROW = 0.08;
+const REST_MS_PER_ROW = { usual: 0.08, whileCarried: 0.3 };
 
 /** Fixtures' cells in live colour. New colours repaint them without a render. */
 export const Cells = memo(function Cells({ fixtures, picture, size }: LayerProps) {
@@ -34,7 +35,8 @@ export const Cells = memo(function Cells({ fixtures, picture, size }: LayerProps
     let timer: ReturnType<typeof setTimeout> | undefined;
     const stop = watchCells((latest) => {
       cellsOf.current = latest;
-      const rest = last.current.time + REST_MS_PER_ROW * last.current.rows - performance.now();
+      const perRow = REST_MS_PER_ROW[useGuides.getState().carried ? 'whileCarried' : 'usual'];
+      const rest = last.current.time + perRow * last.current.rows - performance.now();
       timer ??= setTimeout(
         () => {
           timer = undefined;

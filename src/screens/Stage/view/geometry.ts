@@ -106,7 +106,7 @@ export function cornerAt(box: Box, touch: Point): Point | undefined {
 /** Where the rotation handle stands: off the first side that leaves it in view, or else inside the top one. */
 export function knobOf(frame: Box, view: Size): Point {
   const [across, down] = [frame.halfWidth + KNOB.distance, frame.halfHeight + KNOB.distance];
-  const isInView = ({ x, y }: Point) => Math.min(x, y, view.width - x, view.height - y) >= KNOB.radius;
+  const isInView = ({ x, y }: Point) => Math.min(x, y, view.width - x, view.height - y) >= KNOB.radius - 2;
   const sides = [
     pointOn(frame, 0, -down),
     pointOn(frame, 0, down),
