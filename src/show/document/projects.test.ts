@@ -18,6 +18,7 @@ it('creates, renames, duplicates and deletes projects, and has them after a rest
   expect(await namesIn(show)).toEqual(['Untitled', 'Untitled 2']);
   await show.renameProject(first, ' Car ');
   await expect(show.renameProject(first, ' ')).rejects.toThrow('needs a name');
+  await expect(show.renameProject(second, 'car')).rejects.toThrow('Another project has this name.');
   await show.duplicateProject(first);
   await show.deleteProject(second);
   expect(await namesIn(await startShow(show.home))).toEqual(['Car', 'Car copy']);
