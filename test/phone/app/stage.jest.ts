@@ -39,7 +39,7 @@ it('sweeps, turns, groups, identifies and locks fixtures by touch', async () => 
   expect(centres()).toEqual([19, 31]);
 
   await press('Identify');
-  expect(first()).toEqual([0, 0, 0]);
+  expect(lastLevels()).toEqual([0, 0, 0]);
   await wait();
-  expect(first()).toEqual([255, 255, 255]);
+  expect(lastLevels()).toEqual([255, 255, 255]);
 });
