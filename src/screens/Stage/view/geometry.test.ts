@@ -101,8 +101,8 @@ describe('the rotation handle', () => {
   it('stands above the selection, or wherever it stays in view', () => {
     const knobFor = (...place) => knobOf(boxOf(placed(...place), PICTURE), VIEW.size);
     expect(knobFor(0.4, 0.4, 0.2, 0.2)).toEqual(near({ x: 410, y: 154 }));
-    expect(knobFor(0.4, 0, 0.2, 0.2)).toEqual(near({ x: 410, y: 8 }));
-    expect(knobFor(0.4, -0.02, 0.2, 0.2)).toEqual(near({ x: 410, y: 118 }));
+    expect(knobFor(0.4, 0, 0.2, 0.2)).toEqual(near({ x: 410, y: 126 }));
+    expect(knobFor(0, 0, 1, 1)).toEqual(near({ x: 410, y: 8 }));
     expect(knobFor(0, -0.02, 1, 1)).toEqual(near({ x: 410, y: 22 }));
   });
 
