@@ -89,16 +89,12 @@ export function ModeList({ lamp, mode, onChange }: Props) {
           </Fragment>
         ))}
         {lamp.leftOut?.map(({ name, reason }) => (
-          <Row
-            key={name}
-            role="radio"
-            aria-checked={false}
-            disabled
-            icon="ban-outline"
-            label={name}
-            detail={reason}
-            onPress={() => null}
-          />
+          <View key={name} className="py-2">
+            <Text variant="label" tone="muted">{`${name} can’t be used`}</Text>
+            <Text variant="caption" tone="muted">
+              {reason}
+            </Text>
+          </View>
         ))}
       </ScrollView>
       {!isShort && details}
