@@ -1,7 +1,7 @@
 import { logProblem } from '../../src/services/problemLog';
 
-/** Also to the system's log, which is where a developer looks. */
-export const logFailure = (error: unknown): void => console.warn(`Dapple: ${logProblem(error)}`);
+/** Also for a developer. It is no warning, since a refused camera or a missing clip is not the app's fault. */
+export const logFailure = (error: unknown): void => console.info(`Dapple: ${logProblem(error)}`);
 
 /** The same service, with each rejection logged here: only its message travels on to the screens. */
 export function logFailures<Service extends object>(service: Service): Service {

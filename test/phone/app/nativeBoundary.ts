@@ -51,8 +51,7 @@ AppState.addEventListener = (_, listener) => {
   return { remove() {} };
 };
 
-const { warn } = console;
-console.warn = (...words) => (/^Dapple: /.test(words[0]) ? device.log.push(words[0]) : warn(...words));
+console.info = (line) => device.log.push(line);
 
 beforeEach(() => {
   resetDevice();
