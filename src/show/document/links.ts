@@ -11,7 +11,7 @@ import { FOLDERS, type ShowPorts } from '../ports';
 import { notFound, outsideText, readOutsideProject, withDetails } from '../projectText';
 import type { Reporter } from '../reporter';
 import { pickedSchema } from '../requests';
-import { unlessSlow } from '../waiting';
+import { createQueue, unlessSlow } from '../waiting';
 import { createAutosave, type Autosave } from './autosave';
 import type { Document } from './document';
 import { freeFile, keepAsWritten, stemOf } from './newFiles';
@@ -49,6 +49,8 @@ export function createLinks(
 ) {
   const { storage, places } = ports;
   const followed = new Map<string, Followed>();
+  /** A record that is still being written must not land after its removal, or be read just before it. */
+  const inTurn = createQueue();
   const pathOf = (id: string) => `${FOLDERS.links}/${id}.json`;
 
   function report(id: string, state: LinkState | undefined): void {
@@ -111,7 +113,7 @@ export function createLinks(
     }
     const { link } = own;
     if (own.stored === link || followed.get(id) !== own) return;
-    await storage.write(pathOf(id), writeVersioned(link));
+    await inTurn(() => storage.write(pathOf(id), writeVersioned(link)));
     own.stored = link;
   }
 
@@ -130,7 +132,7 @@ export function createLinks(
   async function recall(id: string): Promise<Followed | undefined> {
     if (followed.has(id)) return followed.get(id);
     try {
-      const link = linkSchema.parse(readVersioned((await storage.read(pathOf(id))) ?? '').fields);
+      const link = linkSchema.parse(readVersioned((await inTurn(() => storage.read(pathOf(id)))) ?? '').fields);
       return followed.get(id) ?? follow(id, link);
     } catch {
       return undefined;
@@ -138,19 +140,20 @@ export function createLinks(
   }
 
   async function forget(id: string): Promise<void> {
-    await storage.remove(pathOf(id));
     void followed.get(id)?.autosave.cancel();
     followed.delete(id);
     report(id, undefined);
+    await inTurn(() => storage.remove(pathOf(id)));
   }
 
   async function set(id: string, link: Link | null): Promise<void> {
+    if (!link) await forget(id);
     let wasEditedSince = false;
     await document.update(id, ({ project }) => {
       wasEditedSince = project.updatedAt !== link?.updatedAt;
       return { project: { fileUri: link?.file.uri ?? null } };
     });
-    if (!link) return forget(id);
+    if (!link) return;
     void followed.get(id)?.autosave.cancel();
     const own = follow(id, link);
     own.stored = undefined;

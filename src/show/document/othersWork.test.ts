@@ -115,3 +115,16 @@ it('saves a closed project to a folder, and follows its renaming, while the open
   await expect.poll(() => textOf(folder, 'Night.dapple')).toContain('"Dawn"');
   expect(show.engines[0].transport).toMatchObject({ ended: [], settings: { active: true } });
 });
+
+it('stops saving to a folder for good, though the record of the last save was still being written', async () => {
+  const { show } = await savingOutside();
+  const { write } = show.storage;
+  let stopping;
+  vi.spyOn(show.storage, 'write').mockImplementation(async (path, text) => {
+    if (path.startsWith('links')) stopping ??= show.stopSavingToFolder('a');
+    await write(path, text);
+  });
+  await dim(show, 0.5);
+  await stopping;
+  expect([show.state.links.a, await show.storage.list('links')]).toEqual([undefined, []]);
+});
