@@ -52,7 +52,9 @@ export class Lineup {
   /** Whether another source is to go live as soon as it has means. */
   isChanging(): boolean {
     const { wanted } = this;
-    return wanted !== this.fade.live() && !this.isBarred(wanted) && !wanted.isMissing();
+    return (
+      wanted !== this.fade.live() && !this.isBarred(wanted) && !wanted.isMissing() && wanted.health !== 'interrupted'
+    );
   }
 
   roleOf(deck: Deck): Role {
