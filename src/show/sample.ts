@@ -1,3 +1,4 @@
+import { ALL_CONTROL_CHANNELS } from '../model/limits';
 import { writeVersioned } from '../model/reading/json';
 import type { Project } from '../model/types';
 import { readProject } from './projectText';
@@ -46,6 +47,7 @@ export function sampleShow(videoUri: string | undefined): Project {
         { name: 'Fire', generatorType: 'noiseFire' },
         { generatorType: 'television' },
       ],
+      input: { channels: ALL_CONTROL_CHANNELS },
       fixtures: [...tubes, panel, ...tungsten],
     }),
   );

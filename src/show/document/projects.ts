@@ -1,4 +1,5 @@
 import { Fault } from '../../model/fault';
+import { ALL_CONTROL_CHANNELS } from '../../model/limits';
 import { projectSchema } from '../../model/schema/project';
 import type { Project } from '../../model/types';
 import type { Picked, ShowState } from '../api';
@@ -75,7 +76,7 @@ export function projectRequests({ places, media, shelf, links, document, notice,
       for (const summary of listed) if (!summary.fault) void links.check(summary);
       return listed.sort((a, b) => Date.parse(b.updatedAt) - Date.parse(a.updatedAt));
     },
-    createProject: () => inTurn(() => addNew(projectSchema.parse({}))),
+    createProject: () => inTurn(() => addNew(projectSchema.parse({ input: { channels: ALL_CONTROL_CHANNELS } }))),
     async createSample() {
       const clip = await media.sampleClip?.().catch(() => undefined);
       return inTurn(() => addNew(sampleShow(clip)));
