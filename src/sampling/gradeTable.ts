@@ -30,14 +30,14 @@ export class GradeTable {
   }
 
   /** Works out only the tones that have changed. */
-  update(grade: Grade): Float64Array {
+  update(grade: Grade, saturation = grade.saturation): Float64Array {
     const { values } = this;
     values[GRADE_AT.left] = (1 - grade.pan / 360) % 1;
     values[GRADE_AT.top] = grade.tilt / 180;
     values[GRADE_AT.changesColour] = changesColour(grade) ? 1 : 0;
-    values[GRADE_AT.saturation] = grade.saturation;
+    values[GRADE_AT.saturation] = saturation;
     for (let colour = 0; colour < 3; colour++) {
-      values[GRADE_AT.grey + colour] = LUMA[colour] * (1 - grade.saturation);
+      values[GRADE_AT.grey + colour] = LUMA[colour] * (1 - saturation);
       this.updateTones(grade, colour);
     }
     return values;

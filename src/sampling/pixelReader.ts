@@ -40,7 +40,8 @@ export abstract class PixelReader {
     if (pixels.length < frameBytes(this.format)) throw new RangeError('A frame has too few bytes for its size.');
     this.bytes = this.views.get(pixels) ?? new DataView(pixels.buffer, pixels.byteOffset, pixels.length);
     this.views.set(pixels, this.bytes);
-    this.table.update(grade);
+    // Less saturation clips nothing, so the sampler applies it to the means instead.
+    this.table.update(grade, Math.max(grade.saturation, 1));
     resetExactTones(grade, this.table.steps);
   }
 

@@ -2,11 +2,12 @@
 // right end less that at its left, so the sums along its four sides give its total (Green's theorem). An upright cell
 // needs only the summed bands at its four corners. modules/video/cpp/Sampler.cpp is this loop's twin for phones.
 import type { Grade } from '../colour/colour';
+import { luminanceOf } from '../colour/grade';
 import * as band from './band';
 import { isSameFormat, isYuv, type FrameFormat, type PixelFrame } from './frame';
 import { GeneralReader } from './generalReader';
 import { GRADE_AT } from './gradeTable';
-import { GRID_LENGTH } from './grids';
+import { cellsIn, GRID_LENGTH } from './grids';
 import { Outline, SIDE, STRIPE_ROWS, TILES_ACROSS } from './outline';
 import type { PixelReader } from './pixelReader';
 import { VideoReader } from './videoReader';
@@ -19,6 +20,13 @@ const columnAt = (x: number, last: number) => (x < 0 ? 0 : x > last ? last : x |
 function readerFor({ width, height, planar }: FrameFormat): PixelReader {
   const format = { width, height, planar };
   return isYuv(planar) && VideoReader.reads(planar) ? new VideoReader(format, planar) : new GeneralReader(format);
+}
+
+function desaturate(means: Float32Array | Float64Array, cells: number, saturation: number): void {
+  for (let at = 0; at < 3 * cells; at += 3) {
+    const grey = luminanceOf(means[at], means[at + 1], means[at + 2]);
+    for (let colour = at; colour < at + 3; colour++) means[colour] = grey + saturation * (means[colour] - grey);
+  }
 }
 
 /** Takes each cell's mean from a frame. It keeps its working memory, and allocates only when the job changes size. */
@@ -70,6 +78,7 @@ export class Sampler {
       this.addBandToAbove(stripe);
     }
     this.joinSides(grids, width * height, reader.full, means);
+    if (grade.saturation < 1) desaturate(means, cellsIn(grids), grade.saturation);
   }
 
   private clear(sides: number, columns: number): void {

@@ -1,31 +1,16 @@
 // The hottest loops on a computer. They keep to 32-bit integers, and `| 0` spares V8 its check for overflow.
 import type { Grade } from '../colour/colour';
 import * as band from './band';
-import * as exactTones from './exactTones';
 import type { FrameFormat, Yuv } from './frame';
-import { GRADE_AT } from './gradeTable';
-import { matrixOf, type YuvMatrix } from './matrix';
+import { matrixOf } from './matrix';
 import { PixelReader } from './pixelReader';
+import * as videoTones from './videoTones';
 
-// V8 folds a module's own constants into its loops, but not those that it imports.
+// V8 folds a module's own constants into its loops, but not those that it imports. It takes an array as a constant only
+// where a loop has given it a local name.
 const { NEXT_STOP, SUMS } = band;
-const { EXACT_TONES, STEP, exactSlot, steepestRise } = exactTones;
+const { BLUE_AT, COLOUR_BITS, COLOURS, FULL, GREEN_AT, MIX_BITS, TABLE_BITS, TONES, clip } = videoTones;
 const { imul, round } = Math;
-
-const FULL = 0xffff;
-/** Luma is scaled to this depth, where each of its values has a step of the grade table to itself. */
-const TABLE_BITS = 12;
-/** The bits after the point in saturation's factors. */
-const MIX_BITS = 13;
-
-/** Where each colour's part of `TONES` starts, and where black lies in it. YUV reaches far below black and above full. */
-const GREEN_AT = 0x4000;
-const BLUE_AT = 2 * GREEN_AT;
-const BLACK_AT = 0x1800;
-/** Each step's clipped tone, or `STEEP`. V8 takes it as a constant only where a loop has given it a local name. */
-const TONES = new Int32Array(3 * GREEN_AT);
-/** It turns the sum of a whole run of two rows negative. */
-const STEEP = -2 * band.LONGEST_RUN * FULL;
 
 function addRun(stop: number, red: number, green: number, blue: number): void {
   const at = imul(3, stop);
@@ -37,18 +22,11 @@ function addRun(stop: number, red: number, green: number, blue: number): void {
 /** The pixels that a row's loop put aside, since a call would slow it: each one's stop and column, in 16 bits each. */
 const STEEP_PIXELS = new Int32Array(band.WIDEST_FRAME);
 
-const clip = (value: number) => ((value & ~FULL) === 0 ? value : ~(value >> 31) & FULL);
-
-const mixed = (saturation: number, tone: number, grey: number) => clip((imul(saturation, tone) + grey) >> MIX_BITS);
-
 /** Nearly all video: YUV of up to 12 bits, in which two pixels side by side share their chroma. */
 export class VideoReader extends PixelReader {
   readonly full = FULL;
 
-  private readonly matrix: YuvMatrix;
-  /** The matrix in places; each colour's place in its tones where Y, U and V are 0; and black's. */
-  private readonly places = { redV: 0, greenU: 0, greenV: 0, blueU: 0, red: 0, green: 0, blue: 0, black: 0 };
-  private readonly mix = { saturation: 0, redGrey: 0, greenGrey: 0, blueGrey: 0 };
+  private readonly tones: videoTones.VideoTones;
 
   static reads({ layout, bits }: Yuv): boolean {
     return layout !== 'yuv444' && bits <= TABLE_BITS;
@@ -57,74 +35,34 @@ export class VideoReader extends PixelReader {
   constructor(format: FrameFormat, yuv: Yuv) {
     const matrix = matrixOf(yuv);
     super(format, round(2 ** (TABLE_BITS - yuv.bits) / matrix.luma));
-    this.matrix = matrix;
+    this.tones = new videoTones.VideoTones(matrix, yuv.bits);
   }
 
   override load(pixels: Uint8Array, grade: Grade): void {
     super.load(pixels, grade);
-    this.loadMatrix(this.loadTones());
-    const { mix } = this;
-    const { values } = this.table;
-    mix.saturation = round(values[GRADE_AT.saturation] * (1 << MIX_BITS)) | 0;
-    mix.redGrey = round(values[GRADE_AT.grey] * (1 << MIX_BITS)) | 0;
-    mix.blueGrey = round(values[GRADE_AT.grey + 2] * (1 << MIX_BITS)) | 0;
-    // Green takes what rounding left over, so that a grey stays exactly as it is.
-    mix.greenGrey = (1 << MIX_BITS) - mix.saturation - mix.redGrey - mix.blueGrey;
+    this.tones.load(this.table);
   }
 
   add(top: number, bottom: number, from: number, to: number, shift: number): void {
-    if (this.mix.saturation !== 1 << MIX_BITS) {
-      for (let row = top; row < bottom; row++) this.addSlowly(row, from, to, shift);
-      return;
-    }
-    for (let row = top, rows = 1; row < bottom; row += rows) {
-      rows = this.shiftY === 1 && this.bits === 8 && (row & 1) === 0 && row + 1 < bottom ? 2 : 1;
-      for (let stop = from; stop < to; stop = NEXT_STOP[stop]) {
-        stop = rows === 2 ? this.addSquares(row, stop, to, shift) : this.addPairs(row, stop, to, shift);
-        if (stop === to) break;
-        for (let y = row; y < row + rows; y++) this.addSlowly(y, stop, NEXT_STOP[stop], shift);
+    const { saturates } = this.tones;
+    for (let row = top; row < bottom; row++) {
+      // A steep tone has others near it, so the quick loop is not tried again in its row.
+      if (this.shiftY === 1 && this.bits === 8 && (row & 1) === 0 && row + 1 < bottom) {
+        const stop = saturates ? from : this.addSquares(row, from, to, shift);
+        if (stop < to) this.addSquaresByColour(row, stop, to, shift);
+        row++;
+      } else {
+        const stop = saturates ? from : this.addPairs(row, from, to, shift);
+        if (stop < to) this.addSlowly(row, stop, to, shift);
       }
     }
-  }
-
-  /** Returns whether any step is steep. */
-  private loadTones(): boolean {
-    const { values, steps } = this.table;
-    const steepest = steepestRise(values[GRADE_AT.saturation]);
-    let anySteep = false;
-    for (let start = 0, from = GRADE_AT.tones; start < TONES.length; start += GREEN_AT, from += steps + 1) {
-      const black = start + BLACK_AT;
-      TONES.fill(round(FULL * values[from]), start, black + 1);
-      TONES.fill(round(FULL * values[from + steps]), black + steps, start + GREEN_AT);
-      for (let step = 1; step <= steps; step++) {
-        const steep = values[from + step] - values[from + step - 1] > steepest;
-        TONES[black + step] = steep ? STEEP : (FULL * values[from + step] + 0.5) | 0;
-        anySteep ||= steep;
-      }
-    }
-    return anySteep;
-  }
-
-  private loadMatrix(anySteep: boolean): void {
-    const { matrix, places } = this;
-    const full = STEP * this.table.steps;
-    places.redV = round(full * matrix.redV) | 0;
-    places.greenU = round(full * matrix.greenU) | 0;
-    places.greenV = round(full * matrix.greenV) | 0;
-    places.blueU = round(full * matrix.blueU) | 0;
-    // A place takes the nearest step. Taking the next one instead keeps black, which is common, out of a steep step.
-    places.black = BLACK_AT * STEP + (anySteep ? STEP - 1 : STEP >> 1);
-    const origin = places.black - round(full * matrix.luma * matrix.black);
-    places.red = (origin - matrix.neutral * places.redV) | 0;
-    places.green = (origin - matrix.neutral * (places.greenU + places.greenV)) | 0;
-    places.blue = (origin - matrix.neutral * places.blueU) | 0;
   }
 
   /** 8-bit 4:2:0, two rows at a time. It returns the stop that it reached: `to`, or the one before a steep tone. */
   private addSquares(row: number, from: number, to: number, shift: number): number {
     const { bytes } = this;
     const tones = TONES;
-    const { redV, greenU, greenV, blueU, red, green, blue } = this.places;
+    const { redV, greenU, greenV, blueU, red, green, blue } = this.tones.places;
     const upper = imul(row, this.format.width);
     const lower = (upper + this.format.width) | 0;
     const us = (this.lumaSize + imul(row >> 1, this.chromaWidth)) | 0;
@@ -164,7 +102,7 @@ export class VideoReader extends PixelReader {
   private addPairs(row: number, from: number, to: number, shift: number): number {
     const { bytes } = this;
     const tones = TONES;
-    const { redV, greenU, greenV, blueU, red, green, blue } = this.places;
+    const { redV, greenU, greenV, blueU, red, green, blue } = this.tones.places;
     const largest = (1 << this.bits) - 1;
     const scale = 1 << (TABLE_BITS - this.bits);
     const ys = imul(row, this.format.width);
@@ -196,31 +134,58 @@ export class VideoReader extends PixelReader {
     return to;
   }
 
-  /** One row with any grade: for saturation and steep tones. */
-  private addSlowly(row: number, from: number, to: number, shift: number): void {
-    for (let at = 0, end = this.addAllButSteep(row, from, to, shift); at < end; at++) {
-      this.addSteepPixel(row, STEEP_PIXELS[at] & 0xffff, STEEP_PIXELS[at] >>> 16);
+  /** Two rows of 8-bit 4:2:0 with any grade. Such a frame has far fewer colours than pixels, so each is graded once. */
+  private addSquaresByColour(row: number, from: number, to: number, shift: number): void {
+    const { bytes } = this;
+    const colours = COLOURS;
+    const upper = imul(row, this.format.width);
+    const lower = (upper + this.format.width) | 0;
+    const us = (this.lumaSize + imul(row >> 1, this.chromaWidth)) | 0;
+    const vs = (us + this.chromaSize) | 0;
+    for (let stop = from; stop < to; stop = NEXT_STOP[stop]) {
+      let redSum = 0;
+      let greenSum = 0;
+      let blueSum = 0;
+      for (let x = (stop + shift) | 0, end = (NEXT_STOP[stop] + shift) | 0; x < end; x = (x + 1) | 0) {
+        const chroma = (bytes.getUint8((us + (x >> 1)) | 0) << 16) | bytes.getUint8((vs + (x >> 1)) | 0);
+        const above = bytes.getUint16((upper + x) | 0, true);
+        const below = bytes.getUint16((lower + x) | 0, true);
+        let one = this.slotOf(above & 255, chroma);
+        let other = this.slotOf(below & 255, chroma);
+        redSum = (redSum + colours[one + 1] + colours[other + 1]) | 0;
+        greenSum = (greenSum + colours[one + 2] + colours[other + 2]) | 0;
+        blueSum = (blueSum + colours[one + 3] + colours[other + 3]) | 0;
+        if ((x & 1) === 1 || (x = (x + 1) | 0) === end) continue;
+        one = this.slotOf(above >> 8, chroma);
+        other = this.slotOf(below >> 8, chroma);
+        redSum = (redSum + colours[one + 1] + colours[other + 1]) | 0;
+        greenSum = (greenSum + colours[one + 2] + colours[other + 2]) | 0;
+        blueSum = (blueSum + colours[one + 3] + colours[other + 3]) | 0;
+      }
+      addRun(NEXT_STOP[stop], redSum, greenSum, blueSum);
     }
   }
 
-  private addSteepPixel(row: number, x: number, stop: number): void {
-    const { bytes, bits, places } = this;
-    const { saturation, redGrey, greenGrey, blueGrey } = this.mix;
-    const largest = (1 << bits) - 1;
-    const chroma = this.lumaSize + (row >> this.shiftY) * this.chromaWidth + (x >> 1);
-    const u = sampleAt(bytes, chroma, largest);
-    const v = sampleAt(bytes, chroma + this.chromaSize, largest);
-    const luma = imul(sampleAt(bytes, row * this.format.width + x, largest), STEP << (TABLE_BITS - bits));
-    const r = this.toneAt(0, (luma + places.red + imul(places.redV, v)) | 0);
-    const g = this.toneAt(1, (luma + places.green + imul(places.greenU, u) + imul(places.greenV, v)) | 0);
-    const b = this.toneAt(2, (luma + places.blue + imul(places.blueU, u)) | 0);
-    const grey = (imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b)) | 0;
-    addRun(stop, mixed(saturation, r, grey), mixed(saturation, g, grey), mixed(saturation, b, grey));
+  /** Where `COLOURS` holds a colour. One chroma's lumas lie in a row, so a slot needs to name only its chroma. */
+  private slotOf(y: number, chroma: number): number {
+    const slot = (((imul(chroma, 0x61c88647) >>> (32 - COLOUR_BITS)) + y) & ((1 << COLOUR_BITS) - 1)) << 2;
+    if (COLOURS[slot] !== chroma) this.tones.gradeInto(slot, y, chroma);
+    return slot;
   }
 
-  private toneAt(colour: number, place: number): number {
-    const tone = TONES[(place >>> 16) + colour * GREEN_AT];
-    return tone >= 0 ? tone : (FULL * EXACT_TONES[exactSlot(colour, (place - this.places.black) | 0)] + 0.5) | 0;
+  /** One row of any depth, with any grade. */
+  private addSlowly(row: number, from: number, to: number, shift: number): void {
+    const { bytes, chromaSize } = this;
+    const largest = (1 << this.bits) - 1;
+    const ys = row * this.format.width;
+    const us = this.lumaSize + (row >> this.shiftY) * this.chromaWidth;
+    for (let at = 0, end = this.addAllButSteep(row, from, to, shift); at < end; at++) {
+      const x = STEEP_PIXELS[at] & 0xffff;
+      const u = sampleAt(bytes, us + (x >> 1), largest);
+      const v = sampleAt(bytes, us + (x >> 1) + chromaSize, largest);
+      const slot = this.slotOf(sampleAt(bytes, ys + x, largest), (u << 16) | v);
+      addRun(STEEP_PIXELS[at] >>> 16, COLOURS[slot + 1], COLOURS[slot + 2], COLOURS[slot + 3]);
+    }
   }
 
   /** Returns how much of `STEEP_PIXELS` it filled. */
@@ -230,8 +195,8 @@ export class VideoReader extends PixelReader {
     let filled = 0;
     const { bytes } = this;
     const tones = TONES;
-    const { redV, greenU, greenV, blueU, red, green, blue } = this.places;
-    const { saturation, redGrey, greenGrey, blueGrey } = this.mix;
+    const { redV, greenU, greenV, blueU, red, green, blue } = this.tones.places;
+    const { redGrey, greenGrey, blueGrey } = this.tones.mix;
     const largest = (1 << this.bits) - 1;
     const scale = 1 << (TABLE_BITS - this.bits);
     const ys = imul(row, this.format.width);
@@ -255,10 +220,10 @@ export class VideoReader extends PixelReader {
         let b = tones[(blueAt + luma) | 0];
         if ((r | g | b) < 0) steepPixels[filled++] = (stop << 16) | x;
         else {
-          const grey = (imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b)) | 0;
-          redSum = (redSum + mixed(saturation, r, grey)) | 0;
-          greenSum = (greenSum + mixed(saturation, g, grey)) | 0;
-          blueSum = (blueSum + mixed(saturation, b, grey)) | 0;
+          const grey = (imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b)) >> MIX_BITS;
+          redSum = (redSum + clip((r - grey) | 0)) | 0;
+          greenSum = (greenSum + clip((g - grey) | 0)) | 0;
+          blueSum = (blueSum + clip((b - grey) | 0)) | 0;
         }
         if ((x & 1) === 1 || (x = (x + 1) | 0) === end) continue;
         luma = imul(sampleAt(bytes, (ys + x) | 0, largest), scale);
@@ -267,10 +232,10 @@ export class VideoReader extends PixelReader {
         b = tones[(blueAt + luma) | 0];
         if ((r | g | b) < 0) steepPixels[filled++] = (stop << 16) | x;
         else {
-          const grey = (imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b)) | 0;
-          redSum = (redSum + mixed(saturation, r, grey)) | 0;
-          greenSum = (greenSum + mixed(saturation, g, grey)) | 0;
-          blueSum = (blueSum + mixed(saturation, b, grey)) | 0;
+          const grey = (imul(redGrey, r) + imul(greenGrey, g) + imul(blueGrey, b)) >> MIX_BITS;
+          redSum = (redSum + clip((r - grey) | 0)) | 0;
+          greenSum = (greenSum + clip((g - grey) | 0)) | 0;
+          blueSum = (blueSum + clip((b - grey) | 0)) | 0;
         }
       }
       addRun(stop, redSum, greenSum, blueSum);
