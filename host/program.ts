@@ -21,6 +21,7 @@ const port = numberWhere(
   `a whole number from 0 to ${LAST_PORT}`,
 );
 const seconds = numberWhere((value) => value > 0 && value <= MOST_SECONDS, `a number above 0, up to ${MOST_SECONDS}`);
+const zeroOrOne = numberWhere((value) => value === 0 || value === 1, '0 or 1');
 
 export const withStartOptions = (command: Command): Command =>
   command.option('--port <number>', 'serve on this port', port).option('--no-open', 'don’t open the browser');
@@ -79,7 +80,9 @@ export function createProgram(): Command {
   program
     .command('import <csv>')
     .description('preview a patch sheet’s rows')
-    .option('--into <project>', 'add the valid rows to this project file')
+    .option('--into <project>', 'add the valid rows that this project file does not have')
+    .option('--again', 'add the rows that it has too')
+    .option('--first-universe <number>', 'whether the sheet counts universes from 0 or 1', zeroOrOne)
     .option('--json', 'print JSON')
     .action(async (csv, options) => (await import('./commands/import')).run(csv, options));
 

@@ -12,7 +12,8 @@ import { checked } from './check';
 import { atFreePlace } from './freePlace';
 import { checkGrid } from './grid';
 import { rejoined } from './groups';
-import { layOutAtCentre, spreadOut } from './layout';
+import { layOutAtCentre } from './layout';
+import { layOutByPosition, type Position } from './plot';
 import { carry, chosenMode, libraryIdOf, withFixtures, type ModeChoice } from './profiles';
 import { findFixtures } from './update';
 
@@ -32,9 +33,12 @@ export interface Addition extends Kind {
   aspect?: number;
 }
 
-export interface ImportedFixture extends Kind, Address {
+export interface ImportedFixture
+  extends Kind, Address, Partial<Pick<Fixture, 'rect' | 'rotation' | 'wiring' | 'wholePixels'>> {
   name: string;
   send: boolean;
+  /** In the sheet's own unit. A `rect` goes before it. */
+  position?: Position;
 }
 
 function gridOf(kind: Kind): Grid {
@@ -88,19 +92,23 @@ export function addFixtures(project: Project, addition: Addition): Project {
   return withFixtures(project, [...project.fixtures, ...runningOn(placed, profiles, start)], profiles);
 }
 
-/** Adds a patch sheet's fixtures with their own names and addresses, spread over the picture. */
+/** Adds a patch sheet's fixtures with their own names and addresses, by their positions or else spread over the picture. */
 export function importFixtures(project: Project, rows: readonly ImportedFixture[], aspect = DEFAULT_ASPECT): Project {
   if (rows.length === 0) return project;
   const grids = rows.map(gridOf);
   checkCellCap([...project.fixtures, ...grids]);
 
-  const rects = spreadOut(grids, aspect);
+  const places = layOutByPosition(
+    grids,
+    rows.map(({ position }) => position),
+    aspect,
+  );
   let { profiles } = project;
   const added = rows.map((row, at) => {
-    const { name, modeName, send } = row;
+    const { name, modeName, send, wiring, wholePixels, rect = places[at].rect, rotation = places[at].rotation } = row;
     const carried = carry(profiles, row);
     profiles = carried.profiles;
-    const fields = { name, profileId: carried.profileId, modeName, send, rect: rects[at] };
+    const fields = { name, profileId: carried.profileId, modeName, send, wiring, wholePixels, rect, rotation };
     return checked(fixtureSchema, { ...fields, ...grids[at], ...startingAt(row) }, name);
   });
   return withFixtures(project, [...project.fixtures, ...added], profiles);

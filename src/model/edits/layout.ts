@@ -4,10 +4,10 @@ import type { Rect } from '../types';
 
 type Size = Pick<Rect, 'w' | 'h'>;
 
-const LARGEST_CELL = 0.16;
+export const LARGEST_CELL = 0.16;
 const THINNEST = 0.06;
 /** How much of its place in the arrangement a fixture may fill. */
-const FILL = 0.8;
+export const FILL = 0.8;
 
 const cellIn = (room: Size, { pixelCols, pixelRows }: Grid) => Math.min(room.w / pixelCols, room.h / pixelRows);
 

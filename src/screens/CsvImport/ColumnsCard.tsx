@@ -4,9 +4,11 @@ import { Card } from '../../components/kit/Card';
 import { ChoiceField } from '../../components/kit/ChoiceField';
 import { Notice } from '../../components/kit/Notice';
 import { Text } from '../../components/kit/Text';
+import { cellAt, quote } from '../../fixtures/csv/cells';
 import type { Columns } from '../../fixtures/csv/columns';
 import type { Field } from '../../fixtures/csv/headers';
-import { cellAt, quote, type PatchSheet } from '../../fixtures/csv/sheet';
+import type { PatchSheet } from '../../fixtures/csv/sheet';
+import { setColumns } from './sheetChoices';
 
 const SAMPLE_ROWS = 3;
 
@@ -18,15 +20,18 @@ const MAPPED: { field: Field; label: string; absent: string }[] = [
   { field: 'address', label: 'Address', absent: 'Needed' },
   { field: 'profile', label: 'Profile', absent: 'Chosen in the preview' },
   { field: 'mode', label: 'Mode', absent: 'Taken from the profile' },
+  { field: 'footprint', label: 'Channels', absent: 'Taken from the mode' },
+  { field: 'pixels', label: 'Pixels', absent: 'Taken from the mode' },
+  { field: 'x', label: 'X', absent: 'Laid out for you' },
+  { field: 'y', label: 'Y', absent: 'Laid out for you' },
 ];
 
 interface Props {
   sheet: PatchSheet;
   columns: Columns;
-  onChange(columns: Columns): void;
 }
 
-export function ColumnsCard({ sheet, columns, onChange }: Props) {
+export function ColumnsCard({ sheet, columns }: Props) {
   const options = sheet.headers.map((header, column) => {
     const cells = sheet.records.slice(0, SAMPLE_ROWS).map((record) => cellAt(record, column));
     const detail = cells.filter(Boolean).map(quote).join(', ') || 'Blank in the first rows';
@@ -44,7 +49,7 @@ export function ColumnsCard({ sheet, columns, onChange }: Props) {
               label={label}
               options={[{ value: null, label: 'No column', detail: absent }, ...options]}
               value={columns[field]}
-              onChange={(column) => onChange({ ...columns, [field]: column })}
+              onChange={(column) => setColumns({ [field]: column })}
             />
             <Text variant="caption" tone="muted" numberOfLines={2}>
               {options.find(({ value }) => value === columns[field])?.detail ?? absent}

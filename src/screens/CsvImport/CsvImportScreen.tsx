@@ -12,18 +12,24 @@ import { useOutputOn } from '../../components/shell/OutputSwitch';
 import { Column } from '../../components/shell/Panes';
 import type { Routes } from '../../components/shell/routes';
 import { Screen } from '../../components/shell/Screen';
+import { lampKey } from '../../fixtures/csv/lamps';
 import { fixturesOf, type PreviewRow } from '../../fixtures/csv/preview';
+import { withLeftOut } from '../../fixtures/csv/review';
 import { newProfileId } from '../../fixtures/draft';
 import { nearestSearch } from '../../fixtures/search';
 import { importFixtures } from '../../model/edits';
 import { count } from '../../model/words';
+import { platform } from '../../services/platform';
 import { edit } from '../../stores/project';
-import { toast, toastFailure } from '../../stores/toast';
+import { dismissToast, toast, toastFailure, useToast } from '../../stores/toast';
 import { LampPicker } from '../../components/library/LampPicker';
 import { useIsTablet } from '../../theme/useIsTablet';
 import { ColumnsCard } from './ColumnsCard';
 import { FileStep } from './FileStep';
+import { NumberingSwitch } from './NumberingSwitch';
 import { RowList } from './RowList';
+import { RowSheet } from './RowSheet';
+import { forgetTicked, pickLamp } from './sheetChoices';
 import { useSheetPreview } from './useSheetPreview';
 
 const STEPS = (['File', 'Columns', 'Preview'] as const).map((step) => ({ value: step, label: step }));
@@ -34,45 +40,73 @@ export function CsvImportScreen({ navigation }: NativeStackScreenProps<Routes, '
   const isOutputOn = useOutputOn();
   const aspect = usePictureAspect();
   const files = useFilePicker();
-  const { opened, rows, lamps, isReading, fault, open, setColumns, pickLamp } = useSheetPreview();
+  const { opened, columns, rows, countsFromZero, lamps, isReading, fault, open } = useSheetPreview();
   const [step, setStep] = useState(STEPS[0].value);
-  const [unticked, setUnticked] = useState<ReadonlySet<number>>(new Set());
-  const [unknown, setUnknown] = useState<PreviewRow | null>(null);
-  const wanted = rows.filter(({ line, errors }) => errors.length === 0 && !unticked.has(line));
+  /** The row whose lamp is being picked, and the key of the rows that will get it. */
+  const [picking, setPicking] = useState<{ row: PreviewRow; key: string } | null>(null);
+  const [correctedKey, setCorrectedKey] = useState<string | null>(null);
+  const corrected = rows.find(({ key }) => key === correctedKey);
+  const wanted = rows.filter(({ isTicked }) => isTicked);
 
   async function chooseFile() {
     const file = await files.pick('sheet').catch(toastFailure);
-    if (!file || !(await open(file))) return;
-    setUnticked(new Set());
-    setStep('Columns');
+    if (file && (await open(file))) setStep('Columns');
   }
 
   function importRows() {
-    // Said first, so that a refusal or the tier's limit takes its place.
-    toast(`Imported ${count(wanted.length, 'fixture')}${isOutputOn ? ' with Send off' : ''}.`);
+    dismissToast();
     if (!edit((project) => importFixtures(project, fixturesOf(wanted, !isOutputOn), aspect))) return;
+    const done = withLeftOut(`Imported ${count(wanted.length, 'fixture')}${isOutputOn ? ' with Send off' : ''}.`, rows);
+    // The edit may have named the tier's limit.
+    toast([done, useToast.getState().toast?.message].filter(Boolean).join(' '));
+    forgetTicked();
     navigation.popTo('Stage');
   }
 
-  function buildProfile({ written }: PreviewRow) {
+  function buildProfile({ written }: PreviewRow, key: string) {
     const profileId = newProfileId();
-    pickLamp(written, { lampId: profileId });
-    setUnknown(null);
+    pickLamp(key, { lampId: profileId });
+    setPicking(null);
+    setCorrectedKey(null);
     navigation.navigate('ProfileBuilder', { profileId, lampType: written.type, modeName: written.mode ?? '' });
   }
 
-  const fileStep = <FileStep fileName={opened?.fileName} rowCount={rows.length} fault={fault} onChoose={chooseFile} />;
-  const columnsStep = opened && <ColumnsCard sheet={opened.sheet} columns={opened.columns} onChange={setColumns} />;
+  // A phone's picker may hand over only a copy, so there the file is chosen again.
+  const reload = opened && platform().files.by === 'listing' ? () => void open(opened.file) : undefined;
+  const fileStep = (
+    <FileStep
+      fileName={opened?.file.name}
+      rowCount={rows.length}
+      fault={fault}
+      onChoose={chooseFile}
+      onReload={reload}
+    />
+  );
+  const columnsStep = opened && columns && <ColumnsCard sheet={opened.sheet} columns={columns} />;
   const previewStep = (
     <View className="flex-1 px-4">
       <RowList
         rows={rows}
-        unticked={unticked}
-        notice={isOutputOn && <Notice message={SEND_OFF} />}
-        onUntick={setUnticked}
-        onChooseLamp={setUnknown}
+        notices={
+          <>
+            {isOutputOn && <Notice message={SEND_OFF} />}
+            <NumberingSwitch rows={rows} countsFromZero={countsFromZero} />
+          </>
+        }
+        onChooseLamp={(row) => setPicking({ row, key: lampKey(row.written) })}
+        onCorrect={({ key }) => setCorrectedKey(key)}
       />
     </View>
+  );
+  const lampPicker = picking && (
+    <LampPicker
+      title={picking.row.written.type || 'Choose lamp'}
+      firstLampId={picking.row.lamp?.id}
+      firstSearch={nearestSearch(lamps, picking.row.written.type)}
+      onPick={({ id }, { name }) => pickLamp(picking.key, { lampId: id, modeName: name })}
+      onBuild={() => buildProfile(picking.row, picking.key)}
+      onClose={() => setPicking(null)}
+    />
   );
 
   function mainAction() {
@@ -106,15 +140,16 @@ export function CsvImportScreen({ navigation }: NativeStackScreenProps<Routes, '
     <Screen title="CSV import" footer={<Button kind="primary" busy={isReading} className="flex-1" {...mainAction()} />}>
       {content()}
       {files.sheet}
-      {unknown && (
-        <LampPicker
-          title={unknown.written.type || 'Choose lamp'}
-          firstLampId={unknown.lamp?.id}
-          firstSearch={nearestSearch(lamps, unknown.written.type)}
-          onPick={({ id }, { name }) => pickLamp(unknown.written, { lampId: id, modeName: name })}
-          onBuild={() => buildProfile(unknown)}
-          onClose={() => setUnknown(null)}
-        />
+      {corrected ? (
+        <RowSheet
+          row={corrected}
+          onChangeLamp={() => setPicking({ row: corrected, key: corrected.key })}
+          onClose={() => setCorrectedKey(null)}
+        >
+          {lampPicker}
+        </RowSheet>
+      ) : (
+        lampPicker
       )}
     </Screen>
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 
-import { Button } from '../../components/kit/Button';
+import { Button, IconButton } from '../../components/kit/Button';
 import { Card } from '../../components/kit/Card';
 import { Notice } from '../../components/kit/Notice';
 import { Empty } from '../../components/kit/Placeholder';
@@ -13,9 +13,10 @@ interface Props {
   /** Why the last file could not be read. */
   fault: string | null;
   onChoose(): void;
+  onReload?(): void;
 }
 
-export function FileStep({ fileName, rowCount, fault, onChoose }: Props) {
+export function FileStep({ fileName, rowCount, fault, onChoose, onReload }: Props) {
   return (
     <>
       {fault !== null && <Notice kind="error" message={fault} />}
@@ -35,6 +36,7 @@ export function FileStep({ fileName, rowCount, fault, onChoose }: Props) {
               {count(rowCount, 'row')}
             </Text>
           </View>
+          {onReload && <IconButton label="Read the file again" icon="refresh" kind="plain" onPress={onReload} />}
           <Button label="Another file" onPress={onChoose} />
         </Card>
       )}

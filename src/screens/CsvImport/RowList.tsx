@@ -1,19 +1,18 @@
+import clsx from 'clsx';
 import type { ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
-import { Button } from '../../components/kit/Button';
+import { Button, IconButton } from '../../components/kit/Button';
 import { Icon } from '../../components/kit/Icon';
 import { CheckRow } from '../../components/kit/Row';
 import { Text } from '../../components/kit/Text';
-import { describeRow, describeRows, type PreviewRow } from '../../fixtures/csv/preview';
+import { describeRow } from '../../fixtures/csv/preview';
+import { describeRows, type ReviewedRow } from '../../fixtures/csv/review';
+import { tickRows } from './sheetChoices';
 
-function BadRow({ row, onChooseLamp }: { row: PreviewRow; onChooseLamp(): void }) {
+function BadRow({ row, onChooseLamp }: { row: ReviewedRow; onChooseLamp(): void }) {
   return (
-    <View
-      role="group"
-      aria-label={`Line ${row.line}`}
-      className="mb-2 flex-row gap-3 rounded-card border-2 border-danger bg-card px-3 py-2"
-    >
+    <View className="flex-1 flex-row gap-3 py-2">
       <Icon name="alert-circle" tone="alarm" size={24} />
       <View className="flex-1 items-start gap-0.5">
         <Text variant="label" numberOfLines={2}>
@@ -22,8 +21,8 @@ function BadRow({ row, onChooseLamp }: { row: PreviewRow; onChooseLamp(): void }
         <Text variant="caption" tone="muted" numberOfLines={3}>
           {[`Line ${row.line}`, describeRow(row)].filter(Boolean).join(' · ')}
         </Text>
-        {row.errors.map(({ field, message }) => (
-          <Text key={field} tone="alarm">
+        {row.errors.map(({ message }) => (
+          <Text key={message} tone="alarm">
             {message}
           </Text>
         ))}
@@ -35,56 +34,81 @@ function BadRow({ row, onChooseLamp }: { row: PreviewRow; onChooseLamp(): void }
   );
 }
 
-interface Props {
-  rows: PreviewRow[];
-  /** The lines of the valid rows that the user left out. */
-  unticked: ReadonlySet<number>;
-  /** Scrolls away above the rows. */
-  notice: ReactNode;
-  onUntick(lines: ReadonlySet<number>): void;
-  onChooseLamp(row: PreviewRow): void;
+function ValidRow({ row }: { row: ReviewedRow }) {
+  const { twin, isTicked, warnings } = row;
+  const known = isTicked ? 'Already in the show. This adds a second one.' : 'Already in the show.';
+  return (
+    <View className="flex-1">
+      <CheckRow
+        label={row.name}
+        detail={describeRow(row)}
+        value={isTicked}
+        onChange={(on) => tickRows([row.key], on)}
+      />
+      {[...(twin ? [known] : []), ...warnings].map((message) => (
+        <View key={message} className="flex-row items-center gap-3 pb-2">
+          <View className="w-6 items-center">
+            <Icon name={message === known ? 'information-circle' : 'warning'} size={16} />
+          </View>
+          <Text variant="caption" className="flex-1">
+            {message}
+          </Text>
+        </View>
+      ))}
+    </View>
+  );
 }
 
-export function RowList({ rows, unticked, notice, onUntick, onChooseLamp }: Props) {
-  function toggle(line: number) {
-    const lines = new Set(unticked);
-    if (!lines.delete(line)) lines.add(line);
-    onUntick(lines);
-  }
+interface Props {
+  rows: ReviewedRow[];
+  /** Scrolls away above the rows. */
+  notices: ReactNode;
+  onChooseLamp(row: ReviewedRow): void;
+  onCorrect(row: ReviewedRow): void;
+}
+
+export function RowList({ rows, notices, onChooseLamp, onCorrect }: Props) {
+  const fresh = rows.filter(({ errors, twin }) => errors.length === 0 && !twin);
   const tickAll = (on: boolean) =>
-    onUntick(new Set(on ? [] : rows.flatMap(({ line, errors }) => (errors.length > 0 ? [] : line))));
+    tickRows(
+      (on ? fresh : rows.filter(({ isTicked }) => isTicked)).map(({ key }) => key),
+      on,
+    );
 
   return (
     <FlatList
       data={rows}
-      extraData={unticked}
       keyExtractor={({ line }) => String(line)}
       windowSize={5}
       ListHeaderComponent={
-        <View>
-          {notice}
+        <View className="gap-2">
+          {notices}
           <CheckRow
-            label="All valid rows"
+            label="All new rows"
             detail={describeRows(rows)}
-            value={unticked.size === 0}
+            value={fresh.length > 0 && fresh.every(({ isTicked }) => isTicked)}
             onChange={tickAll}
             className="mb-2 px-3.5"
           />
         </View>
       }
-      renderItem={({ item: row }) =>
-        row.errors.length > 0 ? (
-          <BadRow row={row} onChooseLamp={() => onChooseLamp(row)} />
-        ) : (
-          <CheckRow
-            label={row.name}
-            detail={describeRow(row)}
-            value={!unticked.has(row.line)}
-            onChange={() => toggle(row.line)}
-            className="mb-2 rounded-card border-2 border-outline bg-card px-3"
-          />
-        )
-      }
+      renderItem={({ item: row }) => {
+        const isBad = row.errors.length > 0;
+        const border = row.warnings.length > 0 ? 'border-warning' : 'border-outline';
+        return (
+          <View
+            role="group"
+            aria-label={`Line ${row.line}`}
+            className={clsx(
+              'mb-2 flex-row items-start rounded-card border-2 bg-card pl-3',
+              isBad ? 'border-danger' : border,
+            )}
+          >
+            {isBad ? <BadRow row={row} onChooseLamp={() => onChooseLamp(row)} /> : <ValidRow row={row} />}
+            <IconButton label={`Correct ${row.name}`} icon="pencil-outline" onPress={() => onCorrect(row)} />
+          </View>
+        );
+      }}
     />
   );
 }

@@ -1,44 +1,46 @@
 import { useMemo, useState } from 'react';
 
+import { useCatalogue } from '../../components/library/useCatalogue';
 import { guessColumns, type Columns } from '../../fixtures/csv/columns';
-import { createLampMatcher, lampKey, type LampText } from '../../fixtures/csv/lamps';
+import { createLampMatcher } from '../../fixtures/csv/lamps';
 import { previewRows, type LampChoice } from '../../fixtures/csv/preview';
+import { reviewRows, usuallyCountsFromZero } from '../../fixtures/csv/review';
 import { readPatchSheet, type PatchSheet } from '../../fixtures/csv/sheet';
 import { messageOf } from '../../model/fault';
 import type { Picked } from '../../show/api';
+import { useProject } from '../../stores/project';
 import { show } from '../../stores/show';
-import { useCatalogue } from '../../components/library/useCatalogue';
-
-/** A lamp picked for an unknown type. One that is being built has no mode yet, and counts once it is saved. */
-interface LampPick {
-  lampId: string;
-  modeName?: string;
-}
+import { startSheet, useSheetChoices } from './sheetChoices';
 
 interface Opened {
-  fileName: string;
+  file: Picked;
   sheet: PatchSheet;
-  columns: Columns;
-  picks: ReadonlyMap<string, LampPick>;
+  guessed: Columns;
 }
 
-/** A patch sheet's rows, as the user's columns and lamp choices read them. */
+/** A patch sheet's rows, as the user's choices read them. */
 export function useSheetPreview() {
   const lamps = useCatalogue();
   const matchLamp = useMemo(() => createLampMatcher(lamps), [lamps]);
+  const project = useProject((whole) => whole);
+  const choices = useSheetChoices();
+  const { picks, addresses, ticks, countsFromZero = usuallyCountsFromZero(project) } = choices;
   const [opened, setOpened] = useState<Opened | null>(null);
   const [isReading, setReading] = useState(false);
   const [fault, setFault] = useState<string | null>(null);
 
-  const rows = useMemo(() => {
-    if (!opened) return [];
+  const columns = useMemo(() => opened && { ...opened.guessed, ...choices.columns }, [opened, choices.columns]);
+  const read = useMemo(() => {
+    if (!opened || !columns) return [];
     const chosen = new Map<string, LampChoice>();
-    for (const [key, { lampId, modeName }] of opened.picks) {
+    for (const [key, { lampId, modeName }] of picks) {
       const lamp = lamps.find(({ id }) => id === lampId);
-      if (lamp) chosen.set(key, { lamp, modeName: modeName ?? lamp.modes[0].name });
+      const mode = lamp?.modes.find(({ name }) => name === (modeName ?? name));
+      if (lamp && mode) chosen.set(key, { lamp, modeName: mode.name });
     }
-    return previewRows(opened.sheet, opened.columns, matchLamp, chosen);
-  }, [opened, lamps, matchLamp]);
+    return previewRows(opened.sheet, columns, matchLamp, { lamps: chosen, addresses, countsFromZero });
+  }, [opened, columns, picks, addresses, countsFromZero, lamps, matchLamp]);
+  const rows = useMemo(() => reviewRows(read, project, ticks), [read, project, ticks]);
 
   /** Resolves to whether the file could be read. If not, the sheet before it stays. */
   async function open(file: Picked): Promise<boolean> {
@@ -46,7 +48,9 @@ export function useSheetPreview() {
     setFault(null);
     try {
       const sheet = readPatchSheet(await show().readSheet(file));
-      setOpened({ fileName: file.name, sheet, columns: guessColumns(sheet, matchLamp), picks: new Map() });
+      const guessed = guessColumns(sheet, matchLamp);
+      startSheet(file.name, sheet);
+      setOpened({ file, sheet, guessed });
       return true;
     } catch (error) {
       setFault(messageOf(error));
@@ -56,8 +60,5 @@ export function useSheetPreview() {
     }
   }
 
-  const setColumns = (columns: Columns) => setOpened((old) => old && { ...old, columns });
-  const pickLamp = (written: LampText, pick: LampPick) =>
-    setOpened((old) => old && { ...old, picks: new Map(old.picks).set(lampKey(written), pick) });
-  return { opened, rows, lamps, isReading, fault, open, setColumns, pickLamp };
+  return { opened, columns, rows, countsFromZero, lamps, isReading, fault, open };
 }
