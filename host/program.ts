@@ -92,6 +92,11 @@ export function createProgram(): Command {
     .description('pre-optimize a clip')
     .action(async (video, out) => (await import('./commands/optimize')).run(video, out));
 
+  program
+    .command('export <project> <folder>')
+    .description('write a new folder with the project, its clips, its patch sheet and a GDTF for the console')
+    .action(async (path, folder) => (await import('./commands/export')).run(path, folder));
+
   return program;
 }
 

@@ -7,6 +7,7 @@ const ABSENT = 'its folder was not found. Check that its drive is connected.';
 const CAUSES: Partial<Record<string, string>> = {
   ENOSPC: FULL,
   EDQUOT: FULL,
+  EFBIG: 'that drive takes no file so big. Use one formatted as exFAT.',
   EACCES: FORBIDDEN,
   EPERM: FORBIDDEN,
   EROFS: 'the disk is read-only.',

@@ -9,6 +9,7 @@ import type { Places } from '../../src/show/ports';
 import { tooBig } from '../../src/show/tooBig';
 import { failWith, nullIfAbsent } from './faults';
 import { replaceFile } from './replaceFile';
+import { showFolders } from './showFolders';
 
 /** The full path for one that a person wrote: relative to `folder`, from `~`, or as a file URL. */
 function fullPath(written: string, folder: string): string {
@@ -37,6 +38,7 @@ const readBytes: Places['readBytes'] = (file, maxBytes) =>
 
 /** On a computer, a `uri` is a full path. */
 export const places: Places = {
+  ...showFolders,
   readBytes,
   read: (file, maxBytes) => readBytes(file, maxBytes).then((bytes) => bytes && new TextDecoder().decode(bytes)),
   write: (file, text) => replaceFile(file.uri, text).catch(failWith(`${file.name} can’t be written`)),

@@ -7,19 +7,21 @@ import { PROJECT_EXTENSION } from '../../src/model/projectFile';
 import type { FolderListing, PickKind } from '../../src/services/platform';
 import type { Picked } from '../../src/show/api';
 import { unlessSlow } from '../../src/show/waiting';
+import { CLIP_EXTENSIONS } from '../disk/clipExtensions';
 import { failWith } from '../disk/faults';
 import { pickPath } from '../disk/places';
 import { entriesOf } from '../disk/storage';
 
-const VIDEOS = ['.mov', '.mp4', '.m4v', '.mkv', '.webm', '.avi', '.mxf', '.ts', '.mts', '.m2ts', '.gif'];
-const CLIP = { noun: 'a clip', extensions: [...VIDEOS, '.png', '.jpg', '.jpeg'] };
+const CLIP = { noun: 'a clip', extensions: CLIP_EXTENSIONS };
+const FOLDER = { noun: 'a folder', extensions: [] };
 const KINDS: Record<PickKind, { noun: string; extensions: string[] }> = {
   clip: CLIP,
   libraryClip: CLIP,
   sheet: { noun: 'a patch sheet', extensions: ['.csv', '.tsv', '.txt'] },
   gdtf: { noun: 'a GDTF file', extensions: ['.gdtf', '.zip'] },
   project: { noun: 'a project', extensions: [PROJECT_EXTENSION] },
-  folder: { noun: 'a folder', extensions: [] },
+  folder: FOLDER,
+  showFolder: FOLDER,
 };
 
 const HOME_FOLDERS = ['Desktop', 'Documents', 'Downloads', 'Movies', 'Videos'];

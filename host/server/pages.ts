@@ -16,6 +16,8 @@ const requestsForPages = ({ requests }: Show): HostRequests => ({
   importClip: (place, { uri }) => requests.importClip(place, pickOfKind(uri, 'clip')),
   readSheet: ({ uri }) => requests.readSheet(pickOfKind(uri, 'sheet')),
   importGdtf: ({ uri }) => requests.importGdtf(pickOfKind(uri, 'gdtf')),
+  exportProject: (id, { uri }) => requests.exportProject(id, pickPath(uri)),
+  importFolder: ({ uri }) => requests.importFolder(pickPath(uri)),
   saveToFolder: (id, { uri }) => requests.saveToFolder(id, pickPath(uri)),
 });
 

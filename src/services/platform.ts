@@ -5,7 +5,8 @@ import type { ShowClient } from './showClient';
 /** `replaced`: a newer page took over the show. `unavailable` does not mend by itself, and its message says what to do. */
 export type Connection = { state: 'connecting' | 'connected' | 'replaced' } | { state: 'unavailable'; message: string };
 
-export const PICK_KINDS = ['clip', 'libraryClip', 'sheet', 'gdtf', 'project', 'folder'] as const;
+/** A `folder` stays in reach after a restart. A `showFolder` is for one export, or for opening one. */
+export const PICK_KINDS = ['clip', 'libraryClip', 'sheet', 'gdtf', 'project', 'folder', 'showFolder'] as const;
 export type PickKind = (typeof PICK_KINDS)[number];
 
 export interface FolderListing {

@@ -47,6 +47,8 @@ export interface StorageUse {
   optimized: number;
   /** Copies of clips that no project uses. */
   unused: number;
+  /** Copies that only a show saved elsewhere may use. They do not count as unused. */
+  elsewhere: number;
 }
 
 /** How a project stands with the file outside Dapple's storage that it is also saved to. */
@@ -86,6 +88,10 @@ export interface ShowState {
   optimizing: number | null;
   /** Why the last pre-optimize failed. It is kept, since nobody watches a long one to its end. */
   optimizeFault: string | null;
+  /** A running export, or the opening of one. Its progress is 0–1. */
+  handover: { title: string; progress: number } | null;
+  /** Why the last export failed. */
+  exportFault: string | null;
   /** Whether a clean feed has a display to go to. */
   displayConnected: boolean;
   /** By project id. */

@@ -5,6 +5,7 @@ import { createDocument } from './document/document';
 import { createLinks } from './document/links';
 import { projectRequests } from './document/projects';
 import { createShelf } from './document/shelf';
+import { handoverRequests } from './handover';
 import { createLicensing } from './licensing';
 import { createPlayback } from './playback';
 import type { ShowPorts } from './ports';
@@ -12,6 +13,7 @@ import { createPreferences } from './preferences';
 import { readSheet } from './projectText';
 import { createReporter } from './reporter';
 import type { ShowRequests } from './requests';
+import { createSavedElsewhere } from './savedElsewhere';
 import { createSourceJobs } from './sourceJobs';
 import { storageRequests } from './storageUse';
 import { watchClips } from './watchClips';
@@ -43,10 +45,20 @@ export function createShow<Media>(ports: ShowPorts<Media>): Show {
   const preferences = createPreferences(ports, reporter);
   const shelf = createShelf(storage, notice);
   const document = createDocument(shelf, reporter);
-  const links = createLinks(ports, document, reporter);
+  const savedElsewhere = createSavedElsewhere(storage);
+  const links = createLinks(ports, document, reporter, savedElsewhere);
   const playback = createPlayback(ports, document, reporter);
   const licensing = createLicensing(ports.licences, reporter, playback);
   const jobs = createSourceJobs({ media, document, playback, reporter });
+  const projects = projectRequests({ places, media, shelf, links, document, notice, state: reporter.state });
+  const handover = handoverRequests({
+    places,
+    storage,
+    document,
+    shelf,
+    reporter,
+    importProject: projects.importProject,
+  });
   const stopWatchingClips = watchClips({ places, document, choose: jobs.choose, onGone: playback.noteGone, notice });
   const started = Promise.all([preferences.cid().then(playback.start), preferences.load(), licensing.refresh()]);
 
@@ -58,8 +70,9 @@ export function createShow<Media>(ports: ShowPorts<Media>): Show {
       ...jobs.requests,
       ...licensing.requests,
       ...preferences.requests,
-      ...projectRequests({ places, media, shelf, links, document, notice, state: reporter.state }),
-      ...storageRequests(storage, document),
+      ...projects,
+      ...handover,
+      ...storageRequests(storage, document, savedElsewhere),
       command: async (command) => playback.command(command),
       findNodes: playback.findNodes,
       edit: document.edit,
@@ -95,7 +108,9 @@ export function createShow<Media>(ports: ShowPorts<Media>): Show {
     async close() {
       licensing.close();
       stopWatchingClips();
-      await Promise.all([playback.close(), jobs.requests.cancelOptimize()]).finally(flush).finally(links.close);
+      await Promise.all([playback.close(), jobs.requests.cancelOptimize(), handover.cancelHandover()])
+        .finally(flush)
+        .finally(links.close);
     },
   };
 }

@@ -1,6 +1,7 @@
 import type { NetworkView } from '../engine/transport';
 import type { Send } from '../protocol/rpc';
 import type { Picked } from './api';
+import type { ShowFolders } from './handover/port';
 import type { LicenceService } from './licenceService';
 import type { MediaService } from './media/service';
 
@@ -27,7 +28,7 @@ export interface Storage {
 }
 
 /** Files outside Dapple's storage. Only the platform can read a `uri`, which stays good after a restart. */
-export interface Places {
+export interface Places extends ShowFolders {
   /** Null if there is no such file. Rejects with `tooBig` past `maxBytes`, and if the place is out of reach. */
   read(file: Picked, maxBytes: number): Promise<string | null>;
   /** The same for a picked file that is not text. */

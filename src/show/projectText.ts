@@ -20,7 +20,7 @@ export function readProject(text: string, own: readonly Profile[] = []): Project
   return project;
 }
 
-function withClips(project: Project, rename: (uri: string) => string): Project {
+export function withClips(project: Project, rename: (uri: string) => string): Project {
   const sources = project.sources.map((source) => {
     const { videoUri, optimizedUri } = source;
     return { ...source, videoUri: videoUri && rename(videoUri), optimizedUri: optimizedUri && rename(optimizedUri) };

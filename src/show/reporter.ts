@@ -15,6 +15,8 @@ export const INITIAL_STATE: ShowState = {
   thumbnails: {},
   optimizing: null,
   optimizeFault: null,
+  handover: null,
+  exportFault: null,
   displayConnected: false,
   links: {},
   saveFault: null,

@@ -70,6 +70,12 @@ export const REQUESTS = {
   saveToFolder: takes(projectId, pickedSchema).gives(),
   /** Leaves the outside file as it is. */
   stopSavingToFolder: takes(projectId).gives(),
+  /** Makes a new folder in the picked one. Progress and failure are in the state. */
+  exportProject: takes(projectId, pickedSchema).gives(),
+  /** Imports an exported folder's project. A phone copies its clips in, and gives null if that is cancelled. */
+  importFolder: takes(pickedSchema).gives<string | null>(),
+  /** Also dismisses the last failure. */
+  cancelHandover: takes().gives(),
 
   /** Puts a source into a project, by its id, once its first frame is ready. A later choice overtakes it. */
   chooseSource: takes(projectId, sourceSchema).gives(),
@@ -97,6 +103,7 @@ export const REQUESTS = {
   changeSettings: takes(z.custom<Partial<Settings>>(isObject)).gives(),
   measureStorage: takes().gives<StorageUse>(),
   freeStorage: takes().gives(),
+  freeSavedElsewhere: takes().gives(),
 };
 
 export type ShowRequests = FunctionsOf<typeof REQUESTS>;

@@ -2,6 +2,7 @@ import { MAX_PROJECT_BYTES } from '../model/limits';
 import type { Document } from './document/document';
 import { FOLDERS, type Storage, type StoredFile } from './ports';
 import type { ShowRequests } from './requests';
+import { filesIn, isNamedIn, listCopies, type Copy, type SavedElsewhere } from './savedElsewhere';
 
 const ABANDONED_MS = 60_000;
 
@@ -10,18 +11,11 @@ const isBeingWritten = ({ name, modifiedAt }: StoredFile) =>
 
 const sizeOf = (files: StoredFile[]) => files.reduce((sum, { bytes }) => sum + bytes, 0);
 
-/** The ways in which a file's name can stand in a project's text. */
-const spellingsOf = (name: string) => [
-  name,
-  JSON.stringify(name).slice(1, -1),
-  encodeURI(name),
-  encodeURIComponent(name),
-];
-
 export function storageRequests(
   storage: Storage,
   document: Document,
-): Pick<ShowRequests, 'measureStorage' | 'freeStorage'> {
+  savedElsewhere: SavedElsewhere,
+): Pick<ShowRequests, 'measureStorage' | 'freeStorage' | 'freeSavedElsewhere'> {
   /** Every clip that the open project has used since it was opened: Undo can bring any of them back. */
   const openClips = new Set<string | null>();
   document.onLive(({ isOpening }) => {
@@ -29,37 +23,46 @@ export function storageRequests(
     for (const source of document.live()?.sources ?? []) openClips.add(source.videoUri).add(source.optimizedUri);
   });
 
-  const list = async (folder: string) =>
-    (await storage.list(folder)).map((file) => ({ ...file, path: `${folder}/${file.name}` }));
-
-  /** Projects are searched as text, so that a damaged or newer one keeps its clips too. */
-  async function unusedCopies() {
-    const copies = [...(await list(FOLDERS.clips)), ...(await list(FOLDERS.optimized))];
-    let unused = copies.filter((file) => !isBeingWritten(file));
-    const keepNamedIn = (text: string) => {
-      unused = unused.filter(({ name }) => !spellingsOf(name).some((spelling) => text.includes(spelling)));
-    };
-    for (const { path, bytes } of await list(FOLDERS.projects)) {
+  async function copiesOfNoProject(): Promise<Copy[]> {
+    let left = (await listCopies(storage)).filter((file) => !isBeingWritten(file));
+    for (const { path, bytes } of await filesIn(storage, FOLDERS.projects)) {
       const text = bytes > MAX_PROJECT_BYTES ? undefined : await storage.read(path).catch(() => undefined);
       // A project that cannot be read at all might use any of them.
       if (text === undefined) return [];
-      keepNamedIn(text ?? '');
+      left = left.filter((copy) => !isNamedIn(text ?? '', copy));
     }
-    keepNamedIn([...openClips].join('\n'));
-    return unused;
+    return left.filter((copy) => !isNamedIn([...openClips].join('\n'), copy));
+  }
+
+  async function spareCopies() {
+    // A link holds its outside file's text, and may be older than the record.
+    for (const { path } of await filesIn(storage, FOLDERS.links))
+      await savedElsewhere.note((await storage.read(path)) ?? '');
+    const named = await savedElsewhere.paths();
+    const spare = await copiesOfNoProject();
+    return {
+      elsewhere: spare.filter(({ path }) => named.has(path)),
+      unused: spare.filter(({ path }) => !named.has(path)),
+    };
   }
 
   return {
     async measureStorage() {
       const [projects, links, clips, optimized] = await Promise.all(
         [FOLDERS.projects, FOLDERS.links, FOLDERS.clips, FOLDERS.optimized].map(async (folder) =>
-          sizeOf(await list(folder)),
+          sizeOf(await filesIn(storage, folder)),
         ),
       );
-      return { projects: projects + links, clips, optimized, unused: sizeOf(await unusedCopies()) };
+      const { unused, elsewhere } = await spareCopies();
+      return { projects: projects + links, clips, optimized, unused: sizeOf(unused), elsewhere: sizeOf(elsewhere) };
     },
     async freeStorage() {
-      for (const { path } of await unusedCopies()) await storage.remove(path);
+      for (const { path } of (await spareCopies()).unused) await storage.remove(path);
+    },
+    async freeSavedElsewhere() {
+      const paths = (await spareCopies()).elsewhere.map(({ path }) => path);
+      for (const path of paths) await storage.remove(path);
+      await savedElsewhere.forget(paths);
     },
   };
 }

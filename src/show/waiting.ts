@@ -27,3 +27,8 @@ export function withinTime<T>(work: Promise<T>, ms: number, message: string): Pr
 /** Null after a few seconds: a network drive that has gone can keep a call waiting for minutes. */
 export const unlessSlow = <T>(work: Promise<T>): Promise<T | null> =>
   withinTime(work, DRIVE_WAIT_MS, 'The drive does not answer.').catch(() => null);
+
+/** React Native's signals have no `throwIfAborted`. */
+export function stopIfCancelled(signal: AbortSignal): void {
+  if (signal.aborted) throw new Fault('Cancelled.');
+}

@@ -24,7 +24,7 @@ describe('autolinking', () => {
       'import com.margelo.nitro.dapplevideo.DappleVideoPackage;',
     );
     const resolved = await autolinking('resolve', '--platform', 'android');
-    expect(JSON.stringify(resolved.modules)).toContain('dapple.places.FoldersModule');
+    expect(JSON.stringify(resolved.modules)).toContain('expo.modules.filesystem.FileSystemModule');
     expect(resolved.configuration.buildFromSource).toContain('expo-camera');
   });
 });

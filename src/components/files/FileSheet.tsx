@@ -15,13 +15,15 @@ import { TextField } from '../kit/TextField';
 import { hasExtension, typedPath } from './typedPath';
 
 const CLIP = { title: 'Choose a clip', icon: 'film-outline', none: 'No clips in this folder.' } as const;
+const FOLDER = { title: 'Choose a folder', icon: 'document-outline', none: 'No folders in this folder.' } as const;
 const KINDS: Record<PickKind, { title: string; icon: IconName; none: string }> = {
   clip: CLIP,
   libraryClip: CLIP,
   gdtf: { title: 'Choose a GDTF file', icon: 'bulb-outline', none: 'No GDTF files in this folder.' },
   sheet: { title: 'Choose a patch sheet', icon: 'document-text-outline', none: 'No patch sheets in this folder.' },
   project: { title: 'Open a project', icon: 'albums-outline', none: 'No projects in this folder.' },
-  folder: { title: 'Choose a folder', icon: 'document-outline', none: 'No folders in this folder.' },
+  folder: FOLDER,
+  showFolder: FOLDER,
 };
 
 const lastFolders = new Map<PickKind, string>();
@@ -34,6 +36,7 @@ interface Props {
 
 export function FileSheet({ kind, list, onDone }: Props) {
   const { title, icon, none } = KINDS[kind];
+  const isForFolder = KINDS[kind] === FOLDER;
   const [listing, setListing] = useState<FolderListing | null>(null);
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
@@ -59,7 +62,7 @@ export function FileSheet({ kind, list, onDone }: Props) {
     try {
       onFolder((await list(path.uri || (listing?.folder.uri ?? null))).folder);
     } catch (cause) {
-      if (kind !== 'folder' && hasExtension(path)) onDone(path);
+      if (!isForFolder && hasExtension(path)) onDone(path);
       else setError(messageOf(cause));
     }
   }
@@ -77,7 +80,7 @@ export function FileSheet({ kind, list, onDone }: Props) {
       title={title}
       onClose={() => onDone(null)}
       footer={
-        kind === 'folder' && (
+        isForFolder && (
           <Button kind="primary" label="Use this folder" className="flex-1" onPress={() => follow(path, onDone)} />
         )
       }

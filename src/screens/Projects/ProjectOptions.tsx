@@ -16,6 +16,7 @@ interface Props {
   onClose(): void;
   onChanged(): void;
   onSaveToFolder(id: string): Promise<void>;
+  onExport(id: string): Promise<void>;
 }
 
 function aboutFile(link?: LinkState): string {
@@ -24,7 +25,7 @@ function aboutFile(link?: LinkState): string {
   return link.fault ? `This may be the only copy. ${link.fault} ` : `${link.file.name} stays in its folder. `;
 }
 
-export function ProjectOptions({ project, all, onClose, onChanged, onSaveToFolder }: Props) {
+export function ProjectOptions({ project, all, onClose, onChanged, onSaveToFolder, onExport }: Props) {
   const openId = useOpenId();
   const outputOn = useOutputOn();
   const links = useShow((state) => state.links);
@@ -60,6 +61,13 @@ export function ProjectOptions({ project, all, onClose, onChanged, onSaveToFolde
                   disabled: !!project.fault,
                   onPress: () => finish(onSaveToFolder(project.id)),
                 },
+            {
+              label: 'Export…',
+              detail: 'A folder with its clips, patch sheet and console profile',
+              icon: 'share-outline',
+              disabled: !!project.fault,
+              onPress: () => finish(onExport(project.id)),
+            },
             { label: 'Delete', icon: 'trash-outline', tone: 'alarm', onPress: () => setDeleting(project) },
           ]}
         />

@@ -12,6 +12,7 @@ import type { Picked, ProjectSummary } from '../../show/api';
 import { show } from '../../stores/show';
 import { toast, toastFailure } from '../../stores/toast';
 import { useIsTablet } from '../../theme/useIsTablet';
+import { HandoverProgress } from './HandoverProgress';
 import { ProjectCard } from './ProjectCard';
 import { ProjectOptions } from './ProjectOptions';
 import { useOpener } from './useOpener';
@@ -40,6 +41,18 @@ export function ProjectsScreen() {
     toast(`Saved in ${folder.name}. Every change is saved there too.`);
   }
 
+  async function exportTo(id: string) {
+    const folder = await pick('showFolder');
+    if (folder) await show().exportProject(id, folder);
+  }
+
+  const openFolder = (folder: Picked | null) => folder && openNew('folder', () => show().importFolder(folder));
+  const folderButton = {
+    kind: 'link',
+    label: 'Open an exported folder',
+    busy: busy === 'folder',
+    onPress: () => pick('showFolder').then(openFolder, toastFailure),
+  } as const;
   const createButton = {
     kind: 'primary',
     label: 'Create',
@@ -63,6 +76,7 @@ export function ProjectsScreen() {
         <Empty icon="albums-outline" title="No projects yet" message="A project lays your fixtures over a video.">
           <Button {...createButton} className="w-full" />
           <Button {...sampleButton} className="w-full" />
+          <Button {...folderButton} />
         </Empty>
       );
     }
@@ -83,7 +97,12 @@ export function ProjectsScreen() {
             />
           </View>
         )}
-        ListFooterComponent={<Button {...sampleButton} kind="link" className="my-1.5 self-center" />}
+        ListFooterComponent={
+          <View className="my-1.5 flex-row flex-wrap justify-center">
+            <Button {...sampleButton} kind="link" />
+            <Button {...folderButton} />
+          </View>
+        }
       />
     );
   }
@@ -112,6 +131,7 @@ export function ProjectsScreen() {
         </>
       }
     >
+      <HandoverProgress />
       {content()}
       <ProjectOptions
         project={chosen}
@@ -119,6 +139,7 @@ export function ProjectsScreen() {
         onClose={() => setChosen(null)}
         onChanged={refresh}
         onSaveToFolder={saveToFolder}
+        onExport={exportTo}
       />
       {sheet}
       {question}

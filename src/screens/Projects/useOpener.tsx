@@ -5,18 +5,18 @@ import { Dialog } from '../../components/kit/Dialog';
 import { isSending } from '../../engine/status';
 import { currentProject } from '../../stores/project';
 import { show, useShow } from '../../stores/show';
-import { toastFailure } from '../../stores/toast';
+import { toast, toastFailure } from '../../stores/toast';
 import { useOpenId } from './useOpenId';
 
 interface Opening {
   /** Names the button or card that shows as busy. */
   control: string;
-  /** Resolves to the id of the project to open. */
-  store(): Promise<string>;
+  /** Resolves to the id of the project to open, or to null if that was cancelled. */
+  store(): Promise<string | null>;
 }
 
 /** Opens projects on the Stage, asking first where that would stop live output. */
-export function useOpener(onFailure: () => void) {
+export function useOpener(onChanged: () => void) {
   const navigation = useNavigation();
   const openId = useOpenId();
   const [busy, setBusy] = useState<string | null>(null);
@@ -28,11 +28,19 @@ export function useOpener(onFailure: () => void) {
     isRunning.current = true;
     setBusy(control);
     try {
-      await show().openProject(await store());
-      navigation.navigate('Stage');
+      const wasSending = isSending(useShow.getState().status);
+      const id = await store();
+      // Copying a folder's clips can take minutes, and a take may have started since.
+      if (id && !wasSending && isSending(useShow.getState().status)) {
+        toast('The show is ready under Projects.');
+        onChanged();
+      } else if (id) {
+        await show().openProject(id);
+        navigation.navigate('Stage');
+      }
     } catch (error) {
       toastFailure(error);
-      onFailure();
+      onChanged();
     }
     isRunning.current = false;
     setBusy(null);

@@ -19,11 +19,22 @@ const LINES = [
   ['unused', 'Used by no project'],
 ] as const;
 
+const REMOVALS = {
+  unused: {
+    message: 'Only Dapple’s own copies that no project uses are removed. Your original clips stay where they are.',
+    remove: () => show().freeStorage(),
+  },
+  elsewhere: {
+    message: 'Shows that you saved to other folders will lose these clips. Open and export any that you still need.',
+    remove: () => show().freeSavedElsewhere(),
+  },
+};
+
 const measure = () => show().measureStorage();
 
 export function StorageSection() {
   const { answer: use, fault, refresh } = useAnswer(measure);
-  const [asking, setAsking] = useState(false);
+  const [asking, setAsking] = useState<keyof typeof REMOVALS | null>(null);
   return (
     <Section title="Storage" icon="server-outline">
       {!!fault && <Notice kind="error" message={fault} action={{ label: 'Try again', onPress: refresh }} />}
@@ -40,19 +51,25 @@ export function StorageSection() {
           label="Remove unused copies"
           icon="trash-outline"
           disabled={use.unused === 0}
-          onPress={() => setAsking(true)}
+          onPress={() => setAsking('unused')}
+        />
+      )}
+      {use && use.elsewhere > 0 && (
+        <Notice
+          message={`${formatBytes(use.elsewhere)} is kept only for shows saved elsewhere.`}
+          action={{ label: 'Remove…', onPress: () => setAsking('elsewhere') }}
         />
       )}
       {use && asking && (
         <Dialog
-          title={`Remove ${formatBytes(use.unused)} of copies?`}
-          message="Only Dapple’s own copies that no project uses are removed. Your original clips stay where they are."
+          title={`Remove ${formatBytes(use[asking])} of copies?`}
+          message={REMOVALS[asking].message}
           confirm={{
             label: 'Remove',
             kind: 'danger',
-            onPress: () => show().freeStorage().catch(toastFailure).finally(refresh),
+            onPress: () => REMOVALS[asking].remove().catch(toastFailure).finally(refresh),
           }}
-          onClose={() => setAsking(false)}
+          onClose={() => setAsking(null)}
         />
       )}
     </Section>

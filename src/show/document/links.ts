@@ -11,6 +11,7 @@ import { FOLDERS, type ShowPorts } from '../ports';
 import { notFound, outsideText, readOutsideProject, withDetails } from '../projectText';
 import type { Reporter } from '../reporter';
 import { pickedSchema } from '../requests';
+import type { SavedElsewhere } from '../savedElsewhere';
 import { createQueue, unlessSlow } from '../waiting';
 import { createAutosave, type Autosave } from './autosave';
 import type { Document } from './document';
@@ -46,6 +47,7 @@ export function createLinks(
   ports: Pick<ShowPorts<unknown>, 'storage' | 'places'>,
   document: Document,
   reporter: Reporter,
+  savedElsewhere: SavedElsewhere,
 ) {
   const { storage, places } = ports;
   const followed = new Map<string, Followed>();
@@ -60,6 +62,7 @@ export function createLinks(
 
   async function write(file: Picked, project: Project): Promise<Link> {
     const text = outsideText(places, file, project);
+    await savedElsewhere.note(text);
     await places.write(file, text);
     return { file, text, updatedAt: project.project.updatedAt };
   }
@@ -101,6 +104,7 @@ export function createLinks(
     if (found !== text && !document.ifOpen(id) && (await newerSave(id).catch(() => null))) return;
     if (followed.get(id) !== own) return;
     if (own.isBehind) {
+      await savedElsewhere.note(found ?? text);
       const project = await document.read(id);
       const target = await safeFile(own.link, found, project);
       if (target !== file) return set(id, target && (await write(target, project)));
@@ -140,6 +144,8 @@ export function createLinks(
   }
 
   async function forget(id: string): Promise<void> {
+    const own = await recall(id);
+    if (own) await savedElsewhere.note(own.link.text);
     void followed.get(id)?.autosave.cancel();
     followed.delete(id);
     report(id, undefined);

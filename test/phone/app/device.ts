@@ -242,7 +242,7 @@ export const nitro = {
 };
 
 export const folders = {
-  pick: async () => ({ token: 'content://drive/tree/Shows%2F1', name: 'Shows' }),
+  pick: async () => ({ token: '0B5C1E0A-6D0F-4B57-8E53-2F1C7A9D4E10', name: 'Shows' }),
   size: async (_token, name) => device.folder[name]?.length ?? null,
   read: async (_token, name) => device.folder[name],
   write: async (_token, name, text) => void (device.folder[name] = text),

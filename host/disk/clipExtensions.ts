@@ -1,0 +1,3 @@
+const VIDEOS = ['.mov', '.mp4', '.m4v', '.mkv', '.webm', '.avi', '.mxf', '.ts', '.mts', '.m2ts', '.gif'];
+
+export const CLIP_EXTENSIONS = [...VIDEOS, '.png', '.jpg', '.jpeg'];

@@ -1,0 +1,46 @@
+import { Fault } from '../../model/fault';
+import { PROJECT_EXTENSION } from '../../model/projectFile';
+import type { Project } from '../../model/types';
+import type { Picked } from '../api';
+import type { Shelf } from '../document/shelf';
+import type { Places, Storage } from '../ports';
+import { withClips } from '../projectText';
+import { stopIfCancelled } from '../waiting';
+import type { Job } from './port';
+
+/** The one project in a folder. A Mac leaves a hidden twin of each file on a memory stick. */
+export async function projectFileIn(places: Places, folder: Picked): Promise<Picked> {
+  const names = (await places.namesIn(folder)).filter((name) => name.endsWith(PROJECT_EXTENSION) && name[0] !== '.');
+  if (names.length === 1) return places.inside(folder, names[0]);
+  throw new Fault(
+    names.length === 0
+      ? `${folder.name} holds no Dapple project. Choose the folder that Export made.`
+      : `${folder.name} holds ${names.length} projects. Choose one of their files, or move the others out.`,
+  );
+}
+
+/** Stores a project with copies of its folder's clips. One that is not there is asked for when the project opens. */
+export async function addWithClips(
+  { places, storage, shelf }: { places: Places; storage: Storage; shelf: Shelf },
+  folder: Picked,
+  project: Project,
+  { onProgress, signal }: Job,
+): Promise<string> {
+  const kinds = new Map<string, 'clips' | 'optimized'>();
+  for (const { videoUri, optimizedUri } of project.sources) {
+    if (videoUri) kinds.set(videoUri, 'clips');
+    if (optimizedUri) kinds.set(optimizedUri, 'optimized');
+  }
+  const kept = new Map<string, string | null | undefined>();
+  try {
+    for (const [path, kind] of kinds) {
+      const onShare = (share: number) => onProgress((kept.size + share) / kinds.size);
+      kept.set(path, await places.keepClip?.(folder, path, kind, { onProgress: onShare, signal }));
+      stopIfCancelled(signal);
+    }
+    return (await shelf.add(withClips(project, (path) => kept.get(path) ?? path))).project.id;
+  } catch (error) {
+    for (const path of kept.values()) if (path) await storage.remove(path);
+    throw error;
+  }
+}
