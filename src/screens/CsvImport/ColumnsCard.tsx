@@ -49,7 +49,7 @@ export function ColumnsCard({ sheet, columns }: Props) {
               label={label}
               options={[{ value: null, label: 'No column', detail: absent }, ...options]}
               value={columns[field]}
-              onChange={(column) => setColumns({ [field]: column })}
+              onChange={(column) => setColumns({ [field]: column, ...(field === 'universe' && { outlet: null }) })}
             />
             <Text variant="caption" tone="muted" numberOfLines={2}>
               {options.find(({ value }) => value === columns[field])?.detail ?? absent}
