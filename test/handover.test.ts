@@ -102,7 +102,7 @@ describe('paperwork in the app', () => {
       fixtures: [KEY],
     });
     const drive = tempFolder();
-    await goTo(app, 'Projects');
+    await app.press('Back');
     await app.press('Options for Night');
     await app.press(/^Export/);
     await typePath(app, drive);
@@ -112,7 +112,7 @@ describe('paperwork in the app', () => {
     await app.press('Open an exported folder');
     await typePath(app, join(drive, 'Night'));
     await app.press('Use this folder');
-    await goTo(app, 'Projects');
+    await app.press('Back');
     await app.text('Also saved to Night.dapple').waitFor();
     expect(app.errors).toEqual([]);
   });
