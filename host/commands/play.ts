@@ -7,7 +7,7 @@ import { Fault } from '../../src/model/fault';
 import { tierLimitMessage, TIERS, type Tier } from '../../src/model/licence';
 import { patchOf, type Patch, type Withheld } from '../../src/model/patch';
 import { liveSource, sourceName } from '../../src/model/sources';
-import { protocolsFor } from '../../src/model/target';
+import { hasTarget, protocolsFor } from '../../src/model/target';
 import type { Project } from '../../src/model/types';
 import { count, PROTOCOL_NAMES, STOPPED_SENDING } from '../../src/model/words';
 import type { Show } from '../../src/show';
@@ -28,7 +28,10 @@ function nameOverlaps({ fixtures }: Project, patch: Patch): void {
 }
 
 function nameProtocols(universes: number[], { output }: Project): string {
-  const protocols = new Set(universes.flatMap((universe) => protocolsFor(universe, output)));
+  const taken = universes.filter((universe) => hasTarget(universe, output));
+  const protocols = new Set(
+    (taken.length > 0 ? taken : universes).flatMap((universe) => protocolsFor(universe, output)),
+  );
   return [...protocols].map((protocol) => PROTOCOL_NAMES[protocol]).join(' and ');
 }
 
@@ -93,7 +96,9 @@ function reportStatus(show: Show, project: Project, state: ShowState, wait: bool
     // Here no tile shows the fault of a source that is not running.
     for (const [id, source] of Object.entries(state.sources)) {
       const trouble = mediaAlert(source, id);
-      if (trouble && !alerts.some(({ sourceId }) => sourceId === id)) alerts.push(trouble);
+      if (!source || !trouble || alerts.some(({ sourceId }) => sourceId === id)) continue;
+      const { detail } = trouble;
+      alerts.push({ ...trouble, detail: detail.includes(source.name) ? detail : `${source.name}: ${detail}` });
     }
     for (const { title, detail } of alerts) if (!said.has(detail)) say(`${title}. ${detail}`);
     said = new Set(alerts.map(({ detail }) => detail));
