@@ -1,9 +1,11 @@
 // A crew in a hurry away from the Stage: dialogs, the file sheet, switches, text fields and a tablet that is turned.
-import { readdirSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { settingsSchema } from '../src/model/schema/settings';
+import { startNode } from './network/artnetNode';
+import { closing } from './network/setup';
 import { openApp, pointIn, SIZES } from './support/app';
 import { putFile, tempFolder } from './support/cli';
 import { paintedClip } from './support/clips';
@@ -12,6 +14,7 @@ import { oneLamp } from './support/oneLamp';
 import { startReceiver } from './support/receiver';
 import { titlesOn } from './support/titles';
 
+const LOOPBACK_BROADCASTS = process.platform === 'linux';
 const BLUE = [0, 0, 255];
 const KEY = {
   name: 'Key',
@@ -45,6 +48,7 @@ beforeEach(async () => {
     ...oneLamp(wire.target),
     project: { name },
     fixtures: [KEY],
+    output: { targets: [wire.target], ifaceName: LOOPBACK_BROADCASTS ? 'lo' : null },
   });
   await app.page.goto('about:blank');
   await (await connect(app.host().address)).requests.openProject(name);
@@ -59,6 +63,7 @@ afterEach(() => expect(app.errors.splice(0)).toEqual([]));
 
 const textbox = (label) => app.page.getByRole('textbox', { name: label, exact: true });
 const focusedField = () => app.page.evaluate(() => document.querySelector('input:focus')?.ariaLabel);
+const targets = () => JSON.parse(readFileSync(join(app.home, 'projects', `${name}.dapple`), 'utf8')).output.targets;
 const titles = () => titlesOn(app.page);
 
 async function press(...names) {
@@ -144,6 +149,34 @@ describe('a double tap', { timeout: 200_000 }, () => {
     const sheet = 'Projects > Open a project';
     await walk(['Open from Files', sheet], ['day 2', sheet], [/^car\.dapple/, 'Projects > Stop live output?']);
     await walk(['Cancel', 'Projects']);
+  });
+
+  it('does one thing in a target’s sheet and dialog', async () => {
+    await press('Menu', 'Output');
+    const output = 'Output settings';
+    const edit = [/^127\.0\.0\.1/, `${output} > Target`];
+    await walk(edit, ['Cancel', output], edit, ['Close', output], edit);
+    await textbox('Target name').fill('Wall');
+    await walk(['Save', output]);
+    await walk([/^Remove Wall/, `${output} > Send to the whole network?`], ['Keep target', output]);
+
+    await textbox('Target address').fill('127.0.0.8 127.0.0.9');
+    await walk(['Add', output], ['Remove 127.0.0.8', output]);
+    await expect.poll(targets).toMatchObject([{ name: 'Wall' }, '127.0.0.9']);
+    expect(wire.terminated).toEqual([]);
+  });
+
+  it.runIf(LOOPBACK_BROADCASTS)('does one thing in Find nodes', async () => {
+    const truss = { address: '127.0.0.20', longName: 'Truss', takes: [1] };
+    for (const node of [truss, { address: '127.0.0.21', longName: 'Bare' }]) {
+      closing(await startNode(node, { hearsOn: '127.255.255.255' }));
+    }
+    await press('Menu', 'Output');
+    const nodes = 'Output settings > Nodes';
+    await walk(['Find nodes', nodes], ['Search again', nodes], [/^Truss/, nodes]);
+    expect(await app.text('already a target').count()).toBe(0);
+    await walk([/^Bare/, `${nodes} > Target`], ['Cancel', nodes], ['Done', 'Output settings']);
+    await expect.poll(targets).toMatchObject([wire.target, { name: 'Truss', universes: [2] }]);
   });
 
   it('gives the focus to no text field that comes under it', async () => {

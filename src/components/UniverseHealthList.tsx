@@ -69,8 +69,9 @@ function UniverseRow({ universe, deliveries, rate, result, faults }: UniverseHea
   const { word, isFault } = RESULTS[result];
   const title = `Universe ${universe}`;
   if (result === 'noTarget') return <HealthRow title={title} word={word} isFault />;
+  const isMeasured = rate > 0 || result !== 'ok';
   return (
-    <HealthRow title={title} word={`${word} · ${Math.round(rate)} Hz`} isFault={isFault}>
+    <HealthRow title={title} word={isMeasured ? `${word} · ${Math.round(rate)} Hz` : word} isFault={isFault}>
       <View className="flex-row justify-between gap-2">
         <Text variant="caption" tone="muted" className="flex-1">
           {deliveries.map(describe).join('\n')}

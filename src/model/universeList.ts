@@ -6,11 +6,12 @@ export const TOO_MANY_UNIVERSES = `can list at most ${MAX_TARGET_UNIVERSES} univ
 
 export const ascending = (numbers: Iterable<number>): number[] => [...new Set(numbers)].sort((a, b) => a - b);
 
-/** Reads a list such as `1-4, 9`, with whichever dash a keyboard gives. */
+/** Reads a list such as `1-4, 9`, with whichever dash a keyboard gives. No text, or "all", gives an empty list. */
 export function parseUniverses(text: string): { universes: number[] } | { error: string } {
+  if (/^(all)?$/i.test(text.trim())) return { universes: [] };
   const universes = new Set<number>();
   const tidy = text.replace(/\s+/g, ' ').replace(/ ?(?:[-\u2010-\u2015\u2212]|thru|to) ?/gi, '-');
-  for (const word of tidy.match(/[^ ,;+]+/g) ?? []) {
+  for (const word of tidy.match(/[^ ,;+]+/g) ?? ['']) {
     const [, from, to = from] = /^(\d+)(?:-(\d+))?$/.exec(word) ?? [];
     const [first, last] = [Number(from), Number(to)];
     if (!(first <= last)) return { error: 'must be numbers or rising ranges, such as 1-4, 9' };

@@ -13,6 +13,8 @@ export interface RowProps extends Omit<PressableProps, 'children'> {
   icon?: IconName;
   tone?: Tone;
   trailing?: ReactNode;
+  /** As for Touch. */
+  meaning?: string;
 }
 
 /** A line of a list or menu. */

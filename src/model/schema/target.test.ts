@@ -13,8 +13,22 @@ test.each(['1-4, 9', ' 9;1 – 4 ', '1 thru 4 + 9', '1 2 3 4 9,', '1-3,2-4,09'])
   expect(parseUniverses(text)).toEqual({ universes: [1, 2, 3, 4, 9] });
 });
 
-test.each(['4-1', '1-', '-1', '1.5', 'all', '0', '64000', '1-63999'])('refuses the universes "%s"', (text) => {
-  expect(parseUniverses(text)).toHaveProperty('error');
+test.each(['4-1', '1-', '-1', '1.5', ',', ' + ', 'all but 3', '0', '64000', '1-63999'])(
+  'refuses the universes "%s"',
+  (text) => {
+    expect(parseUniverses(text)).toHaveProperty('error');
+  },
+);
+
+test.each([
+  [' All ', null],
+  ['', null],
+  [
+    ['1-2', 9],
+    [1, 2, 9],
+  ],
+])('reads a target’s universes %j', (universes, wanted) => {
+  expect(read([{ address, name: 'Wall', universes }]).output.targets[0].universes).toEqual(wanted);
 });
 
 test('reads every list that it writes', () => {

@@ -5,10 +5,13 @@ import { ADDRESS_HINT, impliedProtocol, tidyAddress, writeTarget } from '../targ
 import { ascending, parseUniverses, TOO_MANY_UNIVERSES } from '../universeList';
 import { oneOf, wholeWithin } from './fields';
 
-/** A list, or the text that the screen takes. */
+const isRange = (entry: unknown) => typeof entry === 'string' && Number.isNaN(Number(entry));
+
+/** A list, which may hold ranges, or the text that the screen takes. */
 const universes = z.preprocess(
   (input, context) => {
-    if (typeof input !== 'string' && typeof input !== 'number') return input;
+    const isText = Array.isArray(input) ? input.some(isRange) : typeof input === 'string' || typeof input === 'number';
+    if (!isText) return input;
     const read = parseUniverses(String(input));
     if ('universes' in read) return read.universes;
     context.issues.push({ code: 'custom', message: read.error, input });

@@ -44,6 +44,7 @@ function NodeRow({ node }: { node: FoundNode }) {
         ].join(' · ')}
         trailing={<Icon name={isTarget ? 'checkmark' : 'add'} tone="link" size={24} />}
         className="rounded-field bg-well px-3"
+        meaning={String(isTarget)}
         onPress={add}
       />
       {!!advice && <Notice kind="warning" message={advice} />}
