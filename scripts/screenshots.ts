@@ -32,7 +32,7 @@ async function main() {
       'picker-hsi': ['HSI'],
       'picker-swatches': ['Swatches'],
       library: ['Cancel', 'Menu', 'Add fixture', /^RGBW Generic/],
-      source: ['Close', 'Back', 'Menu', 'Source', 'Generators'],
+      source: ['Close', 'Back', 'Add source', 'Generators'],
       output: ['Back', 'Menu', 'Output'],
     },
   );

@@ -64,6 +64,7 @@ test('a generator’s declared parameters are its controls', async () => {
   await expect.poll(() => wire.levels(1, 6)).toEqual([102, 102, 102, 102, 102, 0]);
 
   await app.press('Gradient sweep');
+  await app.press('Go live');
   for (const colour of [4, 3, 2]) await app.press(`Remove colour ${colour}`);
   await expect.poll(() => wire.levels(1, 6)).toEqual([255, 140, 20, 255, 140, 20]);
   expect(await app.control('Remove colour 1').isDisabled()).toBe(true);

@@ -49,7 +49,7 @@ test('a missing clip is asked for and relinked, and an unplayable one changes no
     preview.evaluate((canvas) => [canvas.width, ...canvas.getContext('2d').getImageData(9, 9, 1, 1).data]);
   await expect.poll(async () => distance(await shown(), [640, ...AMBER])).toBeLessThanOrEqual(2);
 
-  await pick('Choose from Files', putFile(join(folder, 'notes.mp4'), 'Not a clip'));
+  await pick('Replace file', putFile(join(folder, 'notes.mp4'), 'Not a clip'));
   await app.text("This file can't be played; try pre-optimizing").waitFor();
   await app.press(app.page.getByRole('alert').getByRole('button', { name: 'Pre-optimize' }));
   await app.page
@@ -75,7 +75,7 @@ test('pre-optimising shows its progress, can be cancelled, and ends on the copy'
   await app.text(/^Pre-optimizing/).waitFor({ state: 'hidden' });
   expect(copies()).toEqual([]);
 
-  await pick('Choose from Files', amber);
+  await pick('Replace file', amber);
   await accept();
   await app.text('Optimized clip').waitFor();
   await expect
@@ -153,9 +153,9 @@ test('a still plays, a damaged one leaves it playing, and Pre-optimize rescues a
 
   await pick('Find the clip', still);
   await lampShows(AMBER);
-  await pick('Choose from Files', damaged);
+  await pick('Replace file', damaged);
   await app.text('damaged.png is damaged or cut short. Copy or export it again.').waitFor();
-  await pick('Choose from Files', cut);
+  await pick('Replace file', cut);
   const refusal = app.page.getByRole('alert').filter({ hasText: 'It is cut short' });
   await refusal.waitFor();
   expect(wire.frames.filter(({ levels }) => distance(levels, AMBER) > 0)).toHaveLength(0);

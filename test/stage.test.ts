@@ -137,7 +137,7 @@ it('patches, turns, dims and silences a fixture from its properties', async () =
   await expectWire([0, 51, 51], [51, 51, 0]);
 
   const cellColour = ({ x, y }) => {
-    const canvas = [...document.querySelectorAll('canvas')].at(-1);
+    const canvas = [...document.querySelectorAll('canvas:not(button canvas)')].at(-1);
     const { left, top } = canvas.getBoundingClientRect();
     return [...canvas.getContext('2d').getImageData(x - left, y - top, 1, 1).data];
   };

@@ -270,5 +270,7 @@ it('shows eight rows beside a selection, and keeps other screens’ controls who
   await press('Back', 'Menu', 'Grade');
   await expectWhole(app.page.getByRole('slider', { name: 'Trackball' }));
   await press('Back', 'Menu', 'Source');
+  await expectWhole(app.control(/^Colour: /));
+  await press('Add source');
   await expectWhole(app.control('Colour bars'));
 });

@@ -32,22 +32,17 @@ export const inPastEnd = (source: Source, length: number | null): string | null 
     ? `In (${source.in} s) is past the end of ${sourceName(source)}, which is ${round(length, 2)} s long. Set an earlier In.`
     : null;
 
+export const TOO_MANY_SOURCES = `A project holds at most ${MAX_SOURCES} sources. Delete one to make room.`;
+
 /** Replaces the source that has this id, or adds it. */
 export function putSource(project: Project, source: Source): Project {
   const { sources } = project;
   const isKnown = sources.some(({ id }) => id === source.id);
-  if (!isKnown && sources.length >= MAX_SOURCES) {
-    throw new Fault(`A project holds at most ${MAX_SOURCES} sources. Delete one to make room.`);
-  }
+  if (!isKnown && sources.length >= MAX_SOURCES) throw new Fault(TOO_MANY_SOURCES);
   return {
     ...project,
     sources: isKnown ? sources.map((each) => (each.id === source.id ? source : each)) : [...sources, source],
   };
-}
-
-export function updateLiveSource(project: Project, fieldsOf: (source: Source) => Partial<Source>): Project {
-  const source = liveSource(project);
-  return source ? putSource(project, { ...source, ...fieldsOf(source) }) : project;
 }
 
 export function checkSourceIds({ sources, project, fixtures }: Project): void {

@@ -21,6 +21,8 @@ export interface Alert {
   sourceId?: string;
   /** It changes no light for now, so the universe health stays green. */
   isAdvice?: boolean;
+  /** A control on the Stage shows it already, so it needs no notice there. */
+  isOnStage?: boolean;
 }
 
 const IDLE: Record<Idle, Alert> = {

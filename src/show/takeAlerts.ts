@@ -29,7 +29,11 @@ export function* otherSourceAlerts({ take }: EngineStatus, sources: ShowState['s
 
 export function* takeAlerts({ master, input }: EngineStatus): Generator<Alert> {
   if (master < 1) {
-    yield { title: `Master ${Math.min(99, Math.round(master * 100))}%`, detail: 'The Stage’s master is below full.' };
+    yield {
+      title: `Master ${Math.min(99, Math.round(master * 100))}%`,
+      detail: 'The Stage’s master is below full.',
+      isOnStage: true,
+    };
   }
   if (input.sourceId !== null) {
     const detail = 'The app’s choice waits until the console’s source channel is at 0.';

@@ -11,6 +11,7 @@ function topic<T>() {
   let latest: T | undefined;
   return {
     isWatched: () => listeners.size > 0,
+    latest: () => latest,
     publish(value: T) {
       latest = value;
       for (const listener of listeners) listener(value);
@@ -45,6 +46,8 @@ export const watchCells = cells.watch;
 export const watchGeneratorPicture = picture.watch;
 export const watchControl = control.watch;
 export const watchPlayheads = playheads.watch;
+/** In seconds. It is known only while the playheads are watched. */
+export const playheadOf = (sourceId: string): number | undefined => playheads.latest()?.[sourceId];
 
 /** Has the screens' picture show this source, one at a time. A generator's frames come to `listener`. */
 export function watchPreview(sourceId: string, listener: (frame: Frame) => void): () => void {

@@ -7,7 +7,7 @@ import { startShow } from '../../test/support/show';
 import { removeFixtures } from '../model/edits';
 import { Fault } from '../model/fault';
 import { newId } from '../model/schema/fields';
-import { updateLiveSource } from '../model/sources';
+import { putSource } from '../model/sources';
 import { withDetails } from '../show/projectText';
 import { cancelStep, currentProject, edit, endTrial, redo, TRIAL, undo } from './project';
 import { useShow } from './show';
@@ -15,7 +15,7 @@ import { useToast } from './toast';
 
 const setPan = (pan, step) => edit((old) => withDetails(old, { grade: { ...old.project.grade, pan } }), step);
 const pan = () => currentProject().project.grade.pan;
-const toggleLoop = () => edit((old) => updateLiveSource(old, ({ loop }) => ({ loop: !loop })));
+const toggleLoop = () => edit((old) => putSource(old, { ...old.sources[0], loop: !old.sources[0].loop }));
 const toasted = () => useToast.getState().toast?.message;
 const undated = (project) => withDetails(project, { id: '', createdAt: '', updatedAt: '' });
 const WRITTEN = { ...oneLamp(), source: { ...oneLamp().source, id: 'first' } };

@@ -32,12 +32,18 @@ function GamutNote() {
   );
 }
 
-function PicturePicker({ label, colour, onChange, onClose }: Props & { onClose(): void }) {
+function PicturePicker({
+  label,
+  colour,
+  onChange,
+  isOnLamps,
+  onClose,
+}: Props & { isOnLamps: boolean; onClose(): void }) {
   const pick = useNewPick({ colour }, (draft, step) => onChange(draft.colour, step));
   const notes = (
     <>
       <GamutNote />
-      <FollowNote />
+      {isOnLamps ? <FollowNote /> : <Note icon="eye-outline" text="This source isn’t live, so no lamp changes." />}
     </>
   );
   return <ColourPicker title={label} pick={pick} reach={PICTURE} ofPicture notes={notes} onClose={onClose} />;
@@ -47,10 +53,10 @@ const useOpened = create<{ field?: Props }>(() => ({}));
 const close = () => useOpened.setState({ field: undefined });
 
 /** Shows the picker for a screen's colour fields. It stands apart from them, since they move when a tablet turns. */
-export function ColourFieldHost() {
+export function ColourFieldHost({ isOnLamps }: { isOnLamps: boolean }) {
   const { field } = useOpened();
   useEffect(() => close, []);
-  return field && <PicturePicker {...field} onClose={close} />;
+  return field && <PicturePicker {...field} isOnLamps={isOnLamps} onClose={close} />;
 }
 
 /** A generator's colour, as a row whose swatch opens the picker. */

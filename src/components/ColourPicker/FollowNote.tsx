@@ -25,9 +25,10 @@ function obstacleOf(show: ShowStore, lamp?: FixtureState): string | undefined {
   if (lamp?.withheld === 'off') return 'This fixture’s Send is off.';
   if (lamp?.withheld === 'tier') return `Not sent. ${tierLimitMessage(tier)}.`;
   if (lamp?.withheld) return 'Not sent: its universe is out of range.';
-  const { idle, network, blackout, input } = status;
+  const { idle, network, blackout, input, master } = status;
   const [alert] = alertsOf(show);
   if (idle || network.sendFault || blackout) return `${alert.title}: the lamp can’t follow.`;
+  if (master < 1) return `The master is at ${Math.min(99, Math.round(100 * master))}%.`;
   if (input.master < 1) return `The console’s master is at ${Math.floor(100 * input.master)}%.`;
   if (lamp?.dimmer === 0) return 'This fixture’s dimmer is at 0%.';
   if (lamp?.overlaps) return 'Another fixture shares these channels.';

@@ -102,5 +102,6 @@ export function useKeypadProps(spec: NumberSpec): KeypadProps {
     event.preventDefault();
     open(event.key.replace('-', '±'));
   }
-  return { onPress: () => open(), ...(Platform.OS === 'web' && { onKeyDown }) };
+  // The mark tells a screen's own keys to leave digits alone.
+  return { onPress: () => open(), ...(Platform.OS === 'web' && { onKeyDown, dataSet: { takesDigits: true } }) };
 }

@@ -11,6 +11,8 @@ export interface DragPoint {
   /** The movement since the last point; both are 0 on the first. */
   dx: number;
   dy: number;
+  /** Where the touch landed. A sideways drag's first point lies a little way on. */
+  start: { x: number; y: number };
   width: number;
   height: number;
   first: boolean;
@@ -29,19 +31,33 @@ interface Props extends ViewProps, Handlers {
 }
 
 const SLOP = 4;
+const FINE_DISTANCE = 44;
+
+/** By how much a sideways drag is slowed: the further the finger strays from the track, the finer it moves. */
+export const finenessOf = ({ y, height }: DragPoint): number =>
+  1 + 4 * Math.max(0, Math.abs(y - height / 2) / FINE_DISTANCE - 1);
 
 function createTracker(sideways: boolean, admit: Admit) {
   // The worklets Babel plugin copies the variables that a gesture callback uses, so what changes lives in an object.
-  const now: { handlers?: Handlers; last?: DragPoint; width: number; height: number } = { width: 1, height: 1 };
+  const now: { handlers?: Handlers; last?: DragPoint; start: DragPoint['start']; width: number; height: number } = {
+    start: { x: 0, y: 0 },
+    width: 1,
+    height: 1,
+  };
 
+  const land = (point: { x: number; y: number; absoluteX: number; absoluteY: number }) => {
+    noteTouch(point);
+    now.start = { x: point.x, y: point.y };
+  };
   const move = ({ x, y }: { x: number; y: number }) => {
-    const { last, width, height } = now;
+    const { last, start, width, height } = now;
     if (!last && !admit()) return;
     now.last = {
       x,
       y,
       dx: x - (last?.x ?? x),
       dy: y - (last?.y ?? y),
+      start,
       width,
       height,
       first: !last,
@@ -68,12 +84,12 @@ function createTracker(sideways: boolean, admit: Admit) {
           pan
             .activeOffsetX([-SLOP, SLOP])
             .failOffsetY([-SLOP * 3, SLOP * 3])
-            .onBegin(noteTouch)
+            .onBegin(land)
             .onStart(move),
           tap,
         )
       : pan.minDistance(0).onBegin((point) => {
-          noteTouch(point);
+          land(point);
           move(point);
         }),
     report: (latest: Handlers) => void (now.handlers = latest),

@@ -7,7 +7,7 @@ import { formatNumber, type NumberSpec } from '../keypad/entry';
 import { useKeypadProps } from '../keypad/KeypadScope';
 import { NumberButton } from '../keypad/NumberField';
 import { IconButton } from './Button';
-import { DragArea, type DragPoint } from './DragArea';
+import { DragArea, finenessOf, type DragPoint } from './DragArea';
 import { hapticTick } from './haptics';
 import { nudgeProps } from './keys';
 import { Text } from './Text';
@@ -40,8 +40,6 @@ export interface SliderProps extends Omit<NumberSpec, 'onChange'> {
 
 const THUMB = 20;
 const DETENT_REACH = 3;
-/** Each time this far from the track, a drag moves the value by one more part less. */
-const FINE_DISTANCE = 44;
 
 interface StepperProps {
   label: string;
@@ -87,9 +85,10 @@ export function Slider({
   const latestNudge = useRef(nudge);
   useLayoutEffect(() => void (latestNudge.current = nudge));
 
-  function onDrag({ x, y, dx, width, height, first, step }: DragPoint) {
+  function onDrag(point: DragPoint) {
+    const { x, dx, width, first, step } = point;
     const length = width - THUMB;
-    const fineness = 1 + 4 * Math.max(0, Math.abs(y - height / 2) / FINE_DISTANCE - 1);
+    const fineness = finenessOf(point);
     dragged.current = first ? (x - THUMB / 2) / length : dragged.current + dx / length / fineness;
     const place = clamp(dragged.current, 0, 1);
     const detent = detents.find((at) => Math.abs(toPlace(at) - place) * length * fineness < DETENT_REACH);

@@ -13,7 +13,7 @@ import { useSkiaImage } from './useSkiaImage';
 const EFFECT = Skia.RuntimeEffect.Make(PICTURE_SHADER);
 const SMOOTH = { filter: FilterMode.Linear, mipmap: MipmapMode.None };
 
-export function PictureView() {
+export function PictureView({ sourceId }: { sourceId?: string }) {
   const picture = useSkiaImage();
   const tones = useSkiaImage();
   const bounds = useBounds();
@@ -32,10 +32,11 @@ export function PictureView() {
       }),
       [picture, tones, adjustment],
     ),
+    sourceId,
   );
 
   return (
-    <SkiaCanvas bounds={bounds} role="img" aria-label="Live picture">
+    <SkiaCanvas bounds={bounds} role="img" aria-label={sourceId ? 'Preview' : 'Live picture'}>
       {EFFECT && (
         <Fill>
           <Shader source={EFFECT} uniforms={uniforms}>

@@ -5,15 +5,22 @@ import type { Grade } from '../../colour/colour';
 import type { Frame } from '../../engine/frameSource';
 import { useIsCovered } from '../shell/cover';
 import { watchGrade } from './watchGrade';
-import { watchPicture } from './watchPicture';
+import { watchPicture, watchSourcePicture } from './watchPicture';
 
-/** Hands a renderer the source's frames and the grade in force, while it is in sight. */
-export function useLivePicture(renderer: { show(frame: Frame): void; grade(grade: Grade): void } | undefined): void {
+/** Hands a renderer a source's frames, by default the live one's, and the grade in force, while it is in sight. */
+export function useLivePicture(
+  renderer: { show(frame: Frame): void; grade(grade: Grade): void } | undefined,
+  sourceId?: string,
+): void {
   const isCovered = useIsCovered();
   useFocusEffect(
     useCallback(() => {
-      const stops = renderer && !isCovered ? [watchGrade(renderer.grade), watchPicture(renderer.show)] : [];
+      if (!renderer || isCovered) return;
+      const stops = [
+        watchGrade(renderer.grade),
+        sourceId ? watchSourcePicture(sourceId, renderer.show) : watchPicture(renderer.show),
+      ];
       return () => stops.forEach((stop) => stop());
-    }, [renderer, isCovered]),
+    }, [renderer, sourceId, isCovered]),
   );
 }

@@ -1,11 +1,11 @@
 import type { Frame } from '../../engine/frameSource';
 import { unfold } from '../../engine/generators/folded';
-import { liveSource } from '../../model/sources';
 import { platform } from '../../services/platform';
 import { pictureOrigin } from '../../show/playback/displayFeed';
 import { watchGeneratorPicture, watchPreview } from '../../stores/live';
 import { currentProject, useProjectStore } from '../../stores/project';
 import { useShow } from '../../stores/show';
+import { sourceOnLamps } from '../source/live';
 
 const PREVIEW_STEPS = 768 + 432;
 const BLACK: Frame = { width: 1, height: 1, pixels: Uint8Array.of(0, 0, 0, 255), serial: -1 };
@@ -16,7 +16,8 @@ export function watchPicture(listener: (frame: Frame) => void): () => void {
   let stopFrames: (() => void) | undefined;
 
   function follow(): void {
-    const next = pictureOrigin(liveSource(currentProject()), !!useShow.getState().media?.size);
+    const { status, media } = useShow.getState();
+    const next = pictureOrigin(sourceOnLamps(currentProject(), status?.take.liveId), !!media?.size);
     if (next === origin) return;
     origin = next;
     stopFrames?.();

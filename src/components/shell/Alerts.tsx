@@ -19,24 +19,26 @@ const LABELS: Record<Remedy, string> = {
 };
 
 /** Everything that now keeps the lamps from showing the picture, each with its remedy. */
-export function Alerts({ onRemedy }: { onRemedy?(): void }) {
+export function Alerts({ forStage, onRemedy }: { forStage?: boolean; onRemedy?(): void }) {
   const navigation = useNavigation();
 
-  function apply(remedy: Remedy) {
+  function apply(remedy: Remedy, sourceId?: string) {
     onRemedy?.();
     if (remedy === 'endBlackout') command({ type: 'blackout', on: false });
     else if (remedy === 'endIdentify') identify(false);
     else if (remedy === 'takeControl' || remedy === 'testRelease') command({ type: remedy });
+    else if (remedy === 'Source' && sourceId) navigation.navigate(remedy, { sourceId });
     else navigation.navigate(remedy);
   }
 
-  return useAlerts().map(({ title, detail, remedy }) => (
+  const alerts = useAlerts().filter(({ isOnStage }) => !(forStage && isOnStage));
+  return alerts.map(({ title, detail, remedy, sourceId }) => (
     <Notice
       key={detail}
       kind="warning"
       title={title}
       message={detail}
-      action={remedy && { label: LABELS[remedy], onPress: () => apply(remedy) }}
+      action={remedy && { label: LABELS[remedy], onPress: () => apply(remedy, sourceId) }}
     />
   ));
 }

@@ -22,9 +22,11 @@ interface Props extends PropsWithChildren {
   /** The right pane on a tablet. On a phone it follows the children, or leads them with `sideFirst`. */
   side: ReactNode;
   sideFirst?: boolean;
+  /** What the columns are about. When it changes, they start afresh from the top. */
+  subject?: string;
 }
 
-export function Panes({ preview, pinned, side, sideFirst, children }: Props) {
+export function Panes({ preview, pinned, side, sideFirst, subject, children }: Props) {
   const isTablet = useIsTablet();
   const isPreviewBeside = useIsShort() && !!preview;
   const framed = !!preview && <View className={clsx('px-4', pinned ? 'pb-1' : 'pb-2')}>{preview}</View>;
@@ -33,7 +35,7 @@ export function Panes({ preview, pinned, side, sideFirst, children }: Props) {
       <View className="flex-1">
         {!isPreviewBeside && framed}
         {!!pinned && <View className="px-4 pb-2">{pinned}</View>}
-        <Column>
+        <Column key={subject}>
           {!isTablet && sideFirst && side}
           {children}
           {!isTablet && !sideFirst && side}
@@ -42,7 +44,7 @@ export function Panes({ preview, pinned, side, sideFirst, children }: Props) {
       {(isTablet || isPreviewBeside) && (
         <View className={clsx('-ml-4', isTablet ? 'w-dialog' : 'w-56')}>
           {isPreviewBeside && framed}
-          {isTablet && <Column>{side}</Column>}
+          {isTablet && <Column key={subject}>{side}</Column>}
         </View>
       )}
     </View>

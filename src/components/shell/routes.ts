@@ -1,7 +1,8 @@
 export type Routes = {
   Projects: undefined;
   Stage: undefined;
-  Source: undefined;
+  /** Opens on this source, or else on the live one. Null is for adding one. */
+  Source: { sourceId: string | null } | undefined;
   /** With `replaceFor`, the chosen mode becomes that fixture's, and nothing is added. */
   Library: { replaceFor: string } | undefined;
   FixtureEditor: { fixtureId: string };

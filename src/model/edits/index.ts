@@ -24,6 +24,7 @@ export {
   removeSource,
   renameSource,
   reorderSource,
+  restoreSource,
   trimSource,
   updateSource,
 } from './sources';

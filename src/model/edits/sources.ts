@@ -50,7 +50,7 @@ export function pinFixtures(project: Project, ids: readonly string[], sourceId: 
   return pinned;
 }
 
-const pinnedTo = ({ fixtures }: Project, id: string) =>
+const pinnedTo = ({ fixtures }: Project, id: string | null) =>
   fixtures.filter(({ sourceId }) => sourceId === id).map((fixture) => fixture.id);
 
 /** Its fixtures follow the live source. If it was live, its neighbour takes over. */
@@ -62,6 +62,17 @@ export function removeSource(project: Project, id: string): Project {
   const next = live?.id === id ? (sources[at] ?? sources[at - 1]) : live;
   const unpinned = updateFixtures(project, pinnedTo(project, id), { sourceId: null });
   return withLive({ ...unpinned, sources }, next?.id ?? null);
+}
+
+/** Puts a deleted source back as it was in `earlier`, with its pins, and leaves the edits made since. */
+export function restoreSource(project: Project, earlier: Project, id: string): Project {
+  const source = findSource(earlier, id);
+  if (!source || findSource(project, id) || project.project.id !== earlier.project.id) return project;
+  const placed = reorderSource(putSource(project, source), id, earlier.sources.indexOf(source));
+  const following = new Set(pinnedTo(project, null));
+  const pins = pinnedTo(earlier, id).filter((fixtureId) => following.has(fixtureId));
+  const pinned = pinFixtures(placed, pins, id);
+  return keepLive(project, liveSource(earlier) === source ? goLive(pinned, id) : pinned);
 }
 
 /** What deleting a source will do to the lamps, or null if nothing. */

@@ -29,6 +29,9 @@ const CHANNELS: ControlChannel[] = [
   ...['Lift', 'Gamma', 'Gain'].flatMap(perColour),
   { name: 'Saturation', standard: 128 },
   ...['Pan', 'Tilt'].flatMap(sixteenBit),
+  { name: 'Source', standard: 0, hint: '0 App · 1–8 That source' },
+  { name: 'Speed', standard: 0, hint: '0 App · 64 Half · 128 Normal · 255 Double' },
+  { name: 'Fade', standard: 0, hint: '0 App · 1 Cut · 11 One second, in tenths' },
 ];
 
 interface RowProps {
@@ -67,13 +70,13 @@ const ChannelRow = memo(function ChannelRow({ channel: { name, standard, hint },
 });
 
 export function ChannelMap() {
-  const startAddress = useProject(({ input }) => input.startAddress);
+  const { startAddress, channels } = useProject(({ input }) => input);
   const [levels, setLevels] = useState<number[]>([]);
   useFocusEffect(useCallback(() => watchControl((control) => setLevels([...(control.levels ?? [])])), []));
   return (
     <Section title="Channel map" icon="options-outline">
       <View role="list">
-        {CHANNELS.map((channel, offset) => (
+        {CHANNELS.slice(0, channels).map((channel, offset) => (
           <ChannelRow key={channel.name} channel={channel} address={startAddress + offset} level={levels.at(offset)} />
         ))}
       </View>

@@ -7,15 +7,17 @@ import { Card } from '../../components/kit/Card';
 import { Notice } from '../../components/kit/Notice';
 import { SwitchRow } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
+import { Segments } from '../../components/kit/Segments';
 import { Text } from '../../components/kit/Text';
 import { Panes } from '../../components/shell/Panes';
 import { Screen } from '../../components/shell/Screen';
-import { RANGES } from '../../model/limits';
+import { ALL_CONTROL_CHANNELS, CONTROL_CHANNELS, lastControlAddress, RANGES } from '../../model/limits';
 import { wireUniverse } from '../../model/target';
 import { changeInput } from '../../stores/networkSettings';
 import { usePatch } from '../../stores/patch';
 import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
+import { toast } from '../../stores/toast';
 import { ChannelMap } from './ChannelMap';
 
 function StatusCard() {
@@ -51,8 +53,30 @@ function StatusCard() {
   );
 }
 
+const COUNTS = [
+  { value: CONTROL_CHANNELS, label: `${CONTROL_CHANNELS} channels` },
+  { value: ALL_CONTROL_CHANNELS, label: `${ALL_CONTROL_CHANNELS} channels` },
+] as const;
+
+function ChannelCount() {
+  const { channels, startAddress } = useProject(({ input }) => input);
+  function change(next: typeof channels) {
+    const last = lastControlAddress(next);
+    if (startAddress <= last) changeInput({ channels: next });
+    else toast(`${next} channels don’t fit from address ${startAddress}. Set a start address of ${last} or less.`);
+  }
+  return (
+    <View className="gap-1">
+      <Segments captioned label="Mode" options={COUNTS} value={channels} onChange={change} />
+      <Text variant="caption" tone="muted">
+        With {ALL_CONTROL_CHANNELS}, the console also sets the source, speed and fade.
+      </Text>
+    </View>
+  );
+}
+
 function PatchSection() {
-  const { protocol, universe, startAddress } = useProject(({ input }) => input);
+  const { protocol, universe, startAddress, channels } = useProject(({ input }) => input);
   const onWire = useProject(({ output }) => wireUniverse(universe, { ...output, protocol }));
   const hasFixtures = usePatch(({ fixtures }) =>
     fixtures.some(({ withheld, universes }) => withheld !== 'off' && universes.includes(universe)),
@@ -74,11 +98,12 @@ function PatchSection() {
         <NumberField
           label="Start address"
           value={startAddress}
-          range={RANGES.controlAddress}
+          range={{ ...RANGES.controlAddress, max: lastControlAddress(channels) }}
           onChange={(next) => changeInput({ startAddress: next })}
           className="flex-1"
         />
       </View>
+      <ChannelCount />
       {onWire === null && <Notice kind="error" message={`Art-Net has no universe ${universe}. Choose a lower one.`} />}
       {onWire !== null && protocol === 'artnet' && (
         <Text variant="caption" tone="muted">

@@ -7,14 +7,13 @@ import { Notice } from '../../components/kit/Notice';
 import { Busy, Empty } from '../../components/kit/Placeholder';
 import { Row } from '../../components/kit/Row';
 import { messageOf } from '../../model/fault';
-import { liveSource } from '../../model/sources';
 import { platform } from '../../services/platform';
 import type { CaptureDevice } from '../../show/api';
 import { CAMERA_DENIED } from '../../show/media/service';
 import { isTabletScreen } from '../../show/media/sizes';
 import { useProject } from '../../stores/project';
 import { FIXED } from '../../theme/tokens';
-import { chooseSource } from './chooseSource';
+import { addSource } from './chooseSource';
 import { useCaptureDevices } from './useCaptureDevices';
 
 const ON_A_COMPUTER =
@@ -29,16 +28,26 @@ function Refusal({ message }: { message: string }) {
   return <Notice kind="error" message={message} action={{ label: 'Open Settings', onPress: openSystemSettings }} />;
 }
 
-export function CameraTab() {
+export function CameraTab({ onAdded }: { onAdded(sourceId: string): void }) {
   const found = useCaptureDevices();
-  const source = useProject(liveSource);
+  const sources = useProject((project) => project.sources);
   const [opening, setOpening] = useState<string | null>(null);
   const [refusal, setRefusal] = useState<string | null>(null);
 
-  async function choose({ id, kind }: CaptureDevice): Promise<void> {
+  const sourceOf = (device: CaptureDevice) =>
+    sources.find(
+      ({ kind, deviceId }) =>
+        device === found?.devices.find((each) => each.kind === kind && each.id === (deviceId ?? each.id)),
+    );
+
+  /** A device can be opened only once, so one that is a source already is shown instead. */
+  async function choose(device: CaptureDevice): Promise<void> {
+    const { id, kind, name } = device;
+    const known = sourceOf(device);
+    if (known) return onAdded(known.id);
     setOpening(id);
     setRefusal(null);
-    await chooseSource({ kind, deviceId: id }).catch((error: unknown) => setRefusal(messageOf(error)));
+    await addSource({ kind, deviceId: id, name }).then(onAdded, (error: unknown) => setRefusal(messageOf(error)));
     setOpening(null);
   }
 
@@ -48,7 +57,6 @@ export function CameraTab() {
     return <Empty icon="videocam-off-outline" title="No camera found" message={found.fault ?? advice} />;
   }
 
-  const chosen = found.devices.find(({ id, kind }) => kind === source?.kind && id === (source.deviceId ?? id));
   return (
     <>
       {!!refusal && <Refusal message={refusal} />}
@@ -59,14 +67,13 @@ export function CameraTab() {
             label={device.name}
             detail={device.kind === 'uvc' ? 'UVC input' : undefined}
             icon={device.kind === 'uvc' ? 'hardware-chip-outline' : 'camera-outline'}
-            aria-current={device === chosen}
             disabled={opening !== null}
             onPress={() => choose(device)}
             trailing={
               opening === device.id ? (
                 <ActivityIndicator aria-label="Opening" color={FIXED.accent} />
               ) : (
-                device === chosen && <Icon name="checkmark-circle" tone="link" size={24} />
+                <Icon name={sourceOf(device) ? 'checkmark-circle' : 'add'} tone="link" size={24} />
               )
             }
           />

@@ -5,13 +5,15 @@ import type { Colour } from '../../colour/colour';
 import { ColourField } from '../../components/ColourPicker/ColourField';
 import { Button, IconButton } from '../../components/kit/Button';
 import { Notice } from '../../components/kit/Notice';
-import { Section } from '../../components/kit/Section';
 import { Slider } from '../../components/kit/Slider';
 import { generatorOf, isLocked } from '../../engine/generators';
 import { PALETTE_SIZE, type NumberParam, type PaletteParam, type Param } from '../../engine/generators/generator';
-import { liveSource, updateLiveSource } from '../../model/sources';
-import { edit, useProject } from '../../stores/project';
+import { updateSource } from '../../model/edits';
+import { findSource } from '../../model/sources';
+import type { Source } from '../../model/types';
+import { edit } from '../../stores/project';
 import { useShow } from '../../stores/show';
+import { SpeedSlider } from './SpeedSlider';
 
 const UNITS = {
   times: { factor: 1, unit: '×', decimals: 2, increment: 0.1, detents: [1] },
@@ -70,25 +72,24 @@ function PaletteControl({ param, value: colours, onChange }: ControlProps<Palett
   );
 }
 
-function Control({ name, param }: { name: string; param: Param }) {
-  const value = useProject((project) => liveSource(project)?.params[name] ?? param.initial);
+function Control({ source: { id, params }, name, param }: { source: Source; name: string; param: Param }) {
+  const value = params[name] ?? param.initial;
   const onChange = (next: Param['initial'], step?: object) =>
-    edit((old) => updateLiveSource(old, ({ params }) => ({ params: { ...params, [name]: next } })), step);
+    edit((old) => updateSource(old, id, { params: { ...findSource(old, id)?.params, [name]: next } }), step);
 
   if (typeof value === 'number') return param.kind === 'number' && <NumberControl {...{ param, value, onChange }} />;
   if (Array.isArray(value)) return param.kind === 'palette' && <PaletteControl {...{ param, value, onChange }} />;
   return <ColourField label={param.label} colour={value} onChange={onChange} />;
 }
 
-/** The controls that the project's generator declares. */
-export function GeneratorParams() {
+/** The controls that a generator declares. Its `speed` parameter is part of the source's one Speed. */
+export function GeneratorParams({ source }: { source: Source }) {
   const navigation = useNavigation();
-  const tier = useShow((store) => store.tier);
-  const generator = useProject((project) => generatorOf(liveSource(project)));
-  const locked = useProject((project) => isLocked(liveSource(project), tier));
+  const locked = useShow(({ tier }) => isLocked(source, tier));
+  const generator = generatorOf(source);
   if (!generator) return null;
   return (
-    <Section key={generator.name} title={`${generator.name} settings`} icon="options-outline">
+    <>
       {locked && (
         <Notice
           kind="warning"
@@ -96,9 +97,13 @@ export function GeneratorParams() {
           action={{ label: 'Licence', onPress: () => navigation.navigate('Licence') }}
         />
       )}
-      {Object.entries(generator.params).map(([name, param]) => (
-        <Control key={name} name={name} param={param} />
-      ))}
-    </Section>
+      {Object.entries(generator.params).map(([name, param]) =>
+        name === 'speed' ? (
+          <SpeedSlider key={name} source={source} />
+        ) : (
+          <Control key={name} {...{ source, name, param }} />
+        ),
+      )}
+    </>
   );
 }

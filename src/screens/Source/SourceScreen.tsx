@@ -1,83 +1,87 @@
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ColourFieldHost } from '../../components/ColourPicker/ColourField';
-import { DotTabs } from '../../components/kit/DotTabs';
-import { Notice } from '../../components/kit/Notice';
 import { Empty } from '../../components/kit/Placeholder';
-import { LiveCard } from '../../components/picture/LiveCard';
 import { Panes } from '../../components/shell/Panes';
+import type { Routes } from '../../components/shell/routes';
 import { Screen } from '../../components/shell/Screen';
-import { liveSource } from '../../model/sources';
+import { useSourceOnLamps } from '../../components/source/live';
+import { SourceStrip } from '../../components/source/SourceStrip';
+import { findSource, pinnedIds } from '../../model/sources';
 import type { Source } from '../../model/types';
 import { useProject } from '../../stores/project';
-import { useShow } from '../../stores/show';
+import { useIsShort } from '../../theme/useIsShort';
 import { useIsTablet } from '../../theme/useIsTablet';
-import { CameraTab } from './CameraTab';
-import { GeneratorParams } from './GeneratorParams';
-import { GeneratorTiles } from './GeneratorTiles';
-import { MediaSection } from './MediaSection';
+import { AddSource, type Tab } from './AddSource';
 import { OptimizeProgress } from './OptimizeProgress';
-import { VideoTab } from './VideoTab';
+import { Preview } from './Preview';
+import { SourceCard } from './SourceCard';
+import { DeleteDialog, RenameDialog } from './SourceDialogs';
+import { useClipImport } from './useClipImport';
 
-const TABS = [
-  { value: 'video', label: 'Video', Choices: VideoTab },
-  { value: 'camera', label: 'Camera', Choices: CameraTab },
-  { value: 'generator', label: 'Generators', Choices: GeneratorTiles },
-] as const;
+const tabOf = (kind: Source['kind'] = 'video'): Tab => (kind === 'uvc' ? 'camera' : kind);
 
-const tabOf = (kind: Source['kind'] = 'video') => (kind === 'uvc' ? 'camera' : kind);
+const NO_SETTINGS = <Empty icon="options-outline" title="No settings yet" message="Each source keeps its own here." />;
 
-function SourceTrouble() {
-  const media = useShow((state) => state.media);
-  if (!media?.message) return null;
-  return (
-    <Notice
-      kind={media.phase === 'slow' || media.phase === 'interrupted' ? 'warning' : 'error'}
-      message={media.message}
-    />
+/** Adds, previews and tunes sources. Only Go live changes which of them the lamps follow. */
+export function SourceScreen({ route, navigation }: NativeStackScreenProps<Routes, 'Source'>) {
+  const liveId = useSourceOnLamps()?.id ?? null;
+  // The screen stays on the source that it opened on, also if a console makes another live.
+  const [openedOn] = useState(liveId);
+  const source = useProject((project) => findSource(project, route.params ? route.params.sourceId : openedOn));
+  const hasSources = useProject(({ sources }) => sources.length > 0);
+  const isPinned = useProject((project) => !!source && pinnedIds(project).includes(source.id));
+  const [tab, setTab] = useState(tabOf(source?.kind));
+  const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
+  const [isTablet, isShort] = [useIsTablet(), useIsShort()];
+  const turnTo = (sourceId: string | null) => navigation.setParams({ sourceId });
+  const clips = useClipImport(turnTo);
+
+  // The progress lies over the picture's foot, and the taller of the two sets the height.
+  const picture = (
+    <View className="flex-row items-end">
+      <View className="w-full">{(source || !isShort) && <Preview source={source} />}</View>
+      <View className="ml-[-100%] w-full">
+        <OptimizeProgress />
+      </View>
+    </View>
   );
-}
-
-function SourceControls() {
-  const source = useProject(liveSource);
-  if (!source) {
-    return (
-      <Empty
-        icon="film-outline"
-        title="No source yet"
-        message="Choose a clip, a camera or a generator. Until then the picture is black."
+  const tiles = hasSources && (
+    <View className="flex-row">
+      <SourceStrip
+        currentId={source?.id ?? null}
+        isLarge={isTablet && !isShort}
+        onPress={({ id }) => turnTo(id)}
+        onAdd={() => turnTo(null)}
       />
-    );
-  }
-  return source.kind === 'generator' ? <GeneratorParams /> : <MediaSection source={source} />;
-}
+    </View>
+  );
+  const settings = source && (
+    <SourceCard {...{ source, clips }} onRename={() => setDialog('rename')} onDelete={() => setDialog('delete')} />
+  );
 
-export function SourceScreen() {
-  const playingTab = useProject((project) => tabOf(liveSource(project)?.kind));
-  const [tab, setTab] = useState(playingTab);
-  const isTablet = useIsTablet();
   return (
     <Screen title="Source">
       <Panes
-        preview={
-          // The progress lies over the picture's foot, and the taller of the two sets the height.
-          <View className="flex-row items-end">
-            <View className="w-full">
-              <LiveCard />
-            </View>
-            <View className="ml-[-100%] w-full">
-              <OptimizeProgress />
-            </View>
+        sideFirst
+        subject={source?.id}
+        side={settings ?? (isTablet && NO_SETTINGS)}
+        pinned={
+          <View className="gap-2">
+            {!isShort && picture}
+            {tiles}
           </View>
         }
-        pinned={<DotTabs label="Kind of source" options={TABS} value={tab} onChange={setTab} />}
-        side={(isTablet || tab === playingTab) && <SourceControls />}
       >
-        <SourceTrouble />
-        {TABS.map(({ value, Choices }) => value === tab && <Choices key={value} />)}
+        {isShort && picture}
+        <AddSource clips={clips} tab={tab} onTab={setTab} onAdded={turnTo} />
       </Panes>
-      <ColourFieldHost />
+      {source && dialog === 'rename' && <RenameDialog source={source} onClose={() => setDialog(null)} />}
+      {source && dialog === 'delete' && <DeleteDialog source={source} onClose={() => setDialog(null)} />}
+      {clips.sheets}
+      <ColourFieldHost isOnLamps={source?.id === liveId || isPinned} />
     </Screen>
   );
 }

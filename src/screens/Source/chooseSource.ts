@@ -1,26 +1,32 @@
+import { newId } from '../../model/schema/fields';
 import { sourceSchema } from '../../model/schema/project';
-import { liveSource } from '../../model/sources';
+import { sourceName } from '../../model/sources';
 import type { Source } from '../../model/types';
 import type { SourcePlace } from '../../show/requests';
 import { currentProject } from '../../stores/project';
 import { show, useShow } from '../../stores/show';
 import { toastFailure } from '../../stores/toast';
 
-/** Two quick choices in a project with no source must name the same one. */
-const FIRST_SOURCE_ID = 'first';
+export const placeOf = (sourceId: string): SourcePlace => ({ projectId: currentProject().project.id, sourceId });
 
-/** The source that this screen changes. */
-export function sourcePlace(): SourcePlace {
-  const project = currentProject();
-  return { projectId: project.project.id, sourceId: liveSource(project)?.id ?? FIRST_SOURCE_ID };
+/** Adds a source once its first frame is ready, and gives its id. A second of its kind gets a number. */
+export async function addSource(choice: Partial<Source>): Promise<string> {
+  const { project, sources } = currentProject();
+  const source = sourceSchema.parse({ ...choice, id: newId() });
+  const taken = new Set(sources.map(sourceName));
+  const own = sourceName(source);
+  for (let number = 2; taken.has(sourceName(source)); number++) source.name = `${own} ${number}`;
+  await show().chooseSource(project.id, source);
+  return source.id;
 }
 
-export function chooseSource(choice: Partial<Source>): Promise<void> {
-  const { projectId, sourceId } = sourcePlace();
-  return show().chooseSource(projectId, sourceSchema.parse({ ...choice, id: sourceId }));
+export function playOriginal(source: Source): Promise<void> {
+  return show()
+    .chooseSource(currentProject().project.id, { ...source, optimizedUri: null })
+    .catch(toastFailure);
 }
 
 export const useIsOptimizing = (): boolean => useShow(({ optimizing }) => optimizing !== null);
 
-export const preOptimize = (videoUri: string): Promise<void> =>
-  show().optimizeClip(sourcePlace(), videoUri).catch(toastFailure);
+export const preOptimize = (sourceId: string, videoUri: string): Promise<void> =>
+  show().optimizeClip(placeOf(sourceId), videoUri).catch(toastFailure);

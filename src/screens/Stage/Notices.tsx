@@ -11,10 +11,10 @@ import { useProject } from '../../stores/project';
 export function Notices({ className }: { className?: string }) {
   const navigation = useNavigation();
   const needsSource = useProject(({ sources, fixtures }) => sources.length === 0 && fixtures.length > 0);
-  if (useAlerts().length === 0 && !needsSource) return null;
+  if (useAlerts().every(({ isOnStage }) => isOnStage) && !needsSource) return null;
   return (
     <View className={clsx('gap-1.5', className)}>
-      <Alerts />
+      <Alerts forStage />
       {needsSource && (
         <Notice
           message="The picture is black until you choose a source."

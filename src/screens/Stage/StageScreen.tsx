@@ -9,6 +9,7 @@ import { Dock } from './Dock';
 import { Notices } from './Notices';
 import { Panel } from './panel/Panel';
 import { SelectionSheets } from './sheets/SelectionSheets';
+import { Take } from './take/Take';
 import { TopBar } from './TopBar';
 import { useSelectionKeys } from './useSelectionKeys';
 import { StageView } from './view/StageView';
@@ -40,8 +41,9 @@ export function StageScreen() {
       <View className={clsx('flex-1 px-4', isWide ? 'flex-row gap-3' : 'gap-1')}>
         <View className={clsx(isRoomy ? 'gap-2' : 'gap-1', isWide && 'flex-1', isLow && 'pb-1')}>
           <StageView maxHeight={isWide ? height : height * PICTURE_SHARE} />
+          <Take hasRoom={barHasRoom && height >= ROOMY_HEIGHT} />
           {isRoomy && (
-            <ScrollView className="flex-1">
+            <ScrollView className="min-h-16 flex-1">
               <Notices />
             </ScrollView>
           )}

@@ -11,19 +11,22 @@ import { Touch } from '../../components/kit/Touch';
 import { Alerts } from '../../components/shell/Alerts';
 import { OutputSwitch } from '../../components/shell/OutputSwitch';
 import { PlayButton } from '../../components/shell/PlayButton';
+import { useSourceOnLamps } from '../../components/source/live';
+import { hasTime } from '../../components/source/numbers';
 import { UniverseHealthList } from '../../components/UniverseHealthList';
 import { isSending } from '../../engine/status';
-import { liveSource, updateLiveSource } from '../../model/sources';
+import { updateSource } from '../../model/edits';
 import { unsentUniverses } from '../../show/tierAlerts';
 import { useAlerts } from '../../stores/alerts';
 import { usePatch } from '../../stores/patch';
-import { edit, setLocked, useIsLocked, useProject } from '../../stores/project';
+import { edit, setLocked, useIsLocked } from '../../stores/project';
 import { useShow } from '../../stores/show';
 
 /** Only a clip has an end to loop from. */
 function LoopSwitch() {
-  const isClip = useProject((project) => liveSource(project)?.kind === 'video');
-  const loop = useProject((project) => liveSource(project)?.loop ?? true);
+  const source = useSourceOnLamps();
+  const isClip = source?.kind === 'video' && hasTime(source);
+  const loop = source?.loop ?? true;
   return (
     <IconButton
       role="switch"
@@ -32,7 +35,7 @@ function LoopSwitch() {
       icon="repeat"
       kind={isClip && loop ? 'primary' : 'quiet'}
       disabled={!isClip}
-      onPress={() => edit((project) => updateLiveSource(project, () => ({ loop: !loop })))}
+      onPress={() => source && edit((project) => updateSource(project, source.id, { loop: !loop }))}
     />
   );
 }

@@ -5,7 +5,7 @@ import { select, selectedIds, useSelection } from '../../stores/selection';
 
 interface StageState {
   /** The sheet that is open on the selection. */
-  sheet: 'options' | 'arrange' | 'readdress' | null;
+  sheet: 'options' | 'arrange' | 'readdress' | 'pin' | null;
   /** Where the rows and the selection's card take turns, whether the rows have theirs. */
   prefersRows: boolean;
   /** Whether the card shows patch and position. Until the user says, it does where it has a column to itself. */

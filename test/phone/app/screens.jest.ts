@@ -46,7 +46,14 @@ async function visitSources() {
   shows('Enable camera in Settings');
   await press('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();
-  await press('Generators', 'Back');
+  await press('Generators', 'Television');
+  expect(lastLevels()).toEqual([200, 100, 50]);
+  await press('Back', /^Source 2: Television/);
+  expect(lastLevels()).not.toEqual([200, 100, 50]);
+  await press(/^Source 1: Drive/, 'Back to one', /^Master: /, '5', '0', 'Set');
+  expect(lastLevels()).toEqual([100, 50, 25]);
+  await press(/^Master: /, '1', '0', '0', 'Set', /^Time: /, 'Close');
+  await press('Menu', 'Source', /^Source 2: /, 'Delete source', 'Delete', 'Back');
 }
 
 async function visitEditors() {

@@ -13,6 +13,7 @@ import { Touch } from '../../../components/kit/Touch';
 import { formatSlot } from '../../../model/address';
 import { reorderFixtures } from '../../../model/edits';
 import type { PatchedFixture } from '../../../model/patch';
+import { findSource, sourceName } from '../../../model/sources';
 import { edit, useIsLocked, useProject } from '../../../stores/project';
 import { select, selectThrough, toggleSelected } from '../../../stores/selection';
 import { useShow } from '../../../stores/show';
@@ -80,6 +81,10 @@ export const FixtureRow = memo(function FixtureRow({ patched, place, selected, l
   const settings = useProjectUnderPicker(({ fixtures }) =>
     place < fixtures.length ? describeSettings(fixtures[place]) : '',
   );
+  const pin = useProject((project) => {
+    const source = findSource(project, project.fixtures.at(place)?.sourceId);
+    return source && sourceName(source);
+  });
   const isLocked = useIsLocked();
   const tier = useShow((show) => show.tier);
   const trouble = troublesOf(patched, tier).at(0);
@@ -135,7 +140,7 @@ export const FixtureRow = memo(function FixtureRow({ patched, place, selected, l
             {formatSlot(patched.firstSlot)}
           </Text>
         </View>
-        {!!(trouble ?? settings) && (
+        {!!(trouble ?? pin ?? settings) && (
           <View className="flex-row items-center gap-1">
             {trouble && (
               <>
@@ -144,6 +149,14 @@ export const FixtureRow = memo(function FixtureRow({ patched, place, selected, l
                   {TROUBLES[trouble].title}
                 </Text>
               </>
+            )}
+            {!!pin && (
+              <View role="img" aria-label={`Pinned to ${pin}`} className="max-w-[60%] flex-row items-center pr-1">
+                <Icon name="pin" tone="link" size={12} />
+                <Text variant="tag" tone="link" className="shrink" {...ONE_LINE}>
+                  {pin}
+                </Text>
+              </View>
             )}
             <Text variant="caption" tone="muted" className="flex-1" {...ONE_LINE}>
               {settings}

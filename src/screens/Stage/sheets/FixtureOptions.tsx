@@ -30,6 +30,7 @@ export function FixtureOptions({ ids, onClose }: SelectionSheetProps) {
   const send = useProject((project) => findFixtures(project, ids).some((fixture) => fixture.send));
   const isFirst = useProject((project) => reorderFixtures(project, ids, 0) === project);
   const isLast = useProject((project) => reorderFixtures(project, ids, Infinity) === project);
+  const hasSources = useProject(({ sources }) => sources.length > 0);
   const isOne = ids.length === 1;
 
   const moveTo = (place: number) => () => edit((project) => reorderFixtures(project, ids, place));
@@ -72,6 +73,12 @@ export function FixtureOptions({ ids, onClose }: SelectionSheetProps) {
     { label: 'Move to end of list', icon: 'arrow-down', disabled: isLast, onPress: moveTo(Infinity) },
     { label: 'Remove', icon: 'trash-outline', tone: 'alarm', onPress: remove },
   ];
-  const items = [...(isOne ? forOne : []), ...lockable.map((item) => (isLocked ? { ...item, ...LOCKED } : item))];
+  const pin: MenuItem = {
+    label: 'Pin to a source',
+    icon: 'pin-outline',
+    disabled: !hasSources,
+    onPress: () => showSheet('pin'),
+  };
+  const items = [...(isOne ? forOne : []), pin, ...lockable.map((item) => (isLocked ? { ...item, ...LOCKED } : item))];
   return <MenuSheet title={name} items={items} onClose={onClose} />;
 }

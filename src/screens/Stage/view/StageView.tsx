@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSize } from '../../../components/kit/useSize';
 import { Button } from '../../../components/kit/Button';
 import { PictureView } from '../../../components/picture/PictureView';
-import { usePictureAspect } from '../../../components/picture/usePictureAspect';
+import { usePictureAspect, useTallestAspect } from '../../../components/picture/usePictureAspect';
 import type { Size } from '../../../show/media/sizes';
 import { Fixtures } from './Fixtures';
 import { TouchSurface } from './TouchSurface';
@@ -41,11 +41,12 @@ function Layers({ size, aspect }: { size: Size; aspect: number }) {
   );
 }
 
-/** The live picture with the fixtures over it. It is as high as the picture needs, and gives way to what is under it. */
+/** The live picture with the fixtures over it. It has room for every source, so a cut moves nothing under it. */
 export const StageView = memo(function StageView({ maxHeight }: { maxHeight: number }) {
   const aspect = usePictureAspect();
+  const tallest = useTallestAspect();
   const [size, measure] = useSize();
-  const needed = size ? Math.round((size.width - 2 * MARGIN) / aspect) + 2 * MARGIN : 0;
+  const needed = size ? Math.round((size.width - 2 * MARGIN) / tallest) + 2 * MARGIN : 0;
   return (
     <View className="shrink overflow-hidden rounded-card border-2 border-outline bg-card">
       <View onLayout={measure} className="shrink" style={{ height: Math.min(maxHeight, needed) }}>
