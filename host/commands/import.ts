@@ -1,6 +1,7 @@
 import { catalogue } from '../../src/fixtures/catalogue';
 import { guessColumns } from '../../src/fixtures/csv/columns';
 import { createLampMatcher } from '../../src/fixtures/csv/lamps';
+import { withOwnColumns } from '../../src/fixtures/csv/ownSheet';
 import { describeRow, fixturesOf, previewRows } from '../../src/fixtures/csv/preview';
 import {
   describeRows,
@@ -39,7 +40,7 @@ const asLines = (row: ReviewedRow) => [
 
 /** Reads the sheet, and returns the function that holds its rows against a project. */
 async function openSheet(csvPath: string, { again, firstUniverse }: Options) {
-  const sheet = readPatchSheet(await readSheetFile(csvPath));
+  const sheet = withOwnColumns(readPatchSheet(await readSheetFile(csvPath)));
   const matchLamp = createLampMatcher(catalogue(await readCustomProfiles()));
   const columns = guessColumns(sheet, matchLamp);
   if (columns.address === null) {

@@ -1,6 +1,7 @@
 import { catalogue } from '../../src/fixtures/catalogue';
 import { guessColumns } from '../../src/fixtures/csv/columns';
 import { createLampMatcher } from '../../src/fixtures/csv/lamps';
+import { withOwnColumns } from '../../src/fixtures/csv/ownSheet';
 import { fixturesOf, previewRows, type Choices, type PreviewRow } from '../../src/fixtures/csv/preview';
 import { reviewRows } from '../../src/fixtures/csv/review';
 import { readPatchSheet } from '../../src/fixtures/csv/sheet';
@@ -12,7 +13,7 @@ const matchLamp = createLampMatcher(catalogue());
 
 /** A sheet's rows with the guessed columns, on a device with no custom profiles. */
 export function previewSheet(text: string, choices?: Choices): PreviewRow[] {
-  const sheet = readPatchSheet(text);
+  const sheet = withOwnColumns(readPatchSheet(text));
   return previewRows(sheet, guessColumns(sheet, matchLamp), matchLamp, choices);
 }
 

@@ -3,6 +3,7 @@ import { useMemo, useState } from 'react';
 import { useCatalogue } from '../../components/library/useCatalogue';
 import { guessColumns, type Columns } from '../../fixtures/csv/columns';
 import { createLampMatcher } from '../../fixtures/csv/lamps';
+import { withOwnColumns } from '../../fixtures/csv/ownSheet';
 import { previewRows, type LampChoice } from '../../fixtures/csv/preview';
 import { reviewRows, usuallyCountsFromZero } from '../../fixtures/csv/review';
 import { readPatchSheet, type PatchSheet } from '../../fixtures/csv/sheet';
@@ -47,7 +48,7 @@ export function useSheetPreview() {
     setReading(true);
     setFault(null);
     try {
-      const sheet = readPatchSheet(await show().readSheet(file));
+      const sheet = withOwnColumns(readPatchSheet(await show().readSheet(file)));
       const guessed = guessColumns(sheet, matchLamp);
       startSheet(file.name, sheet);
       setOpened({ file, sheet, guessed });
