@@ -38,24 +38,21 @@ export function profileAndMode(
 }
 
 /** The fixtures whose span of addresses meets another's. Only they can overlap. */
-function crowded(fixtures: PatchedFixture[]): Set<PatchedFixture> {
-  const found = new Set<PatchedFixture>();
-  let furthest: PatchedFixture | undefined;
-  for (const fixture of fixtures
-    .filter(({ withheld }) => withheld !== 'off')
-    .sort((a, b) => a.firstSlot - b.firstSlot)) {
-    if (furthest && fixture.firstSlot <= furthest.lastSlot) found.add(furthest).add(fixture);
-    if (!furthest || fixture.lastSlot > furthest.lastSlot) furthest = fixture;
+function crowded(fixtures: PatchedFixture[]): PatchedFixture[] {
+  const sent = fixtures.filter(({ withheld }) => withheld !== 'off');
+  // Hermes sorts bare numbers six times as fast as it does by a function.
+  const firsts = new Float64Array(sent.map(({ firstSlot }) => firstSlot)).sort();
+  const lasts = new Float64Array(sent.map(({ lastSlot }) => lastSlot)).sort();
+  const found = new Set<number>();
+  for (let at = 1, count = sent.length; at < count; at++) {
+    if (firsts[at] <= lasts[at - 1]) found.add(firsts[at - 1]).add(firsts[at]);
   }
-  return found;
+  return found.size === 0 ? [] : sent.filter(({ firstSlot }) => found.has(firstSlot));
 }
 
 function markOverlaps(fixtures: PatchedFixture[]): void {
-  const suspects = crowded(fixtures);
-  if (suspects.size === 0) return;
   const writers = new Map<number, PatchedFixture>();
-  for (const fixture of fixtures) {
-    if (!suspects.has(fixture)) continue;
+  for (const fixture of crowded(fixtures)) {
     for (const { slot } of fixture.channels) {
       const earlier = writers.get(slot);
       if (earlier) {
