@@ -89,6 +89,7 @@ export class ClipFootage implements Footage {
     const { passes, reel } = this;
     const { position, first, end, speed } = course;
     const isNewAim = aim !== this.aim;
+    const wasStill = this.aimAge >= AHEAD_MS;
     this.isCueing = false;
     if (isNewAim) {
       if (this.aim) this.aimAge = 0;
@@ -116,8 +117,9 @@ export class ClipFootage implements Footage {
     if (this.aimAge >= AHEAD_MS) {
       this.sample(position, Math.max(ahead, frameLeft), end);
       this.sample(first, ahead, end);
-    } else if (this.asked - this.answered < 2) {
-      // One late answer must not make the next one late too. A longer queue would only add delay.
+    } else if (wasStill || this.asked - this.answered < 2) {
+      // An edit waits neither for the frames that were asked for ahead, nor for one late answer. A longer queue would only
+      // add delay.
       this.allowance = Infinity;
       this.sample(position, speed < 1 ? frameLeft : 0, end);
     }
@@ -130,7 +132,8 @@ export class ClipFootage implements Footage {
       if (!values) break;
       const sample = this.samples[this.answered++ % MOST_SAMPLES];
       if (sample.aim && values.length === 3 * sample.aim.cells) reel.put(sample, sample.aim, values);
-      else this.passes.closeFinished();
+      // One that a later aim has outdated may have been skipped, and not lost.
+      else if (sample.aim === this.samples[(this.asked - 1) % MOST_SAMPLES].aim) this.passes.closeFinished();
     }
 
     const frame = this.sampledAt(course.position);

@@ -50,7 +50,8 @@ export interface DecoderPort {
   aim(grids: Float64Array, grade: Grade): void;
   /**
    * The answer to the oldest `sample` that has had none, or null while it is not ready: red, green and blue for each
-   * cell, from 0 to FULL_MEAN, valid until the next call. A job that was lost is answered with an empty array.
+   * cell, from 0 to FULL_MEAN, valid until the next call. A job that was lost is answered with an empty array. So may
+   * one be that a job with a later `aim` is waiting behind.
    */
   nextMeans(): Uint16Array | null;
   /** The engine has closed its readers and is done. The show closes the decoder itself, before or after this. */
