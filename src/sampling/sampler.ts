@@ -116,7 +116,10 @@ export class Sampler {
   private placeStops(stripe: number): void {
     const { outline, open, openCount, parts, stops, top, bottom } = this;
     const { sides, stopWords, lastColumn } = outline;
-    for (let word = 0; word < stopWords; word++) stops[word] = outline.stops[stripe * stopWords + word];
+    // So many sides would mark nearly every column, each several times over.
+    const isCrowded = openCount > lastColumn / 3;
+    for (let word = 0; word < stopWords; word++)
+      stops[word] = isCrowded ? -1 : outline.stops[stripe * stopWords + word];
     const ceiling = top === outline.firstRow ? -Infinity : top;
     const floor = bottom > outline.lastRow ? Infinity : bottom;
     const perRow = 1 / (bottom - top);
@@ -131,7 +134,7 @@ export class Sampler {
       const left = (parts[3 * index] = x0 + slope * ((slope > 0 ? enterY : leaveY) - y0));
       const right = (parts[3 * index + 1] = x0 + slope * ((slope > 0 ? leaveY : enterY) - y0));
       parts[3 * index + 2] = sides[at + SIGN] * (leaveY - enterY) * perRow;
-      markStops(stops, columnAt(left, lastColumn), columnAt(right, lastColumn) + 1);
+      if (!isCrowded) markStops(stops, columnAt(left, lastColumn), columnAt(right, lastColumn) + 1);
     }
   }
 
@@ -199,7 +202,9 @@ export class Sampler {
   /** Adds the band's running sum along the part of each rotated side that lies in it. */
   private sumRotatedSides(): void {
     const { sums, open, openCount, parts } = this;
-    const { sides, lastColumn } = this.outline;
+    const { sides } = this.outline;
+    const lastColumn = this.outline.lastColumn | 0;
+    const running = SUMS;
     for (let index = 0; index < openCount; index++) {
       const side = open[index];
       const step = sides[SIDE_LENGTH * side + STEP] | 0;
@@ -210,18 +215,19 @@ export class Sampler {
       let green = 0;
       let blue = 0;
       let from = left;
+      const perColumn = height / (right - left);
       do {
         const line = from < 1 ? 1 : Math.min((from | 0) + step, lastColumn);
         const to = from >= lastColumn || line > right ? right : line;
-        const weight = to - from === right - left ? height : (height * (to - from)) / (right - left);
+        const weight = left === right ? height : perColumn * (to - from);
         const x = (from + to) / 2;
         const column = columnAt(x, lastColumn);
         const ahead = weight * (x - column);
         const behind = weight - ahead;
         const at = 3 * column;
-        red += behind * SUMS[at] + ahead * SUMS[at + 3];
-        green += behind * SUMS[at + 1] + ahead * SUMS[at + 4];
-        blue += behind * SUMS[at + 2] + ahead * SUMS[at + 5];
+        red += behind * running[at] + ahead * running[at + 3];
+        green += behind * running[at + 1] + ahead * running[at + 4];
+        blue += behind * running[at + 2] + ahead * running[at + 5];
         from = to;
       } while (from < right);
       sums[3 * side] += red;
