@@ -33,7 +33,8 @@ function healthMessage(health: DecoderHealth, { kind, optimizedUri }: Source, na
   if (health === 'ready') return null;
   if (kind !== 'video') return `No signal from ${name}. The last frame is held until it returns.`;
   if (health === 'interrupted') return `${name} can’t be read. The last frame is held while Dapple tries again.`;
-  return `${name} decodes more slowly than it plays. ${optimizedUri ? 'Close other apps' : 'Pre-optimize it'}.`;
+  if (optimizedUri) return `${name} can’t be mapped as fast as it plays. Close other apps, or use fewer rotated cells.`;
+  return `${name} decodes more slowly than it plays. Pre-optimize it.`;
 }
 
 /** Opens a clip, by its optimized copy where that still plays, or a camera. Resolves at the first frame. */
