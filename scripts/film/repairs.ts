@@ -1,4 +1,4 @@
-// Submissions have had no review. Their channel order is kept; these mend how they describe a channel.
+// Submissions have had no review. These mend how they describe a channel, and put back channels that they left out.
 import type { OflCapability, OflChannel, OflFixture, OflMode } from '../ofl/format';
 
 export type Repair = (fixture: OflFixture) => OflFixture;
@@ -123,4 +123,23 @@ export const modeByChannel: Repair = (fixture) => {
     channels: channels.map((key) => (key === 'Mode' ? `${name} Mode` : key)),
   }));
   return { ...fixture, availableChannels: { ...fixture.availableChannels, ...Object.fromEntries(selectors) }, modes };
+};
+
+/** The Nova P600c's 16-bit mode defines its fine halves, but lists only the coarse ones. */
+export const fineHalves: Repair = (fixture) => {
+  const withFine = (key: string) => [key, ...(fixture.availableChannels?.[key].fineChannelAliases ?? [])];
+  const modes = fixture.modes.map((mode) =>
+    /16-bit/.test(mode.name) ? { ...mode, channels: mode.channels.map(String).flatMap(withFine) } : mode,
+  );
+  return { ...fixture, modes };
+};
+
+/** At its most pixels, a Rainbow 2's "CCT & RGB 16-bit" lists plain RGB. Its twin with effects has the right pixels. */
+export const pixelsOfEffectsTwin: Repair = (fixture) => {
+  const modes = fixture.modes.map((mode) => {
+    if (!/^CCT & RGB 16-bit - /.test(mode.name)) return mode;
+    const twin = fixture.modes.find(({ name }) => name === mode.name.replace('RGB', 'RGB+FX')) ?? mode;
+    return { ...mode, channels: twin.channels.filter((channel) => typeof channel === 'object') };
+  });
+  return { ...fixture, modes };
 };

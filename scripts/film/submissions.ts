@@ -13,9 +13,11 @@ import {
   CROSSFADE,
   described,
   DIMMER,
+  fineHalves,
   HUE,
   modeByChannel,
   numberedZones,
+  pixelsOfEffectsTwin,
   repeatedPixels,
   SATURATION,
   STROBE,
@@ -60,6 +62,7 @@ const SUBMISSIONS: Submission[] = [
     repairs: [
       described({ 'Green/Magenta Point 2': WIDE_ARRI_TINT, 'Green/Magenta': ARRI_TINT }),
       described({ 'CCT \\S+ (RGB|HSI)': CROSSFADE, 'HSI Base CCT': cct(2000, 10000) }),
+      fineHalves,
     ],
     without: /GEL/,
   },
@@ -98,10 +101,15 @@ const SUBMISSIONS: Submission[] = [
     repairs: [described({ Tint: ARRI_TINT, Hue: HUE, Saturation: SATURATION })],
   },
   // Both were submitted in 9c6a5f5fd. This later commit mends their Kelvin range.
-  { lamp: ['Quasar Science', 'Rainbow 2 Q100R2'], file: '0fb5ccc34:quasar-science/rainbow-2-q100r2' },
+  {
+    lamp: ['Quasar Science', 'Rainbow 2 Q100R2'],
+    file: '0fb5ccc34:quasar-science/rainbow-2-q100r2',
+    repairs: [pixelsOfEffectsTwin],
+  },
   {
     lamp: ['Quasar Science', 'Rainbow 2 Q50R2'],
     file: '0fb5ccc34:quasar-science/rainbow-2-q50r2',
+    repairs: [pixelsOfEffectsTwin],
     without: /^CCT & RGB 8-bit/,
   },
 ];
