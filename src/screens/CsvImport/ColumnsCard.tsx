@@ -22,6 +22,8 @@ const MAPPED: { field: Field; label: string; absent: string }[] = [
   { field: 'mode', label: 'Mode', absent: 'Taken from the profile' },
   { field: 'footprint', label: 'Channels', absent: 'Taken from the mode' },
   { field: 'pixels', label: 'Pixels', absent: 'Taken from the mode' },
+  { field: 'quantity', label: 'Quantity', absent: 'One lamp to a row' },
+  { field: 'endAddress', label: 'End address', absent: 'Used with a quantity' },
   { field: 'x', label: 'X', absent: 'Laid out for you' },
   { field: 'y', label: 'Y', absent: 'Laid out for you' },
 ];

@@ -68,7 +68,7 @@ interface Props {
 }
 
 export function RowList({ rows, notices, onChooseLamp, onCorrect }: Props) {
-  const fresh = rows.filter(({ errors, twin }) => errors.length === 0 && !twin);
+  const fresh = rows.filter(({ errors, twin, quantity }) => errors.length === 0 && !twin && quantity > 0);
   const tickAll = (on: boolean) =>
     tickRows(
       (on ? fresh : rows.filter(({ isTicked }) => isTicked)).map(({ key }) => key),
@@ -78,7 +78,7 @@ export function RowList({ rows, notices, onChooseLamp, onCorrect }: Props) {
   return (
     <FlatList
       data={rows}
-      keyExtractor={({ line }) => String(line)}
+      keyExtractor={({ key }) => key}
       windowSize={5}
       ListHeaderComponent={
         <View className="gap-2">
