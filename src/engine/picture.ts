@@ -80,7 +80,9 @@ export class Picture {
   covers(fixtures: readonly Fixture[]): boolean {
     return this.lineup.running.every((deck) => {
       const means = deck.means();
-      return !means || deck.health === 'interrupted' || covers(means.aim.layout, fixtures);
+      return (
+        !means || deck.health === 'interrupted' || this.lineup.isFrozen(deck) || covers(means.aim.layout, fixtures)
+      );
     });
   }
 
@@ -112,7 +114,7 @@ export class Picture {
       if (deck === fade.live() || deck === wanted) deck.consoleSpeed = consoleSpeed;
       else if (!fade.has(deck)) deck.consoleSpeed = null;
       if (role === 'running' && isStarting && (this.playback === 'cue' || hasEnded(deck))) deck.backToOne();
-      deck.advance(time, role, playback);
+      deck.advance(time, role, playback === 'play' && lineup.isFrozen(deck) ? 'hold' : playback);
     }
     this.playback = playback;
     if (playback !== 'play' || !this.hasRunOut()) return;
@@ -122,8 +124,12 @@ export class Picture {
   }
 
   supply(scene: Scene): void {
-    const { decks, resting, fade } = this.lineup;
-    for (let at = 0; at < decks.length; at++) if (!resting.includes(decks[at])) decks[at].supply(scene);
+    const { lineup } = this;
+    const { decks, resting, fade } = lineup;
+    for (let at = 0; at < decks.length; at++) {
+      if (lineup.isFrozen(decks[at])) decks[at].suspend();
+      else if (!resting.includes(decks[at])) decks[at].supply(scene);
+    }
     this.standby.supply(resting, scene, fade.live().player?.aim ?? null);
   }
 

@@ -9,6 +9,7 @@ import { ConsoleInput } from './console/consoleInput';
 import type { EngineStatus, Idle } from './messages';
 import { Output, type Route } from './output';
 import { Picture } from './picture';
+import { UNATTENDED } from './playback/footage';
 import type { Scene } from './playback/player';
 import type { FrameSampler } from './ports';
 import { Rig } from './rig';
@@ -196,10 +197,11 @@ export class Production {
 
   private supply(project: Project): void {
     const grade = this.consoleGrade() ?? project.project.grade;
-    const scene = (this.scene ??= { fixtures: [], grade, isAttended: false });
+    const scene = (this.scene ??= { fixtures: [], grade, ...UNATTENDED });
     scene.fixtures = project.fixtures;
     scene.grade = grade;
-    scene.isAttended = this.around.isWatched || project.input.enabled;
+    scene.hasConsole = project.input.enabled;
+    scene.isAttended = this.around.isWatched || scene.hasConsole;
     this.picture.supply(scene);
   }
 

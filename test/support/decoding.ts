@@ -41,7 +41,7 @@ export const counting = (from: number, count: number, lap: number): number[] =>
 /** Plays a decoder as the engine would, on a clock that the test moves. Resolves on its first frame. */
 export async function playFrames({ media, size, seconds }: Decoder<DecoderAddress>, draft: Draft = {}) {
   const { fixtures, project } = makeProject(draft);
-  const scene = { fixtures, grade: project.grade, isAttended: false };
+  const scene = { fixtures, grade: project.grade, isAttended: false, hasConsole: false };
   const player = playerOf(openFrames(media), { aspect: aspectOf(size), seconds });
   const { playhead, footage } = player;
   const health: SourceHealth[] = [];

@@ -40,6 +40,7 @@ interface ClipPlan {
   framesPerPoll?: number;
   /** A reader starts at the key frame before the time that it is given. */
   keyFrameEvery?: number;
+  seeksQuickly?: boolean;
 }
 
 /** A clip's decoder, which the test can make slow or faulty. It throws if the engine uses a frame that it does not hold. */
@@ -99,6 +100,7 @@ export function standInClip(plan: ClipPlan) {
 
   const decoder: DecoderPort = {
     isCamera: false,
+    seeksQuickly: plan.seeksQuickly,
     isWatched: () => clip.watched,
     read,
     aim: sampling.aim,

@@ -1,6 +1,15 @@
 import type { Aim } from './aim';
 import { MOST_SAMPLES, type DecoderPort } from './decoderPort';
-import { exactly, isOn, ROUNDING_MS, type Course, type Footage, type SourceHealth, type Span } from './footage';
+import {
+  exactly,
+  isOn,
+  ROUNDING_MS,
+  type Attendance,
+  type Course,
+  type Footage,
+  type SourceHealth,
+  type Span,
+} from './footage';
 import { Lateness } from './lateness';
 import { glide, renewMeans, type Means } from './means';
 import { Passes } from './passes';
@@ -85,7 +94,7 @@ export class ClipFootage implements Footage {
     return isOn(this.shown, time);
   }
 
-  supply(course: Course, aim: Aim, staysAwake: boolean): void {
+  supply(course: Course, aim: Aim, { isAttended, hasConsole }: Attendance): void {
     const { passes, reel } = this;
     const { position, first, end, speed } = course;
     const isNewAim = aim !== this.aim;
@@ -99,7 +108,7 @@ export class ClipFootage implements Footage {
 
     // A loop whose pixels are all at hand costs nothing to keep, and answers an edit at once.
     const isHeldWhole = (passes.holding(first)?.reached() ?? 0) + ROUNDING_MS >= end;
-    const mayRest = !staysAwake && !isHeldWhole && !this.decoder.isWatched();
+    const mayRest = !isAttended && !isHeldWhole && !this.decoder.isWatched();
     if (mayRest && course.isCued) return this.rememberOpening(course, aim, isNewAim);
 
     const ahead = AHEAD_MS * Math.max(1, speed);
@@ -109,9 +118,10 @@ export class ClipFootage implements Footage {
 
     if (remembers && course.isPlaying && speed > 0 && mayRest) {
       const next = reel.gapIn(position, Math.min(end, position + WAKE_MS), aim);
-      passes.serve(course, next, reel.gapIn(first, Math.min(end, first + WAKE_MS), aim));
+      passes.serve(course, next, reel.gapIn(first, Math.min(end, first + WAKE_MS), aim), this.gapAhead(course));
     } else {
-      passes.serve(course, position, first);
+      const waitsAtIn = hasConsole || this.decoder.isWatched() || !this.restartsFromMemory(course, aim);
+      passes.serve(course, position, waitsAtIn ? first : null, this.gapAhead(course));
     }
 
     if (this.aimAge >= AHEAD_MS) {
@@ -155,6 +165,14 @@ export class ClipFootage implements Footage {
     shown.share = share;
   }
 
+  /** Closes its readers until the next `supply`. Its means stay, unless it is cued with too little to start from. */
+  suspend({ first, end, isCued }: Course): void {
+    const { aim } = this;
+    this.passes.close();
+    this.isCueing = false;
+    if (isCued && aim && this.reel.gapIn(first, Math.min(end, first + CUED_MS), aim) !== null) this.forget();
+  }
+
   close(): void {
     this.passes.close();
     this.decoder.close();
@@ -164,19 +182,36 @@ export class ClipFootage implements Footage {
     return (CUED_MS + 2 * this.passes.openingMs) * Math.max(1, speed);
   }
 
+  /** Whether a rewind could play on as a cut does. A loop that is about to go round does not count on it. */
+  private restartsFromMemory({ position, first, end, speed }: Course, aim: Aim): boolean {
+    const isNearEnd = position + WAKE_MS * Math.max(1, speed) >= Math.min(end, this.statedLength);
+    return !isNearEnd && this.reel.gapIn(first, Math.min(position, first + this.opening(speed)), aim) === null;
+  }
+
+  /** Where the lamps will run out of frames, while no pass is with them. Null if that is not soon. */
+  private gapAhead({ position, end }: Course): number | null {
+    if (this.passes.holding(position)) return null;
+    const frame = this.frameAt(position) && this.sampledAt(position);
+    return frame ? this.reel.gapIn(position, Math.min(end, position + WAKE_MS), frame.aim) : position;
+  }
+
+  private forget(): void {
+    this.reel.keepAfter(0, 0, -Infinity);
+    this.shown.end = this.shown.start;
+  }
+
   /** Lets a cued clip's decoder rest. Played, the clip starts from memory while a new pass catches up. */
   private rememberOpening({ first, end, speed }: Course, aim: Aim, isNewAim: boolean): void {
     const { passes, reel } = this;
-    if (isNewAim) {
-      // It must not start with the light of before an edit.
-      reel.keepAfter(first, first, -Infinity);
-      this.shown.end = this.shown.start;
-    }
+    // It must not start with the light of before an edit.
+    if (isNewAim) this.forget();
     const to = Math.min(end, first + this.opening(speed));
     const gap = reel.gapIn(first, to, aim);
     reel.keepAfter(first, first, to - first);
     this.isCueing = gap !== null && !passes.isFailing;
-    passes.serve({ position: gap ?? first, first, end }, gap, null);
+    passes.serve({ position: gap ?? first, first, end }, gap, null, gap);
+    // No edit waits behind a resting clip's samples, and the next clip waits for its turn.
+    this.allowance = Infinity;
     if (gap !== null) this.sample(gap, AHEAD_MS, to);
   }
 

@@ -147,6 +147,11 @@ export class Deck {
     this.incoming?.player.rest();
   }
 
+  suspend(): void {
+    this.player?.suspend();
+    this.incoming?.player.suspend();
+  }
+
   /** Takes the decoder's answers. */
   collect(): void {
     const { incoming } = this;

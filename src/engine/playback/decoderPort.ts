@@ -38,6 +38,8 @@ export interface FrameReader {
 export interface DecoderPort {
   /** A camera has no timeline: its newest frame is the one that is due. */
   readonly isCamera: boolean;
+  /** Whether a new reader reaches any frame sooner than an open one decodes a few, as when all are key frames. */
+  readonly seeksQuickly?: boolean;
   /** Whether the preview or the external display wants its frames. While neither does, a loop plays from memory. */
   isWatched(): boolean;
   /**

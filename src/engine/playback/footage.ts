@@ -36,6 +36,16 @@ export interface Course {
   readonly isWaiting: boolean;
 }
 
+/** Who may change the aim at any moment. */
+export interface Attendance {
+  /** Someone may, from a screen or a console. No decoder rests meanwhile. */
+  isAttended: boolean;
+  /** A console may, even in the frame in which it cues. */
+  hasConsole: boolean;
+}
+
+export const UNATTENDED: Readonly<Attendance> = { isAttended: false, hasConsole: false };
+
 /** What a playhead moves over: a clip, a camera or a generator. A tick calls `poll`, `supply` and `collect` in turn. */
 export interface Footage {
   /** Infinity while no end is known. */
@@ -51,8 +61,8 @@ export interface Footage {
   frameAt(time: number): Span | null;
   /** Whether `means` are those of the frame that is on at a time. */
   isShowing(time: number): boolean;
-  /** Asks for what the course needs. `staysAwake` says that the aim may change at any moment. */
-  supply(course: Course, aim: Aim, staysAwake: boolean): void;
+  /** Asks for what the course needs. */
+  supply(course: Course, aim: Aim, attendance: Attendance): void;
   /** Brings `means` as near to the course as the answers so far allow. It is quick enough for the deadline. */
   collect(course: Course): void;
   close(): void;

@@ -5,6 +5,9 @@ import { isLocked } from '../generators';
 import type { Deck, Role } from './deck';
 import { Fade, type Part } from './fade';
 
+/** Each needs a decoder, and a phone has few. Any fainter ones fade out from the frame that they had reached. */
+const MOST_CLIPS_PLAYING_OUT = 2;
+
 /** It holds whole sources, since one that has been deleted may still be fading out. */
 export interface SavedFade {
   parts: Part<Source | null>[];
@@ -26,6 +29,7 @@ export class Lineup {
   changes = 0;
 
   private listed = new Map<string | null, Deck>();
+  private frozen: Deck[] = [];
   private appChoice: Deck;
   private consoleId: string | null = null;
   private previewId: string | null = null;
@@ -55,6 +59,11 @@ export class Lineup {
     return (
       wanted !== this.fade.live() && !this.isBarred(wanted) && !wanted.isMissing() && wanted.health !== 'interrupted'
     );
+  }
+
+  /** Whether it is fading out on a still frame, with no decoder. */
+  isFrozen(deck: Deck): boolean {
+    return this.frozen.includes(deck) && deck.means() !== null;
   }
 
   roleOf(deck: Deck): Role {
@@ -139,6 +148,12 @@ export class Lineup {
     this.wanted = listed.get(this.consoleId) ?? this.appChoice;
     this.previewed = listed.get(this.previewId) ?? null;
     this.running = [...new Set([...this.fade.parts.map(({ source }) => source), ...this.pinned])];
+    this.frozen = this.fade.parts
+      .slice(0, -1)
+      .filter(({ source: deck }) => deck.source?.kind === 'video' && !this.pinned.includes(deck))
+      .sort((a, b) => b.weight - a.weight)
+      .slice(MOST_CLIPS_PLAYING_OUT)
+      .map(({ source }) => source);
     const isKept = (deck: Deck) => listed.has(deck.id()) || deck === this.appChoice || this.running.includes(deck);
     for (const deck of this.decks) if (!isKept(deck)) deck.close();
     this.decks = this.decks.filter(isKept);

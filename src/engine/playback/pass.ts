@@ -67,7 +67,7 @@ export class ClipPass extends Pass {
 
   constructor(
     reader: FrameReader,
-    private readonly from: number,
+    readonly from: number,
   ) {
     super(reader);
   }
@@ -82,6 +82,10 @@ export class ClipPass extends Pass {
     }
     if (this.reached() > this.from + ROUNDING_MS || this.state === 'ended') this.openedIn ??= this.age;
     return hasFailed;
+  }
+
+  isOpening(): boolean {
+    return this.state === 'reading' && this.openedIn === null;
   }
 
   startOf(frame: number): number {
@@ -105,9 +109,8 @@ export class ClipPass extends Pass {
   }
 
   /** Whether it is on its way to a time. One that took long to open gets as much longer to catch up with a playhead. */
-  approaches(time: number): boolean {
+  approaches(time: number, reach = NEAR_MS + 2 * (this.openedIn ?? this.age)): boolean {
     const reached = Math.max(this.from, this.reached());
-    const reach = NEAR_MS + 2 * (this.openedIn ?? this.age);
     return this.state === 'reading' && time + ROUNDING_MS >= reached && time <= reached + reach;
   }
 

@@ -4,6 +4,8 @@ import { ClipPass } from './pass';
 
 /** A pass that is behind the lamps for longer than this is not just catching up. */
 const BEHIND_MS = 2000;
+/** In a clip that seeks quickly, reading on for any further than this takes longer than starting again. */
+const QUICK_REACH_MS = 100;
 
 /**
  * The readers that a clip has open. One serves the playhead, and another waits at In with its frames decoded, so that a
@@ -19,6 +21,8 @@ export class Passes {
 
   private readonly open: ClipPass[] = [];
   private playing: ClipPass | null = null;
+  /** The playing pass, while it is left to open at a time that the playhead has jumped away from. */
+  private overtaken: ClipPass | null = null;
   private shownPass: ClipPass | null = null;
   private shownFrame = -1;
   private restMs = 0;
@@ -38,6 +42,7 @@ export class Passes {
       } else if (wasOpening && pass.openedIn !== null) {
         this.openingMs = Math.max(this.openingMs, pass.openedIn);
         this.isFailing = false;
+        if (pass === this.overtaken) this.show(pass.from);
       }
       if (pass.state === 'ended' && this.length === Infinity) this.length = pass.reached();
     }
@@ -48,27 +53,43 @@ export class Passes {
     return null;
   }
 
-  /** Keeps frames coming from `next`, and ready from `again` for the next lap. Null needs none. */
+  /**
+   * Keeps frames coming from `next`, and ready from `again` for the next lap. Null needs none. `gap` is where the lamps
+   * will run out of remembered frames: at `position` if they are waiting, and null if not soon.
+   */
   serve(
     { position, first, end }: Pick<Course, 'position' | 'first' | 'end'>,
     next: number | null,
     again: number | null,
+    gap: number | null,
   ): void {
     const { open } = this;
     for (let at = 0; at < open.length; at++) open[at].isWanted = false;
     this.unserved = null;
 
-    const playing = (this.playing = this.want(next));
+    const isAwaited = gap === position;
+    const reach = isAwaited && this.decoder.seeksQuickly ? QUICK_REACH_MS : undefined;
+    // A drag over remembered frames jumps on every tick. No pass would ever open if each jump replaced the last one's.
+    const isOvertaken = !isAwaited && next !== null && this.playing?.isOpening() && !this.find(next);
+    this.overtaken = isOvertaken ? this.playing : null;
+    const playing = (this.playing = this.want(this.overtaken?.from ?? next, reach));
     if (playing?.state === 'failed' && playing.reached() + ROUNDING_MS < end) {
       this.want(playing.reached())?.makeRoom(position, end);
+    } else if (gap !== null && !isAwaited && !this.holding(position) && this.find(gap)) {
+      // One that is there already covers for a pass that might not catch up in time.
+      this.want(gap)?.makeRoom(gap, end);
     }
     const waiting = this.want(again);
-    playing?.makeRoom(position, end);
+    playing?.makeRoom(this.overtaken?.from ?? position, end);
     waiting?.makeRoom(first, end);
 
     for (let at = open.length - 1; at >= 0; at--) if (!open[at].isWanted) open.splice(at, 1)[0].reader.close();
     const { unserved } = this;
-    if (unserved !== null && this.restMs <= 0) open.push(new ClipPass(this.decoder.read(unserved), unserved));
+    if (unserved !== null && this.restMs <= 0) {
+      const pass = new ClipPass(this.decoder.read(unserved), unserved);
+      open.push(pass);
+      if (unserved === next) this.playing ??= pass;
+    }
     if (next === null && again === null) this.isFailing = false;
   }
 
@@ -96,12 +117,19 @@ export class Passes {
 
   close(): void {
     for (const pass of this.open.splice(0)) pass.reader.close();
+    this.playing = null;
   }
 
-  private want(time: number | null): ClipPass | null {
-    if (time === null) return null;
+  private find(time: number, reach?: number): ClipPass | null {
+    const { open } = this;
     let pass = this.holding(time);
-    for (let at = 0; at < this.open.length && !pass; at++) if (this.open[at].approaches(time)) pass = this.open[at];
+    for (let at = 0; at < open.length && !pass; at++) if (open[at].approaches(time, reach)) pass = open[at];
+    return pass;
+  }
+
+  private want(time: number | null, reach?: number): ClipPass | null {
+    if (time === null) return null;
+    const pass = this.find(time, reach);
     if (pass) pass.isWanted = true;
     else this.unserved ??= time;
     return pass;

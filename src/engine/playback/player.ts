@@ -5,15 +5,13 @@ import { createAimer, type Aim } from './aim';
 import { CameraFootage } from './camera';
 import { ClipFootage } from './clip';
 import type { DecoderPort } from './decoderPort';
-import type { Footage } from './footage';
+import { UNATTENDED, type Attendance, type Footage } from './footage';
 import { Playhead } from './playhead';
 
 /** What every source is sampled for. */
-export interface Scene {
+export interface Scene extends Attendance {
   fixtures: readonly Fixture[];
   grade: Grade;
-  /** Whether someone may change them at any moment, from a screen or a console. No decoder rests meanwhile. */
-  isAttended: boolean;
 }
 
 /** One source: its footage, its playhead and its means. One that is cued stays ready to play at once. */
@@ -38,16 +36,22 @@ export class Player {
   }
 
   /** Follows each move of the playhead, and each change of the scene. */
-  supply({ fixtures, grade, isAttended }: Scene): void {
-    this.aim = this.aimOf(fixtures, grade);
-    this.footage.supply(this.playhead, this.aim, isAttended);
+  supply(scene: Scene): void {
+    this.aim = this.aimOf(scene.fixtures, scene.grade);
+    this.footage.supply(this.playhead, this.aim, scene);
   }
 
   /** In place of `supply`, for a cued one that keeps to its last scene. */
   rest(): void {
     // First, so that the screens have its first frame before its readers close.
     this.collect();
-    if (this.aim) this.footage.supply(this.playhead, this.aim, false);
+    if (this.aim) this.footage.supply(this.playhead, this.aim, UNATTENDED);
+  }
+
+  /** In place of `supply`, for one that may not decode. A camera has only one reader, and keeps it. */
+  suspend(): void {
+    if (this.footage instanceof ClipFootage) this.footage.suspend(this.playhead);
+    else this.rest();
   }
 
   collect(): void {

@@ -1,11 +1,14 @@
 import type { Aim } from './aim';
 import type { Deck } from './deck';
+import { UNATTENDED } from './footage';
 import type { Scene } from './player';
 
 /** During a drag or a console's move, they would be sampled in vain. */
 const STAND_MS = 300;
 
-/** Keeps the resting sources ready for a cut. They catch up with an edit one at a time, since each needs a decoder. */
+const isCueing = (deck: Deck) => deck.isCueing();
+
+/** Keeps the resting sources ready for a cut. They are sampled one at a time, since each needs a decoder. */
 export class Standby {
   private aim: Aim | null = null;
   private stoodMs = Infinity;
@@ -20,13 +23,18 @@ export class Standby {
   supply(resting: readonly Deck[], { fixtures, grade }: Scene, aim: Aim | null): void {
     if (this.aim && aim !== this.aim) this.stoodMs = 0;
     this.aim = aim;
-    let isFree = this.stoodMs >= STAND_MS && resting.length > 0;
+    let cueing = resting.find(isCueing);
     for (let at = 0; at < resting.length; at++) {
-      resting[at].rest();
-      isFree &&= !resting[at].isCueing();
+      const deck = resting[at];
+      if (cueing && deck !== cueing) {
+        deck.suspend();
+      } else {
+        deck.rest();
+        cueing = deck.isCueing() ? deck : undefined;
+      }
     }
-    if (!isFree) return;
-    const scene = (this.scene ??= { fixtures, grade, isAttended: false });
+    if (cueing || this.stoodMs < STAND_MS || resting.length === 0) return;
+    const scene = (this.scene ??= { fixtures, grade, ...UNATTENDED });
     scene.fixtures = fixtures;
     scene.grade = grade;
     resting[this.turn++ % resting.length].supply(scene);
