@@ -22,7 +22,8 @@ function fillParts({ tones, saturation, grey }: GradeTables): void {
   }
 }
 
-const toByte = (code: number) => (code < 0 ? 0 : code > 255 ? 255 : code);
+/** Clips a code with no branch, since grain makes one unpredictable. */
+const BYTES = Uint8Array.from({ length: ENTRIES }, (_, at) => clamp(at - MARGIN, 0, 255));
 
 /** A little-endian RGBA pixel from three entries of PARTS. */
 function mix(ofRed: number, ofGreen: number, ofBlue: number): number {
@@ -30,8 +31,7 @@ function mix(ofRed: number, ofGreen: number, ofBlue: number): number {
   const red = (grey + (ofRed & 0xffff)) >> POINT;
   const green = (grey + (ofGreen & 0xffff)) >> POINT;
   const blue = (grey + (ofBlue & 0xffff)) >> POINT;
-  if ((red | green | blue) >> 8 === 0) return red | (green << 8) | (blue << 16) | (255 << 24);
-  return toByte(red) | (toByte(green) << 8) | (toByte(blue) << 16) | (255 << 24);
+  return BYTES[MARGIN + red] | (BYTES[MARGIN + green] << 8) | (BYTES[MARGIN + blue] << 16) | (255 << 24);
 }
 
 function gradeRgbaRow({ width, pixels }: PageFrame, row: number, into: Int32Array): void {
