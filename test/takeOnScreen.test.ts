@@ -203,8 +203,15 @@ describe('a computer’s keys', () => {
     await key('Space');
     await expect.poll(frame).toBeGreaterThan(5 * FPS);
     await app.setNumber('Fade', 0.1);
-    await key('3');
+    for (const digit of '703') await key(digit);
     await lampsShow(GREEN);
+    await app.setNumber('Master', 50);
+    await key('4');
+    await lampsShow([0, 0, 100]);
+    await app.resize('tablet');
+    await app.page.getByRole('slider', { name: 'Master' }).focus();
+    await key('2');
+    await lampsShow([100, 0, 0]);
     expect(wire.terminated).toEqual([]);
   });
 
@@ -304,6 +311,23 @@ describe('the tiles', () => {
     await app.control('Find the clip').waitFor();
     await staysAt(RED);
   });
+
+  it('give no lamp to a missing or locked source, by a pin or by deleting the live one', async () => {
+    await app.setLicence({ tier: 'show' });
+    onTestFinished(() => app.setLicence({ tier: 'pro' }));
+    await open([SOLIDS[0], { videoUri: join(folder, 'gone.mov') }, { generatorType: 'reactionDiffusion' }, SOLIDS[1]]);
+    await press('Select 1, Key', 'Fixture options', 'Pin to a source', '2 · gone Missing');
+    await app.text('gone.mov is missing').waitFor();
+    await press('Fixture options', 'Pin to a source', '3 · Reaction diffusion Locked');
+    await app.text('Reaction diffusion needs Pro.').waitFor();
+    await staysAt(RED);
+
+    await app.longPress(tile(1), app.control('Delete source'));
+    await app.press('Delete source');
+    await app.text('It is live, so Green will go live.').waitFor();
+    await app.press('Delete');
+    await lampsShow(GREEN);
+  });
 });
 
 it('pins a selection in one undo step, names the source in its rows, and explains a third pin', async () => {
@@ -359,6 +383,20 @@ it('follows a console’s source, speed and fade once Input Control has 19 chann
   await app.setNumber('Start address', 497);
   await app.press('19 channels');
   await app.text('Set a start address of 494 or less').waitFor();
+});
+
+it('offers Take control for a tap on a tile that a silent console still holds', async () => {
+  const desk = await startConsole();
+  onTestFinished(desk.close);
+  desk.hold(10, [0, 255, ...Array(14).fill(0), 3]);
+  await open(SOLIDS, { input: { enabled: true, channels: 19 } });
+  await lampsShow(BLUE);
+  desk.stop();
+  await app.text('Input lost').waitFor();
+  await app.press(tile(2));
+  await app.text('A console that has gone silent still has the source.').waitFor();
+  await app.press('Take control');
+  await lampsShow(RED);
 });
 
 it('does one thing for a double tap on each button that opens or closes something', async () => {

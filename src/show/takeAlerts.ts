@@ -36,7 +36,7 @@ export function* takeAlerts({ master, input }: EngineStatus): Generator<Alert> {
     };
   }
   if (input.sourceId !== null) {
-    const detail = 'The app’s choice waits until the console’s source channel is at 0.';
+    const detail = 'The tiles work again once the console’s Source channel is at 0.';
     yield { title: 'Console sets the source', detail, remedy: 'Input' };
   }
   if (input.speed !== null) {

@@ -6,16 +6,11 @@ import { clamp } from '../../colour/maths';
 import { MAX_SOURCES } from '../../model/limits';
 import type { Source } from '../../model/types';
 import { useProject } from '../../stores/project';
-import { SIZES } from '../../theme/tokens';
 import { Icon } from '../kit/Icon';
 import { Touch } from '../kit/Touch';
 import { useSize } from '../kit/useSize';
 import { SourceTile } from './SourceTile';
-
-const GAP = 4;
-const TILE_WIDTH = { min: 70, max: 128 };
-/** How much of its neighbour shows beside a tile that was scrolled into view. */
-const PEEK = 20;
+import { GAP, PEEK, tileWidth } from './tileWidth';
 
 interface Props {
   /** The marked tile. Null marks the one that adds a source. */
@@ -35,8 +30,7 @@ export function SourceStrip({ currentId, isLarge, onPress, onLongPress, onAdd }:
 
   const canAdd = sources.length < MAX_SOURCES;
   const room = size?.width ?? 0;
-  const share = Math.floor((room - (canAdd ? SIZES.target : -GAP)) / Math.max(1, sources.length)) - GAP;
-  const width = clamp(share, TILE_WIDTH.min, TILE_WIDTH.max);
+  const width = tileWidth(sources.length, room);
   const place = currentId === null ? sources.length : sources.findIndex(({ id }) => id === currentId);
 
   useEffect(() => {

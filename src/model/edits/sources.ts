@@ -53,13 +53,16 @@ export function pinFixtures(project: Project, ids: readonly string[], sourceId: 
 const pinnedTo = ({ fixtures }: Project, id: string | null) =>
   fixtures.filter(({ sourceId }) => sourceId === id).map((fixture) => fixture.id);
 
-/** Its fixtures follow the live source. If it was live, its neighbour takes over. */
-export function removeSource(project: Project, id: string): Project {
+type CanPlay = (source: Source) => boolean;
+
+/** Its fixtures follow the live source. If it was live, the next that can play takes over, or else the nearest before. */
+export function removeSource(project: Project, id: string, canPlay: CanPlay = () => true): Project {
   const at = project.sources.findIndex((source) => source.id === id);
   if (at < 0) return project;
   const sources = project.sources.filter((source) => source.id !== id);
   const live = liveSource(project);
-  const next = live?.id === id ? (sources[at] ?? sources[at - 1]) : live;
+  const heirs = [...sources.slice(at), ...sources.slice(0, at).reverse()];
+  const next = live?.id === id ? (heirs.find(canPlay) ?? heirs[0]) : live;
   const unpinned = updateFixtures(project, pinnedTo(project, id), { sourceId: null });
   return withLive({ ...unpinned, sources }, next?.id ?? null);
 }
@@ -76,10 +79,12 @@ export function restoreSource(project: Project, earlier: Project, id: string): P
 }
 
 /** What deleting a source will do to the lamps, or null if nothing. */
-export function removalWarning(project: Project, id: string): string | null {
-  const next = liveSource(removeSource(project, id));
+export function removalWarning(project: Project, id: string, canPlay: CanPlay = () => true): string | null {
+  const next = liveSource(removeSource(project, id, canPlay));
   const pins = pinnedTo(project, id).length;
-  const instead = next ? `${sourceName(next)} will go live` : 'the picture will go black';
+  const instead = next
+    ? `${sourceName(next)} will go live${canPlay(next) ? '' : ' once it can be played'}`
+    : 'the picture will go black';
   const effects = [
     ...(liveSource(project)?.id === id ? [`It is live, so ${instead}.`] : []),
     ...(pins > 0 ? [`${count(pins, 'fixture')} pinned to it will follow the live source.`] : []),

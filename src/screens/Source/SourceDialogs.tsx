@@ -1,4 +1,5 @@
 import { Dialog, NameDialog } from '../../components/kit/Dialog';
+import { obstacleOf } from '../../components/source/live';
 import { removalWarning, removeSource, renameSource, restoreSource } from '../../model/edits';
 import { sourceName } from '../../model/sources';
 import type { Source } from '../../model/types';
@@ -20,14 +21,16 @@ export function DeleteDialog({ source, onClose }: Props) {
   const { id } = source;
   const name = `“${sourceName(source)}”`;
   const isConsoles = useShow(({ status }) => status?.input.sourceId === id);
-  const warning = useProject((project) => removalWarning(project, id));
+  const project = useProject((whole) => whole);
+  const warning = useShow((show) => removalWarning(project, id, (each) => !obstacleOf(each, show)));
   const effects = [isConsoles && 'A console has made it live, so the lamps will change.', warning].filter(Boolean);
-  const isLast = useProject(({ sources }) => sources.at(-1)?.id === id);
+  const isLast = project.sources.at(-1)?.id === id;
 
   function remove() {
     const before = currentProject();
-    if (!edit((project) => removeSource(project, id))) return;
-    toast(`Deleted ${name}.`, { label: 'Undo', run: () => edit((project) => restoreSource(project, before, id)) });
+    const canPlay = (each: Source) => !obstacleOf(each, useShow.getState());
+    if (!edit((now) => removeSource(now, id, canPlay))) return;
+    toast(`Deleted ${name}.`, { label: 'Undo', run: () => edit((now) => restoreSource(now, before, id)) });
   }
 
   return (

@@ -10,7 +10,7 @@ import { useShow } from '../../../stores/show';
 import { changeTake } from './changeTake';
 import { SharedNumber } from './TakeNumber';
 import { Transport } from './Transport';
-import { TAKE_LABEL, useTakeKeys } from './useTakeKeys';
+import { KEEPS_CUES, useTakeKeys } from './useTakeKeys';
 
 function Fade() {
   const value = useProject(({ project }) => project.fade);
@@ -29,7 +29,7 @@ export function Take({ hasRoom }: { hasRoom: boolean }) {
   useTakeKeys(makeLive);
   if (!source) return null;
   return (
-    <View role="group" aria-label={TAKE_LABEL} className={hasRoom ? 'gap-2' : 'gap-1'}>
+    <View role="group" aria-label="Take" {...KEEPS_CUES} className={hasRoom ? 'gap-2' : 'gap-1'}>
       {anyMoves && <Transport source={source} hasRoom={hasRoom} />}
       <View className="flex-row gap-1">
         <SourceStrip

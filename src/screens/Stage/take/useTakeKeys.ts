@@ -7,7 +7,8 @@ import type { Source } from '../../../model/types';
 import { currentProject } from '../../../stores/project';
 import { backToOne } from './Transport';
 
-export const TAKE_LABEL = 'Take';
+/** Props for a view whose numbers are set during a take. After a click on one, the next digit is still a cue. */
+export const KEEPS_CUES = Platform.OS === 'web' ? { dataSet: { keepsCues: true } } : {};
 
 /** Whether the focused control is being worked by keys. A click leaves the focus on one too, but means nothing by it. */
 function useIsByKeys() {
@@ -34,11 +35,11 @@ export function useTakeKeys(choose: (source: Source) => void): void {
   function actionOf(key: string): (() => void) | null {
     if (key === 'Home') return backToOne;
     if (key === ' ') return isByKeys.current && isFocusIn('[role=button], [aria-checked]') ? null : togglePlay;
-    // Digits typed at a number open its keypad. After a click on Fade or Speed, though, the next digit is the cue.
-    const isAtNumber =
-      isFocusIn('[data-takes-digits]') && (isByKeys.current || !isFocusIn(`[aria-label=${TAKE_LABEL}]`));
-    const source = /^[1-9]$/.test(key) && !isAtNumber && currentProject().sources.at(Number(key) - 1);
-    return source ? () => choose(source) : null;
+    const isAtNumber = isFocusIn('[data-takes-digits]') && (isByKeys.current || !isFocusIn('[data-keeps-cues]'));
+    if (!/^\d$/.test(key) || isAtNumber) return null;
+    // A digit with no source is taken too, or a slip would open a keypad, which then swallows the real cue.
+    const source = currentProject().sources[Number(key) - 1];
+    return () => source && choose(source);
   }
 
   useScreenKeys(({ key, repeat, ctrlKey, metaKey, altKey }) => {
