@@ -48,7 +48,7 @@ it('takes a lamp out of its own white, and leaves its fan alone', () => {
 
 it('is sent while the clip is missing, but never for a fixture whose Send is off', () => {
   const rig = startEngine({ fixtures: [{}, { startAddress: 4, send: false }] }, null);
-  rig.command({ type: 'sourceMissing' });
+  rig.command({ type: 'sourceMissing', sourceId: 's0' });
   rig.command({ type: 'identify', ids: ['f0', 'f1'] });
   expect(rig.levels(6)).toEqual([255, 255, 255, 0, 0, 0]);
 });
