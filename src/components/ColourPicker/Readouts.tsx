@@ -78,8 +78,8 @@ function Headline() {
   const variant = useIsCramped() ? 'title' : 'readout';
   const kelvin = white ? formatKelvin(white.kelvin) : `${DASH} K`;
   const tone = useDraft(({ isSet }) => (isSet ? 'plain' : 'muted'));
-  const typeKelvin = useKeypadProps(usePartNumber(KELVIN));
-  const typeTint = useKeypadProps(usePartNumber(TINT));
+  const typeKelvin = useKeypadProps(usePartNumber(KELVIN, colour));
+  const typeTint = useKeypadProps(usePartNumber(TINT, colour));
   return (
     <View className="flex-1 flex-row flex-wrap justify-between">
       <Touch aria-label={`Colour temperature ${kelvin}`} {...typeKelvin} className="grow pb-4">

@@ -1,9 +1,9 @@
-import { useMemo, useRef, type PropsWithChildren } from 'react';
+import { useMemo, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import { shallow } from 'zustand/shallow';
+import { useShallow } from 'zustand/shallow';
 
+import { useProjectUnderPicker } from '../../../components/ColourPicker/FixturePickerHost';
 import type { Fixture } from '../../../model/types';
-import { useProject } from '../../../stores/project';
 import { useSelection } from '../../../stores/selection';
 import { Cells } from './Cells';
 import { useGuides } from './drags';
@@ -14,17 +14,9 @@ import { Numbers } from './Numbers';
 import { Outlines } from './Outlines';
 import type { LayerProps } from './viewport';
 
-const drawnAlike = (a: Fixture, b: Fixture) => a === b || shallow({ ...a, colour: null }, { ...b, colour: null });
-
 /** A picked colour reaches the Stage in the live cells, so dragging one renders nothing here. */
-function useFixturesWhere(isWanted: (fixture: Fixture) => boolean): Fixture[] {
-  const drawn = useRef<Fixture[]>([]);
-  return useProject(({ fixtures }) => {
-    const [before, now] = [drawn.current, fixtures.filter(isWanted)];
-    const isSame = now.length === before.length && now.every((fixture, at) => drawnAlike(fixture, before[at]));
-    return isSame ? before : (drawn.current = now);
-  });
-}
+const useFixturesWhere = (isWanted: (fixture: Fixture) => boolean): Fixture[] =>
+  useProjectUnderPicker(useShallow(({ fixtures }) => fixtures.filter(isWanted)));
 
 function Carried({ children }: PropsWithChildren) {
   const { x = 0, y = 0 } = useGuides(({ carried }) => carried?.by) ?? {};
