@@ -58,6 +58,8 @@ export function copyText(colour: Colour): string {
   if (colour.model === 'hsi') return `hsi ${plain(colour.hue)} ${plain(100 * colour.saturation)} ${intensity}`;
   if (colour.model === 'xy') return `xy ${colour.xy.map(plain).join(' ')} at ${intensity}%`;
   const tint = plain(tintOf(colour.duv));
-  const offset = Math.abs(tint) > TINT_RANGE.max ? `duv ${signed(colour.duv)}` : signed(tint);
+  // Without its name, a tiny tint would be read as a Duv.
+  const name = tint !== 0 && Math.abs(tint) < 0.1 ? 'tint ' : '';
+  const offset = Math.abs(tint) > TINT_RANGE.max ? `duv ${signed(colour.duv)}` : name + signed(tint);
   return `${plain(colour.kelvin)}K ${offset} at ${intensity}%`;
 }

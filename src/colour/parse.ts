@@ -43,6 +43,8 @@ const STRENGTH = `(${GELS.map(({ typed }) => typed).join('|')})`;
 const GEL = `([+-])${STRENGTH}`;
 /** "1/2 CTB", "+1/2 CTB" or "CTB 1/2". */
 const KELVIN_GEL = new RegExp(`(?: \\+?|\\+)(?:${STRENGTH} ?(ct[ob])|(ct[ob]) ?${STRENGTH})(?=$|[ +-])`, 'g');
+/** Under 0.05, a bare number after the Kelvin is a meter's Duv: as a tint it would be too small to send. */
+const DUV = String.raw`(?:duv ?|(?=[+-]?0?\.0[0-4]\d*(?: |$)))${NUMBER}`;
 /** A signed percentage is a tint, as lamps show it, so an intensity has no sign. */
 const INTENSITY = String.raw`(?: (?:at )?(\d+(?:\.\d+)?)%)?`;
 
@@ -95,7 +97,7 @@ const FORMS: Form[] = [
   },
   {
     pattern: new RegExp(
-      `^(?:cct )?${NUMBER} ?°?k(?:elvin)?(?: ?(?:duv ?${NUMBER}|(?:tint ?)?(?:${GEL}|${NUMBER}%?)))??${INTENSITY}$`,
+      `^(?:cct )?${NUMBER} ?°?k(?:elvin)?(?: ?(?:${DUV}|(?:tint ?)?(?:${GEL}|${NUMBER}%?)))??${INTENSITY}$`,
     ),
     example: '3200K +10',
     read([kelvin, duv, gelSign, gelName, tint = '0', level], intensity) {

@@ -19,15 +19,27 @@ import { mixedFromColours, warningFor } from './warnings';
 
 const LINE_HEIGHT = TYPE.caption[1] + 2;
 
-function noteOn(selected: PickedFixture[], { colour, isSet, use }: Draft): NoteProps & { canMix?: boolean } {
+function noteOn(fixtures: FixturePick, draft: Draft): NoteProps & { canMix?: boolean } {
+  const { colour, isSet, use } = draft;
+  const selected = fixtures.selected(draft);
   const { label, detail, icon } = USES[use];
   const warning = warningFor(selected);
   if (warning) return warning;
   if (!isSet) return { icon: USES.none.icon, text: `No colour yet. Pick one to use as ${label}.` };
   if (intensityOf(colour) === 0) return { text: 'Intensity is 0%, so the lamp is dark.' };
+  if (use !== 'fixed' && !fixtures.hasSource) return { text: `With no source, ${label} is dark. Use Fixed.` };
   const [lead] = selected;
   const how = usesOwnWhite(lead.mode, lead.colour) ? 'through the lamp’s own white' : detail.toLowerCase();
   return { icon, text: `${label}: ${how}.` };
+}
+
+/** React asks for a draft's note three times over, and it takes a look at every selected lamp. */
+const notes = new WeakMap<Draft, ReturnType<typeof noteOn>>();
+
+function knownNoteOn(fixtures: FixturePick, draft: Draft) {
+  const note = notes.get(draft) ?? noteOn(fixtures, draft);
+  notes.set(draft, note);
+  return note;
 }
 
 /** The readouts show what was asked. This says what is sent for it. */
@@ -46,7 +58,7 @@ function matchedLine(fixture: PickedFixture): string | null {
 
 export function FixtureNotes({ fixtureId, fixtures }: { fixtureId: string; fixtures: FixturePick }) {
   const { store, change } = usePick();
-  const { canMix, ...note } = useDraft(useShallow((draft) => noteOn(fixtures.selected(draft), draft)));
+  const { canMix, ...note } = useDraft(useShallow((draft) => knownNoteOn(fixtures, draft)));
   const matched = useDraft((draft) => matchedLine(fixtures.lead(draft)));
   const others = useDraft((draft) => draft.others);
   const mix = () => change(mixedFromColours(store.getState(), fixtures.selected(store.getState())));

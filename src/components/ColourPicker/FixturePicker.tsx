@@ -47,7 +47,7 @@ export function FixturePicker({ fixture: { id, name, primaries }, patched: { mod
   );
   return (
     <ColourPicker
-      title={others > 0 ? `${name} and ${others} more` : name}
+      title={others > 0 ? `${name} + ${others}` : name}
       pick={pick}
       reach={reach}
       strip={<LiveCells fixtureId={id} className="mb-1.5 h-4" />}

@@ -61,7 +61,7 @@ export function SwatchTile({ label, colour, white, name, badge, bare, className,
           </View>
         )}
       </View>
-      <View className={clsx('items-center justify-center py-0.5', inRow && 'min-w-24')}>
+      <View className={clsx('items-center justify-center py-0.5', inRow && 'min-w-24 px-1')}>
         <Text variant="tag" {...figures}>
           {kelvin}
         </Text>

@@ -12,10 +12,11 @@ import type { PickedFixture } from './reachOf';
 export function fixturePick({ fixtures, sources }: Project, patch: Patch, [leadId, ...others]: readonly string[]) {
   const before = new Map(fixtures.map((fixture) => [fixture.id, fixture]));
   const picked = before.get(leadId)?.colour;
+  const hasSource = sources.length > 0;
   const start: Colours = {
     colour: picked?.value ?? DAYLIGHT,
     isSet: !!picked,
-    use: picked?.use ?? (sources.length > 0 ? 'filter' : 'fixed'),
+    use: picked?.use ?? (hasSource ? 'filter' : 'fixed'),
     others,
     theirs: new Map(fixtures.filter(({ id }) => id !== leadId).map(({ id, colour }) => [id, colour])),
   };
@@ -43,7 +44,7 @@ export function fixturePick({ fixtures, sources }: Project, patch: Patch, [leadI
     edit((project) => updateFixtures(project, [...before.keys()], fields), step);
   }
 
-  return { start, selected, lead, apply };
+  return { start, hasSource, selected, lead, apply };
 }
 
 export type FixturePick = ReturnType<typeof fixturePick>;

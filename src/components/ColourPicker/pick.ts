@@ -75,9 +75,10 @@ export function createPick(start: Partial<Colours> & Pick<Colours, 'colour'>, ap
   function addGel(gel: Gel): void {
     const { colour, isSet, use, others, theirs, gels } = now();
     const before = { colour, isSet, use, others, theirs };
-    // With no video to lay it over, a lone lamp's gel goes on the white that the controls show.
-    const isShown = isSet || (use === 'fixed' && others.length === 0);
-    const after = movedEach({ ...before, isSet: isShown }, (own) => withGel(own, gel.mireds));
+    // With no video to lay it over and no colour on any lamp, a gel goes on the white that the controls show.
+    const isFirstPick = !isSet && use === 'fixed' && others.every((id) => !theirs.get(id));
+    const under = isFirstPick ? sameForAll({ ...before, isSet: true }) : before;
+    const after = movedEach(under, (own) => withGel(own, gel.mireds));
     change({ ...after, gels: [...gels, { ...gel, before, after }] });
   }
 

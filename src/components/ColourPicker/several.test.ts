@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { makeProject } from '../../../test/support/engine';
-import { withPreset } from '../../colour/adjust';
+import { DAYLIGHT, withPreset } from '../../colour/adjust';
 import { formatWhite } from '../../colour/format';
 import { readoutOf } from '../../colour/readout';
 import { patchOf } from '../../model/patch';
@@ -42,6 +42,16 @@ test('gels and steps move each fixture from its own colour, and a pick gives all
   expect(pick.whites()).toEqual(['fixed 2706 K', 'fixed 4172 K +10', 'filter 4643 K +16', 'fixed –']);
   pick.preset(4300);
   expect(pick.whites()).toEqual(Array(4).fill('fixed 4300 K'));
+});
+
+test('with no source and no colour yet, a gel lights every lamp from the white that is shown', () => {
+  const pick = createPick({ colour: DAYLIGHT, isSet: false, use: 'fixed', others: ['b'] }, () => {});
+  pick.addGel(QUARTER_CTO);
+  const { colour, use, theirs } = pick.store.getState();
+  expect([use, formatWhite(readoutOf(colour).white)]).toEqual(['fixed', '4122 K']);
+  expect(theirs.get('b')).toEqual({ use, value: colour });
+  pick.takeOffGel();
+  expect(pick.store.getState()).toMatchObject({ isSet: false, theirs: new Map() });
 });
 
 test('gels stack, and come off again exactly, even from the end of the range', () => {

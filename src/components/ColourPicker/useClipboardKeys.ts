@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { Platform } from 'react-native';
 
-import { toast } from '../../stores/toast';
+import { dismissToast, toast, useToast } from '../../stores/toast';
 import { useHardwareKeys } from '../kit/useHardwareKeys';
 import { copyColour, takeText } from './clipboard';
 import type { ColourPick } from './pick';
@@ -17,10 +17,12 @@ export function useClipboardKeys(pick: ColourPick): void {
   });
   useEffect(() => {
     if (Platform.OS !== 'web') return;
+    let problem: string | null = null;
     // The event carries the text, so the browser need not ask for leave to read the clipboard.
     function paste(event: ClipboardEvent) {
       if (isInField(event) || pick.store.getState().metering) return;
-      const problem = takeText(pick, event.clipboardData?.getData('text') ?? '');
+      if (problem === useToast.getState().toast?.message) dismissToast();
+      problem = takeText(pick, event.clipboardData?.getData('text') ?? '');
       if (problem) toast(problem);
     }
     window.addEventListener('paste', paste);

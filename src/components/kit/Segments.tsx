@@ -16,11 +16,7 @@ export interface ChoiceProps<T> {
 export function Segments<T>({ label, options, value, onChange, captioned }: ChoiceProps<T> & { captioned?: boolean }) {
   return (
     <Labelled label={label} hideLabel={!captioned}>
-      <View
-        role="radiogroup"
-        aria-label={label}
-        className="flex-row overflow-hidden rounded-field border-2 border-edge bg-well"
-      >
+      <View role="radiogroup" aria-label={label} className="flex-row overflow-hidden rounded-field bg-well">
         {options.map((option) => {
           const chosen = option.value === value;
           return (
@@ -37,6 +33,8 @@ export function Segments<T>({ label, options, value, onChange, captioned }: Choi
             </Touch>
           );
         })}
+        {/* The outline lies over the choices, so that the row is as high as a field beside it. */}
+        <View className="pointer-events-none absolute inset-0 rounded-field border-2 border-edge" />
       </View>
     </Labelled>
   );

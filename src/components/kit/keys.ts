@@ -13,11 +13,26 @@ const ADJUST = [{ name: 'increment' }, { name: 'decrement' }];
 
 let keyStep = {};
 
+type Nudge = (right: number, up: number, step?: object) => void;
+
+/** False for any key but an arrow. */
+export function nudgeByKey(
+  { key, shiftKey, repeat }: Pick<KeyboardEvent, 'key' | 'shiftKey' | 'repeat'>,
+  nudge: Nudge,
+) {
+  const arrow = ARROWS[key];
+  if (!arrow) return false;
+  const steps = shiftKey ? SHIFT_STEPS : 1;
+  if (!repeat) keyStep = {};
+  nudge(arrow[0] * steps, arrow[1] * steps, keyStep);
+  return true;
+}
+
 /**
  * View props that let arrow keys, or a phone's screen reader, move a control by whole steps. `step` is the same object
  * for as long as a key is held, for `edit` to make one undo step of.
  */
-export function nudgeProps(nudge: (right: number, up: number, step?: object) => void) {
+export function nudgeProps(nudge: Nudge) {
   if (Platform.OS !== 'web') {
     return {
       accessible: true,
@@ -29,12 +44,7 @@ export function nudgeProps(nudge: (right: number, up: number, step?: object) => 
   return {
     tabIndex: 0 as const,
     onKeyDown(event: KeyboardEvent) {
-      const arrow = ARROWS[event.key];
-      if (!arrow) return;
-      event.preventDefault();
-      const steps = event.shiftKey ? SHIFT_STEPS : 1;
-      if (!event.repeat) keyStep = {};
-      nudge(arrow[0] * steps, arrow[1] * steps, keyStep);
+      if (nudgeByKey(event, nudge)) event.preventDefault();
     },
   };
 }

@@ -9,6 +9,7 @@ import { isUnchecked, UNCHECKED_NOTE, type Lamp } from '../../fixtures/catalogue
 import { channelNumbers, describeDrive, describeSize, isDrivable } from '../../fixtures/describe';
 import type { Mode } from '../../model/types';
 import { useIsShort } from '../../theme/useIsShort';
+import { inNumberOrder } from './inNumberOrder';
 
 /** The named mode, or else the first that video can drive. */
 export function modeOrFirst(lamp: Lamp, name: string | undefined): Mode {
@@ -70,7 +71,7 @@ export function ModeList({ lamp, mode, onChange }: Props) {
   return (
     <View className="shrink gap-2">
       <ScrollView ref={list} role="radiogroup" aria-label="Mode" className="min-h-target grow-0">
-        {lamp.modes.map((each) => (
+        {inNumberOrder(lamp.modes).map((each) => (
           <Fragment key={each.name}>
             <Row
               role="radio"

@@ -156,6 +156,15 @@ describe('grids and modes', () => {
     ]);
   });
 
+  it('clears a match with a change of lamp, and keeps it through a change of mode', () => {
+    const added = addFixtures(EMPTY, RGB);
+    const match = { asked: { kelvin: 3200, duv: 0 }, read: { kelvin: 3050, duv: 0.002 } };
+    const project = updateFixtures(added, [firstId(added)], { match });
+    const changed = (kind) => changeMode(project, firstId(project), kind).fixtures[0];
+    expect(changed(generic('rgb', '16-bit'))).toMatchObject({ modeName: '16-bit', match });
+    expect([changed(generic('rgbw')).match, changed(TUBE).match]).toEqual([null, null]);
+  });
+
   it('keeps a grid through a change of mode where it can, and drops another lamp’s channel values', () => {
     const added = addFixtures(EMPTY, { ...RGB, grid: grid(6, 3) });
     const project = updateFixtures(added, [firstId(added)], { channelValues: { 1: 9 } });

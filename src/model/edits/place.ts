@@ -93,13 +93,20 @@ function reframed<T extends Placed>(fixtures: readonly T[], picture: PictureBox,
   });
 }
 
-/** Pulls one corner of the selection's frame, while the opposite one stays where it is. */
-export function resized<T extends Placed>(fixtures: readonly T[], picture: PictureBox, corner: Point, by: Point): T[] {
+/** Pulls one corner of the selection's frame, while the opposite one stays where it is. No side shrinks below `least`. */
+export function resized<T extends Placed>(
+  fixtures: readonly T[],
+  picture: PictureBox,
+  corner: Point,
+  by: Point,
+  least = 0,
+): T[] {
   const frame = frameOf(fixtures, picture);
   const pull = unturned(frame, by);
   const pulled = (axis: keyof Point, half: number, whole: number) => {
     const longest = longestSide(fixtures, picture, corner, axis);
-    return clamp(2 * half + corner[axis] * pull[axis], SMALLEST * whole, longest * whole) / 2;
+    const shortest = Math.max(SMALLEST * whole, Math.min(least, 2 * half));
+    return clamp(2 * half + corner[axis] * pull[axis], shortest, longest * whole) / 2;
   };
   const halfWidth = pulled('x', frame.halfWidth, picture.width);
   const halfHeight = pulled('y', frame.halfHeight, picture.height);

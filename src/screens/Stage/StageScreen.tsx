@@ -23,7 +23,7 @@ const ROOMY_HEIGHT = 780;
 
 /** The same parts in the same order at every size, so that turning the device closes and resets nothing. */
 export function StageScreen() {
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
   const name = useProject(({ project }) => project.name);
   const isWide = width > height;
   // On a phone held sideways the dock lies under the panel alone, and the picture has the whole height.
@@ -35,7 +35,7 @@ export function StageScreen() {
     <Screen
       ownsPill
       title={width < BAR.named ? 'Stage' : name}
-      hideTitle={width < BAR.titled}
+      hideTitle={width < BAR.titled * fontScale}
       actions={<TopBar hasRoom={barHasRoom} />}
     >
       <View className={clsx('flex-1 px-4', isWide ? 'flex-row gap-3' : 'gap-1')}>

@@ -1,6 +1,6 @@
 import clsx from 'clsx';
 import { useState } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { UndoButtons } from '../../components/fixture/UndoButtons';
 import { IconButton } from '../../components/kit/Button';
@@ -40,7 +40,11 @@ function LoopSwitch() {
   );
 }
 
+/** In a narrower window, the word "OK" would push Output off the bar. */
+const WORDY_WIDTH = 360;
+
 function Health() {
+  const isTerse = useWindowDimensions().width < WORDY_WIDTH;
   const [isOpen, setOpen] = useState(false);
   const status = useShow((state) => state.status);
   const patch = usePatch();
@@ -62,7 +66,7 @@ function Health() {
       >
         <Icon name={sending && !isWell ? 'warning' : 'pulse'} tone={tone} size={16} />
         <Text variant="tag" tone={tone} maxFontSizeMultiplier={1}>
-          {reading}
+          {isTerse ? reading.replace(' OK', '') : reading}
         </Text>
       </Touch>
       {isOpen && (

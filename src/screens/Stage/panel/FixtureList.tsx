@@ -43,12 +43,17 @@ export function FixtureList({ header }: { header: ReactNode }) {
     ? Math.ceil((Math.abs(move.to - move.from) * ROW_HEIGHT) / Math.max(height, ROW_HEIGHT))
     : 0;
 
-  const reveal = useEffectEvent((place = fixtures.findIndex(({ id }) => id === revealedId)) => {
-    const top = headerHeight + place * ROW_HEIGHT;
-    const offset = clamp(scrolled.current, top + ROW_HEIGHT - height, top);
-    if (place >= 0 && height > 0) list.current?.scrollToOffset({ offset, animated: false });
+  /** Scrolls to the row at `first`, and as far towards `last` as keeps it in view. */
+  const reveal = useEffectEvent((first: number, last = first) => {
+    const [top, bottom] = [first, last + 1].map((place) => headerHeight + place * ROW_HEIGHT);
+    const offset = Math.min(top, Math.max(scrolled.current, bottom - height));
+    if (first >= 0 && height > 0) list.current?.scrollToOffset({ offset, animated: false });
   });
-  useEffect(() => reveal(), [revealedId, height]);
+  const revealSelection = useEffectEvent(() => {
+    const first = fixtures.findIndex(({ id }) => id === revealedId);
+    reveal(first, revealedId === ids[0] ? fixtures.findLastIndex(({ id }) => selected.has(id)) : first);
+  });
+  useEffect(() => revealSelection(), [revealedId, height]);
   useEffect(() => reveal(target ?? -1), [target]);
 
   function landing(place: number) {

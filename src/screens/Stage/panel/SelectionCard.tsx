@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import clsx from 'clsx';
+import { useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { FixtureSwatch } from '../../../components/ColourPicker/FixtureSwatch';
@@ -89,8 +90,27 @@ function Controls({ ids, patched, isUnfolded }: Selected & { patched: PatchedFix
   const isLocked = useIsLocked();
   const isIdentifying = useIsIdentifying();
   const [fixtureId] = ids;
+  const scroller = useRef<ScrollView>(null);
+  const fold = useRef({ top: 0, isOpening: false });
+
+  function toggleFold() {
+    fold.current.isOpening = !isUnfolded;
+    useStage.setState({ isUnfolded: !isUnfolded, prefersRows: false });
+  }
+
+  // On a low card the fields unfold out of sight.
+  function showUnfolded() {
+    if (fold.current.isOpening) scroller.current?.scrollTo({ y: fold.current.top, animated: false });
+    fold.current.isOpening = false;
+  }
+
   return (
-    <ScrollView className="grow-0" contentContainerClassName="gap-1.5 px-2.5 pb-2 pt-0.5">
+    <ScrollView
+      ref={scroller}
+      onContentSizeChange={showUnfolded}
+      className="grow-0"
+      contentContainerClassName="gap-1.5 px-2.5 pb-2 pt-0.5"
+    >
       <DimmerSlider compact ids={ids} />
       <View className="flex-row gap-1.5">
         <FixtureSwatch fixtureId={fixtureId} className="grow" />
@@ -104,12 +124,8 @@ function Controls({ ids, patched, isUnfolded }: Selected & { patched: PatchedFix
           onPress={() => identify(!isIdentifying)}
         />
       </View>
-      <View className="flex-row gap-1.5">
-        <Touch
-          aria-expanded={isUnfolded}
-          className="flex-1 flex-row items-center gap-1"
-          onPress={() => useStage.setState({ isUnfolded: !isUnfolded, prefersRows: false })}
-        >
+      <View className="flex-row gap-1.5" onLayout={({ nativeEvent }) => void (fold.current.top = nativeEvent.layout.y)}>
+        <Touch aria-expanded={isUnfolded} className="flex-1 flex-row items-center gap-1" onPress={toggleFold}>
           <Icon name={isUnfolded ? 'chevron-down' : 'chevron-forward'} tone="muted" />
           <Text variant="label" className="shrink">
             Patch and position

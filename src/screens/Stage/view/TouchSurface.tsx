@@ -2,9 +2,11 @@ import { useLayoutEffect, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 
-import { nudgeProps } from '../../../components/kit/keys';
+import { nudgeByKey, nudgeProps } from '../../../components/kit/keys';
 import { noteTouch, useTouchGuard, type Admit } from '../../../components/kit/touchGuard';
+import { useScreenKeys } from '../../../components/kit/useScreenKeys';
 import { moved } from '../../../model/edits/place';
+import { selectedIds } from '../../../stores/selection';
 import { placeSelection } from '../placeSelection';
 import { Touches, type Surface } from './touches';
 import { useMouse } from './useMouse';
@@ -57,6 +59,12 @@ export function TouchSurface(surface: Surface) {
   function nudge(right: number, up: number, step?: object) {
     placeSelection((fixtures) => moved(fixtures, surface.picture, { x: right, y: -up }), step);
   }
+
+  // A fixture that was selected by its row or a group's chip has left the focus there.
+  useScreenKeys((event) => {
+    const isTaken = event.altKey || event.metaKey || document.activeElement?.closest('[role=slider]');
+    return !isTaken && selectedIds().length > 0 && nudgeByKey(event, nudge);
+  });
 
   return (
     <GestureDetector gesture={gesture}>

@@ -36,6 +36,9 @@ export const clearGuides = (): void => useGuides.setState({}, true);
 /** In points, so zooming in makes it finer. */
 const SNAP_REACH = 5;
 
+/** In points. A corner that is dragged too far leaves something to see and to take hold of. */
+const LEAST_SIDE = { one: 4, several: 24 };
+
 /** The more fixtures an edit places, the longer the next one waits, so that a crowd never holds up a finger. */
 const REST_MS_PER_FIXTURE = 0.2;
 
@@ -95,7 +98,8 @@ export function resizing(picture: PictureBox, corner: Point): Drag {
   const fixtures = selectedFixtures();
   const frame = frameOf(fixtures, picture);
   const { x, y } = pointOn(frame, corner.x * frame.halfWidth, corner.y * frame.halfHeight);
-  return snapping(picture, { x: [x], y: [y] }, (by) => () => resized(fixtures, picture, corner, by));
+  const least = LEAST_SIDE[fixtures.length === 1 ? 'one' : 'several'];
+  return snapping(picture, { x: [x], y: [y] }, (by) => () => resized(fixtures, picture, corner, by, least));
 }
 
 export function turning(picture: PictureBox, from: Point): Drag {

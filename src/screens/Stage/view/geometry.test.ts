@@ -64,6 +64,18 @@ describe('dragging', () => {
     });
   });
 
+  it('stops a corner that goes too far at the least size, and never grows a thinner fixture to it', () => {
+    const [{ rect }] = resized([placed(0.1, 0.1, 0.5, 0.005)], PICTURE, CORNERS[2], { x: -999, y: -999 }, 4);
+    expect(rect).toEqual({ x: 0.1, y: 0.1, w: 4 / PICTURE.width, h: 0.005 });
+  });
+
+  it('leaves room for a sweep outside the corner of several', () => {
+    const pair = [placed(0.2, 0.2, 0.1, 0.1), placed(0.6, 0.6, 0.1, 0.1)];
+    const { x, y } = cornerOf(pair[0], CORNERS[0]);
+    expect(handleAt(pair, pair, VIEW, { x: x - 14, y: y - 14 })).toEqual(CORNERS[0]);
+    expect(handleAt(pair, pair, VIEW, { x: x - 27, y: y - 20 })).toBeUndefined();
+  });
+
   it('lets an upright tube reach the left edge', () => {
     const [{ rect }] = moved([placed(0.3, 0.45, 0.4, 0.1, 90)], PICTURE, { x: -999, y: 0 });
     expect(boxOf({ rect, rotation: 90 }, PICTURE).x).toBeCloseTo(PICTURE.x);

@@ -133,9 +133,10 @@ export function handleAt<T extends Placed>(
     : Infinity;
   const toKnob = distanceTo(knobOf(frame, size));
   const isKnob = toKnob <= SIZES.target / 2 && toKnob < toCorner;
-  if (!isKnob && !corner) return;
-
   const isOne = selected.length === 1;
+  // A sweep over part of a selection starts just outside a corner, so the targets of several centre on their handles.
+  if (!isKnob && !(isOne ? corner : toCorner <= SIZES.target / 2)) return;
+
   const toFrame = isOne ? missOf(frame, touch) : Infinity;
   const miss = isKnob ? toKnob - KNOB.radius : Math.min(toFrame, toCorner - HANDLE_RADIUS);
   const own = new Set(selected);
