@@ -10,7 +10,7 @@ import { useIsShort } from '../../theme/useIsShort';
 import { Button } from '../kit/Button';
 import { Icon } from '../kit/Icon';
 import { Sheet } from '../kit/Sheet';
-import { Text } from '../kit/Text';
+import { FittedText, Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
 import type { FixturePick } from './fixturePick';
 import { useObstacle } from './FollowNote';
@@ -76,10 +76,10 @@ function MeterSheet({ name, fixtures }: Props) {
         </>
       ) : (
         <MeterReading asked={metering.asked} onRead={(read) => finish([lead.id], metering.matchFor(read))}>
-          <Text tone="muted">
-            {name} is held at <Text variant="label">{formatWhite(metering.asked)}</Text>.{'\n'}
+          <FittedText tone="muted">
+            {name} is held at <FittedText variant="label">{formatWhite(metering.asked)}</FittedText>.{'\n'}
             {lead.match ? 'Another reading refines its match.' : 'Type what the meter reads.'}
-          </Text>
+          </FittedText>
           {!!obstacle && <Note text={obstacle} />}
           {beside}
         </MeterReading>

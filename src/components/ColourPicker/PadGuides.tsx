@@ -4,7 +4,7 @@ import Svg, { Defs, Line, Path, Pattern } from 'react-native-svg';
 import { canMake, type Reach } from '../../colour/reach';
 import { duvOf } from '../../colour/tint';
 import { FIXED } from '../../theme/tokens';
-import { Text } from '../kit/Text';
+import { FittedText } from '../kit/Text';
 import { KELVIN_PRESETS, KELVIN_SCALE, TINT_SCALE } from './scales';
 
 const LABELLED_KELVINS = [2000, 3200, 5600];
@@ -65,7 +65,7 @@ export function PadGuides({ reach, width, height }: Props) {
         <Path d={`M0 ${height / 2}H${width}${marks.join('')}`} stroke={FIXED.ink} strokeOpacity={0.6} />
       </Svg>
       {LABELLED_KELVINS.map((kelvin) => (
-        <Text
+        <FittedText
           key={kelvin}
           variant="caption"
           tone="ink"
@@ -73,14 +73,14 @@ export function PadGuides({ reach, width, height }: Props) {
           style={{ left: KELVIN_SCALE.toPlace(kelvin) * width, marginTop: height < LOW_PAD ? 5 : 14 }}
         >
           {kelvin}
-        </Text>
+        </FittedText>
       ))}
-      <Text variant="caption" tone="ink" className="absolute right-2 top-1">
+      <FittedText variant="caption" tone="ink" className="absolute right-2 top-1">
         Green
-      </Text>
-      <Text variant="caption" tone="ink" className="absolute bottom-1 right-2">
+      </FittedText>
+      <FittedText variant="caption" tone="ink" className="absolute bottom-1 right-2">
         Magenta
-      </Text>
+      </FittedText>
     </View>
   );
 }

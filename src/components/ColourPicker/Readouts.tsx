@@ -7,7 +7,7 @@ import { DASH, explainWhite, formatHex, formatHsi, formatKelvin, formatTint, for
 import { readoutOf } from '../../colour/readout';
 import { useIsShort } from '../../theme/useIsShort';
 import { KeypadScope, useKeypadProps } from '../keypad/KeypadScope';
-import { Text } from '../kit/Text';
+import { FittedText, Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
 import { fillOf, textOn } from './fill';
 import { KELVIN, TINT } from './parts';
@@ -42,9 +42,9 @@ const FIGURES: { name: string; share: number; write(colour: Colour): string }[] 
 
 function Figure({ write }: { write(colour: Colour): string }) {
   return (
-    <Text variant="tag" className="tracking-tight">
+    <FittedText variant="tag" className="tracking-tight">
       {useDraft(({ colour }) => write(colour))}
-    </Text>
+    </FittedText>
   );
 }
 
@@ -60,9 +60,9 @@ function Figures({ onPress }: { onPress(): void }) {
           className={inPairs ? 'min-w-[50%] flex-row gap-1' : 'flex-col'}
           style={!inPairs && { flex: share }}
         >
-          <Text variant="caption" tone="muted" className="min-w-target">
+          <FittedText variant="caption" tone="muted" className="min-w-target">
             {name}
-          </Text>
+          </FittedText>
           <Figure write={write} />
         </View>
       ))}
@@ -95,14 +95,14 @@ function Headline() {
           {white ? formatTint(white.duv) : DASH}
         </Text>
       </Touch>
-      <Text
+      <FittedText
         variant="caption"
         tone="muted"
         numberOfLines={1}
         className="pointer-events-none absolute inset-x-0 bottom-0"
       >
         {explainWhite({ ...readoutOf(colour), white })}
-      </Text>
+      </FittedText>
     </View>
   );
 }

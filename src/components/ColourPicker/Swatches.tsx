@@ -13,6 +13,9 @@ import { useDraft, usePick } from './pick';
 import { checkRoomForSwatch, LIGHT_SOURCES, nextSwatchName, PURE_COLOURS, saveSwatch } from './swatchLists';
 import { SwatchOptions } from './SwatchOptions';
 import { SwatchTile } from './SwatchTile';
+import { useIsCramped } from './useIsCramped';
+
+const useColumns = () => (useIsCramped() ? 3 : 4);
 
 function Heading({ title, children }: PropsWithChildren<{ title: string }>) {
   return (
@@ -36,7 +39,7 @@ function Choice({ name, colour, editing, onOptions }: ChoiceProps) {
   const { adjust } = usePick();
   const chosen = useDraft((draft) => draft.isSet && copyText(draft.colour) === copyText(colour));
   return (
-    <View className="w-1/4 p-0.5">
+    <View className="p-0.5" style={{ width: `${100 / useColumns()}%` }}>
       <SwatchTile
         label={editing ? `Edit ${name}` : name}
         name={name}
@@ -76,6 +79,7 @@ function OtherSwatches() {
 export function Swatches() {
   const { store } = usePick();
   const swatches = useProject(({ project }) => project.swatches);
+  const columns = useColumns();
   const [editing, setEditing] = useState(false);
   const [saving, setSaving] = useState<Colour>();
   const [openId, setOpenId] = useState<string>();
@@ -100,9 +104,10 @@ export function Swatches() {
   return (
     <>
       <FlatList
+        key={columns}
         data={swatches}
         extraData={editing}
-        numColumns={4}
+        numColumns={columns}
         initialNumToRender={6}
         windowSize={5}
         className="flex-1"

@@ -6,7 +6,7 @@ import { whiteOf } from '../../colour/adjust';
 import type { Colour } from '../../colour/colour';
 import { clamp } from '../../colour/maths';
 import type { Reach } from '../../colour/reach';
-import { Text } from '../kit/Text';
+import { FittedText } from '../kit/Text';
 import { Touch } from '../kit/Touch';
 import { useSize } from '../kit/useSize';
 import { HexField } from './HexField';
@@ -55,9 +55,9 @@ export function Tabs({ reach, children }: PropsWithChildren<{ reach: Reach }>) {
                 id === open ? 'border-accent' : 'border-transparent',
               )}
             >
-              <Text variant="label" tone={id === open ? 'plain' : 'muted'} numberOfLines={1}>
+              <FittedText variant="label" tone={id === open ? 'plain' : 'muted'} numberOfLines={1}>
                 {label}
-              </Text>
+              </FittedText>
             </Touch>
           ))}
         </View>

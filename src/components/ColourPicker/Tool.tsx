@@ -2,7 +2,7 @@ import clsx from 'clsx';
 import type { PressableProps } from 'react-native';
 
 import { Icon, type IconName } from '../kit/Icon';
-import { Text } from '../kit/Text';
+import { FittedText } from '../kit/Text';
 import { Touch } from '../kit/Touch';
 
 interface Props extends Omit<PressableProps, 'children'> {
@@ -21,9 +21,9 @@ export function Tool({ icon, label, lit, ...props }: Props) {
       {...props}
     >
       <Icon name={icon} tone={tone} />
-      <Text variant="tag" tone={tone}>
+      <FittedText variant="tag" tone={tone}>
         {label}
-      </Text>
+      </FittedText>
     </Touch>
   );
 }

@@ -1,7 +1,7 @@
 import clsx from 'clsx';
 
 import { Labelled } from '../kit/Labelled';
-import { Text } from '../kit/Text';
+import { FittedText } from '../kit/Text';
 import { Touch } from '../kit/Touch';
 import { formatNumber, type NumberSpec } from './entry';
 import { useKeypadProps, type KeypadProps } from './KeypadScope';
@@ -27,13 +27,13 @@ export function NumberButton({ spec, named, className, ...props }: ButtonProps) 
       {...props}
     >
       {named && (
-        <Text variant="caption" tone="muted">
+        <FittedText variant="caption" tone="muted">
           {spec.label}
-        </Text>
+        </FittedText>
       )}
-      <Text variant="label" numberOfLines={1}>
+      <FittedText variant="label" numberOfLines={1}>
         {text}
-      </Text>
+      </FittedText>
     </Touch>
   );
 }

@@ -1,7 +1,8 @@
 import clsx from 'clsx';
 import { memo } from 'react';
-import { Text as NativeText, type TextProps, type TextStyle } from 'react-native';
+import { Text as NativeText, useWindowDimensions, type TextProps, type TextStyle } from 'react-native';
 
+import { clamp } from '../../colour/maths';
 import type { Tone } from '../../theme/tokens';
 
 const VARIANTS = {
@@ -41,3 +42,12 @@ export const Text = memo(function Text({ variant = 'body', tone = 'plain', class
     />
   );
 });
+
+/** Every row fits the narrowest phone at the usual text size. A wide window's panes are no wider than a phone. */
+const WIDTHS = { narrowest: 320, pane: 380 };
+
+/** Text in a row that cannot wrap. It follows the system's text size only as far as the window's width allows. */
+export function FittedText(props: Props) {
+  const width = clamp(useWindowDimensions().width, WIDTHS.narrowest, WIDTHS.pane);
+  return <Text maxFontSizeMultiplier={width / WIDTHS.narrowest} {...props} />;
+}

@@ -9,7 +9,7 @@ import { useProject } from '../../stores/project';
 import { command, useShow } from '../../stores/show';
 import { Icon } from '../kit/Icon';
 import { Sheet } from '../kit/Sheet';
-import { Text } from '../kit/Text';
+import { FittedText, Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
 import { useSurePress } from '../kit/useSurePress';
 import { Alerts } from './Alerts';
@@ -61,13 +61,13 @@ export function PillStatus({ className }: { className: string }) {
         className={clsx('justify-center', className)}
         onPress={() => (alert ? setExplaining(true) : navigation.navigate('Output'))}
       >
-        <Text variant="label" numberOfLines={1}>
+        <FittedText variant="label" numberOfLines={1}>
           {on ? 'Output on' : 'Output off'}
-        </Text>
-        <Text variant={alert ? 'tag' : 'caption'} tone={alert ? 'alarm' : 'muted'} numberOfLines={2}>
+        </FittedText>
+        <FittedText variant={alert ? 'tag' : 'caption'} tone={alert ? 'alarm' : 'muted'} numberOfLines={2}>
           {alert?.title ?? summary}
           {alerts.length > 1 && ` +${alerts.length - 1}`}
-        </Text>
+        </FittedText>
       </Touch>
       {explaining && (
         <Sheet title="Status" onClose={() => setExplaining(false)}>

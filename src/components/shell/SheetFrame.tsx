@@ -7,7 +7,7 @@ import { useIsShort } from '../../theme/useIsShort';
 import { useIsTablet } from '../../theme/useIsTablet';
 import { IconButton } from '../kit/Button';
 import { DragArea } from '../kit/DragArea';
-import { Text } from '../kit/Text';
+import { FittedText } from '../kit/Text';
 import { useCoverScreen } from './cover';
 import { Layer } from './Layer';
 import { OutputSwitch } from './OutputSwitch';
@@ -63,9 +63,9 @@ export function SheetFrame({ title, onClose, full, scroll = true, footer, childr
             onRelease={() => (pull > CLOSING_PULL ? onClose() : setPull(0))}
           >
             <View className="h-1 w-10 rounded-full bg-edge" />
-            <Text role="heading" aria-level={2} variant="title" numberOfLines={1}>
+            <FittedText role="heading" aria-level={2} variant="title" numberOfLines={1}>
               {title}
-            </Text>
+            </FittedText>
           </DragArea>
           <IconButton label="Close" icon="close" onPress={onClose} />
         </View>

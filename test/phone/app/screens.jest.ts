@@ -38,6 +38,12 @@ async function runFirstShow() {
   expect(lastLevels()).toEqual([200, 100, 50]);
   expect([drew(768 * 432, [200, 100, 50]), drew(1, [200, 100, 50])]).toEqual([true, true]);
   expect(shaders.mock.results.map(({ value }) => !!value)).toEqual([true]);
+
+  // Large text must not cut "Output on" short on a narrow phone.
+  turnTo(320, 640);
+  expect(screen.getByText('Output on')).toHaveProp('maxFontSizeMultiplier', 1);
+  turnTo(390, 844);
+  expect(screen.getByText('Output on')).toHaveProp('maxFontSizeMultiplier', 1.1875);
 }
 
 async function visitSources() {

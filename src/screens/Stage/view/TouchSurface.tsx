@@ -62,7 +62,8 @@ export function TouchSurface(surface: Surface) {
 
   // A fixture that was selected by its row or a group's chip has left the focus there.
   useScreenKeys((event) => {
-    const isTaken = event.altKey || event.metaKey || document.activeElement?.closest('[role=slider]');
+    const isTaken =
+      event.altKey || event.metaKey || document.activeElement?.closest('[role=slider], [data-takes-digits]');
     return !isTaken && selectedIds().length > 0 && nudgeByKey(event, nudge);
   });
 
