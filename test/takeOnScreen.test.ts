@@ -347,6 +347,10 @@ it('pins a selection in one undo step, names the source in its rows, and explain
   await app.text('At most 2 sources can be pinned').waitFor();
   await app.press(tile(2));
   await lampsShow(GREEN, BLUE, GREEN);
+
+  await app.resize('small');
+  await press('Select none', /^Key\s/);
+  await app.page.getByRole('region', { name: 'Properties' }).getByLabel('Pinned to Green').waitFor();
 });
 
 it('dims by the Master, which stands in the status, and has a slider on a tablet', async () => {

@@ -20,6 +20,7 @@ import { useShow } from '../../../stores/show';
 import { SIZES } from '../../../theme/tokens';
 import { showOptions, useStage } from '../stageState';
 import { describeSettings } from './describeSettings';
+import { PinTag } from './PinTag';
 
 export const ROW_HEIGHT = SIZES.target;
 
@@ -150,14 +151,7 @@ export const FixtureRow = memo(function FixtureRow({ patched, place, selected, l
                 </Text>
               </>
             )}
-            {!!pin && (
-              <View role="img" aria-label={`Pinned to ${pin}`} className="max-w-[60%] flex-row items-center pr-1">
-                <Icon name="pin" tone="link" size={12} />
-                <Text variant="tag" tone="link" className="shrink" {...ONE_LINE}>
-                  {pin}
-                </Text>
-              </View>
-            )}
+            {!!pin && <PinTag name={pin} />}
             <Text variant="caption" tone="muted" className="flex-1" {...ONE_LINE}>
               {settings}
             </Text>

@@ -14,6 +14,7 @@ import { Text } from '../../../components/kit/Text';
 import { Touch } from '../../../components/kit/Touch';
 import { findFixtures, updateFixtures } from '../../../model/edits';
 import type { PatchedFixture } from '../../../model/patch';
+import { findSource, sourceName } from '../../../model/sources';
 import { count } from '../../../model/words';
 import { identify, useIsIdentifying } from '../../../stores/identify';
 import { usePatch } from '../../../stores/patch';
@@ -21,6 +22,7 @@ import { edit, useIsLocked, useProject } from '../../../stores/project';
 import { select, selectNext } from '../../../stores/selection';
 import { showSheet, useStage } from '../stageState';
 import { useSelectionName } from '../useSelectionName';
+import { PinTag } from './PinTag';
 import { PlaceFields } from './PlaceFields';
 
 interface Selected {
@@ -30,18 +32,27 @@ interface Selected {
 /** The buttons down the card's right side are one width. */
 const ACTION = 'basis-2/5';
 
-function Title({ ids, patched }: Selected & { patched: PatchedFixture[] }) {
+function Title({ ids, patched, hidesRows }: Selected & { patched: PatchedFixture[]; hidesRows: boolean }) {
   const name = useSelectionName(ids);
   const size = ids.length === 1 ? formatUniverses(patched[0]) : count(ids.length, 'fixture');
   const span = formatSpan(spanOf(patched));
+  const pin = useProject((project) => {
+    if (!hidesRows) return null;
+    const [sourceId, ...others] = new Set(findFixtures(project, ids).map((fixture) => fixture.sourceId));
+    const source = others.length === 0 ? findSource(project, sourceId) : null;
+    return source && sourceName(source);
+  });
   return (
     <View className="flex-1">
       <Text variant="heading" numberOfLines={2}>
         {name}
       </Text>
-      <Text variant="caption" tone="muted">
-        {size === name ? span : `${size} · ${span}`}
-      </Text>
+      <View className="flex-row items-center gap-1">
+        <Text variant="caption" tone="muted" className="shrink">
+          {size === name || pin ? span : `${size} · ${span}`}
+        </Text>
+        {!!pin && <PinTag name={pin} />}
+      </View>
     </View>
   );
 }
@@ -169,7 +180,7 @@ export function SelectionCard({ ids, takesTurns, isUnfolded, className }: Props)
   const isWalking = useIsIdentifying() && ids.length === 1;
   const patched = ids.flatMap((id) => byId.get(id) ?? []);
   if (patched.length === 0) return null;
-  const title = <Title ids={ids} patched={patched} />;
+  const title = <Title ids={ids} patched={patched} hidesRows={takesTurns && !isShut} />;
   return (
     <View
       role="region"
