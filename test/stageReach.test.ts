@@ -68,6 +68,7 @@ it('brings a group’s rows and unfolded fields into view, and keeps Output on a
   await app.control('Universe health: 12/12 OK').waitFor();
   await app.page.setViewportSize({ width: 320, height: 640 });
   await expectInView('Output');
+  await expect.poll(() => app.text('Output on').evaluate((text) => text.scrollWidth - text.clientWidth)).toBe(0);
 });
 
 it('says why a Filter is dark with no source, and drops a refusal once a paste succeeds', async () => {

@@ -99,7 +99,7 @@ function Headline() {
         variant="caption"
         tone="muted"
         numberOfLines={1}
-        className="pointer-events-none absolute inset-x-0 bottom-0"
+        className="pointer-events-none absolute inset-x-0 bottom-0 tracking-tight"
       >
         {explainWhite({ ...readoutOf(colour), white })}
       </FittedText>

@@ -4,6 +4,7 @@ import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { FixturePickerHost } from '../../components/ColourPicker/FixturePickerHost';
 import { Screen } from '../../components/shell/Screen';
 import { useProject } from '../../stores/project';
+import { useShow } from '../../stores/show';
 import { useIsShort } from '../../theme/useIsShort';
 import { Dock } from './Dock';
 import { Notices } from './Notices';
@@ -18,6 +19,10 @@ import { StageView } from './view/StageView';
 const PICTURE_SHARE = 0.36;
 /** The widths from which the top bar has room for a word, for the project's name, and for Undo too. */
 const BAR = { titled: 380, named: 480, roomy: 700 };
+/** How much wider "12/12 OK" is than "8/8 OK". */
+const LONG_HEALTH = 20;
+/** In a narrower window the dock gives up its margins, so that "Output on" stays whole. */
+const DOCK_WIDTH = 350;
 /** From this height, two panes leave room for notices under the picture. */
 const ROOMY_HEIGHT = 780;
 
@@ -25,6 +30,7 @@ const ROOMY_HEIGHT = 780;
 export function StageScreen() {
   const { width, height, fontScale } = useWindowDimensions();
   const name = useProject(({ project }) => project.name);
+  const hasLongHealth = useShow(({ status }) => !!status && status.universes.length > 9);
   const isWide = width > height;
   // On a phone held sideways the dock lies under the panel alone, and the picture has the whole height.
   const isLow = useIsShort() && isWide;
@@ -35,7 +41,7 @@ export function StageScreen() {
     <Screen
       ownsPill
       title={width < BAR.named ? 'Stage' : name}
-      hideTitle={width < BAR.titled * fontScale}
+      hideTitle={width - (hasLongHealth ? LONG_HEALTH : 0) < BAR.titled * fontScale}
       actions={<TopBar hasRoom={barHasRoom} />}
     >
       <View className={clsx('flex-1 px-4', isWide ? 'flex-row gap-3' : 'gap-1')}>
@@ -52,7 +58,10 @@ export function StageScreen() {
           <Panel hasNotices={!isRoomy} hasUndo={!barHasRoom} />
         </View>
       </View>
-      <Dock spansPanes={isWide && !isLow} className={isLow ? 'absolute bottom-1 right-4 w-pane' : 'mx-4 my-2'} />
+      <Dock
+        spansPanes={isWide && !isLow}
+        className={isLow ? 'absolute bottom-1 right-4 w-pane' : clsx('my-2', width < DOCK_WIDTH ? 'mx-1' : 'mx-4')}
+      />
       <SelectionSheets />
       <FixturePickerHost />
     </Screen>
