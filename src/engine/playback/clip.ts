@@ -127,9 +127,9 @@ export class ClipFootage implements Footage {
     if (this.aimAge >= AHEAD_MS) {
       this.sample(position, Math.max(ahead, frameLeft), end);
       this.sample(first, ahead, end);
-    } else if (wasStill || this.asked - this.answered < 2) {
+    } else if (wasStill || this.asked - this.answered < (passes.holding(position + ahead / 2) ? 2 : 1)) {
       // An edit waits neither for the frames that were asked for ahead, nor for one late answer. A longer queue would only
-      // add delay.
+      // add delay, and a decoder that is running out of frames needs a pause between samples in which to read more.
       this.allowance = Infinity;
       this.sample(position, speed < 1 ? frameLeft : 0, end);
     }
