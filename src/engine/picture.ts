@@ -125,12 +125,12 @@ export class Picture {
 
   supply(scene: Scene): void {
     const { lineup } = this;
-    const { decks, resting, fade } = lineup;
+    const { decks, resting } = lineup;
     for (let at = 0; at < decks.length; at++) {
       if (lineup.isFrozen(decks[at])) decks[at].suspend();
       else if (!resting.includes(decks[at])) decks[at].supply(scene);
     }
-    this.standby.supply(resting, scene, fade.live().player?.aim ?? null);
+    this.standby.supply(lineup, scene);
   }
 
   /** Takes the decoders' answers. */

@@ -1,6 +1,7 @@
 import type { Aim } from './aim';
 import type { Deck } from './deck';
 import { UNATTENDED } from './footage';
+import type { Lineup } from './lineup';
 import type { Scene } from './player';
 
 /** During a drag or a console's move, they would be sampled in vain. */
@@ -19,8 +20,10 @@ export class Standby {
     this.stoodMs += elapsed;
   }
 
-  /** `aim` is the live source's, which changes whenever the scene does. */
-  supply(resting: readonly Deck[], { fixtures, grade }: Scene, aim: Aim | null): void {
+  supply(lineup: Lineup, { fixtures, grade }: Scene): void {
+    const { resting } = lineup;
+    // The live source's aim changes whenever the scene does.
+    const aim = lineup.fade.live().player?.aim ?? null;
     if (this.aim && aim !== this.aim) this.stoodMs = 0;
     this.aim = aim;
     let cueing = resting.find(isCueing);
@@ -33,7 +36,8 @@ export class Standby {
         cueing = deck.isCueing() ? deck : undefined;
       }
     }
-    if (cueing || this.stoodMs < STAND_MS || resting.length === 0) return;
+    // A cut that is waiting for its decoder comes first.
+    if (cueing || lineup.isChanging() || this.stoodMs < STAND_MS || resting.length === 0) return;
     const scene = (this.scene ??= { fixtures, grade, ...UNATTENDED });
     scene.fixtures = fixtures;
     scene.grade = grade;
