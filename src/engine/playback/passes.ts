@@ -79,7 +79,9 @@ export class Passes {
       // One that is there already covers for a pass that might not catch up in time.
       this.want(gap)?.makeRoom(gap, end);
     }
-    const waiting = this.want(again);
+    // After a cut, a second pass would only slow the one that is catching up.
+    const isCatchingUp = playing?.state === 'reading' && next === position && !isAwaited && !this.holding(position);
+    const waiting = isCatchingUp && !isOvertaken && again !== null && !this.find(again) ? null : this.want(again);
     playing?.makeRoom(this.overtaken?.from ?? position, end);
     waiting?.makeRoom(first, end);
 
