@@ -185,7 +185,9 @@ export class ClipFootage implements Footage {
   /** Whether a rewind could play on as a cut does. A loop that is about to go round does not count on it. */
   private restartsFromMemory({ position, first, end, speed }: Course, aim: Aim): boolean {
     const isNearEnd = position + WAKE_MS * Math.max(1, speed) >= Math.min(end, this.statedLength);
-    return !isNearEnd && this.reel.gapIn(first, Math.min(position, first + this.opening(speed)), aim) === null;
+    // Less than a cue remembers, so that one pass that was a little slower to open does not cost a reader.
+    const needed = (CUED_MS + this.passes.openingMs) * Math.max(1, speed);
+    return !isNearEnd && this.reel.gapIn(first, Math.min(position, first + needed), aim) === null;
   }
 
   /** Where the lamps will run out of frames, while no pass is with them. Null if that is not soon. */
