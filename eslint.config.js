@@ -55,7 +55,10 @@ module.exports = defineConfig([
           zones: [
             ...LAYERS.slice(1).map((layer, above) => ({
               target: `./src/${layer}`,
-              from: LAYERS.slice(0, above + 1).map((name) => `./src/${name}`),
+              // Messages carry the engine's own types.
+              from: LAYERS.slice(0, above + 1)
+                .filter((name) => layer !== 'protocol' || name !== 'engine')
+                .map((name) => `./src/${name}`),
               message: 'Imports point down the layers in docs/architecture.md.',
             })),
             ...SCREENS.map((screen) => ({

@@ -4,8 +4,8 @@ import { requireOptionalNativeModule } from 'expo';
 import { TurboModuleRegistry } from 'react-native';
 
 import { Fault } from '../src/model/fault';
+import type { ShowRequests } from '../src/protocol/requests';
 import type { Platform } from '../src/services/platform';
-import type { ShowRequests } from '../src/show/requests';
 import type * as Phone from './phone/phonePlatform';
 
 const NEEDS_A_BUILD =

@@ -1,9 +1,9 @@
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { AppState, Platform } from 'react-native';
 
-import type { EngineStatus } from '../../src/engine/messages';
 import { isListening } from '../../src/engine/status';
-import type { ShowEvent } from '../../src/show/api';
+import type { EngineStatus } from '../../src/protocol/engine';
+import type { ShowEvent } from '../../src/protocol/show';
 
 const KEEP_AWAKE_TAG = 'dapple';
 const INTERRUPTED = 'Output was interrupted while Dapple was in the background. Keep Dapple on the screen.';

@@ -1,7 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { generatorOf, isLocked } from '../../src/engine/generators';
-import type { EngineStatus } from '../../src/engine/messages';
 import { formatSlot } from '../../src/model/address';
 import { Fault } from '../../src/model/fault';
 import { tierLimitMessage, TIERS, type Tier } from '../../src/model/licence';
@@ -10,11 +9,12 @@ import { liveSource, sourceName } from '../../src/model/sources';
 import { hasTarget, protocolsFor } from '../../src/model/target';
 import type { Project } from '../../src/model/types';
 import { count, PROTOCOL_NAMES, STOPPED_SENDING } from '../../src/model/words';
+import type { EngineStatus } from '../../src/protocol/engine';
+import type { ShowState } from '../../src/protocol/show';
 import type { Show } from '../../src/show';
 import { alertsOf, type Alert } from '../../src/show/alerts';
-import type { ShowState } from '../../src/show/api';
+import { mediaAlert } from '../../src/show/alerts/take';
 import { MissingClip, MissingDevice } from '../../src/show/media/service';
-import { mediaAlert } from '../../src/show/takeAlerts';
 import { dataFolder } from '../disk/storage';
 import { readProjectFile } from '../files';
 import { createMedia, runShow } from '../show';

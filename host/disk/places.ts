@@ -4,9 +4,8 @@ import { basename, dirname, isAbsolute, join, relative, resolve, sep } from 'nod
 import { fileURLToPath } from 'node:url';
 
 import { Fault } from '../../src/model/fault';
-import type { Picked } from '../../src/show/api';
-import type { Places } from '../../src/show/ports';
-import { tooBig } from '../../src/show/tooBig';
+import type { Picked } from '../../src/protocol/show';
+import { tooBig, type Places } from '../../src/show/ports';
 import { failWith, nullIfAbsent } from './faults';
 import { replaceFile } from './replaceFile';
 import { showFolders } from './showFolders';

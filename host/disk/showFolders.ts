@@ -4,7 +4,7 @@ import { basename, extname, join } from 'node:path';
 
 import { Fault } from '../../src/model/fault';
 import { formatBytes } from '../../src/model/words';
-import type { Picked } from '../../src/show/api';
+import type { Picked } from '../../src/protocol/show';
 import type { Job, NewFolder, ShowFolders } from '../../src/show/handover/port';
 import { stopIfCancelled } from '../../src/show/waiting';
 import { CLIP_EXTENSIONS } from './clipExtensions';

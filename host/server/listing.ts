@@ -4,8 +4,8 @@ import { dirname, extname, join } from 'node:path';
 
 import { Fault } from '../../src/model/fault';
 import { PROJECT_EXTENSION } from '../../src/model/projectFile';
+import type { Picked } from '../../src/protocol/show';
 import type { FolderListing, PickKind } from '../../src/services/platform';
-import type { Picked } from '../../src/show/api';
 import { unlessSlow } from '../../src/show/waiting';
 import { CLIP_EXTENSIONS } from '../disk/clipExtensions';
 import { failWith } from '../disk/faults';

@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
+import type { InputState } from '../protocol/engine';
+import { command, useShow } from '../stores/show';
 import { Icon } from './kit/Icon';
 import { Notice } from './kit/Notice';
 import { Text } from './kit/Text';
-import type { InputState } from '../engine/messages';
-import { command, useShow } from '../stores/show';
 
 /** Whether a console is heard on a universe that Dapple listens to. */
 export function ConsoleStatus({ state, sourceName }: { state: InputState; sourceName: string | null }) {

@@ -1,11 +1,11 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 
-import { Text } from './kit/Text';
 import { afterEnd, endOf, endsSoon, KIND_NAMES, purchasesOf, tierAt, TIERS } from '../model/licence';
 import { formatMoment } from '../model/words';
-import { graceDetail } from '../show/tierAlerts';
+import { graceDetail } from '../show/alerts/tier';
 import { useShow, type ShowStore } from '../stores/show';
+import { Text } from './kit/Text';
 
 function describe({ licence, tier, graceUntil }: ShowStore): string {
   if (graceUntil) return graceDetail(tier, graceUntil);

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { UniverseHealth } from '../engine/messages';
 import type { Delivery, TargetHealth, TransportHealth } from '../engine/transport';
 import { count } from '../model/words';
-import { targetAlerts } from '../show/targetAlerts';
+import type { UniverseHealth } from '../protocol/engine';
+import { targetAlerts } from '../show/alerts/targets';
 import { useAlerts } from '../stores/alerts';
 import { useShow } from '../stores/show';
 import { Icon } from './kit/Icon';

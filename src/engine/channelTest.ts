@@ -1,7 +1,7 @@
 import { drivesOf } from '../model/drive';
 import { UNIVERSE_SIZE } from '../model/limits';
+import type { Chase, EngineStatus } from '../protocol/engine';
 import { Identify } from './identify';
-import type { Chase, EngineStatus } from './messages';
 import { LIGHT, OTHER, type PatchedChannels } from './patchedChannels';
 import type { Rig } from './rig';
 

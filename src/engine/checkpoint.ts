@@ -1,6 +1,6 @@
+import type { EngineEvent, EngineStatus } from '../protocol/engine';
 import type { SavedInput } from './console/consoleInput';
 import { resumeHeld, saveHeld, type HeldValues } from './heldValues';
-import type { EngineEvent, EngineStatus } from './messages';
 import type { SavedPicture } from './picture';
 import type { Production } from './production';
 import type { DmxTransport } from './transport';

@@ -1,8 +1,8 @@
+import { UNWATCHED, type EngineCommand, type Resumption } from '../protocol/engine';
 import { Sampler } from '../sampling/sampler';
 import { Checkpoints } from './checkpoint';
 import { createClock } from './clock';
 import { LiveEvents } from './liveEvents';
-import { UNWATCHED, type EngineCommand, type Resumption } from './messages';
 import type { Engine, EnginePorts } from './ports';
 import { Production, type Surroundings } from './production';
 

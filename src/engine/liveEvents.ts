@@ -1,7 +1,7 @@
 import { UNIVERSE_SIZE } from '../model/limits';
+import type { EngineEvent, Watch } from '../protocol/engine';
 import { OPAQUE_BLACK, paintCells } from './fixtures/appearance';
 import type { CompiledFixture } from './fixtures/compiledFixture';
-import type { EngineEvent, Watch } from './messages';
 import type { Deck } from './playback/deck';
 import type { Production } from './production';
 

@@ -1,7 +1,7 @@
 import { UNIVERSE_SIZE } from '../model/limits';
+import type { UniverseHealth } from '../protocol/engine';
 import type { ChannelTest } from './channelTest';
 import type { Merge } from './console/merge';
-import type { UniverseHealth } from './messages';
 import { EMPTY_UNIVERSE, LIGHT, type PatchedChannels } from './patchedChannels';
 import type { DmxTransport, SendResult } from './transport';
 

@@ -1,6 +1,6 @@
 import type { Fixture, Project } from '../model/types';
+import type { EngineStatus, TakeStatus } from '../protocol/engine';
 import { Blend } from './blend';
-import type { EngineStatus, TakeStatus } from './messages';
 import { covers } from './playback/aim';
 import { Deck, type SavedPlayhead } from './playback/deck';
 import { Lineup, type SavedFade } from './playback/lineup';

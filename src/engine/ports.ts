@@ -1,6 +1,6 @@
 import type { Grade } from '../colour/colour';
+import type { EngineCommand, EngineEvent } from '../protocol/engine';
 import type { PixelFrame } from '../sampling/frame';
-import type { EngineCommand, EngineEvent } from './messages';
 import type { DecoderPort } from './playback/decoderPort';
 import type { DmxTransport } from './transport';
 

@@ -1,4 +1,4 @@
-import type { EngineStatus } from './messages';
+import type { EngineStatus } from '../protocol/engine';
 
 export const isSending = (status: EngineStatus | null): boolean => !!status?.output && !status.idle;
 

@@ -1,8 +1,8 @@
 // The loop on the engine's thread, for phones and computers alike. A platform supplies the pipe and the clock.
 import { messageOf } from '../model/fault';
 import { PATCH_FIELDS } from '../model/patch';
+import type { EngineCommand, EngineEvent } from '../protocol/engine';
 import { createRpc, type Send } from '../protocol/rpc';
-import type { EngineCommand, EngineEvent } from './messages';
 import type { Engine } from './ports';
 
 const STALL_MS = 3000;

@@ -19,6 +19,13 @@ export interface Licence extends Purchase {
   others?: Purchase[];
 }
 
+export interface Product {
+  tier: PaidTier;
+  kind: LicenceKind;
+  /** As the store words it, or null where no payment is taken. */
+  price: string | null;
+}
+
 export const TIERS: Record<Tier, { name: string; universes: number }> = {
   none: { name: 'No licence', universes: 0 },
   player: { name: 'Player', universes: 2 },

@@ -1,5 +1,5 @@
 import type { Frame } from '../engine/frameSource';
-import type { Picked } from '../show/api';
+import type { Picked } from '../protocol/show';
 import type { ShowClient } from './showClient';
 
 /** `replaced`: a newer page took over the show. `unavailable` does not mend by itself, and its message says what to do. */

@@ -1,8 +1,8 @@
 import { Fault } from '../model/fault';
+import type { PageRequests, ShowRequests } from '../protocol/requests';
 import { createRpc, type Send } from '../protocol/rpc';
-import type { ShowEvent } from '../show/api';
+import type { ShowEvent } from '../protocol/show';
 import { createListeners } from '../show/listeners';
-import type { PageRequests, ShowRequests } from '../show/requests';
 import type { HostRequests } from './wire';
 
 /** The show may or may not have received the request. */

@@ -2,8 +2,8 @@
 import { Decoder, Encoder } from '@msgpack/msgpack';
 import * as z from 'zod';
 
+import { REQUESTS, takes, type FunctionsOf } from '../protocol/requests';
 import type { Message } from '../protocol/rpc';
-import { REQUESTS, takes, type FunctionsOf } from '../show/requests';
 import { PICK_KINDS, type FolderListing } from './platform';
 
 export const SHOW_PATH = '/show';

@@ -1,6 +1,7 @@
-import { UNWATCHED, type LiveCommand } from '../engine/messages';
 import type { Project } from '../model/types';
-import type { ShowEvent } from './api';
+import { UNWATCHED, type LiveCommand } from '../protocol/engine';
+import type { ShowRequests } from '../protocol/requests';
+import type { ShowEvent } from '../protocol/show';
 import { createDocument } from './document/document';
 import { createLinks } from './document/links';
 import { projectRequests } from './document/projects';
@@ -12,7 +13,6 @@ import type { ShowPorts } from './ports';
 import { createPreferences } from './preferences';
 import { readSheet } from './projectText';
 import { createReporter } from './reporter';
-import type { ShowRequests } from './requests';
 import { createSavedElsewhere } from './savedElsewhere';
 import { createSourceJobs } from './sourceJobs';
 import { storageRequests } from './storageUse';

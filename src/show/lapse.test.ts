@@ -3,9 +3,9 @@ import { afterEach, expect, it, vi } from 'vitest';
 import { createLicenceService } from '../../dev/licence';
 import { createStorage } from '../../host/disk/storage';
 import { putLicence, tempFolder } from '../../test/support/cli';
+import { licenceAlert, withheldAlerts } from './alerts/tier';
 import { createLicensing } from './licensing';
 import { createReporter } from './reporter';
-import { licenceAlert, withheldAlerts } from './tierAlerts';
 
 const END = '2027-03-01T12:00:00.000Z';
 const HOUR = 3_600_000;

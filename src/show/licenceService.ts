@@ -1,4 +1,4 @@
-import type { Licence, LicenceKind, PaidTier } from '../model/licence';
+import type { Licence, LicenceKind, PaidTier, Product } from '../model/licence';
 
 export const NO_LICENCE: Licence = {
   tier: 'none',
@@ -6,13 +6,6 @@ export const NO_LICENCE: Licence = {
   expiresAt: null,
   verifiedAt: new Date(0).toISOString(),
 };
-
-export interface Product {
-  tier: PaidTier;
-  kind: LicenceKind;
-  /** As the store words it, or null where no payment is taken. */
-  price: string | null;
-}
 
 /** A purchase that is cancelled, times out or cannot reach the store rejects, and leaves the licence as it was. */
 export interface LicenceService {

@@ -1,8 +1,8 @@
 import { messageOf } from '../model/fault';
 import { afterFall, isBelow, tierAt, TIERS, type Licence, type Tier } from '../model/licence';
+import type { ShowRequests } from '../protocol/requests';
 import type { LicenceService } from './licenceService';
 import type { Reporter } from './reporter';
-import type { ShowRequests } from './requests';
 import { withinTime } from './waiting';
 
 const STORE_TIME_OUT_MS = 10_000;

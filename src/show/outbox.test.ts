@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, expect, it, vi } from 'vitest';
 
+import { takes } from '../protocol/requests';
 import { createListeners } from './listeners';
-import { takes } from './requests';
 import { servePage } from './servePage';
 
 beforeEach(() => void vi.useFakeTimers());

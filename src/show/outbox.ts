@@ -1,4 +1,4 @@
-import type { ShowEvent } from './api';
+import type { ShowEvent } from '../protocol/show';
 
 const MOST_UNSEEN = 3;
 

@@ -1,6 +1,8 @@
 import type { NetworkView } from '../engine/transport';
+import { Fault } from '../model/fault';
+import { formatBytes } from '../model/words';
 import type { Send } from '../protocol/rpc';
-import type { Picked } from './api';
+import type { Picked } from '../protocol/show';
 import type { ShowFolders } from './handover/port';
 import type { LicenceService } from './licenceService';
 import type { MediaService } from './media/service';
@@ -26,6 +28,9 @@ export interface Storage {
   /** Does nothing if there is no such file. */
   remove(path: string): Promise<void>;
 }
+
+export const tooBig = (name: string, bytes: number, maxBytes: number): Fault =>
+  new Fault(`${name} is too big: it has ${formatBytes(bytes)}, and the limit is ${maxBytes / 1e6} MB.`);
 
 /** Files outside Dapple's storage. Only the platform can read a `uri`, which stays good after a restart. */
 export interface Places extends ShowFolders {

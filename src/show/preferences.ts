@@ -1,17 +1,17 @@
 import * as z from 'zod';
 
-import { MAX_GDTF_BYTES } from '../fixtures/gdtf/limits';
 import { readGdtf } from '../fixtures/gdtf';
+import { MAX_GDTF_BYTES } from '../fixtures/gdtf/limits';
 import { Fault, messageOf } from '../model/fault';
 import { profileSchema } from '../model/schema/profile';
 import { settingsSchema } from '../model/schema/settings';
 import type { Profile } from '../model/types';
-import type { Picked } from './api';
+import type { ShowRequests } from '../protocol/requests';
+import type { Picked } from '../protocol/show';
 import type { Places, ShowPorts, Storage } from './ports';
 import { notFound } from './projectText';
 import { storedRecord, type StoredRecord } from './record';
 import type { Reporter } from './reporter';
-import type { ShowRequests } from './requests';
 
 export const customProfilesIn = (storage: Storage) =>
   storedRecord(storage, 'profiles', z.object({ profiles: z.array(profileSchema) }));

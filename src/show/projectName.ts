@@ -1,5 +1,5 @@
 import { isSameName } from '../model/words';
-import type { ProjectSummary } from './api';
+import type { ProjectSummary } from '../protocol/show';
 
 /** Why the project with this id cannot be renamed so. */
 export const refuseProjectName = (projects: readonly ProjectSummary[], id: string, name: string): string | null =>

@@ -5,7 +5,7 @@ import { Fault, messageOf } from '../model/fault';
 import { MAX_PROJECT_BYTES } from '../model/limits';
 import { formatProject, parseProject } from '../model/projectFile';
 import type { Profile, Project } from '../model/types';
-import type { Picked } from './api';
+import type { Picked } from '../protocol/show';
 import type { Places } from './ports';
 
 export const withDetails = (project: Project, details: Partial<Project['project']>): Project => ({

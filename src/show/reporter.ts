@@ -1,5 +1,5 @@
 import { settingsSchema } from '../model/schema/settings';
-import type { ShowEvent, ShowState } from './api';
+import type { ShowEvent, ShowState } from '../protocol/show';
 import { NO_LICENCE } from './licenceService';
 import { createListeners } from './listeners';
 

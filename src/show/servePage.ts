@@ -1,8 +1,8 @@
 import { readFields } from '../model/reading/wording';
+import type { FunctionsOf, PageRequests, Request } from '../protocol/requests';
 import { createRpc, type Send } from '../protocol/rpc';
 import type { Show } from '.';
 import { createOutbox } from './outbox';
-import type { FunctionsOf, PageRequests, Request } from './requests';
 
 /** The show's end of the pipe to a page: it checks and answers the requests in `table`, and sends the events. */
 export function servePage<Table extends Record<keyof Table, Request>>(

@@ -3,11 +3,11 @@ import { sourceSchema } from '../model/schema/project';
 import { findSource, putSource } from '../model/sources';
 import type { Project, Source } from '../model/types';
 import { fileNameOf } from '../model/words';
+import type { ShowRequests, SourcePlace } from '../protocol/requests';
 import type { Document } from './document/document';
 import type { MediaService } from './media/service';
 import type { Playback } from './playback';
 import type { Reporter } from './reporter';
-import type { ShowRequests, SourcePlace } from './requests';
 
 export type SourceJobs = ReturnType<typeof createSourceJobs>;
 

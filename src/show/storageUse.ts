@@ -1,7 +1,7 @@
 import { MAX_PROJECT_BYTES } from '../model/limits';
+import type { ShowRequests } from '../protocol/requests';
 import type { Document } from './document/document';
 import { FOLDERS, type Storage, type StoredFile } from './ports';
-import type { ShowRequests } from './requests';
 import { filesIn, isNamedIn, listCopies, type Copy, type SavedElsewhere } from './savedElsewhere';
 
 const ABANDONED_MS = 60_000;

@@ -46,10 +46,11 @@ export function watchClips({ places: { stampOfClip }, document, choose, onGone, 
         const { read = stamp, seen } = file;
         const hasSettled = stamp !== null && stamp === seen && stamp !== read;
         // A loop that plays from memory would not notice.
-        const hasGone = stamp === null && !!seen && !optimizedUri;
-        if (hasGone) notice(`${fileNameOf(videoUri)} has gone from its folder. It is read again when it returns.`);
+        if (stamp === null && seen && !optimizedUri) {
+          notice(`${fileNameOf(videoUri)} has gone from its folder. It is read again when it returns.`);
+          onGone(id);
+        }
         Object.assign(file, { seen: stamp, read: hasSettled ? stamp : read });
-        if (stamp === null && seen && !optimizedUri) onGone(id);
         // An original that only comes back leaves its optimized copy as good as it was.
         if (hasSettled && (read !== null || !optimizedUri)) await readAfresh(project.project.id, source, videoUri);
         file.isBusy = false;

@@ -1,7 +1,7 @@
 import { messageOf } from '../model/fault';
+import type { ShowEvent } from '../protocol/show';
 import { platform, type Connection } from '../services/platform';
 import { logProblem } from '../services/problemLog';
-import type { ShowEvent } from '../show/api';
 import { publishLive, sendWatch } from './live';
 import { adoptSnapshot, dropEdits, resendEdits } from './project';
 import { show, useShow } from './show';

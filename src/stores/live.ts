@@ -2,8 +2,8 @@
 // the engine sends only what is being watched. Each `watch…` returns the function that stops it: call them in
 // `useFocusEffect`, so that a hidden screen watches nothing.
 import type { Frame } from '../engine/frameSource';
-import type { EngineEvent } from '../engine/messages';
 import { UNIVERSE_SIZE } from '../model/limits';
+import type { EngineEvent } from '../protocol/engine';
 import { command } from './show';
 
 function topic<T>() {

@@ -9,10 +9,10 @@ import { keepIdentity } from '../model/keepIdentity';
 import { newId } from '../model/schema/fields';
 import { projectSchema } from '../model/schema/project';
 import type { Project } from '../model/types';
+import type { Edit } from '../protocol/requests';
+import type { Snapshot } from '../protocol/show';
 import { ConnectionLost } from '../services/showClient';
-import type { Snapshot } from '../show/api';
 import { applyChecked } from '../show/document/checkChange';
-import type { Edit } from '../show/requests';
 import { show } from './show';
 import { toast, toastFailure } from './toast';
 

@@ -1,11 +1,11 @@
 import { create } from 'zustand';
 
-import type { EngineStatus, LiveCommand } from '../engine/messages';
 import type { Settings } from '../model/schema/settings';
+import type { EngineStatus, LiveCommand } from '../protocol/engine';
+import type { ShowRequests } from '../protocol/requests';
+import type { ShowState } from '../protocol/show';
 import { platform, type Connection } from '../services/platform';
-import type { ShowState } from '../show/api';
 import { INITIAL_STATE } from '../show/reporter';
-import type { ShowRequests } from '../show/requests';
 import { toastFailure } from './toast';
 
 export interface ShowStore extends ShowState {

@@ -1,5 +1,5 @@
-import type { EngineCommand } from '../../src/engine/messages';
 import type { Project } from '../../src/model/types';
+import type { EngineCommand } from '../../src/protocol/engine';
 import { startScriptedEngine } from '../support/scriptedEngine';
 
 /** A command, a console's packet, or a number of ticks. */

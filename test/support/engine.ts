@@ -4,7 +4,6 @@ import type * as z from 'zod';
 import type { Triple } from '../../src/colour/colour';
 import { createEngine } from '../../src/engine';
 import type { Frame } from '../../src/engine/frameSource';
-import type { EngineEvent } from '../../src/engine/messages';
 import type { DecoderPort } from '../../src/engine/playback/decoderPort';
 import { findProfile } from '../../src/fixtures/library';
 import { defaultGrid } from '../../src/model/cells';
@@ -15,6 +14,7 @@ import type { writtenFixtureSchema } from '../../src/model/schema/fixture';
 import { profileSchema, type channelSchema, type modeSchema } from '../../src/model/schema/profile';
 import { projectSchema, type sourceSchema } from '../../src/model/schema/project';
 import type { Project } from '../../src/model/types';
+import type { EngineEvent } from '../../src/protocol/engine';
 import { createRecordingTransport } from '../recordingTransport';
 import { standInCamera } from './standInDecoders';
 

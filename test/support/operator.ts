@@ -1,9 +1,9 @@
-import type { LiveCommand } from '../../src/engine/messages';
 import type { ProjectChange } from '../../src/model/change';
 import { newId } from '../../src/model/schema/fields';
 import type { Project } from '../../src/model/types';
+import type { LiveCommand } from '../../src/protocol/engine';
+import type { ShowEvent, ShowState, Snapshot } from '../../src/protocol/show';
 import type { ShowClient } from '../../src/services/showClient';
-import type { ShowEvent, ShowState, Snapshot } from '../../src/show/api';
 
 /** Attaches to a show and works it as a page would, with no stores. */
 export async function operate({ requests, subscribe }: ShowClient) {

@@ -1,10 +1,10 @@
+import { REQUESTS } from '../../src/protocol/requests';
 import type { Message } from '../../src/protocol/rpc';
 import { installPlatform, type Connection, type Platform } from '../../src/services/platform';
 import { createShowClient } from '../../src/services/showClient';
 import { pack, unpack } from '../../src/services/wire';
 import type { Show } from '../../src/show';
 import { createListeners } from '../../src/show/listeners';
-import { REQUESTS } from '../../src/show/requests';
 import { servePage } from '../../src/show/servePage';
 import { connectStores } from '../../src/stores/connect';
 import { adoptSnapshot, dropEdits } from '../../src/stores/project';

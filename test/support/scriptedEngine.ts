@@ -2,10 +2,10 @@
 import { createDmxTransport } from '../../modules/dmx-transport/src';
 import type { DatagramListener, Sockets } from '../../modules/dmx-transport/src/socket';
 import { createEngine } from '../../src/engine';
-import type { EngineEvent } from '../../src/engine/messages';
 import type { DecoderPort } from '../../src/engine/playback/decoderPort';
 import type { FrameSampler } from '../../src/engine/ports';
 import type { Project } from '../../src/model/types';
+import type { EngineEvent } from '../../src/protocol/engine';
 import { cellsIn } from '../../src/sampling/grids';
 
 const CID = '5e1f0c52-7b1d-4c0e-9a55-68d4a9910001';

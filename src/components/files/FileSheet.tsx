@@ -3,8 +3,8 @@ import { FlatList, ScrollView, View } from 'react-native';
 
 import { messageOf } from '../../model/fault';
 import { formatBytes } from '../../model/words';
+import type { Picked } from '../../protocol/show';
 import type { FolderListing, PickKind } from '../../services/platform';
-import type { Picked } from '../../show/api';
 import { Button, IconButton } from '../kit/Button';
 import type { IconName } from '../kit/Icon';
 import { Busy } from '../kit/Placeholder';

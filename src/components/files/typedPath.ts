@@ -1,5 +1,5 @@
 import { fileNameOf } from '../../model/words';
-import type { Picked } from '../../show/api';
+import type { Picked } from '../../protocol/show';
 
 /** A path as it is typed or pasted: file managers and terminals put quotes around it. */
 export function typedPath(text: string): Picked {

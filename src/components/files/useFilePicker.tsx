@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 
+import type { Picked } from '../../protocol/show';
 import { platform, type PickKind } from '../../services/platform';
-import type { Picked } from '../../show/api';
 import { FileSheet } from './FileSheet';
 
 interface FilePicker {

@@ -1,5 +1,5 @@
 import { DEFAULT_ASPECT } from '../../model/limits';
-import type { MediaState } from '../../show/api';
+import type { MediaState } from '../../protocol/show';
 import { aspectOf } from '../../show/media/sizes';
 import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';

@@ -4,7 +4,7 @@ import { isLocked } from '../../engine/generators';
 import { goLive } from '../../model/edits';
 import { findSource, liveSource, sourceName } from '../../model/sources';
 import type { Project, Source } from '../../model/types';
-import type { ShowState } from '../../show/api';
+import type { ShowState } from '../../protocol/show';
 import { edit, useProject } from '../../stores/project';
 import { command, useShow } from '../../stores/show';
 import { toast } from '../../stores/toast';

@@ -1,6 +1,6 @@
 import { findSource } from '../../model/sources';
 import type { InputConfig, MergeRule, Project, Source } from '../../model/types';
-import type { EngineStatus } from '../messages';
+import type { EngineStatus } from '../../protocol/engine';
 import type { IncomingLevels } from '../transport';
 import { Control, type SavedControl } from './control';
 import type { Feed } from './feed';

@@ -2,7 +2,7 @@ import type { Grade } from '../../colour/colour';
 import { clamp } from '../../colour/maths';
 import { ALL_CONTROL_CHANNELS, CONTROL_CHANNELS, RANGES } from '../../model/limits';
 import type { InputConfig, Source } from '../../model/types';
-import type { EngineStatus, Override } from '../messages';
+import type { EngineStatus, Override } from '../../protocol/engine';
 import type { IncomingLevels } from '../transport';
 import { Feed, type SavedFeed } from './feed';
 

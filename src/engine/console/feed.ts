@@ -1,4 +1,4 @@
-import type { InputState } from '../messages';
+import type { InputState } from '../../protocol/engine';
 import type { IncomingLevels } from '../transport';
 
 const LOST_AFTER_MS = 3000;

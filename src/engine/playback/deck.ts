@@ -1,8 +1,8 @@
 import { DEFAULT_ASPECT } from '../../model/limits';
 import type { Source } from '../../model/types';
+import type { MediaFacts } from '../../protocol/engine';
 import type { Frame } from '../frameSource';
 import { createGeneratorSource, type GeneratorSource } from '../generators';
-import type { MediaFacts } from '../messages';
 import type { FrameSampler } from '../ports';
 import { ClipFootage } from './clip';
 import type { DecoderPort } from './decoderPort';

@@ -1,6 +1,6 @@
 import type { Grade } from '../../colour/colour';
 import type { Fixture } from '../../model/types';
-import type { MediaFacts } from '../messages';
+import type { MediaFacts } from '../../protocol/engine';
 import { createAimer, type Aim } from './aim';
 import { CameraFootage } from './camera';
 import { ClipFootage } from './clip';

@@ -8,7 +8,7 @@ import { previewRows, type LampChoice } from '../../fixtures/csv/preview';
 import { reviewRows, usuallyCountsFromZero } from '../../fixtures/csv/review';
 import { readPatchSheet, type PatchSheet } from '../../fixtures/csv/sheet';
 import { messageOf } from '../../model/fault';
-import type { Picked } from '../../show/api';
+import type { Picked } from '../../protocol/show';
 import { useProject } from '../../stores/project';
 import { show } from '../../stores/show';
 import { startSheet, useSheetChoices } from './sheetChoices';

@@ -8,7 +8,7 @@ import { Touch } from '../../components/kit/Touch';
 import { useOutputOn } from '../../components/shell/OutputSwitch';
 import { PROJECT_EXTENSION } from '../../model/projectFile';
 import { count, formatMoment } from '../../model/words';
-import type { ProjectSummary } from '../../show/api';
+import type { ProjectSummary } from '../../protocol/show';
 import { useShow } from '../../stores/show';
 import { FIXED } from '../../theme/tokens';
 import { useOpenId } from './useOpenId';

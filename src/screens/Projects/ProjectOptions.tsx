@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { Dialog, NameDialog } from '../../components/kit/Dialog';
 import { MenuSheet } from '../../components/kit/MenuSheet';
 import { useOutputOn } from '../../components/shell/OutputSwitch';
-import type { LinkState, ProjectSummary } from '../../show/api';
+import type { LinkState, ProjectSummary } from '../../protocol/show';
 import { refuseProjectName } from '../../show/projectName';
 import { show, useShow } from '../../stores/show';
 import { toastFailure } from '../../stores/toast';

@@ -2,16 +2,16 @@ import { View } from 'react-native';
 
 import { NumberField } from '../../components/keypad/NumberField';
 import { Button } from '../../components/kit/Button';
+import { Notice } from '../../components/kit/Notice';
 import { SwitchRow } from '../../components/kit/Row';
 import { Text } from '../../components/kit/Text';
 import { hasTime, trimSpec, type Clip } from '../../components/source/numbers';
 import { Scrubber } from '../../components/source/Scrubber';
 import { updateSource } from '../../model/edits';
 import type { Source } from '../../model/types';
-import type { MediaState } from '../../show/api';
+import type { MediaState } from '../../protocol/show';
 import { edit } from '../../stores/project';
 import { useShow } from '../../stores/show';
-import { Notice } from '../../components/kit/Notice';
 import { playOriginal, preOptimize, useIsOptimizing } from './chooseSource';
 import { ClipButtons } from './ClipButtons';
 import { SpeedSlider } from './SpeedSlider';

@@ -2,7 +2,7 @@ import { newId } from '../../model/schema/fields';
 import { sourceSchema } from '../../model/schema/project';
 import { sourceName } from '../../model/sources';
 import type { Source } from '../../model/types';
-import type { SourcePlace } from '../../show/requests';
+import type { SourcePlace } from '../../protocol/requests';
 import { currentProject } from '../../stores/project';
 import { show, useShow } from '../../stores/show';
 import { toastFailure } from '../../stores/toast';

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { messageOf } from '../../model/fault';
-import type { CaptureDevice } from '../../show/api';
+import type { CaptureDevice } from '../../protocol/show';
 import { show } from '../../stores/show';
 
 const LOOK_AGAIN_MS = 2000;

@@ -16,7 +16,7 @@ import { hasTime } from '../../components/source/numbers';
 import { UniverseHealthList } from '../../components/UniverseHealthList';
 import { isSending } from '../../engine/status';
 import { updateSource } from '../../model/edits';
-import { unsentUniverses } from '../../show/tierAlerts';
+import { unsentUniverses } from '../../show/alerts/tier';
 import { useAlerts } from '../../stores/alerts';
 import { usePatch } from '../../stores/patch';
 import { edit, setLocked, useIsLocked } from '../../stores/project';

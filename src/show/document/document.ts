@@ -1,11 +1,11 @@
 import type { ProjectChange } from '../../model/change';
 import { Fault } from '../../model/fault';
 import type { Project } from '../../model/types';
-import type { Snapshot } from '../api';
+import type { Edit } from '../../protocol/requests';
+import type { Snapshot } from '../../protocol/show';
 import { createListeners } from '../listeners';
 import { withDetails } from '../projectText';
 import type { Reporter } from '../reporter';
-import type { Edit } from '../requests';
 import { createQueue } from '../waiting';
 import { createAutosave } from './autosave';
 import { applyChecked } from './checkChange';

@@ -2,7 +2,7 @@
 import { MAX_PROJECT_BYTES } from '../../model/limits';
 import { PROJECT_EXTENSION } from '../../model/projectFile';
 import { plainText } from '../../model/words';
-import type { Picked } from '../api';
+import type { Picked } from '../../protocol/show';
 import type { Places } from '../ports';
 
 /** File systems take 255 bytes, and a suffix may follow. */

@@ -1,14 +1,13 @@
 import { Fault, messageOf } from '../../model/fault';
+import { freeAmong } from '../../model/freeAmong';
 import { MAX_PROJECT_BYTES } from '../../model/limits';
 import { formatProject, PROJECT_EXTENSION } from '../../model/projectFile';
 import { hasNotes } from '../../model/reading/keys';
 import { newId } from '../../model/schema/fields';
-import { freeAmong } from '../../model/freeAmong';
 import type { Project } from '../../model/types';
-import type { ProjectSummary } from '../api';
-import { FOLDERS, type Storage, type StoredFile } from '../ports';
+import type { ProjectSummary } from '../../protocol/show';
+import { FOLDERS, tooBig, type Storage, type StoredFile } from '../ports';
 import { readProject, withDetails } from '../projectText';
-import { tooBig } from '../tooBig';
 import { AS_WRITTEN, notesKept } from './newFiles';
 
 /** The projects in Dapple's storage. A project's id is its file's name, so a file that is copied in is one more. */

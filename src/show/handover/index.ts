@@ -1,12 +1,12 @@
 import { Fault, messageOf } from '../../model/fault';
-import type { Picked } from '../api';
+import type { ShowRequests } from '../../protocol/requests';
+import type { Picked } from '../../protocol/show';
 import type { Document } from '../document/document';
 import { fileStem } from '../document/newFiles';
 import type { Shelf } from '../document/shelf';
 import type { ShowPorts } from '../ports';
 import { readOutsideProject, withDetails } from '../projectText';
 import type { Reporter } from '../reporter';
-import type { ShowRequests } from '../requests';
 import { addWithClips, projectFileIn } from './openFolder';
 import type { Job } from './port';
 import { freeName, writeShowFolder } from './writeFolder';

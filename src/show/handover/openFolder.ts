@@ -1,7 +1,7 @@
 import { Fault } from '../../model/fault';
 import { PROJECT_EXTENSION } from '../../model/projectFile';
 import type { Project } from '../../model/types';
-import type { Picked } from '../api';
+import type { Picked } from '../../protocol/show';
 import type { Shelf } from '../document/shelf';
 import type { Places, Storage } from '../ports';
 import { withClips } from '../projectText';

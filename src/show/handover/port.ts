@@ -1,4 +1,4 @@
-import type { Picked } from '../api';
+import type { Picked } from '../../protocol/show';
 
 export interface Job {
   /** 0–1. */

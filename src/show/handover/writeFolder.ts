@@ -3,7 +3,7 @@ import { Fault } from '../../model/fault';
 import { formatProject, PROJECT_EXTENSION } from '../../model/projectFile';
 import type { Project } from '../../model/types';
 import { fileNameOf } from '../../model/words';
-import type { Picked } from '../api';
+import type { Picked } from '../../protocol/show';
 import { fileStem } from '../document/newFiles';
 import { withClips, withDetails } from '../projectText';
 import { stopIfCancelled } from '../waiting';

@@ -3,7 +3,7 @@ import type { Frame } from '../../engine/frameSource';
 import type { SourceHealth } from '../../engine/playback/footage';
 import { Fault } from '../../model/fault';
 import type { OutputConfig } from '../../model/types';
-import type { CaptureDevice, Picked } from '../api';
+import type { CaptureDevice, Picked } from '../../protocol/show';
 import type { Size } from './sizes';
 
 export const UNPLAYABLE = "This file can't be played; try pre-optimizing";

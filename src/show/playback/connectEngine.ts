@@ -1,6 +1,6 @@
-import type { EngineCommand } from '../../engine/messages';
 import type { EngineListener, EngineRequests } from '../../engine/thread';
 import { messageOf } from '../../model/fault';
+import type { EngineCommand } from '../../protocol/engine';
 import { createRpc } from '../../protocol/rpc';
 import type { StartThread } from '../ports';
 

@@ -1,9 +1,9 @@
 import type { Grade } from '../../colour/colour';
 import { unfold } from '../../engine/generators/folded';
-import { UNWATCHED, type EngineEvent, type Watch } from '../../engine/messages';
 import type { Tier } from '../../model/licence';
 import { liveSource } from '../../model/sources';
 import type { Project, Source } from '../../model/types';
+import { UNWATCHED, type EngineEvent, type Watch } from '../../protocol/engine';
 import type { DisplaySetup, ExternalDisplay } from '../media/service';
 
 const HDMI_STEPS = 1920 + 1080;

@@ -1,6 +1,6 @@
-import type { EngineCommand, EngineStatus, LiveCommand, LiveEvent, Resumption } from '../../engine/messages';
 import { isSending } from '../../engine/status';
 import type { FoundNodes } from '../../engine/transport';
+import type { EngineCommand, EngineStatus, LiveCommand, LiveEvent, Resumption } from '../../protocol/engine';
 import type { StartThread } from '../ports';
 import { connectEngine, type EngineConnection } from './connectEngine';
 import { createLiveState } from './liveState';

@@ -1,6 +1,6 @@
-import type { LiveCommand } from '../../engine/messages';
 import { changeBetween } from '../../model/change';
 import type { Tier } from '../../model/licence';
+import type { LiveCommand } from '../../protocol/engine';
 import type { Document } from '../document/document';
 import type { ShowPorts } from '../ports';
 import type { Reporter } from '../reporter';

@@ -1,6 +1,6 @@
 import type { Checkpoint } from '../../engine/checkpoint';
-import type { LiveCommand, Resumption } from '../../engine/messages';
 import { slotOf } from '../../model/address';
+import type { LiveCommand, Resumption } from '../../protocol/engine';
 
 /** What a new engine needs beside the project: the switches and test values in force, and the last checkpoint. */
 export function createLiveState() {

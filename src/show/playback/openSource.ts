@@ -1,7 +1,7 @@
 import { Fault } from '../../model/fault';
 import type { Source } from '../../model/types';
 import { fileNameOf } from '../../model/words';
-import type { MediaState } from '../api';
+import type { MediaState } from '../../protocol/show';
 import type { Decoder, DecoderHealth, MediaService } from '../media/service';
 
 export interface OpenSource<Media> {

@@ -1,7 +1,7 @@
-import type { EngineStatus } from '../../engine/messages';
 import { findSource, liveSource, pinnedIds } from '../../model/sources';
 import type { Project, Source } from '../../model/types';
-import type { MediaState, ShowState } from '../api';
+import type { EngineStatus } from '../../protocol/engine';
+import type { MediaState, ShowState } from '../../protocol/show';
 import type { Decoder } from '../media/service';
 import { unlessSlow } from '../waiting';
 import { waitingState } from './openSource';

@@ -1,8 +1,8 @@
-import type { EngineCommand } from '../../engine/messages';
 import { Fault, messageOf } from '../../model/fault';
 import { inPastEnd } from '../../model/sources';
 import type { Source } from '../../model/types';
-import type { MediaState } from '../api';
+import type { EngineCommand } from '../../protocol/engine';
+import type { MediaState } from '../../protocol/show';
 import { MissingClip, MissingDevice, type DecoderHealth, type MediaService } from '../media/service';
 import { aspectOf } from '../media/sizes';
 import { mediaKey, openSource, waitingState, type OpenSource } from './openSource';

@@ -1,6 +1,6 @@
 import type { Frame } from '../../engine/frameSource';
 import type { Source } from '../../model/types';
-import type { ShowState } from '../api';
+import type { ShowState } from '../../protocol/show';
 import type { Decoder } from '../media/service';
 import { thumbnailSize } from '../media/sizes';
 

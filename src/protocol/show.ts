@@ -1,9 +1,9 @@
 import type { Frame } from '../engine/frameSource';
-import type { EngineEvent } from '../engine/messages';
 import type { NetworkView } from '../engine/transport';
 import type { Licence, Tier } from '../model/licence';
 import type { Settings } from '../model/schema/settings';
 import type { Profile, Project } from '../model/types';
+import type { EngineEvent } from './engine';
 
 export interface ProjectSummary {
   id: string;

@@ -1,9 +1,9 @@
-import type { EngineStatus } from '../engine/messages';
-import { afterEnd, endsSoon, purchaseAt, tierLimitMessage, TIERS, type Tier } from '../model/licence';
-import type { Patch, Withheld } from '../model/patch';
-import { count, formatMoment } from '../model/words';
-import type { Alert } from './alerts';
-import type { ShowState } from './api';
+import { afterEnd, endsSoon, purchaseAt, tierLimitMessage, TIERS, type Tier } from '../../model/licence';
+import type { Patch, Withheld } from '../../model/patch';
+import { count, formatMoment } from '../../model/words';
+import type { EngineStatus } from '../../protocol/engine';
+import type { ShowState } from '../../protocol/show';
+import type { Alert } from '.';
 
 /** The universes that fixtures, merges or tests want, and that are not sent. */
 export function unsentUniverses({ universes, merges, test }: EngineStatus, { fixtures }: Patch): number[] {

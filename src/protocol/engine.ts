@@ -1,12 +1,12 @@
 import type { Grade } from '../colour/colour';
+import type { Checkpoint } from '../engine/checkpoint';
+import type { FoldedFrame } from '../engine/generators/folded';
+import type { SourceHealth } from '../engine/playback/footage';
+import type { Delivery, FoundNodes, NetworkView, SendResult, TransportHealth } from '../engine/transport';
 import type { ProjectChange } from '../model/change';
 import type { Tier } from '../model/licence';
 import type { Project } from '../model/types';
-import type { Chase, LiveCommand, Watch } from '../protocol/liveCommands';
-import type { Checkpoint } from './checkpoint';
-import type { FoldedFrame } from './generators/folded';
-import type { SourceHealth } from './playback/footage';
-import type { Delivery, FoundNodes, NetworkView, SendResult, TransportHealth } from './transport';
+import type { Chase, LiveCommand, Watch } from './liveCommands';
 
 export type { Chase, LiveCommand, Watch };
 

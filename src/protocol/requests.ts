@@ -3,14 +3,13 @@ import * as z from 'zod';
 
 import type { FoundNodes } from '../engine/transport';
 import type { ProjectChange } from '../model/change';
-import { LICENCE_KINDS, PAID_TIERS } from '../model/licence';
+import { LICENCE_KINDS, PAID_TIERS, type Product } from '../model/licence';
 import { isObject } from '../model/reading/json';
 import { profileSchema } from '../model/schema/profile';
 import { sourceSchema } from '../model/schema/project';
 import type { Settings } from '../model/schema/settings';
-import { liveCommandSchema } from '../protocol/liveCommands';
-import type { CaptureDevice, Picked, ProjectSummary, ShowEvent, ShowState, Snapshot, StorageUse } from './api';
-import type { Product } from './licenceService';
+import { liveCommandSchema } from './liveCommands';
+import type { CaptureDevice, Picked, ProjectSummary, ShowEvent, ShowState, Snapshot, StorageUse } from './show';
 
 export interface Request<Args extends unknown[] = unknown[], Result = unknown> {
   args: z.ZodType<Args>;

@@ -1,5 +1,5 @@
-import type { TargetHealth, TransportHealth } from '../engine/transport';
-import type { Alert } from './alerts';
+import type { TargetHealth, TransportHealth } from '../../engine/transport';
+import type { Alert } from '.';
 
 /** The targets that levels may not be reaching. */
 export function* targetAlerts({ targets }: TransportHealth): Generator<Alert> {

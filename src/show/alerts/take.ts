@@ -1,6 +1,6 @@
-import type { EngineStatus } from '../engine/messages';
-import type { Alert } from './alerts';
-import type { MediaState, ShowState } from './api';
+import type { EngineStatus } from '../../protocol/engine';
+import type { MediaState, ShowState } from '../../protocol/show';
+import type { Alert } from '.';
 
 const MEDIA_TITLES = {
   slow: 'Clip is too slow',

@@ -1,12 +1,12 @@
-import type { EngineStatus, Idle } from '../engine/messages';
-import { hasTestValues, universesWithoutTarget } from '../engine/status';
-import type { Patch } from '../model/patch';
-import { noTargetTakes } from '../model/universeList';
-import { count } from '../model/words';
-import type { ShowState } from './api';
-import { mediaAlert, otherSourceAlerts, takeAlerts } from './takeAlerts';
-import { targetAlerts } from './targetAlerts';
-import { licenceAlert, withheldAlerts } from './tierAlerts';
+import { hasTestValues, universesWithoutTarget } from '../../engine/status';
+import type { Patch } from '../../model/patch';
+import { noTargetTakes } from '../../model/universeList';
+import { count } from '../../model/words';
+import type { EngineStatus, Idle } from '../../protocol/engine';
+import type { ShowState } from '../../protocol/show';
+import { mediaAlert, otherSourceAlerts, takeAlerts } from './take';
+import { targetAlerts } from './targets';
+import { licenceAlert, withheldAlerts } from './tier';
 
 /** The screen or command that deals with an alert. */
 export type Remedy =

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 
-import { alertsOf } from './alerts';
-import { NO_LICENCE } from './licenceService';
+import { NO_LICENCE } from '../licenceService';
+import { alertsOf } from '.';
 
 function titles(idle, phase) {
   const input = { state: 'off', master: 1, playback: 'app', overrides: [], sourceId: null, speed: null, fade: null };
