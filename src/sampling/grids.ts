@@ -49,3 +49,26 @@ export function cellsIn(grids: Float64Array): number {
   for (let at = 0; at < grids.length; at += GRID_LENGTH) cells += grids[at] * grids[at + 1];
   return cells;
 }
+
+export function hasRotated(grids: Float64Array): boolean {
+  for (let at = 0; at < grids.length; at += GRID_LENGTH) if (grids[at + 4] !== 0 && grids[at + 5] !== 0) return true;
+  return false;
+}
+
+/** Two rigs of about as many cells each, whose means follow one another as the whole rig's do. */
+export function halvesOf(grids: Float64Array): [Float64Array, Float64Array] {
+  let left = cellsIn(grids) / 2;
+  let at = 0;
+  for (; at < grids.length && left >= grids[at] * grids[at + 1]; at += GRID_LENGTH) left -= grids[at] * grids[at + 1];
+  // The grid in the middle is cut between its rows, or between its columns if it has one row.
+  const [count, stride] = grids[at + 1] === 1 ? [0, 4] : [1, 6];
+  const lines = Math.floor(count === 0 ? left : left / grids[at]);
+  if (!lines) return [grids.slice(0, at), grids.slice(at)];
+
+  const [first, second] = [grids.slice(0, at + GRID_LENGTH), grids.slice(at)];
+  first[at + count] = lines;
+  second[count] -= lines;
+  second[2] += lines * second[stride];
+  second[3] += lines * second[stride + 1];
+  return [first, second];
+}
