@@ -163,7 +163,7 @@ it('dapple demo plays its clip to this computer alone, from a data folder of its
     const link = await connect(demo.address);
     const { project } = await link.requests.attach();
     expect(project).toMatchObject({
-      sources: [{ kind: 'video' }],
+      sources: [{ kind: 'video' }, { generatorType: 'noiseFire' }, { generatorType: 'television' }],
       output: { protocol: 'sacn', targets: ['127.0.0.1'] },
     });
     await edit?.(link, project);

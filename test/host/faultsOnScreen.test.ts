@@ -48,9 +48,9 @@ it('says that the engine threw', async () => {
 it.runIf(HAS_SIGNALS)('says that the last frame is held while the decoder and its drive are gone', async () => {
   const videoUri = await hourLongClip(tempFolder());
   const { app, wire } = await sending({ videoUri });
-  // With no page, only the lamps' decoder runs.
   await app.page.goto('about:blank');
-  await expect.poll(() => ffmpegsWith(videoUri)).toHaveLength(1);
+  // One reader plays, and one waits at In.
+  await expect.poll(() => ffmpegsWith(videoUri)).toHaveLength(2);
   renameSync(videoUri, `${videoUri}.away`);
   for (const pid of ffmpegsWith(videoUri)) process.kill(pid, 'SIGKILL');
   await app.reload();
