@@ -64,3 +64,14 @@ export interface Grade {
   pan: number;
   tilt: number;
 }
+
+/** Leaves the picture as it is. A new one each time, since the console's channels write into theirs. */
+export const neutralGrade = (): Grade => ({
+  exposure: 0,
+  saturation: 1,
+  lift: [0, 0, 0],
+  gamma: [1, 1, 1],
+  gain: [1, 1, 1],
+  pan: 0,
+  tilt: 0,
+});

@@ -2,7 +2,7 @@
 import fc from 'fast-check';
 import { expect } from 'vitest';
 
-import type { Grade } from '../../src/colour/colour';
+import { neutralGrade, type Grade } from '../../src/colour/colour';
 import type { PixelFrame } from '../../src/sampling/frame';
 import { cellsIn, gridsOf, type Placement } from '../../src/sampling/grids';
 import { Sampler } from '../../src/sampling/sampler';
@@ -15,15 +15,7 @@ export interface Scene {
   grade: Grade;
 }
 
-const PLAIN: Grade = {
-  exposure: 0,
-  saturation: 1,
-  lift: [0, 0, 0],
-  gamma: [1, 1, 1],
-  gain: [1, 1, 1],
-  pan: 0,
-  tilt: 0,
-};
+const PLAIN = neutralGrade();
 const WHOLE: Placement = { rect: { x: 0, y: 0, w: 1, h: 1 }, rotation: 0, pixelCols: 1, pixelRows: 1 };
 
 export const sceneOf = (fixtures: Partial<Placement>[], grade: Partial<Grade> = {}, aspect = 16 / 9): Scene => ({

@@ -1,4 +1,4 @@
-import type { Grade } from '../../colour/colour';
+import { neutralGrade, type Grade } from '../../colour/colour';
 import { clamp } from '../../colour/maths';
 import { ALL_CONTROL_CHANNELS, CONTROL_CHANNELS, RANGES } from '../../model/limits';
 import type { InputConfig, Source } from '../../model/types';
@@ -49,15 +49,7 @@ export class Control {
   /** The protocol, universe and address that are listened to, and those that the levels came from. */
   private place = '';
   private heardPlace = '';
-  private readonly grade: Grade = {
-    exposure: 0,
-    saturation: 1,
-    lift: [0, 0, 0],
-    gamma: [1, 1, 1],
-    gain: [1, 1, 1],
-    pan: 0,
-    tilt: 0,
-  };
+  private readonly grade = neutralGrade();
 
   constructor() {
     this.levels[MASTER] = 255;
