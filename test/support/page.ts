@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+
 import { REQUESTS } from '../../src/protocol/requests';
 import type { Message } from '../../src/protocol/rpc';
 import { installPlatform, type Connection, type Platform } from '../../src/services/platform';
@@ -42,13 +44,17 @@ export function openPage(show: Show) {
 
   const deliverToPage = (count = Infinity) => toPage.splice(0, count).forEach(client.receive);
 
-  /** Moves messages until every request has its answer. */
+  const isBusy = () => toShow.length + toPage.length + unanswered.size > 0;
+
+  /** Moves messages until every request has its answer and the page has the show's events. */
   async function settle(): Promise<void> {
     do {
       deliverToShow();
       deliverToPage();
       await new Promise(setImmediate);
-    } while (toShow.length + toPage.length + unanswered.size > 0);
+      // The show's outbox sends on a timer, which fires before this later one.
+      if (!isBusy()) await sleep();
+    } while (isBusy());
   }
 
   installPlatform({ show: client, onConnection: connections.subscribe } as Partial<Platform> as Platform);
