@@ -1,12 +1,11 @@
 // The files that commands work on. Paths are as a person typed them.
 import { dirname } from 'node:path';
 
-import { messageOf } from '../src/model/fault';
 import { hasNotes } from '../src/model/reading/keys';
 import type { Profile, Project } from '../src/model/types';
+import { customProfilesIn } from '../src/show/customProfiles';
 import { keepAsWritten } from '../src/show/document/newFiles';
-import { customProfilesIn, readGdtfFile, withProfile } from '../src/show/preferences';
-import { outsideText, readOutsideProject, readSheet } from '../src/show/projectText';
+import { outsideText, readGdtfFile, readOutsideProject, readSheet } from '../src/show/outsideFiles';
 import { pickPath, places } from './disk/places';
 import { createStorage, dataFolder } from './disk/storage';
 import { say } from './terminal';
@@ -31,18 +30,10 @@ const customProfiles = () => customProfilesIn(createStorage(dataFolder()));
 let own: Promise<Profile[]> | undefined;
 
 /** A command goes on without them if they can't be read, and says so once. */
-export function readCustomProfiles(): Promise<Profile[]> {
-  return (own ??= customProfiles()
-    .read()
-    .catch((error) => ({ value: null, damage: messageOf(error) }))
-    .then(({ value, damage }) => {
-      if (damage) say(damage);
-      return value?.profiles ?? [];
-    }));
-}
+export const readCustomProfiles = (): Promise<Profile[]> => (own ??= customProfiles().read(say));
 
 export async function addGdtfFile(path: string): Promise<Profile> {
   const profile = await readGdtfFile(places, pickPath(path));
-  await customProfiles().update((stored) => ({ profiles: withProfile(stored?.profiles ?? [], profile) }));
+  await customProfiles().save(profile);
   return profile;
 }

@@ -6,7 +6,7 @@ import { readFields } from '../model/reading/wording';
 import type { Storage } from './ports';
 import { createQueue } from './waiting';
 
-export interface StoredRecord<T> {
+interface StoredRecord<T> {
   /** `damage` says why a file was passed over, until a sound one follows it. */
   read(): Promise<{ value: T | null; damage: string | null }>;
   update(change: (stored: T | null) => T): Promise<T>;
@@ -43,4 +43,11 @@ export function storedRecord<T extends object>(storage: Storage, name: string, s
         return next;
       }),
   };
+}
+
+/** For a record that Dapple can do without: one that is damaged or can't be read is reported, and counts as absent. */
+export async function readOrReport<T>(record: StoredRecord<T>, report: (message: string) => void): Promise<T | null> {
+  const { value, damage } = await record.read().catch((error) => ({ value: null, damage: messageOf(error) }));
+  if (damage) report(damage);
+  return value;
 }

@@ -2,26 +2,12 @@
 // copy that such a file has ever named is remembered.
 import * as z from 'zod';
 
-import { FOLDERS, type Storage, type StoredFile } from './ports';
+import { isNamedIn, listCopies } from './clipCopies';
+import type { Storage } from './ports';
 import { storedRecord } from './record';
 import { createQueue } from './waiting';
 
-export type Copy = StoredFile & { path: string };
 export type SavedElsewhere = ReturnType<typeof createSavedElsewhere>;
-
-export const filesIn = async (storage: Storage, folder: string): Promise<Copy[]> =>
-  (await storage.list(folder)).map((file) => ({ ...file, path: `${folder}/${file.name}` }));
-
-export const listCopies = async (storage: Storage): Promise<Copy[]> => [
-  ...(await filesIn(storage, FOLDERS.clips)),
-  ...(await filesIn(storage, FOLDERS.optimized)),
-];
-
-/** Projects are searched as text, so that a damaged or newer one keeps its clips too. */
-export const isNamedIn = (text: string, { name }: StoredFile): boolean =>
-  [name, JSON.stringify(name).slice(1, -1), encodeURI(name), encodeURIComponent(name)].some((spelling) =>
-    text.includes(spelling),
-  );
 
 export function createSavedElsewhere(storage: Storage) {
   const record = storedRecord(storage, 'saved-elsewhere', z.object({ copies: z.array(z.string()) }));

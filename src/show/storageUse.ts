@@ -1,8 +1,9 @@
 import { MAX_PROJECT_BYTES } from '../model/limits';
 import type { ShowRequests } from '../protocol/requests';
+import { filesIn, isNamedIn, listCopies, type Copy } from './clipCopies';
 import type { Document } from './document/document';
 import { FOLDERS, type Storage, type StoredFile } from './ports';
-import { filesIn, isNamedIn, listCopies, type Copy, type SavedElsewhere } from './savedElsewhere';
+import type { SavedElsewhere } from './savedElsewhere';
 
 const ABANDONED_MS = 60_000;
 

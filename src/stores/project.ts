@@ -3,6 +3,7 @@ import { create } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import { applyChange, changeBetween } from '../model/change';
+import { withDetails } from '../model/details';
 import { breaksLock, keepLive } from '../model/edits';
 import { Fault, messageOf } from '../model/fault';
 import { keepIdentity } from '../model/keepIdentity';
@@ -69,8 +70,7 @@ let trial: Recipe | null = null;
 
 export const useIsLocked = (): boolean => useProject(({ project }) => project.locked);
 
-export const setLocked = (locked: boolean): void =>
-  void edit((whole) => ({ ...whole, project: { ...whole.project, locked } }));
+export const setLocked = (locked: boolean): void => void edit((whole) => withDetails(whole, { locked }));
 
 export const explainLock = (): void =>
   toast('The Stage is locked, so nothing moves or is repatched.', { label: 'Unlock', run: () => setLocked(false) });
@@ -206,7 +206,7 @@ export function endTrial(): void {
 }
 
 function restore({ grade, sourceId, ...stage }: Stage, history: History): void {
-  commit(keepLive(edited, { ...edited, ...stage, project: { ...edited.project, grade, sourceId } }), history);
+  commit(keepLive(edited, withDetails({ ...edited, ...stage }, { grade, sourceId })), history);
 }
 
 export function undo(): void {

@@ -3,9 +3,9 @@ import { expect, test } from 'vitest';
 import { openPage } from '../../test/support/page';
 import { startShow } from '../../test/support/show';
 import { solid } from '../../test/support/take';
+import { withDetails } from '../model/details';
 import { goLive, removeSource, updateFixtures } from '../model/edits';
 import { liveSource } from '../model/sources';
-import { withDetails } from '../show/projectText';
 import { currentProject, edit, redo, undo } from './project';
 
 const liveId = () => liveSource(currentProject()).id;

@@ -2,6 +2,7 @@ import { DAYLIGHT } from '../../colour/adjust';
 import type { Colour } from '../../colour/colour';
 import { copyText } from '../../colour/format';
 import { duvOf } from '../../colour/tint';
+import { withDetails } from '../../model/details';
 import { freeAmong } from '../../model/freeAmong';
 import { newId } from '../../model/schema/fields';
 import type { Swatch } from '../../model/types';
@@ -48,7 +49,7 @@ export function rememberColour(colour: Colour): void {
 }
 
 function editSwatches(recipe: (swatches: Swatch[]) => Swatch[]): void {
-  edit((whole) => ({ ...whole, project: { ...whole.project, swatches: recipe(whole.project.swatches) } }));
+  edit((whole) => withDetails(whole, { swatches: recipe(whole.project.swatches) }));
 }
 
 const namesOf = (swatches: Swatch[]) => swatches.map(({ name }) => name);

@@ -1,4 +1,5 @@
 import { clamp, round } from '../../colour/maths';
+import { withDetails } from '../details';
 import { Fault } from '../fault';
 import { sourceSchema } from '../schema/project';
 import { checkSourceIds, findSource, inPastEnd, liveSource, putSource, sourceName } from '../sources';
@@ -8,7 +9,7 @@ import { checked } from './check';
 import { updateFixtures } from './update';
 
 const withLive = (project: Project, sourceId: string | null): Project =>
-  sourceId === project.project.sourceId ? project : { ...project, project: { ...project.project, sourceId } };
+  sourceId === project.project.sourceId ? project : withDetails(project, { sourceId });
 
 export const goLive = (project: Project, id: string): Project =>
   findSource(project, id) ? withLive(project, id) : project;

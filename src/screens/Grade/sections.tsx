@@ -8,6 +8,7 @@ import { Button } from '../../components/kit/Button';
 import type { IconName } from '../../components/kit/Icon';
 import { Section } from '../../components/kit/Section';
 import { Slider, type Scale } from '../../components/kit/Slider';
+import { withDetails } from '../../model/details';
 import { RANGES } from '../../model/limits';
 import { gradeSchema } from '../../model/schema/colour';
 import { edit, useProject } from '../../stores/project';
@@ -22,7 +23,7 @@ const COLOURS = [CHIPS.red, CHIPS.green, CHIPS.blue];
 const GAMMA_SCALE: Scale = { toPlace: (gamma) => Math.log2(gamma) / 4 + 0.5, toValue: (place) => 2 ** (4 * place - 2) };
 
 function setGrade(changed: Partial<Grade>, step?: object): void {
-  edit((old) => ({ ...old, project: { ...old.project, grade: { ...old.project.grade, ...changed } } }), step);
+  edit((old) => withDetails(old, { grade: { ...old.project.grade, ...changed } }), step);
 }
 
 interface Heading {

@@ -1,10 +1,10 @@
 import type { ProjectChange } from '../../model/change';
+import { withDetails } from '../../model/details';
 import { Fault } from '../../model/fault';
 import type { Project } from '../../model/types';
 import type { Edit } from '../../protocol/requests';
 import type { Snapshot } from '../../protocol/show';
 import { createListeners } from '../listeners';
-import { withDetails } from '../projectText';
 import type { Reporter } from '../reporter';
 import { createQueue } from '../waiting';
 import { createAutosave } from './autosave';

@@ -1,5 +1,6 @@
 import * as z from 'zod';
 
+import { withDetails } from '../../model/details';
 import { Fault } from '../../model/fault';
 import { keepIdentity } from '../../model/keepIdentity';
 import { MAX_PROJECT_BYTES } from '../../model/limits';
@@ -8,14 +9,14 @@ import { hasNotes } from '../../model/reading/keys';
 import type { Project } from '../../model/types';
 import { pickedSchema } from '../../protocol/requests';
 import type { LinkState, Picked } from '../../protocol/show';
+import { notFound, outsideText, readOutsideProject, stemOf } from '../outsideFiles';
 import { FOLDERS, type ShowPorts } from '../ports';
-import { notFound, outsideText, readOutsideProject, withDetails } from '../projectText';
 import type { Reporter } from '../reporter';
 import type { SavedElsewhere } from '../savedElsewhere';
 import { createQueue, unlessSlow } from '../waiting';
 import { createAutosave, type Autosave } from './autosave';
 import type { Document } from './document';
-import { freeFile, keepAsWritten, stemOf } from './newFiles';
+import { freeFile, keepAsWritten } from './newFiles';
 
 const linkSchema = z.object({
   file: pickedSchema,

@@ -3,6 +3,7 @@ import { MAX_PROJECT_BYTES } from '../../model/limits';
 import { PROJECT_EXTENSION } from '../../model/projectFile';
 import { plainText } from '../../model/words';
 import type { Picked } from '../../protocol/show';
+import { stemOf } from '../outsideFiles';
 import type { Places } from '../ports';
 
 /** File systems take 255 bytes, and a suffix may follow. */
@@ -26,8 +27,6 @@ export async function freeFile(places: Places, folder: Picked, name: string, suf
     if ((await places.read(file, MAX_PROJECT_BYTES)) === null) return file;
   }
 }
-
-export const stemOf = ({ name }: Picked): string => name.replace(/\.\w+$/, '');
 
 export const AS_WRITTEN = ' (as written)';
 

@@ -1,12 +1,13 @@
+import { withDetails } from '../../model/details';
 import { Fault } from '../../model/fault';
 import { ALL_CONTROL_CHANNELS } from '../../model/limits';
 import { projectSchema } from '../../model/schema/project';
 import type { Project } from '../../model/types';
 import type { ShowRequests } from '../../protocol/requests';
 import type { Picked, ShowState } from '../../protocol/show';
+import { readOutsideProject } from '../outsideFiles';
 import type { ShowPorts } from '../ports';
 import { refuseProjectName } from '../projectName';
-import { readOutsideProject, withDetails } from '../projectText';
 import { sampleShow } from '../sample';
 import { createQueue, unlessSlow } from '../waiting';
 import type { Document } from './document';

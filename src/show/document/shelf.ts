@@ -1,3 +1,4 @@
+import { withDetails } from '../../model/details';
 import { Fault, messageOf } from '../../model/fault';
 import { freeAmong } from '../../model/freeAmong';
 import { MAX_PROJECT_BYTES } from '../../model/limits';
@@ -7,7 +8,7 @@ import { newId } from '../../model/schema/fields';
 import type { Project } from '../../model/types';
 import type { ProjectSummary } from '../../protocol/show';
 import { FOLDERS, tooBig, type Storage, type StoredFile } from '../ports';
-import { readProject, withDetails } from '../projectText';
+import { readProject } from '../projectText';
 import { AS_WRITTEN, notesKept } from './newFiles';
 
 /** The projects in Dapple's storage. A project's id is its file's name, so a file that is copied in is one more. */

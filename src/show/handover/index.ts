@@ -1,11 +1,12 @@
+import { withDetails } from '../../model/details';
 import { Fault, messageOf } from '../../model/fault';
 import type { ShowRequests } from '../../protocol/requests';
 import type { Picked } from '../../protocol/show';
 import type { Document } from '../document/document';
 import { fileStem } from '../document/newFiles';
 import type { Shelf } from '../document/shelf';
+import { readOutsideProject } from '../outsideFiles';
 import type { ShowPorts } from '../ports';
-import { readOutsideProject, withDetails } from '../projectText';
 import type { Reporter } from '../reporter';
 import { addWithClips, projectFileIn } from './openFolder';
 import type { Job } from './port';

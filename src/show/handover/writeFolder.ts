@@ -1,11 +1,12 @@
 import { formatPatchSheet } from '../../fixtures/csv/ownSheet';
+import { withDetails } from '../../model/details';
 import { Fault } from '../../model/fault';
 import { formatProject, PROJECT_EXTENSION } from '../../model/projectFile';
 import type { Project } from '../../model/types';
 import { fileNameOf } from '../../model/words';
 import type { Picked } from '../../protocol/show';
 import { fileStem } from '../document/newFiles';
-import { withClips, withDetails } from '../projectText';
+import { withClips } from '../projectText';
 import { stopIfCancelled } from '../waiting';
 import { controlGdtf } from './controlGdtf';
 import type { ClipCopy, Job, ShowFolders } from './port';

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 
 import { clipSource, solid, startTake } from '../../../test/support/take';
+import { withDetails } from '../../model/details';
 import { createSourceBank } from './sourceBank';
 
 /** The show's decoders beside a real engine, which says what is live. */
@@ -25,7 +26,7 @@ async function start() {
   }
   function cutTo(sourceId) {
     run.set({ sourceId });
-    bank.follow({ ...run.project, project: { ...run.project.project, sourceId } });
+    bank.follow(withDetails(run.project, { sourceId }));
     return look();
   }
   return { run, bank, look, cutTo };
