@@ -4,13 +4,14 @@ import { FlatList, View } from 'react-native';
 import type { Colour } from '../../colour/colour';
 import { bytesOf } from '../../colour/convert';
 import { copyText, formatHex } from '../../colour/format';
+import { nextName } from '../../model/freeName';
 import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
 import { Button } from '../kit/Button';
 import { NameDialog } from '../kit/Dialog';
 import { Text } from '../kit/Text';
 import { useDraft, usePick } from './pick';
-import { checkRoomForSwatch, LIGHT_SOURCES, nextSwatchName, PURE_COLOURS, saveSwatch } from './swatchLists';
+import { checkRoomForSwatch, LIGHT_SOURCES, PURE_COLOURS, saveSwatch } from './swatchLists';
 import { SwatchOptions } from './SwatchOptions';
 import { SwatchTile } from './SwatchTile';
 import { useIsCramped } from './useIsCramped';
@@ -122,7 +123,7 @@ export function Swatches() {
       {saving && (
         <NameDialog
           title="Save swatch"
-          name={nextSwatchName(swatches)}
+          name={nextName('Swatch', swatches)}
           onSave={(name) => saveSwatch(name, saving)}
           onClose={() => setSaving(undefined)}
         />

@@ -5,10 +5,11 @@ import { openPage } from '../../../test/support/page';
 import { startShow } from '../../../test/support/show';
 import { DAYLIGHT } from '../../colour/adjust';
 import { updateFixtures } from '../../model/edits';
+import { nextName } from '../../model/freeName';
 import { currentProject, edit, redo, undo, useProjectStore } from '../../stores/project';
 import { useToast } from '../../stores/toast';
 import { createPick } from './pick';
-import { deleteSwatch, nextSwatchName, recolourSwatch, saveSwatch } from './swatchLists';
+import { deleteSwatch, recolourSwatch, saveSwatch } from './swatchLists';
 
 const editKey = (fields, step) => edit((project) => updateFixtures(project, ['lamp'], fields), step);
 const key = () => currentProject().fixtures[0];
@@ -102,7 +103,7 @@ test('a replaced swatch can be put back too', () => {
 });
 
 test('no two swatches get one name', () => {
-  const saveNext = () => saveSwatch(nextSwatchName(currentProject().project.swatches), DAYLIGHT);
+  const saveNext = () => saveSwatch(nextName('Swatch', currentProject().project.swatches), DAYLIGHT);
   saveNext();
   saveNext();
   deleteSwatch(currentProject().project.swatches[0]);

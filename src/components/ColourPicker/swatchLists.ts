@@ -3,7 +3,7 @@ import type { Colour } from '../../colour/colour';
 import { copyText } from '../../colour/format';
 import { duvOf } from '../../colour/tint';
 import { withDetails } from '../../model/details';
-import { freeAmong } from '../../model/freeAmong';
+import { freeName } from '../../model/freeName';
 import { newId } from '../../model/schema/fields';
 import type { Swatch } from '../../model/types';
 import { currentProject, edit } from '../../stores/project';
@@ -52,15 +52,6 @@ function editSwatches(recipe: (swatches: Swatch[]) => Swatch[]): void {
   edit((whole) => withDetails(whole, { swatches: recipe(whole.project.swatches) }));
 }
 
-const namesOf = (swatches: Swatch[]) => swatches.map(({ name }) => name);
-
-export function nextSwatchName(swatches: Swatch[]): string {
-  const taken = new Set(namesOf(swatches));
-  let number = swatches.length + 1;
-  while (taken.has(`Swatch ${number}`)) number++;
-  return `Swatch ${number}`;
-}
-
 /** Says so where there is no room. A project that came with more than the limit keeps them all. */
 export function checkRoomForSwatch(): boolean {
   const hasRoom = currentProject().project.swatches.length < MAX_SWATCHES;
@@ -78,7 +69,12 @@ export function placeSwatch(swatch: Swatch, index: number): void {
   editSwatches((swatches) => {
     const others = swatches.filter(({ id }) => id !== swatch.id);
     const isRenamed = swatches.find(({ id }) => id === swatch.id)?.name !== swatch.name;
-    const name = isRenamed ? freeAmong(namesOf(others), swatch.name) : swatch.name;
+    const name = isRenamed
+      ? freeName(
+          others.map((other) => other.name),
+          swatch.name,
+        )
+      : swatch.name;
     return [...others.slice(0, index), { ...swatch, name }, ...others.slice(index)];
   });
 }

@@ -24,6 +24,13 @@ it('creates, renames, duplicates and deletes projects, and has them after a rest
   expect(await namesIn(await startShow(show.home))).toEqual(['Car', 'Car copy']);
 });
 
+it('never gives a new project a name that Rename would refuse', async () => {
+  const show = await startShow();
+  await show.renameProject(await show.createProject(), 'untitled');
+  await show.createProject();
+  expect(await namesIn(show)).toEqual(['Untitled 2', 'untitled']);
+});
+
 it('makes a sample show that fits the smallest licence with no overlap', async () => {
   const show = await startShow();
   const sample = await show.openProject(await show.createSample());

@@ -1,6 +1,6 @@
 import { withDetails } from '../../model/details';
 import { Fault, messageOf } from '../../model/fault';
-import { freeAmong } from '../../model/freeAmong';
+import { freeName } from '../../model/freeName';
 import { MAX_PROJECT_BYTES } from '../../model/limits';
 import { formatProject, PROJECT_EXTENSION } from '../../model/projectFile';
 import { hasNotes } from '../../model/reading/keys';
@@ -77,7 +77,7 @@ export function createShelf(storage: Storage, notice: (message: string) => void)
     if (text === null || (!wasChanged && (last?.isOwn || !hasNotes(text)))) return;
 
     const taken = (await files()).map(idOf);
-    const copy = freeAmong(taken, id + (wasChanged ? ' (changed elsewhere)' : AS_WRITTEN));
+    const copy = freeName(taken, id + (wasChanged ? ' (changed elsewhere)' : AS_WRITTEN));
     await storage.write(pathOf(copy), text);
     // If the save then fails, the next try needs no second copy.
     known.set(id, { text, isOwn: true });
@@ -123,7 +123,7 @@ export function createShelf(storage: Storage, notice: (message: string) => void)
     },
     async freeName(name) {
       const taken = (await shelf.list()).map((summary) => summary.name);
-      return freeAmong(taken, name);
+      return freeName(taken, name);
     },
   };
   return shelf;

@@ -1,5 +1,6 @@
 import { withDetails } from '../../model/details';
 import { Fault, messageOf } from '../../model/fault';
+import { freeName } from '../../model/freeName';
 import type { ShowRequests } from '../../protocol/requests';
 import type { Picked } from '../../protocol/show';
 import type { Document } from '../document/document';
@@ -10,7 +11,7 @@ import type { ShowPorts } from '../ports';
 import type { Reporter } from '../reporter';
 import { addWithClips, projectFileIn } from './openFolder';
 import type { Job } from './port';
-import { freeName, writeShowFolder } from './writeFolder';
+import { writeShowFolder } from './writeFolder';
 
 interface Parts extends Pick<ShowPorts<unknown>, 'places' | 'storage'>, Pick<ShowRequests, 'importProject'> {
   document: Document;

@@ -1,6 +1,7 @@
 import { formatPatchSheet } from '../../fixtures/csv/ownSheet';
 import { withDetails } from '../../model/details';
 import { Fault } from '../../model/fault';
+import { freeName } from '../../model/freeName';
 import { formatProject, PROJECT_EXTENSION } from '../../model/projectFile';
 import type { Project } from '../../model/types';
 import { fileNameOf } from '../../model/words';
@@ -13,15 +14,6 @@ import type { ClipCopy, Job, ShowFolders } from './port';
 
 /** Not `clips`: a phone that opened the project file alone would take those paths for clips of its own. */
 const MEDIA = { videoUri: 'media', optimizedUri: 'media-optimized' } as const;
-
-/** `stem`, or `stem 2` and so on, as a drive that ignores letter case sees it. */
-export function freeName(taken: readonly string[], stem: string, extension = ''): string {
-  const plain = (name: string) => name.normalize().toLowerCase();
-  const names = new Set(taken.map(plain));
-  let name = stem + extension;
-  for (let number = 2; names.has(plain(name)); number++) name = `${stem} ${number}${extension}`;
-  return name;
-}
 
 /** Each file once. A source that has lost either its clip or its optimized copy goes with the other. */
 async function planCopies(places: ShowFolders, project: Project) {

@@ -8,6 +8,7 @@ import { MenuSheet } from '../../../components/kit/MenuSheet';
 import { Text } from '../../../components/kit/Text';
 import { Touch } from '../../../components/kit/Touch';
 import { addGroup, refuseGroupName, removeGroup, updateGroup } from '../../../model/edits';
+import { nextName } from '../../../model/freeName';
 import { count } from '../../../model/words';
 import { usePatch } from '../../../stores/patch';
 import { currentProject, edit, useProject } from '../../../stores/project';
@@ -41,12 +42,6 @@ function Chip({ label, icon, chosen, ...props }: ChipProps) {
       </View>
     </Touch>
   );
-}
-
-function freeName(): string {
-  let number = currentProject().groups.length + 1;
-  while (refuseGroupName(currentProject(), `Group ${number}`)) number++;
-  return `Group ${number}`;
 }
 
 /** One tap recalls a group, and a long press opens its options. */
@@ -97,7 +92,7 @@ export function GroupChips() {
       {open?.part === 'name' && (
         <NameDialog
           title={group ? 'Rename group' : `Group of ${count(ids.length, 'fixture')}`}
-          name={group?.name ?? freeName()}
+          name={group?.name ?? nextName('Group', groups)}
           refuse={(name) => refuseGroupName(currentProject(), name, open.place)}
           onSave={(name) =>
             edit((project) => (group ? updateGroup(project, open.place, { name }) : addGroup(project, name, ids)))
