@@ -1,22 +1,18 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
+import { codesAt } from '../src/components/picture/codesAt';
 import { gradeSchema } from '../src/model/schema/colour';
 import { frameBytes } from '../src/sampling/frame';
-import { imageHeader, readImage } from '../src/services/previewWire';
-import { toRgba } from '../src/services/toRgba';
+import { distance, frameOf } from '../test/support/decoding';
 import { cellMeans } from '../test/support/reference';
 import { shrink } from './shrink';
 
 const WHOLE = { rect: { x: 0, y: 0, w: 1, h: 1 }, rotation: 0, pixelCols: 1, pixelRows: 1 };
 
-function onPage(frame, factor) {
-  const small = shrink(frame, factor);
-  const { image } = readImage(Uint8Array.of(...new Uint8Array(imageHeader(small, 1).buffer), ...small.pixels).buffer);
-  return [...toRgba(image)];
-}
+const onPage = (frame, factor) => [...frameOf(frame, factor).pixels];
 
-test('a page gets the lamps’ colour at every pixel, from any format, size and factor', () => {
+test('a page and its eyedropper get the lamps’ colour at every pixel, from any format, size and factor', () => {
   const side = fc.integer({ min: 1, max: 11 });
   const planar = fc.record({
     layout: fc.constantFrom('yuv420', 'yuv422', 'yuv444', 'gbr'),
@@ -42,6 +38,8 @@ test('a page gets the lamps’ colour at every pixel, from any format, size and 
           Math.abs(byte - 255 * (colour[at % 4] ?? 1)),
         );
         expect(Math.max(...errors)).toBeLessThanOrEqual(2);
+        const small = shrink({ ...format, pixels }, factor);
+        expect(distance(codesAt(small, small.width - 1, small.height - 1), colour)).toBeLessThanOrEqual(2 / 255);
       },
     ),
   );
@@ -49,6 +47,7 @@ test('a page gets the lamps’ colour at every pixel, from any format, size and 
 
 test('each pixel of a smaller picture comes from its own block, and the last from the edge', () => {
   const reds = [0, 10, 20, 30, 40, 100, 110, 120, 130, 140];
-  const frame = { width: 5, height: 2, pixels: Uint8Array.from(reds.flatMap((red) => [red, 1, 2, 0])) };
+  const pixels = Uint8Array.of(...reds.map(() => 1), ...reds.map(() => 2), ...reds);
+  const frame = { width: 5, height: 2, planar: { layout: 'gbr', bits: 8 }, pixels };
   expect(onPage(frame, 2)).toEqual([55, 75, 85].flatMap((red) => [red, 1, 2, 255]));
 });

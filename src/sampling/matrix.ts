@@ -1,3 +1,4 @@
+import type { Triple } from '../colour/colour';
 import type { Matrix, Yuv } from './frame';
 
 /** Red's and blue's shares of luma. */
@@ -35,4 +36,19 @@ export function matrixOf({ bits, matrix, fullRange }: Yuv): YuvMatrix {
     greenV: (-redV * red) / green,
     blueU,
   };
+}
+
+/** Unclipped. */
+export function rgbOf(
+  { black, luma, neutral, redV, greenU, greenV, blueU }: YuvMatrix,
+  y: number,
+  u: number,
+  v: number,
+): Triple {
+  const grey = luma * (y - black);
+  return [
+    grey + redV * (v - neutral),
+    grey + greenU * (u - neutral) + greenV * (v - neutral),
+    grey + blueU * (u - neutral),
+  ];
 }

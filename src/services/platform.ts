@@ -1,4 +1,4 @@
-import type { Frame } from '../engine/frameSource';
+import type { PixelFrame } from '../sampling/frame';
 import type { Picked } from '../protocol/show';
 import type { ShowClient } from './showClient';
 
@@ -31,8 +31,8 @@ export interface Platform {
   onConnection(listener: (connection: Connection) => void): () => void;
   /** Takes the show back after `replaced`. */
   reconnect(): void;
-  /** The clip's or camera's frames at preview size, starting with the current one. */
-  onPreview(listener: (frame: Frame) => void): () => void;
+  /** The clip's or camera's frames at preview size, starting with the current one. A phone's are RGBA. */
+  onPreview(listener: (frame: PixelFrame) => void): () => void;
   /** A project file that the system asked Dapple to open. */
   onOpenFile?(listener: (file: Picked) => void): () => void;
   /** Opens the system's settings, where a permission was refused. */

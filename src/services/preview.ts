@@ -1,27 +1,15 @@
-import type { Frame } from '../engine/frameSource';
 import type { PixelFrame } from '../sampling/frame';
 import type { Platform } from './platform';
-import { PREVIEW_PATH, readImage, type FeedMessage, type PageFrame } from './previewWire';
-import { toRgba } from './toRgba';
+import { PREVIEW_PATH, readImage, type FeedMessage } from './previewWire';
 
 const RECONNECT_MS = 1000;
 /** Going from one screen to the next does not restart the host's decoder. */
 const LINGER_MS = 1500;
 
 interface PictureListener {
-  onFrame(frame: PageFrame, aspect: number): void;
+  onFrame(frame: PixelFrame, aspect: number): void;
   onMessage?(message: FeedMessage): void;
   onLost?(): void;
-}
-
-let serial = 0;
-
-/** Only the feed's painters take I420. The screens also read a frame's pixels, as the eyedropper does. */
-function frameOf(image: PixelFrame, isFeed: boolean): PageFrame {
-  const { width, height, planar } = image;
-  const isI420 =
-    isFeed && planar?.layout === 'yuv420' && planar.matrix === 'rec709' && width % 2 === 0 && height % 2 === 0;
-  return { width, height, pixels: isI420 ? image.pixels : toRgba(image), serial: ++serial, isI420 };
 }
 
 /** Receives the host's pictures, reconnecting as needed, until the returned function is called. */
@@ -40,7 +28,7 @@ export function receivePictures(url: string, { onFrame, onMessage, onLost }: Pic
       if (typeof data === 'string') return onMessage?.(JSON.parse(data));
       const { image, aspect } = readImage(data);
       socket.send('');
-      onFrame(frameOf(image, onMessage !== undefined), aspect);
+      onFrame(image, aspect);
     };
   }
 
@@ -54,12 +42,12 @@ export function receivePictures(url: string, { onFrame, onMessage, onLost }: Pic
 
 /** The page's preview. It is connected only while something watches it in a visible tab. */
 export function createPreview(socketUrl: (path: string) => string): Platform['onPreview'] {
-  const listeners = new Set<(frame: Frame) => void>();
-  let latest: Frame | undefined;
+  const listeners = new Set<(frame: PixelFrame) => void>();
+  let latest: PixelFrame | undefined;
   let disconnect: (() => void) | undefined;
   let linger: ReturnType<typeof setTimeout> | undefined;
 
-  function onFrame(frame: Frame): void {
+  function onFrame(frame: PixelFrame): void {
     latest = frame;
     for (const listener of listeners) listener(frame);
   }

@@ -6,12 +6,15 @@ import { shrink } from '../../host/shrink';
 import { createNodeMedia } from '../../modules/video/node';
 import type { DecoderAddress } from '../../modules/video/node/decoderMessages';
 import { openFrames } from '../../modules/video/node/openFrames';
+import { neutralGrade } from '../../src/colour/colour';
+import { gradeFrame } from '../../src/components/picture/gradeFrame';
+import { gradeTablesOf } from '../../src/components/picture/gradeTables';
 import type { Frame } from '../../src/engine/frameSource';
 import type { SourceHealth } from '../../src/engine/playback/footage';
 import { playerOf } from '../../src/engine/playback/player';
 import type { Playback } from '../../src/engine/playback/playhead';
 import type { PixelFrame } from '../../src/sampling/frame';
-import { toRgba } from '../../src/services/toRgba';
+import { imageHeader, readImage } from '../../src/services/previewWire';
 import type { Decoder, MediaInput } from '../../src/show/media/service';
 import { aspectOf } from '../../src/show/media/sizes';
 import { frameNumber } from './clips';
@@ -19,15 +22,20 @@ import { makeProject, type Draft } from './engine';
 import { onThisThread } from './onThisThread';
 
 const WAIT_MS = 3;
+const UNGRADED = gradeTablesOf(neutralGrade());
 
 export const pixelAt = ({ width, pixels }: Frame, x: number, y: number): number[] => [
   ...pixels.subarray((y * width + x) * 4, (y * width + x) * 4 + 3),
 ];
 
-/** A decoder's frame as a page ends up with it. */
+/** A decoder's frame as a page paints it, with no grade. */
 export function frameOf(frame: PixelFrame, factor = 1): Frame {
-  const image = shrink(frame, factor);
-  return { width: image.width, height: image.height, pixels: toRgba(image), serial: 0 };
+  const small = shrink(frame, factor);
+  const message = Buffer.concat([new Uint8Array(imageHeader(small, 1).buffer), small.pixels]);
+  const { image } = readImage(new Uint8Array(message).buffer);
+  const painted = new Int32Array(image.width * image.height);
+  gradeFrame(image, UNGRADED, painted);
+  return { width: image.width, height: image.height, pixels: new Uint8Array(painted.buffer), serial: 0 };
 }
 
 /** The largest difference between two lists of values. */

@@ -6,12 +6,13 @@ import { toByte } from '../../colour/convert';
 import { gradeColour } from '../../colour/grade';
 import { clamp } from '../../colour/maths';
 import { map3 } from '../../colour/primaries';
-import type { Frame } from '../../engine/frameSource';
+import type { PixelFrame } from '../../sampling/frame';
 import { Button } from '../kit/Button';
 import { DragArea, type DragPoint } from '../kit/DragArea';
 import { nudgeProps } from '../kit/keys';
 import { Sheet } from '../kit/Sheet';
 import { Text } from '../kit/Text';
+import { codesAt } from '../picture/codesAt';
 import { LiveCard } from '../picture/LiveCard';
 import { gradeTablesOf } from '../picture/gradeTables';
 import { useLivePicture } from '../picture/useLivePicture';
@@ -21,11 +22,11 @@ import { Thumb } from './Thumb';
 const KEY_STEP = 0.01;
 
 function createSampler(graded: boolean) {
-  let frame: Frame | undefined;
+  let frame: PixelFrame | undefined;
   let grade: Grade | undefined;
   let shift = [0, 0];
   return {
-    show: (latest: Frame) => void (frame = latest),
+    show: (latest: PixelFrame) => void (frame = latest),
     grade(latest: Grade) {
       grade = latest;
       ({ shift } = gradeTablesOf(latest));
@@ -33,10 +34,10 @@ function createSampler(graded: boolean) {
     /** The bytes at a place on the Stage, 0–1 from the top left. */
     at(x: number, y: number): Triple | undefined {
       if (!frame || !grade) return;
-      const { width, height, pixels } = frame;
+      const { width, height } = frame;
       const column = (Math.min(Math.floor(x * width), width - 1) + Math.round((1 + shift[0]) * width)) % width;
       const row = clamp(Math.floor((y + shift[1]) * height), 0, height - 1);
-      const codes = map3([0, 1, 2], (part) => pixels[4 * (row * width + column) + part] / 255);
+      const codes = codesAt(frame, column, row);
       return map3(graded ? gradeColour(grade, codes) : codes, toByte);
     },
   };

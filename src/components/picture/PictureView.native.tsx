@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { useDerivedValue, useSharedValue } from 'react-native-reanimated';
 
 import type { Grade } from '../../colour/colour';
-import type { Frame } from '../../engine/frameSource';
+import type { PixelFrame } from '../../sampling/frame';
 import { gradeTablesOf, TONE_STEPS } from './gradeTables';
 import { PICTURE_SHADER } from './pictureShader';
 import { SkiaCanvas, useBounds } from './SkiaCanvas';
@@ -23,7 +23,7 @@ export function PictureView({ sourceId }: { sourceId?: string }) {
   useLivePicture(
     useMemo(
       () => ({
-        show: ({ pixels, width, height }: Frame) => picture.draw(pixels, width, height),
+        show: ({ pixels, width, height }: PixelFrame) => picture.draw(pixels, width, height),
         grade(grade: Grade) {
           const tables = gradeTablesOf(grade);
           tones.draw(tables.tones, TONE_STEPS, 1);

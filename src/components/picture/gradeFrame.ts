@@ -1,32 +1,49 @@
-// One pass, in whole numbers, from a frame as it arrived to graded RGBA. Having the browser convert the planes first,
-// and reading them back, takes twice as long.
+// One pass, in whole numbers, from a frame as it arrived to graded RGBA.
+import { toByte } from '../../colour/convert';
 import { clamp } from '../../colour/maths';
-import { matrixOf } from '../../sampling/matrix';
-import type { PageFrame } from '../../services/previewWire';
-import type { GradeTables } from './gradeTables';
+import { isSameFormat, isYuv, type FrameFormat, type PixelFrame } from '../../sampling/frame';
+import { matrixOf, rgbOf, type YuvMatrix } from '../../sampling/matrix';
+import { TONE_STEPS, type GradeTables } from './gradeTables';
 
-/** YUV can give codes beyond 0–255, so a table starts this far below black and ends this far above white. */
-const MARGIN = 256;
-const ENTRIES = 256 + 2 * MARGIN;
-/** The bits after the point in a table's two halves. */
+/** The bits after the point in a part's two halves. */
 const POINT = 6;
-
 /** For red, green and blue in turn: a code's share of the grey in the high 16 bits, and its own part in the low 16. */
-const PARTS = new Int32Array(3 * ENTRIES);
+const PARTS = new Int32Array(3 * TONE_STEPS);
 
-function fillParts({ tones, saturation, grey }: GradeTables): void {
+/**
+ * The graded pixel for each U, V and Y, or 0 until a frame needs it. A clip has far fewer colours than pixels, and the
+ * part that it never uses takes no memory.
+ */
+const PIXELS = new Int32Array(1 << 24);
+const USED_CHROMAS = new Uint8Array(1 << 16);
+
+let loaded: { format: FrameFormat; tables: GradeTables } | undefined;
+
+function load({ width, height, planar }: FrameFormat, tables: GradeTables): void {
+  const format = { width, height, planar };
+  if (loaded?.tables === tables && isSameFormat(loaded.format, format)) return;
+  loaded = { format, tables };
+  const { tones, saturation, grey } = tables;
   for (let at = 0; at < PARTS.length; at++) {
-    const colour = Math.floor(at / ENTRIES);
-    const tone = tones[4 * clamp((at % ENTRIES) - MARGIN, 0, 255) + colour] << POINT;
+    const colour = Math.floor(at / TONE_STEPS);
+    const tone = tones[4 * (at % TONE_STEPS) + colour] << POINT;
     PARTS[at] = (Math.round(tone * grey[colour]) << 16) | Math.round(tone * saturation + 2 ** (POINT - 1));
+  }
+  for (let chroma = 0; (chroma = USED_CHROMAS.indexOf(1, chroma)) >= 0; USED_CHROMAS[chroma] = 0) {
+    PIXELS.fill(0, chroma << 8, (chroma + 1) << 8);
   }
 }
 
+/** Saturation can take a code this far below black or above white. */
+const MARGIN = 256;
 /** Clips a code with no branch, since grain makes one unpredictable. */
-const BYTES = Uint8Array.from({ length: ENTRIES }, (_, at) => clamp(at - MARGIN, 0, 255));
+const BYTES = Uint8Array.from({ length: 256 + 2 * MARGIN }, (_, at) => clamp(at - MARGIN, 0, 255));
 
-/** A little-endian RGBA pixel from three entries of PARTS. */
-function mix(ofRed: number, ofGreen: number, ofBlue: number): number {
+/** A graded, little-endian RGBA pixel from three codes. */
+function gradeRgb(r: number, g: number, b: number): number {
+  const ofRed = PARTS[r];
+  const ofGreen = PARTS[256 + g];
+  const ofBlue = PARTS[512 + b];
   const grey = (ofRed + ofGreen + ofBlue) >> 16;
   const red = (grey + (ofRed & 0xffff)) >> POINT;
   const green = (grey + (ofGreen & 0xffff)) >> POINT;
@@ -34,45 +51,49 @@ function mix(ofRed: number, ofGreen: number, ofBlue: number): number {
   return BYTES[MARGIN + red] | (BYTES[MARGIN + green] << 8) | (BYTES[MARGIN + blue] << 16) | (255 << 24);
 }
 
-function gradeRgbaRow({ width, pixels }: PageFrame, row: number, into: Int32Array): void {
-  for (let x = 0, at = 4 * row * width; x < width; x++, at += 4) {
-    const ofRed = PARTS[MARGIN + pixels[at]];
-    into[x] = mix(ofRed, PARTS[MARGIN + ENTRIES + pixels[at + 1]], PARTS[MARGIN + 2 * ENTRIES + pixels[at + 2]]);
+/** Fills one entry of `PIXELS`, and returns it. */
+function gradeYuv(entry: number, matrix: YuvMatrix): number {
+  const rgb = rgbOf(matrix, entry & 255, entry >> 16, (entry >> 8) & 255);
+  USED_CHROMAS[entry >> 8] = 1;
+  return (PIXELS[entry] = gradeRgb(toByte(rgb[0]), toByte(rgb[1]), toByte(rgb[2])));
+}
+
+/** With an odd width, `into` needs room for one pixel more. */
+function gradeYuvRow({ width, height, pixels }: PixelFrame, matrix: YuvMatrix, row: number, into: Int32Array): void {
+  const known = PIXELS;
+  const chromaWidth = (width + 1) >> 1;
+  const chromaSize = Math.imul(chromaWidth, (height + 1) >> 1);
+  let u = (Math.imul(width, height) + Math.imul(row >> 1, chromaWidth)) | 0;
+  // `| 0` spares V8 its check for overflow.
+  for (let x = 0, y = Math.imul(row, width); x < width; x = (x + 2) | 0, y = (y + 2) | 0, u = (u + 1) | 0) {
+    const chroma = (pixels[u] << 16) | (pixels[(u + chromaSize) | 0] << 8);
+    const left = chroma | pixels[y];
+    const right = chroma | pixels[(y + 1) | 0];
+    into[x] = known[left] || gradeYuv(left, matrix);
+    into[(x + 1) | 0] = known[right] || gradeYuv(right, matrix);
   }
 }
 
-const MATRIX = matrixOf({ layout: 'yuv420', bits: 8, matrix: 'rec709', fullRange: true });
-const [RED_V, GREEN_U, GREEN_V, BLUE_U] = [MATRIX.redV, MATRIX.greenU, MATRIX.greenV, MATRIX.blueU].map((share) =>
-  Math.round(255 * share * 0x10000),
-);
-
-function gradeI420Row({ width, height, pixels }: PageFrame, row: number, into: Int32Array): void {
-  const chromaSize = (width * height) >> 2;
-  let chroma = width * height + (row >> 1) * (width >> 1);
-  for (let x = 0, at = row * width; x < width; chroma++) {
-    const u = pixels[chroma] - 128;
-    const v = pixels[chroma + chromaSize] - 128;
-    const red = MARGIN + ((Math.imul(v, RED_V) + 0x8000) >> 16);
-    const green = MARGIN + ENTRIES + ((Math.imul(u, GREEN_U) + Math.imul(v, GREEN_V) + 0x8000) >> 16);
-    const blue = MARGIN + 2 * ENTRIES + ((Math.imul(u, BLUE_U) + 0x8000) >> 16);
-    const left = pixels[at++];
-    const right = pixels[at++];
-    into[x++] = mix(PARTS[red + left], PARTS[green + left], PARTS[blue + left]);
-    into[x++] = mix(PARTS[red + right], PARTS[green + right], PARTS[blue + right]);
+function gradeRgbRow({ width, height, planar, pixels }: PixelFrame, row: number, into: Int32Array): void {
+  const [step, red, green, blue] = planar ? [1, 2 * width * height, 0, width * height] : [4, 0, 1, 2];
+  for (let x = 0, at = step * row * width; x < width; x++, at += step) {
+    into[x] = gradeRgb(pixels[at + red], pixels[at + green], pixels[at + blue]);
   }
 }
 
-/** Fills `into` with the frame under its grade, pan and tilt. */
-export function gradeFrame(frame: PageFrame, tables: GradeTables, into: Int32Array): void {
-  const { width, height } = frame;
+/** Fills `into` with the frame under its grade, pan and tilt. The frame has 8 bits, and if it is YUV, is 4:2:0. */
+export function gradeFrame(frame: PixelFrame, tables: GradeTables, into: Int32Array): void {
+  const { width, height, planar } = frame;
   const [across, down] = tables.shift;
   const cut = Math.round(across * width) % width;
-  const gradeRow = frame.isI420 ? gradeI420Row : gradeRgbaRow;
-  const graded = new Int32Array(width);
-  const [left, right] = [graded.subarray(0, cut), graded.subarray(cut)];
-  fillParts(tables);
+  const matrix = isYuv(planar) && matrixOf(planar);
+  const graded = new Int32Array(width + 1);
+  const [left, right] = [graded.subarray(0, cut), graded.subarray(cut, width)];
+  load(frame, tables);
   for (let row = 0; row < height; row++) {
-    gradeRow(frame, clamp(row + Math.round(down * height), 0, height - 1), graded);
+    const from = clamp(row + Math.round(down * height), 0, height - 1);
+    if (matrix) gradeYuvRow(frame, matrix, from, graded);
+    else gradeRgbRow(frame, from, graded);
     into.set(right, row * width);
     into.set(left, (row + 1) * width - cut);
   }

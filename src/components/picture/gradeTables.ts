@@ -11,7 +11,6 @@ export interface GradeTables {
   /** A graded colour is its tone × `saturation`, plus each of the three tones × its `grey`, clipped. */
   saturation: number;
   grey: Triple;
-  changesColour: boolean;
   /** Where a pixel is read from, as shares of the picture to the right and down. Across wraps, and down clamps. */
   shift: [number, number];
 }
@@ -26,7 +25,6 @@ export function gradeTablesOf(grade: Grade): GradeTables {
     tones: Uint8Array.from({ length: TONE_STEPS * 4 }, (_, at) => (at % 4 === 3 ? 255 : toneAt(at % 4, at >> 2))),
     saturation: values[GRADE_AT.saturation],
     grey: map3([0, 1, 2], (colour) => values[GRADE_AT.grey + colour]),
-    changesColour: values[GRADE_AT.changesColour] === 1,
     shift: [values[GRADE_AT.left], values[GRADE_AT.top]],
   };
 }

@@ -110,7 +110,8 @@ describe('a browser’s canvas', () => {
     { yuv: [14, 223, 119], rgb: [0, 0, 191] },
   ])('draws Rec.709 planes of $yuv as $rgb, and grades them', async ({ yuv, rgb }) => {
     const planes = yuv.flatMap((value, plane) => Array((width * height) / (plane ? 4 : 1)).fill(value));
-    const draw = inChromium({ width, height, pixels: Uint8Array.from(planes), isI420: true });
+    const planar = { layout: 'yuv420', bits: 8, matrix: 'rec709', fullRange: true };
+    const draw = inChromium({ width, height, planar, pixels: Uint8Array.from(planes) });
     for (const gain of [1, 0.5]) {
       const drawn = await draw(gradeTablesOf(gradeSchema.parse({ gain: [gain, gain, gain] })));
       expect(

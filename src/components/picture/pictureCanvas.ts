@@ -1,12 +1,12 @@
 import type { Grade } from '../../colour/colour';
-import type { PageFrame } from '../../services/previewWire';
+import type { PixelFrame } from '../../sampling/frame';
 import { FILL } from './fill';
 import { gradeTablesOf, type GradeTables } from './gradeTables';
 import { paintWithCanvas } from './paintWithCanvas';
 
 /** Fills `parent` with a canvas at the frames' own resolution, which shows the latest frame under the latest grade. */
 export function mountPictureCanvas(parent: HTMLElement) {
-  let frame: PageFrame | undefined;
+  let frame: PixelFrame | undefined;
   let tables: GradeTables | undefined;
   let request = 0;
   const canvas = document.createElement('canvas');
@@ -24,7 +24,7 @@ export function mountPictureCanvas(parent: HTMLElement) {
   }
 
   return {
-    show(next: PageFrame): void {
+    show(next: PixelFrame): void {
       frame = next;
       schedule();
     },

@@ -1,5 +1,5 @@
-import type { Frame } from '../../engine/frameSource';
 import { unfold } from '../../engine/generators/folded';
+import type { PixelFrame } from '../../sampling/frame';
 import { platform } from '../../services/platform';
 import { pictureOrigin } from '../../show/playback/displayFeed';
 import { watchGeneratorPicture, watchPreview } from '../../stores/live';
@@ -8,10 +8,10 @@ import { useShow } from '../../stores/show';
 import { sourceOnLamps } from '../source/live';
 
 const PREVIEW_STEPS = 768 + 432;
-const BLACK: Frame = { width: 1, height: 1, pixels: Uint8Array.of(0, 0, 0, 255), serial: -1 };
+const BLACK: PixelFrame = { width: 1, height: 1, pixels: Uint8Array.of(0, 0, 0, 255) };
 
 /** Gives the live source's ungraded frames, whatever the source is or becomes, until the returned function is called. */
-export function watchPicture(listener: (frame: Frame) => void): () => void {
+export function watchPicture(listener: (frame: PixelFrame) => void): () => void {
   let origin: ReturnType<typeof pictureOrigin> | undefined;
   let stopFrames: (() => void) | undefined;
 
@@ -33,7 +33,7 @@ export function watchPicture(listener: (frame: Frame) => void): () => void {
 }
 
 /** Like `watchPicture`, for a source that need not be live. It takes the live picture's place on the screens meanwhile. */
-export function watchSourcePicture(sourceId: string, listener: (frame: Frame) => void): () => void {
+export function watchSourcePicture(sourceId: string, listener: (frame: PixelFrame) => void): () => void {
   const stops = [
     watchPreview(sourceId, (frame) => listener(unfold(frame, PREVIEW_STEPS))),
     platform().onPreview((frame) => useShow.getState().sources[sourceId]?.size && listener(frame)),
