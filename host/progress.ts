@@ -1,5 +1,5 @@
 import { Fault } from '../src/model/fault';
-import type { Job } from '../src/show/handover/port';
+import type { Job } from '../src/show/waiting';
 
 const BAR_WIDTH = 30;
 

@@ -5,8 +5,8 @@ import { basename, extname, join } from 'node:path';
 import { Fault } from '../../src/model/fault';
 import { formatBytes } from '../../src/model/words';
 import type { Picked } from '../../src/protocol/show';
-import type { Job, NewFolder, ShowFolders } from '../../src/show/handover/port';
-import { stopIfCancelled } from '../../src/show/waiting';
+import type { NewFolder, ShowFolders } from '../../src/show/handover/port';
+import { stopIfCancelled, type Job } from '../../src/show/waiting';
 import { CLIP_EXTENSIONS } from './clipExtensions';
 import { codeOf, failWith, nullIfAbsent } from './faults';
 

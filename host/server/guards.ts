@@ -12,7 +12,7 @@ export function isSecret(given: string | null, secret: string): boolean {
 const isPublic = ({ pathname }: URL) => /^\/(_expo\/|assets\/|favicon\.ico$)/.test(pathname);
 
 /** The address of a request that is meant for Dapple and comes from no other site, or else why it is refused. */
-export function addressOf({ headers, socket, url = '' }: IncomingMessage): URL | string {
+export function urlOf({ headers, socket, url = '' }: IncomingMessage): URL | string {
   const { host = '', origin } = headers;
   // Another site's name can be made to point at this computer.
   if (![LOOPBACK, 'localhost'].some((name) => host === new URL(`http://${name}:${socket.localPort}`).host)) {
@@ -25,7 +25,7 @@ export function addressOf({ headers, socket, url = '' }: IncomingMessage): URL |
 
 /** The request's address if it may be served, or else why not. */
 export function admit(request: IncomingMessage, token: string): URL | string {
-  const address = addressOf(request);
+  const address = urlOf(request);
   if (!(address instanceof URL) || isSecret(address.searchParams.get('token'), token)) return address;
   if (isPublic(address) && !request.headers.upgrade) return address;
   return 'Open the whole address that Dapple printed when it started. It changes each time.';

@@ -13,7 +13,7 @@ import { MAX_PROJECT_BYTES } from '../../src/model/limits';
 import { SHOW_PATH } from '../../src/services/wire';
 import type { Show } from '../../src/show';
 import { codeOf } from '../disk/faults';
-import { addressOf, admit, LOOPBACK } from './guards';
+import { urlOf, admit, LOOPBACK } from './guards';
 import { createPages } from './pages';
 import { createTicket } from './ticket';
 
@@ -62,7 +62,7 @@ export async function serveApp({ show, port, upgrade }: Options): Promise<{ addr
     HEADERS.forEach((value, name) => response.setHeader(name, value));
     const admitted = admit(request, token);
     if (admitted instanceof URL) return sendFile(request, response);
-    const address = addressOf(request);
+    const address = urlOf(request);
     if (address instanceof URL && (await ticket.redeem(address.searchParams.get('ticket'), request.socket))) {
       response.writeHead(303, { Location: `/?token=${token}` }).end();
     } else response.writeHead(403, { 'Content-Type': 'text/plain; charset=utf-8' }).end(admitted);

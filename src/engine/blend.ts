@@ -42,7 +42,7 @@ export class Blend {
   private readonly layers: Layer[] = [];
   private count = 0;
   private isNew = true;
-  private cast = NaN;
+  private rigVersion = NaN;
 
   constructor(private readonly sourceId: string | null) {}
 
@@ -68,14 +68,14 @@ export class Blend {
   }
 
   /**
-   * Gives its fixtures their cells' means. `cast` changes whenever the fixtures or their pins do. Returns false, at no
+   * Gives its fixtures their cells' means. `rigVersion` changes whenever the fixtures or their pins do. Returns false, at no
    * cost, where they already have them.
    */
-  pour(compiled: readonly CompiledFixture[], cast: number): boolean {
+  pour(compiled: readonly CompiledFixture[], rigVersion: number): boolean {
     const { layers, count, sourceId } = this;
-    if (!this.isNew && count === layers.length && cast === this.cast) return false;
+    if (!this.isNew && count === layers.length && rigVersion === this.rigVersion) return false;
     this.isNew = false;
-    this.cast = cast;
+    this.rigVersion = rigVersion;
     layers.length = count;
     for (let at = 0; at < count; at++) this.lookUp(layers[at], compiled);
 

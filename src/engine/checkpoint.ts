@@ -30,7 +30,7 @@ export class Checkpoints {
     private readonly emit: (event: EngineEvent) => void,
   ) {}
 
-  /** Has the next tick hand one over. */
+  /** Makes the next tick send a checkpoint. */
   touch(): void {
     this.version = NaN;
   }

@@ -47,7 +47,7 @@ export class LiveEvents {
     return cells || picture || !!playheads || previewId !== undefined || universes.length > 0;
   }
 
-  /** Has the status looked at on the next tick. */
+  /** Makes the next tick check the status for changes. */
   touchStatus(): void {
     this.statusAt = -Infinity;
   }

@@ -57,8 +57,8 @@ export class Production {
     const before = this.project;
     if (!before) return;
     const project = (this.project = applyChange(before, change));
-    const recasts = changesSources(change) || change.order !== undefined;
-    if (recasts) this.picture.lineup.follow(project);
+    const changesLineup = changesSources(change) || change.order !== undefined;
+    if (changesLineup) this.picture.lineup.follow(project);
     if (project.output.artnetFirstUniverse !== before.output.artnetFirstUniverse) this.output.renumber();
     this.patchPending ||= !samePatch(before, project);
     if (!this.patchPending) this.rig.edit(project.fixtures);

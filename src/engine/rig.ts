@@ -36,7 +36,7 @@ export class Rig {
   private channels = createChannels(0);
   private byUniverse = new Map<number, PatchedChannels>();
   /** Counts the changes in the fixtures, and in the sources that they are pinned to. */
-  private cast = 0;
+  private version = 0;
   private master = 1;
   private stale = false;
 
@@ -47,7 +47,7 @@ export class Rig {
   repatch(fixtures: readonly Fixture[], patch: Patch): void {
     const known = compiledFor(fixtures, this.compiled);
     const starts = new Map(patch.universes.map((universe, at) => [universe, at * UNIVERSE_SIZE]));
-    this.cast++;
+    this.version++;
     this.universes = patch.universes;
     this.channels = createChannels(patch.universes.length);
     this.byUniverse = new Map(patch.universes.map((universe, at) => [universe, universeWithin(this.channels, at)]));
@@ -70,14 +70,14 @@ export class Rig {
     const { compiled } = this;
     for (let at = 0; at < compiled.length; at++) {
       if (compiled[at].fixture === fixtures[at]) continue;
-      if (compiled[at].fixture.sourceId !== fixtures[at].sourceId) this.cast++;
+      if (compiled[at].fixture.sourceId !== fixtures[at].sourceId) this.version++;
       compiled[at].edit(fixtures[at]);
       this.stale ||= compiled[at].stale;
     }
   }
 
   take(blend: Blend): void {
-    if (blend.pour(this.compiled, this.cast)) this.stale = true;
+    if (blend.pour(this.compiled, this.version)) this.stale = true;
   }
 
   /** Brings the levels up to date. It costs nothing where they already are. */

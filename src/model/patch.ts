@@ -4,6 +4,7 @@ import { footprintOf, type Footprint } from './footprint';
 import { TIERS, type Tier } from './licence';
 import { isAddressable } from './target';
 import type { Fixture, Mode, OutputConfig, Profile, Project } from './types';
+import { ascending } from './universeList';
 
 /** Why a fixture is not sent: its Send switch, a universe that the protocol cannot address, or the tier. */
 export type Withheld = 'off' | 'unaddressable' | 'tier';
@@ -105,7 +106,7 @@ export function patchOf(project: Patchable, tier: Tier): Patch {
     get byId() {
       return (byId ??= new Map(fixtures.map((fixture) => [fixture.id, fixture])));
     },
-    universes: [...claimed].sort((a, b) => a - b),
+    universes: ascending(claimed),
   };
 }
 

@@ -18,6 +18,9 @@ import { count } from './words';
 
 export const PROJECT_EXTENSION = '.dapple';
 
+/** Hidden files don't count, since a Mac leaves a hidden twin of each file on a memory stick. */
+export const isProjectFile = (name: string): boolean => name.endsWith(PROJECT_EXTENSION) && !name.startsWith('.');
+
 const MODES_NAMED = 6;
 
 const writtenSchema = projectSchema.extend({ fixtures: z.array(writtenFixtureSchema).default([]) });

@@ -18,6 +18,9 @@ export function pinnedIds({ fixtures }: Pick<Project, 'fixtures'>): string[] {
   return [...ids];
 }
 
+/** A UVC input counts as a camera. */
+export const isCamera = ({ kind }: Source): boolean => kind === 'camera' || kind === 'uvc';
+
 export function sourceName({ name, kind, videoUri, generatorType }: Source): string {
   if (name) return name;
   if (kind === 'video') return fileNameOf(videoUri ?? '').replace(/(.)\.\w+$/, '$1');

@@ -8,6 +8,7 @@ import type { Document } from './document/document';
 import type { MediaService } from './media/service';
 import type { Playback } from './playback';
 import type { Reporter } from './reporter';
+import { stopIfCancelled } from './waiting';
 
 export type SourceJobs = ReturnType<typeof createSourceJobs>;
 
@@ -83,7 +84,7 @@ export function createSourceJobs({ media, document, playback, reporter }: Parts)
     }
     async function makeCopy() {
       const copy = await media.optimize(videoUri, onProgress, signal);
-      if (signal.aborted) throw new Error('Cancelled.');
+      stopIfCancelled(signal);
       onProgress(1);
       return clipAt(place, videoUri, copy);
     }

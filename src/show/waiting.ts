@@ -24,9 +24,16 @@ export function withinTime<T>(work: Promise<T>, ms: number, message: string): Pr
   });
 }
 
-/** Null after a few seconds: a network drive that has gone can keep a call waiting for minutes. */
+/** Null if the work fails or takes more than a few seconds: a network drive that has gone can hang a call for minutes. */
 export const unlessSlow = <T>(work: Promise<T>): Promise<T | null> =>
   withinTime(work, DRIVE_WAIT_MS, 'The drive does not answer.').catch(() => null);
+
+/** What long work, such as a copy, is given to report to and be cancelled by. */
+export interface Job {
+  /** 0–1. */
+  onProgress(progress: number): void;
+  signal: AbortSignal;
+}
 
 /** React Native's signals have no `throwIfAborted`. */
 export function stopIfCancelled(signal: AbortSignal): void {

@@ -15,18 +15,18 @@ export function startingAt({ universe, address }: Address) {
 }
 
 /** A lamp listens to one universe, so it skips one that it would run out of. A generic pixel grid runs on. */
-function startingFrom(free: Address, { profile, mode }: { profile: Profile; mode: Mode }, grid: Grid) {
+export function usualStart(free: Address, { profile, mode }: { profile: Profile; mode: Mode }, grid: Grid): Address {
   const channels = channelCount(mode, cellCount(grid));
   const isLamp = channels <= UNIVERSE_SIZE && (!isGeneric(profile) || cellCount(grid) === 1);
   const runsOut = free.address + channels - 1 > UNIVERSE_SIZE;
-  return startingAt(isLamp && runsOut ? { universe: free.universe + 1, address: 1 } : free);
+  return isLamp && runsOut ? { universe: free.universe + 1, address: 1 } : free;
 }
 
 /** Moves a fixture to the first address after all the others. */
 export function moveToFreeAddress(project: Project, id: string): Project {
   const free = freeAddress({ ...project, fixtures: project.fixtures.filter((other) => other.id !== id) });
   return updateFixtures(project, [id], (fixture) =>
-    startingFrom(free, profileAndMode(project.profiles, fixture), fixture),
+    startingAt(usualStart(free, profileAndMode(project.profiles, fixture), fixture)),
   );
 }
 
@@ -35,16 +35,10 @@ export function runningOn(fixtures: readonly Fixture[], profiles: Profile[], sta
   let free = start;
   return fixtures.map((fixture, at) => {
     const kind = profileAndMode(profiles, fixture);
-    const addressed = { ...fixture, ...(at === 0 ? startingAt(free) : startingFrom(free, kind, fixture)) };
+    const addressed = { ...fixture, ...startingAt(at === 0 ? free : usualStart(free, kind, fixture)) };
     free = addressOf(footprintOf(addressed, kind.mode).lastSlot + 1);
     return addressed;
   });
-}
-
-/** Where a new fixture of this kind starts, unless it is told otherwise. */
-export function usualStart(free: Address, kind: { profile: Profile; mode: Mode }, grid: Grid): Address {
-  const { startUniverse, startAddress } = startingFrom(free, kind, grid);
-  return { universe: startUniverse, address: startAddress };
 }
 
 /** Runs fixtures on from one address, in the order of `ids`. */

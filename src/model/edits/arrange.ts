@@ -65,7 +65,7 @@ export const inColumn = <T extends Placed>(fixtures: readonly T[], picture: Pict
   inGrid(fixtures, picture, { columns: 1, downFirst: true });
 
 /** Each takes the first one's size, about its own centre. */
-export function sameSize<T extends Placed>(fixtures: readonly T[], picture: PictureBox): T[] {
+export function sizedAsFirst<T extends Placed>(fixtures: readonly T[], picture: PictureBox): T[] {
   const { halfWidth, halfHeight } = boxOf(fixtures[0], picture);
   return fixtures.map((fixture) => placedAt(fixture, { ...boxOf(fixture, picture), halfWidth, halfHeight }, picture));
 }

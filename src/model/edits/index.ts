@@ -23,7 +23,6 @@ export {
   removalWarning,
   removeSource,
   renameSource,
-  reorderSource,
   restoreSource,
   trimSource,
   updateSource,

@@ -6,7 +6,7 @@ import { boundsOf, boxesOf, boxOf } from '../box';
 import { fixtureSchema } from '../schema/fixture';
 import { projectSchema } from '../schema/project';
 import { addFixtures, duplicateFixtures } from '.';
-import { inColumn, inGrid, inRow, reversed, sameSize } from './arrange';
+import { inColumn, inGrid, inRow, reversed, sizedAsFirst } from './arrange';
 import { fillingPicture, moved, resized, turnedBy } from './place';
 import { linesOf, snapped, snappedAngle, snapTargets } from './snap';
 import { measure, withMeasure } from './typedPlace';
@@ -81,7 +81,7 @@ describe('a selection', () => {
           moved(fixtures, PICTURE, by),
           resized(fixtures, PICTURE, corner, by),
           turnedBy(fixtures, PICTURE, by.x),
-          sameSize(fixtures, PICTURE),
+          sizedAsFirst(fixtures, PICTURE),
           fillingPicture(fixtures, PICTURE),
         ].flat();
         for (const { rect, rotation } of results) {
@@ -157,7 +157,7 @@ describe('arranging', () => {
 
   it('gives all the first one’s size about their own centres, or reverses their places', () => {
     const pair = [placed(0.1, 0.1, 0.2, 0.1), placed(0.5, 0.5, 0.1, 0.3, 30)];
-    expect(rects(sameSize(pair, PICTURE))[1]).toEqual([0.45, 0.6, 0.2, 0.1]);
+    expect(rects(sizedAsFirst(pair, PICTURE))[1]).toEqual([0.45, 0.6, 0.2, 0.1]);
     expect(reversed(pair)).toEqual(pair.toReversed());
   });
 });

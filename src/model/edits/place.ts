@@ -9,7 +9,10 @@ import { updateFixtures } from './update';
 /** A fixture's least width and height, as a part of the picture's: under one pixel of a 4K clip. */
 export const SMALLEST = 0.0002;
 
-/** Fine enough that a place typed in pixels takes nothing from the next pixel. `round` would be half of a crowd's drag. */
+/**
+ * Eight decimals keep a place that is typed in pixels off the next pixel. `round` goes through text, which would double
+ * the cost of dragging many fixtures.
+ */
 const trimmed = (part: number) => Math.round(part * 1e8) / 1e8 + 0;
 
 const isLevel = (rotation: number) => rotation % 180 === 0;
@@ -32,7 +35,7 @@ export function placedAt<T extends Placed>(fixture: T, box: Box, picture: Pictur
   return { ...fixture, rect: { x, y, w, h } };
 }
 
-/** How far fixtures can move together, as a part of the picture. One that a file put beyond the limits may stay. */
+/** How far fixtures can move together, as a part of the picture. One that is past a limit can stay there. */
 export function roomToMove(fixtures: readonly Placed[], axis: keyof Point) {
   const room = { min: -Infinity, max: Infinity };
   for (const { rect, rotation } of fixtures) {

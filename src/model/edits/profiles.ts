@@ -1,4 +1,5 @@
 import { Fault } from '../fault';
+import { perMode } from '../perMode';
 import { modeSchema } from '../schema/profile';
 import type { Fixture, Mode, Profile, Project } from '../types';
 import { checked } from './check';
@@ -16,13 +17,7 @@ export function chosenMode({ profile, modeName }: ModeChoice): Mode {
   return mode;
 }
 
-const fingerprints = new WeakMap<Mode, string>();
-
-function fingerprintOf(mode: Mode): string {
-  const fingerprint = fingerprints.get(mode) ?? JSON.stringify(checked(modeSchema, mode, mode.name));
-  fingerprints.set(mode, fingerprint);
-  return fingerprint;
-}
+const fingerprintOf = perMode((mode) => JSON.stringify(checked(modeSchema, mode, mode.name)));
 
 /**
  * Copies a chosen mode into a project's profiles; a lamp's other modes can run to megabytes. Where the project holds

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { findProfile } from '../../fixtures/library';
 import { parseProject } from '../projectFile';
 import { liveSource, putSource, sourceName } from '../sources';
-import { pinFixtures, removalWarning, removeSource, renameSource, reorderSource, trimSource } from '.';
+import { pinFixtures, removalWarning, removeSource, renameSource, reorderSource, trimSource } from './sources';
 
 const SOURCES = [
   { id: 'a', videoUri: 'plates/drive.v2.mov' },

@@ -11,6 +11,8 @@ export const id = z
   .min(1)
   .default(() => newId());
 
+export const optionalText = z.string().min(1).nullable().default(null);
+
 export const date = z.iso.datetime({ offset: true }).default(() => new Date().toISOString());
 
 export function within({ min, max }: Range) {

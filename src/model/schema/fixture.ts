@@ -4,7 +4,7 @@ import { PRIMARIES } from '../../colour/colour';
 import { STRAIGHT } from '../../colour/curve';
 import { RANGES } from '../limits';
 import { colourSchema, matchSchema } from './colour';
-import { id, oneOf, wholeWithin, within } from './fields';
+import { id, oneOf, optionalText, wholeWithin, within } from './fields';
 
 const unit = within(RANGES.unit);
 const position = within(RANGES.position).default(0);
@@ -39,7 +39,7 @@ export const fixtureSchema = z.object({
   wholePixels: z.boolean().default(false),
   send: z.boolean().default(true),
   /** The source that it is pinned to. Null follows the live one. */
-  sourceId: z.string().min(1).nullable().default(null),
+  sourceId: optionalText,
   dimmer: unit.default(1),
   /** In reading order. A cell past the end of the list is at full. */
   cellDimmers: z.array(unit).max(RANGES.cells.max).default([]),

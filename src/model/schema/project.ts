@@ -12,14 +12,13 @@ import {
   RANGES,
 } from '../limits';
 import { colourSchema, gradeSchema, swatchSchema } from './colour';
-import { date, id, oneOf, wholeWithin, within } from './fields';
+import { date, id, oneOf, optionalText, wholeWithin, within } from './fields';
 import { fixtureSchema } from './fixture';
 import { profileSchema } from './profile';
 import { targetSchema } from './target';
 
 export const FORMAT_VERSION = 2;
 
-const optionalText = z.string().min(1).nullable().default(null);
 const seconds = z.number({ error: 'must be a number of seconds' }).min(0);
 
 export const sourceSchema = z

@@ -5,7 +5,7 @@ import { editFixture, useFixtureField } from '../../components/fixture/editFixtu
 import { AddressFields, DimmerSlider, SendSwitch } from '../../components/fixture/fields';
 import { FixtureChannels } from '../../components/fixture/FixtureChannels';
 import { PatchNotices } from '../../components/fixture/PatchNotices';
-import { formatUniverses } from '../../components/fixture/patchWords';
+import { universesLabel } from '../../components/fixture/patchWords';
 import { Card } from '../../components/kit/Card';
 import { Row, SwitchRow } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
@@ -30,7 +30,7 @@ function Span({ patched }: { patched: PatchedFixture }) {
   const free = usePatch((patch) => freeSlotAfter(patch, patched.lastSlot));
   return (
     <View>
-      <Text variant="label">{formatUniverses(patched)}</Text>
+      <Text variant="label">{universesLabel(patched)}</Text>
       <Text variant="caption" tone="muted">
         {`${count(patched.channels.length, 'channel')} · Last channel ${formatSlot(patched.lastSlot)}`}
       </Text>

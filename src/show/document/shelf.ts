@@ -2,7 +2,7 @@ import { withDetails } from '../../model/details';
 import { Fault, messageOf } from '../../model/fault';
 import { freeName } from '../../model/freeName';
 import { MAX_PROJECT_BYTES } from '../../model/limits';
-import { formatProject, PROJECT_EXTENSION } from '../../model/projectFile';
+import { formatProject, isProjectFile, PROJECT_EXTENSION } from '../../model/projectFile';
 import { hasNotes } from '../../model/reading/keys';
 import { newId } from '../../model/schema/fields';
 import type { Project } from '../../model/types';
@@ -28,7 +28,6 @@ const GONE = 'That project is no longer there.';
 
 const pathOf = (id: string) => `${FOLDERS.projects}/${id}${PROJECT_EXTENSION}`;
 const idOf = ({ name }: StoredFile) => name.slice(0, -PROJECT_EXTENSION.length);
-const isProject = ({ name }: StoredFile) => name.endsWith(PROJECT_EXTENSION) && !name.startsWith('.');
 
 /** Dapple writes the name near the top, so most damaged files still have it. */
 const salvageName = (text = '') => /"name":\s*"([^"\\]{1,80})"/.exec(text)?.[1];
@@ -41,7 +40,7 @@ export function createShelf(storage: Storage, notice: (message: string) => void)
   /** What each file held when it was last read or written. */
   const known = new Map<string, { text: string; isOwn: boolean }>();
   const summaries = new Map<string, { stamp: string; summary: ProjectSummary }>();
-  const files = async () => (await storage.list(FOLDERS.projects)).filter(isProject);
+  const files = async () => (await storage.list(FOLDERS.projects)).filter(({ name }) => isProjectFile(name));
 
   async function textOf(file: StoredFile): Promise<string> {
     if (file.bytes > MAX_PROJECT_BYTES) throw tooBig('The file', file.bytes, MAX_PROJECT_BYTES);

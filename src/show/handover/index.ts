@@ -9,8 +9,8 @@ import type { Shelf } from '../document/shelf';
 import { readOutsideProject } from '../outsideFiles';
 import type { ShowPorts } from '../ports';
 import type { Reporter } from '../reporter';
+import type { Job } from '../waiting';
 import { addWithClips, projectFileIn } from './openFolder';
-import type { Job } from './port';
 import { writeShowFolder } from './writeFolder';
 
 interface Parts extends Pick<ShowPorts<unknown>, 'places' | 'storage'>, Pick<ShowRequests, 'importProject'> {

@@ -1,16 +1,15 @@
 import { Fault } from '../../model/fault';
-import { PROJECT_EXTENSION } from '../../model/projectFile';
+import { isProjectFile } from '../../model/projectFile';
 import type { Project } from '../../model/types';
 import type { Picked } from '../../protocol/show';
 import type { Shelf } from '../document/shelf';
 import type { Places, Storage } from '../ports';
 import { withClips } from '../projectText';
-import { stopIfCancelled } from '../waiting';
-import type { Job } from './port';
+import { stopIfCancelled, type Job } from '../waiting';
 
-/** The one project in a folder. A Mac leaves a hidden twin of each file on a memory stick. */
+/** The one project in a folder. */
 export async function projectFileIn(places: Places, folder: Picked): Promise<Picked> {
-  const names = (await places.namesIn(folder)).filter((name) => name.endsWith(PROJECT_EXTENSION) && name[0] !== '.');
+  const names = (await places.namesIn(folder)).filter(isProjectFile);
   if (names.length === 1) return places.inside(folder, names[0]);
   throw new Fault(
     names.length === 0

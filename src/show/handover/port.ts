@@ -1,10 +1,5 @@
 import type { Picked } from '../../protocol/show';
-
-export interface Job {
-  /** 0–1. */
-  onProgress(progress: number): void;
-  signal: AbortSignal;
-}
+import type { Job } from '../waiting';
 
 export interface ClipCopy {
   videoUri: string;

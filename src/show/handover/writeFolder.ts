@@ -8,9 +8,9 @@ import { fileNameOf } from '../../model/words';
 import type { Picked } from '../../protocol/show';
 import { fileStem } from '../document/newFiles';
 import { withClips } from '../projectText';
-import { stopIfCancelled } from '../waiting';
+import { stopIfCancelled, type Job } from '../waiting';
 import { controlGdtf } from './controlGdtf';
-import type { ClipCopy, Job, ShowFolders } from './port';
+import type { ClipCopy, ShowFolders } from './port';
 
 /** Not `clips`: a phone that opened the project file alone would take those paths for clips of its own. */
 const MEDIA = { videoUri: 'media', optimizedUri: 'media-optimized' } as const;

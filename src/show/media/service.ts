@@ -1,6 +1,5 @@
 import type { Grade } from '../../colour/colour';
 import type { Frame } from '../../engine/frameSource';
-import type { SourceHealth } from '../../engine/playback/footage';
 import { Fault } from '../../model/fault';
 import type { OutputConfig } from '../../model/types';
 import type { CaptureDevice, Picked } from '../../protocol/show';
@@ -18,8 +17,6 @@ export class MissingDevice extends Fault {}
 
 /** A null `deviceId` takes the first device of its kind. */
 export type MediaInput = { kind: 'video'; uri: string } | { kind: CaptureDevice['kind']; deviceId: string | null };
-
-export type DecoderHealth = SourceHealth;
 
 /** An open clip or camera. A clip waits on its first frame for the engine. */
 export interface Decoder<Media> {

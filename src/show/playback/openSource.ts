@@ -1,15 +1,17 @@
+import type { SourceHealth } from '../../engine/playback/footage';
 import { Fault } from '../../model/fault';
+import { sourceName } from '../../model/sources';
 import type { Source } from '../../model/types';
 import { fileNameOf } from '../../model/words';
 import type { MediaState } from '../../protocol/show';
-import type { Decoder, DecoderHealth, MediaService } from '../media/service';
+import type { Decoder, MediaService } from '../media/service';
 
 export interface OpenSource<Media> {
   source: Source;
   decoder: Decoder<Media>;
   /** Whether it is another file of the playing clip, which takes over at the playing frame. */
   resume: boolean;
-  state(health: DecoderHealth): MediaState;
+  state(health: SourceHealth): MediaState;
 }
 
 /** The same for two sources that one decoder serves. Null where none is needed. */
@@ -19,17 +21,16 @@ export function mediaKey(source: Source | null): string | null {
   return JSON.stringify(kind === 'video' ? [kind, videoUri, optimizedUri] : [kind, deviceId]);
 }
 
-function mediaName({ kind, videoUri }: Source): string {
-  if (kind === 'video') return fileNameOf(videoUri ?? '');
-  return kind === 'uvc' ? 'UVC input' : 'Camera';
-}
+/** The file's name or the kind of device, whatever the user has called the source. */
+const mediaName = (source: Source): string =>
+  source.kind === 'video' ? fileNameOf(source.videoUri ?? '') : sourceName({ ...source, name: null });
 
 /** The state of a source that has no frame. */
 export function waitingState(source: Source, phase: MediaState['phase'], message: string | null = null): MediaState {
   return { phase, message, name: mediaName(source), size: null, seconds: null, isOptimized: false };
 }
 
-function healthMessage(health: DecoderHealth, { kind, optimizedUri }: Source, name: string): string | null {
+function healthMessage(health: SourceHealth, { kind, optimizedUri }: Source, name: string): string | null {
   if (health === 'ready') return null;
   if (kind !== 'video') return `No signal from ${name}. The last frame is held until it returns.`;
   if (health === 'interrupted') return `${name} can’t be read. The last frame is held while Dapple tries again.`;
@@ -45,11 +46,11 @@ export async function openSource<Media>(
   resume: boolean,
 ): Promise<OpenSource<Media>> {
   const { kind, videoUri, optimizedUri, deviceId } = source;
-  const isLive = kind === 'camera' || kind === 'uvc';
+  const isDevice = kind === 'camera' || kind === 'uvc';
   try {
-    const input = isLive ? { kind, deviceId } : { kind: 'video' as const, uri: optimizedUri ?? videoUri ?? '' };
+    const input = isDevice ? { kind, deviceId } : { kind: 'video' as const, uri: optimizedUri ?? videoUri ?? '' };
     const decoder = await service.open(input);
-    const name = isLive ? decoder.name : mediaName(source);
+    const name = isDevice ? decoder.name : mediaName(source);
     return {
       source,
       decoder,
@@ -60,11 +61,11 @@ export async function openSource<Media>(
         name,
         size: decoder.size,
         seconds: decoder.seconds,
-        isOptimized: !isLive && optimizedUri !== null,
+        isOptimized: !isDevice && optimizedUri !== null,
       }),
     };
   } catch (error) {
-    if (isLive || !optimizedUri || !(error instanceof Fault)) throw error;
+    if (isDevice || !optimizedUri || !(error instanceof Fault)) throw error;
     const original = await openSource(service, { ...source, optimizedUri: null }, notice, resume);
     notice(`The optimized copy of ${mediaName(source)} is gone or damaged, so the original plays.`);
     return original;

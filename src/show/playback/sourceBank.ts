@@ -1,4 +1,4 @@
-import { findSource, liveSource, pinnedIds } from '../../model/sources';
+import { findSource, isCamera, liveSource, pinnedIds } from '../../model/sources';
 import type { Project, Source } from '../../model/types';
 import type { EngineStatus } from '../../protocol/engine';
 import type { MediaState, ShowState } from '../../protocol/show';
@@ -8,8 +8,6 @@ import { waitingState } from './openSource';
 import { createSourceSwitch, type SourceSwitch, type SwitchPorts } from './sourceSwitch';
 
 const ONE_CAMERA = 'This device can’t preview one camera while another is on.';
-
-const isCamera = ({ kind }: Source) => kind === 'camera' || kind === 'uvc';
 
 /** Keeps a decoder open for each of the project's clips, and for each camera that is running or previewed. */
 export function createSourceBank<Media>(
@@ -130,7 +128,7 @@ export function createSourceBank<Media>(
       review();
       await firstFrame;
     },
-    /** A failure shows in the state. */
+    /** Takes an edit. A source that then fails to open says so in its state. */
     follow(next: Project): void {
       adopt(next);
       review();
@@ -143,7 +141,7 @@ export function createSourceBank<Media>(
       previewId = id;
       review();
     },
-    /** A clip's file has gone. One that is running plays on for as long as it can, but no other may go live. */
+    /** A clip's file has gone. A running clip plays on while it can. Any other is reopened, to show as missing. */
     noteGone(id: string): void {
       if (!isRunning(id)) switches.get(id)?.reopen();
     },

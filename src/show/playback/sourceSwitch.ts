@@ -1,9 +1,10 @@
+import type { SourceHealth } from '../../engine/playback/footage';
 import { Fault, messageOf } from '../../model/fault';
 import { inPastEnd } from '../../model/sources';
 import type { Source } from '../../model/types';
 import type { EngineCommand } from '../../protocol/engine';
 import type { MediaState } from '../../protocol/show';
-import { MissingClip, MissingDevice, type DecoderHealth, type MediaService } from '../media/service';
+import { MissingClip, MissingDevice, type MediaService } from '../media/service';
 import { aspectOf } from '../media/sizes';
 import { mediaKey, openSource, waitingState, type OpenSource } from './openSource';
 
@@ -34,7 +35,7 @@ export function createSourceSwitch<Media>(sourceId: string, ports: SwitchPorts<M
   const outgoing = new Map<OpenSource<Media>, ReturnType<typeof setTimeout>>();
   let choices = 0;
   let retry: ReturnType<typeof setTimeout> | undefined;
-  let health: DecoderHealth = 'ready';
+  let health: SourceHealth = 'ready';
   let isMissing = false;
   let hasLeft = false;
 
@@ -143,10 +144,10 @@ export function createSourceSwitch<Media>(sourceId: string, ports: SwitchPorts<M
       tellIfMissing();
     },
     /** As the engine reports it. */
-    setHealth(reported: DecoderHealth): void {
+    setHealth(reported: SourceHealth): void {
       health = reported;
     },
-    /** Null closes its decoder. */
+    /** Takes the source as the project now has it. Null closes its decoder. */
     follow(next: Source | null): Promise<void> | undefined {
       const [hadFault, isBack] = [trimFault(), hasLeft];
       source = next;

@@ -6,7 +6,7 @@ import { ScrollView, View } from 'react-native';
 import { FixtureSwatch } from '../../../components/ColourPicker/FixtureSwatch';
 import { AddressFields, DimmerSlider, GridFields, SendSwitch } from '../../../components/fixture/fields';
 import { PatchNotices } from '../../../components/fixture/PatchNotices';
-import { formatSpan, formatUniverses, spanOf, straddles } from '../../../components/fixture/patchWords';
+import { formatSpan, universesLabel, spanOf, straddles } from '../../../components/fixture/patchWords';
 import { Button, IconButton } from '../../../components/kit/Button';
 import { Icon } from '../../../components/kit/Icon';
 import { Notice } from '../../../components/kit/Notice';
@@ -34,7 +34,7 @@ const ACTION = 'basis-2/5';
 
 function Title({ ids, patched, hidesRows }: Selected & { patched: PatchedFixture[]; hidesRows: boolean }) {
   const name = useSelectionName(ids);
-  const size = ids.length === 1 ? formatUniverses(patched[0]) : count(ids.length, 'fixture');
+  const size = ids.length === 1 ? universesLabel(patched[0]) : count(ids.length, 'fixture');
   const span = formatSpan(spanOf(patched));
   const pin = useProject((project) => {
     if (!hidesRows) return null;

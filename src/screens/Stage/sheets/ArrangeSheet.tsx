@@ -8,7 +8,7 @@ import { Sheet } from '../../../components/kit/Sheet';
 import { Text } from '../../../components/kit/Text';
 import { usePictureAspect } from '../../../components/picture/usePictureAspect';
 import { pictureOfAspect, type PictureBox } from '../../../model/box';
-import { gridFor, inColumn, inGrid, inRow, reversed, sameSize } from '../../../model/edits/arrange';
+import { gridFor, inColumn, inGrid, inRow, reversed, sizedAsFirst } from '../../../model/edits/arrange';
 import type { Fixture } from '../../../model/types';
 import { count } from '../../../model/words';
 import { placeSelection } from '../placeSelection';
@@ -18,7 +18,7 @@ import type { SelectionSheetProps } from './props';
 const WAYS = [
   { label: 'Row', icon: 'ellipsis-horizontal', place: inRow },
   { label: 'Column', icon: 'ellipsis-vertical', place: inColumn },
-  { label: 'Same size', icon: 'resize', place: sameSize },
+  { label: 'Same size', icon: 'resize', place: sizedAsFirst },
   { label: 'Reverse', icon: 'swap-horizontal', place: reversed },
 ] as const;
 

@@ -9,7 +9,7 @@ import { hasTime, speedSpec, trimSpec, type Clip } from '../../../components/sou
 import { Scrubber } from '../../../components/source/Scrubber';
 import { formatTime } from '../../../components/source/time';
 import { useReadout } from '../../../components/source/usePlayhead';
-import { pinnedIds } from '../../../model/sources';
+import { isCamera, pinnedIds } from '../../../model/sources';
 import type { Source } from '../../../model/types';
 import { explainLock, useIsLocked, useProject } from '../../../stores/project';
 import { command, useShow } from '../../../stores/show';
@@ -61,7 +61,7 @@ interface Props {
 function Time({ source, hasRoom }: Props) {
   const length = useShow(({ sources }) => sources[source.id]?.seconds);
   const phase = useShow(({ sources }) => sources[source.id]?.phase ?? 'opening');
-  if (source.kind === 'camera' || source.kind === 'uvc') return <NoBar icon="videocam-outline" text="Live input" />;
+  if (isCamera(source)) return <NoBar icon="videocam-outline" text="Live input" />;
   if (!hasTime(source)) return <NoBar icon="image-outline" text="Still picture" />;
   if (source.kind === 'generator') return <GeneratorTime id={source.id} />;
   if (!length) return <NoBar icon="film-outline" text={phase === 'opening' ? 'Opening…' : 'Not playing'} />;
