@@ -2,8 +2,8 @@ import { join } from 'node:path';
 
 import { startApp, type StartOptions } from '../host/commands/start';
 import { dataFolder } from '../host/disk/storage';
-import { LOOPBACK } from '../host/server/guards';
 import { say } from '../host/terminal';
+import { LOOPBACK } from '../modules/dmx-transport/src/addresses';
 import { outputSchema } from '../src/model/schema/project';
 import type { Project } from '../src/model/types';
 import type { Show } from '../src/show';

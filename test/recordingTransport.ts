@@ -8,7 +8,7 @@ import {
 import { UNIVERSE_SIZE } from '../src/model/limits';
 import { usualProtocol, wireUniverse } from '../src/model/target';
 
-export interface ScriptedPacket {
+interface ScriptedPacket {
   /** It arrives in the first tick at or after this time. Without one, in the next tick. */
   at?: number;
   universe: number;

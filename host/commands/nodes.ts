@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 
 import { createNodeTransport } from '../../modules/dmx-transport/node';
 import { watchNetwork } from '../../modules/dmx-transport/node/watchNetwork';
+import { NO_NETWORK } from '../../modules/dmx-transport/src/advice';
 import type { FoundNode, FoundNodes, NetworkView } from '../../src/engine/transport';
 import { Fault } from '../../src/model/fault';
 import { outputSchema } from '../../src/model/schema/project';
@@ -11,7 +12,7 @@ import { printResult, say } from '../terminal';
 const TICK_MS = 20;
 
 function noAdapter(adapter: string | undefined, { interfaces }: NetworkView): Fault {
-  if (adapter === undefined) return new Fault('There is no network. Connect Ethernet or Wi-Fi.');
+  if (adapter === undefined) return new Fault(NO_NETWORK);
   const names = [...new Set(interfaces.map(({ name }) => name))];
   return new Fault(`The adapter "${adapter}" is not connected. Choose from: ${names.join(', ')}.`);
 }

@@ -1,7 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
 import type { IncomingMessage } from 'node:http';
 
-export const LOOPBACK = '127.0.0.1';
+import { LOOPBACK } from '../../modules/dmx-transport/src/addresses';
 
 export function isSecret(given: string | null, secret: string): boolean {
   const [a, b] = [Buffer.from(given ?? ''), Buffer.from(secret)];

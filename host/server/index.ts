@@ -8,12 +8,13 @@ import type { Duplex } from 'node:stream';
 import sirv from 'sirv';
 import { WebSocketServer } from 'ws';
 
+import { LOOPBACK } from '../../modules/dmx-transport/src/addresses';
 import { Fault, messageOf } from '../../src/model/fault';
 import { MAX_PROJECT_BYTES } from '../../src/model/limits';
 import { SHOW_PATH } from '../../src/services/wire';
 import type { Show } from '../../src/show';
 import { codeOf } from '../disk/faults';
-import { urlOf, admit, LOOPBACK } from './guards';
+import { admit, urlOf } from './guards';
 import { createPages } from './pages';
 import { createTicket } from './ticket';
 

@@ -9,7 +9,7 @@ const PARTING_FRAMES = 3;
 const RATE_WINDOW_MS = 1000;
 
 /** A universe in use, and what goes into it. */
-export interface Route {
+export interface UniverseUse {
   universe: number;
   hasTarget: boolean;
   channels: PatchedChannels;
@@ -18,7 +18,7 @@ export interface Route {
 
 interface Stream {
   universe: number;
-  route: Route;
+  use: UniverseUse;
   levels: Uint8Array;
   started: boolean;
   result: SendResult;
@@ -31,9 +31,9 @@ interface Stream {
   partingFrames: number;
 }
 
-const createStream = (route: Route): Stream => ({
-  universe: route.universe,
-  route,
+const createStream = (use: UniverseUse): Stream => ({
+  universe: use.universe,
+  use,
   levels: new Uint8Array(UNIVERSE_SIZE),
   started: false,
   result: 'ok',
@@ -76,13 +76,13 @@ export class Output {
    * The `withheld` are shown on the screens and not sent. With `darken`, a universe that goes out of use gets its dark
    * frames before its stream ends.
    */
-  route(routes: readonly Route[], withheld: readonly Route[], darken: boolean): void {
+  setUses(uses: readonly UniverseUse[], withheld: readonly UniverseUse[], darken: boolean): void {
     const unused = new Map([...this.parting, ...this.streams].map((stream) => [stream.universe, stream]));
     const wasParting = new Set(this.parting);
-    this.streams = routes.map((route) => {
-      const stream = unused.get(route.universe) ?? createStream(route);
-      unused.delete(route.universe);
-      stream.route = route;
+    this.streams = uses.map((use) => {
+      const stream = unused.get(use.universe) ?? createStream(use);
+      unused.delete(use.universe);
+      stream.use = use;
       stream.partingFrames = PARTING_FRAMES;
       return stream;
     });
@@ -96,7 +96,7 @@ export class Output {
   renumber(): void {
     this.renumbered = [...this.streams, ...this.parting]
       .filter(({ started }) => started)
-      .map(({ route }) => ({ ...createStream(route), partingFrames: PARTING_FRAMES }));
+      .map(({ use }) => ({ ...createStream(use), partingFrames: PARTING_FRAMES }));
     for (const stream of this.renumbered) this.compose(stream, true, true);
   }
 
@@ -124,7 +124,7 @@ export class Output {
   /** Hands the rig back: every stream ends at the level that it has. */
   stop(): void {
     this.end([...this.streams, ...this.parting.splice(0)].filter(({ started }) => started));
-    this.streams = this.streams.map(({ route }) => createStream(route));
+    this.streams = this.streams.map(({ use }) => createStream(use));
     this.renumbered = [];
     this.hasSent = false;
   }
@@ -135,7 +135,7 @@ export class Output {
   }
 
   health(): UniverseHealth[] {
-    return this.streams.map(({ route: { universe, hasTarget }, rate, result, faults }) => {
+    return this.streams.map(({ use: { universe, hasTarget }, rate, result, faults }) => {
       return {
         universe,
         deliveries: this.transport.deliveries(universe),
@@ -147,7 +147,7 @@ export class Output {
   }
 
   private compose(
-    { route: { universe, channels, merge }, levels }: Stream,
+    { use: { universe, channels, merge }, levels }: Stream,
     blackout: boolean,
     isPreview: boolean,
   ): Uint8Array {
@@ -161,7 +161,7 @@ export class Output {
   }
 
   private record(stream: Stream, result: SendResult, now: number): void {
-    if (result !== 'ok' && stream.route.hasTarget) stream.faults++;
+    if (result !== 'ok' && stream.use.hasTarget) stream.faults++;
     if (result !== stream.result) this.changes++;
     stream.result = result;
     // With one target unreachable, the frame still went to the others.

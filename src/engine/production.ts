@@ -7,7 +7,7 @@ import type { Project } from '../model/types';
 import type { EngineStatus, Idle } from '../protocol/engine';
 import { ChannelTest } from './channelTest';
 import { ConsoleInput } from './console/consoleInput';
-import { Output, type Route } from './output';
+import { Output, type UniverseUse } from './output';
 import { Picture } from './picture';
 import { UNATTENDED } from './playback/footage';
 import type { Scene } from './playback/player';
@@ -91,17 +91,17 @@ export class Production {
     this.input.configure(project.input, project.mergeRules);
     this.configure(project, this.outputOn && tier !== 'none' && project.output.protocol !== 'off');
 
-    const routes = this.routes(project, TIERS[shownTier].universes);
-    const ready = this.ready(routes);
+    const uses = this.universesInUse(project, TIERS[shownTier].universes);
+    const ready = this.ready(uses);
     this.idle = this.whyBarred(project) ?? this.whyWaiting(ready);
     const wasSending = this.sending;
     this.sending = this.outputOn && this.idle === null;
     // The last universe to go out of use still gets its dark frames.
     this.sending ||= wasSending && this.outputOn && ready.length === 0 && this.whyBarred(project) === null;
     if (wasSending && !this.sending) this.output.stop();
-    const withheld = this.sending ? routes.filter((route) => !ready.includes(route)) : [];
+    const withheld = this.sending ? uses.filter((use) => !ready.includes(use)) : [];
     this.output.awaitsPicture = this.picture.isOpening();
-    this.output.route(this.sending ? ready : routes, withheld, sameTier);
+    this.output.setUses(this.sending ? ready : uses, withheld, sameTier);
   }
 
   /** Moves the playheads, and asks for the cells' means, for the tick at `time`. */
@@ -215,7 +215,7 @@ export class Production {
   }
 
   /** The fixtures' universes count against the tier first, then those of merges, then those of tests. */
-  private routes({ output }: Project, allowed: number): Route[] {
+  private universesInUse({ output }: Project, allowed: number): UniverseUse[] {
     const merged = this.input.merges.map(({ universe }) => universe);
     return [...new Set([...this.rig.universes, ...merged, ...this.test.universes()])]
       .flatMap((universe) => {
@@ -227,14 +227,14 @@ export class Production {
       .sort((a, b) => a.universe - b.universe);
   }
 
-  /** The routes whose levels are known. A merged universe that began before its console was heard would send zeros. */
-  private ready(routes: Route[]): Route[] {
+  /** The universes whose levels are known. A merged universe that began before its console was heard would send zeros. */
+  private ready(uses: UniverseUse[]): UniverseUse[] {
     const { picture } = this;
     const isWhole = picture.isReady() && !picture.isLocked();
     const pins: (string | null)[] = isWhole ? [] : picture.litPins();
     const pinned = pins.length > 0 ? this.rig.compiled.filter(({ fixture }) => pins.includes(fixture.sourceId)) : [];
     const lit = new Set([...this.test.universes(), ...pinned.flatMap(({ patched }) => patched.universes)]);
-    return routes.filter(({ universe, merge }) => {
+    return uses.filter(({ universe, merge }) => {
       if (merge?.feed.awaited && !this.output.isStreaming(universe)) return false;
       return isWhole || (!picture.isOpening() && (merge !== null || lit.has(universe)));
     });
@@ -246,12 +246,12 @@ export class Production {
     return this.picture.isLocked() && this.picture.litPins().length === 0 ? 'lockedGenerator' : null;
   }
 
-  private whyWaiting(routes: Route[]): Idle | null {
-    if (routes.length === 0 && !this.picture.isReady()) return 'noPicture';
-    const isFirstFrame = !this.output.hasSent || routes.length === 0;
+  private whyWaiting(uses: UniverseUse[]): Idle | null {
+    if (uses.length === 0 && !this.picture.isReady()) return 'noPicture';
+    const isFirstFrame = !this.output.hasSent || uses.length === 0;
     if (this.outputOn && isFirstFrame && this.input.awaited() > 0) return 'awaitingConsole';
     if (this.outputOn && !this.sending && this.awaitsConsoleSource()) return 'awaitingConsole';
-    return routes.length === 0 ? 'noUniverses' : null;
+    return uses.length === 0 ? 'noUniverses' : null;
   }
 
   private configure({ project, output, input }: Project, active: boolean): void {

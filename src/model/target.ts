@@ -84,6 +84,12 @@ export function wireUniverse(universe: number, { protocol, artnetFirstUniverse }
   return portAddress <= LAST_PORT_ADDRESS ? portAddress : null;
 }
 
+/** The reverse, for Art-Net. A port-address below the first universe's gives 0. */
+export const universeAtPort = (
+  portAddress: number,
+  { artnetFirstUniverse }: Pick<OutputConfig, 'artnetFirstUniverse'>,
+): number => portAddress + 1 - artnetFirstUniverse;
+
 export const takes = ({ universes }: Pick<Target, 'universes'>, universe: number): boolean =>
   universes === null || universes.includes(universe);
 

@@ -52,7 +52,7 @@ export interface Places extends ShowFolders {
   stampOfClip?(videoUri: string): Promise<string | null>;
 }
 
-export interface Thread {
+interface Thread {
   send: Send;
   /** Ends the thread, on a platform where it does not end by itself. */
   end?(): Promise<unknown>;

@@ -18,7 +18,7 @@ export const LO = adapter('lo', '127.0.0.1', '255.0.0.0', '127.255.255.255');
 export const WIFI = adapter('wlan0', '192.168.1.5', '255.255.255.0', '192.168.1.255');
 export const ETHERNET = adapter('eth0', '10.0.0.5', '255.0.0.0', '10.255.255.255');
 
-export const CID = '01234567-89ab-4def-8123-456789abcdef';
+const CID = '01234567-89ab-4def-8123-456789abcdef';
 
 type FakeSocket = Binding & { groups: string[]; listener: DatagramListener; sendBuffer?: number };
 type Sent = Partial<DecodedLevels> & { to: string; port: number; bytes: Buffer; from: FakeSocket };

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 
 import { decodeLevels, type DecodedLevels } from './packets';
 
-export interface ReceivedFrame extends DecodedLevels {
+interface ReceivedFrame extends DecodedLevels {
   /** As Dapple numbers it by default: Art-Net's port-address 0 is universe 1. */
   universe: number;
   /** `performance.now()` when it was read. */

@@ -26,7 +26,7 @@ export interface PaletteParam {
 
 export type Param = NumberParam | ColourParam | PaletteParam;
 type Params = Record<string, Param>;
-export type Values<P extends Params> = { [Name in keyof P]: P[Name]['initial'] };
+type Values<P extends Params> = { [Name in keyof P]: P[Name]['initial'] };
 
 export const PALETTE_SIZE: Range = { min: 1, max: 8 };
 
@@ -43,7 +43,7 @@ export function createCanvas(width: number) {
   return { width, height, pixels, frame: { width, height, pixels: new Uint8Array(pixels.buffer), serial: 0 } };
 }
 
-export interface Painter<P extends Params> {
+interface Painter<P extends Params> {
   /** What `paint` draws on. `resolve` and `tune` may change its size. */
   frame: GeneratedFrame;
   /** Makes the frame fine enough for a rig's cells. */
