@@ -227,7 +227,7 @@ export class Production {
       .sort((a, b) => a.universe - b.universe);
   }
 
-  /** The universes whose levels are known. A merged universe that began before its console was heard would send zeros. */
+  /** The universes whose levels are known. A merged one that began before its console was heard would send zeros. */
   private ready(uses: UniverseUse[]): UniverseUse[] {
     const { picture } = this;
     const isWhole = picture.isReady() && !picture.isLocked();

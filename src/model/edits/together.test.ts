@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { findProfile } from '../../fixtures/library';
+import { nextFreeAddress, patchOf, profileAndMode } from '../patch';
 import { formatProject, parseProject } from '../projectFile';
 import {
   addFixtures,
@@ -16,6 +17,7 @@ import {
   restoreFixtures,
   updateFixtures,
   updateGroup,
+  usualStart,
 } from '.';
 
 const read = (fields) => parseProject(JSON.stringify({ formatVersion: 2, ...fields }), findProfile);
@@ -88,6 +90,13 @@ it('readdresses in the order of selection, with no lamp across two universes', (
 });
 
 describe('Add', () => {
+  it('can be shown when the last universe is full, and refuses only the adding', () => {
+    const full = read({ fixtures: [{ profileId: RGB.profile.id, startUniverse: 63999, startAddress: 510 }] });
+    const kind = profileAndMode(full.profiles, full.fixtures[0]);
+    const start = usualStart(nextFreeAddress(patchOf(full, 'pro')), kind, full.fixtures[0]);
+    expect(() => addFixtures(full, { ...RGB, start })).toThrow('no address past universe 63999');
+  });
+
   const added = (addition) => sheetOf(addFixtures(RIG, { ...RGB, ...addition })).slice(4);
 
   it('takes a name, and numbers it where it must', () => {
