@@ -1,6 +1,7 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { DarkTheme, DefaultTheme, NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 
+import { useBrowserBack } from '../components/shell/browserBack';
 import type { Routes } from '../components/shell/routes';
 import { useProjectStore } from '../stores/project';
 import { useTheme } from '../theme/useTheme';
@@ -27,8 +28,11 @@ const WINDOW_TITLE = { formatter: () => 'Dapple' };
 export function Navigator() {
   const { scheme, palette } = useTheme();
   const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
+  const navigation = useNavigationContainerRef<Routes>();
+  useBrowserBack(navigation);
   return (
     <NavigationContainer
+      ref={navigation}
       initialState={useProjectStore.getState().isOpen ? ON_STAGE : undefined}
       documentTitle={WINDOW_TITLE}
       theme={{ ...base, colors: { ...base.colors, background: palette.page } }}

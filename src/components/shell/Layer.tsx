@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../../theme/useTheme';
 import { guarded, NOTES_TOUCHES, useTouchGuard } from '../kit/touchGuard';
+import { useCloseOnBack } from './browserBack';
 import { InLayer } from './cover';
 import { Toasts } from './Toasts';
 
@@ -15,7 +16,7 @@ interface Props extends PropsWithChildren {
   dim?: boolean;
   /** Shows toasts over the layer's foot, where its head has what must stay in sight. */
   toastsLow?: boolean;
-  /** On Escape or Android's back button. */
+  /** On Escape, or the back button of Android or a browser. */
   onClose(): void;
   onPressOutside?(): void;
   className: string;
@@ -32,6 +33,7 @@ export function Layer({ label, dim, toastsLow, onClose, onPressOutside, classNam
   const { variables } = useTheme();
   const { top, left, right } = useSafeAreaInsets();
   const admit = useTouchGuard();
+  useCloseOnBack(onClose);
   const [visible, setVisible] = useState(Platform.OS !== 'ios');
   useEffect(() => {
     const timer = setTimeout(() => setVisible(true), IOS_DISMISSAL_MS);
