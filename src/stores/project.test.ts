@@ -11,7 +11,7 @@ import { newId } from '../model/schema/fields';
 import { putSource } from '../model/sources';
 import { cancelStep, currentProject, edit, endTrial, redo, TRIAL, undo } from './project';
 import { useShow } from './show';
-import { useToast } from './toast';
+import { toast, useToast } from './toast';
 
 const setPan = (pan, step) => edit((old) => withDetails(old, { grade: { ...old.project.grade, pan } }), step);
 const pan = () => currentProject().project.grade.pan;
@@ -176,4 +176,15 @@ test('after edits, undo, reconnections and project switches in any order, page, 
     }),
     { numRuns: 60 },
   );
+});
+
+test('a toast’s offer ends with its project, so that Undo never edits the next one', async () => {
+  const { show, page } = await editing();
+  toast('Panned.', { label: 'Undo', run: () => setPan(0) });
+  setPan(5);
+  await page.settle();
+  expect(toasted()).toBe('Panned.');
+  await show.openProject('b');
+  await page.settle();
+  expect(toasted()).toBeUndefined();
 });

@@ -15,7 +15,7 @@ import type { Snapshot } from '../protocol/show';
 import { ConnectionLost } from '../services/showClient';
 import { applyChecked } from '../show/document/checkChange';
 import { show } from './show';
-import { toast, toastFailure } from './toast';
+import { toast, toastFailure, withdrawOffer } from './toast';
 
 const UNDO_DEPTH = 200;
 
@@ -166,7 +166,10 @@ export function adoptSnapshot({ project, revision, lastEditId }: Snapshot): void
   // V8 keeps a decoded fixture as a hash table, which a drag would copy five times as slowly as this plain object.
   const fixtures = project?.fixtures.map((fixture) => ({ ...fixture })) ?? [];
   replica = { project: project ? { ...project, fixtures } : CLOSED.project, revision };
-  if (!isSame) trial = null;
+  if (!isSame) {
+    trial = null;
+    withdrawOffer();
+  }
   rebase();
   publish({
     isOpen: !!project,

@@ -20,6 +20,11 @@ export function dismissToast(): void {
   useToast.setState({ toast: null });
 }
 
+/** Takes down a toast that has an action, such as Undo. */
+export function withdrawOffer(): void {
+  if (useToast.getState().toast?.action) dismissToast();
+}
+
 export function toast(message: string, action?: Toast['action']): void {
   clearTimeout(timer);
   useToast.setState({ toast: { message, action } });
