@@ -8,7 +8,16 @@ import { hapticTick } from '../kit/haptics';
 import { Text } from '../kit/Text';
 import { Touch } from '../kit/Touch';
 import { useHardwareKeys } from '../kit/useHardwareKeys';
-import { formatRange, isKeyUsable, pressKey, readEntry, withUnit, type Entry, type NumberSpec } from './entry';
+import {
+  formatRange,
+  isKeyUsable,
+  isUnfinished,
+  pressKey,
+  readEntry,
+  withUnit,
+  type Entry,
+  type NumberSpec,
+} from './entry';
 
 const ROWS = [
   ['7', '8', '9', 'Delete'],
@@ -47,6 +56,7 @@ export function Keypad({ spec, firstKeys = [], onKey, onType, onDone, onNext }: 
   const isShort = useIsShort();
   const [tabbed, setTabbed] = useState(false);
   const { value, error } = readEntry(entry, spec);
+  const isWrong = !!error && !isUnfinished(entry, spec);
   const isTouched = !entry.fresh || !!entry.negated;
   const report = useEffectEvent(() => typed && onType?.(value));
   useLayoutEffect(() => void report(), [typed]);
@@ -83,10 +93,10 @@ export function Keypad({ spec, firstKeys = [], onKey, onType, onDone, onNext }: 
       <View
         className={clsx(
           'min-h-key flex-row items-center gap-2 rounded-field border-2 bg-page px-3',
-          error ? 'border-alarm' : 'border-edge',
+          isWrong ? 'border-alarm' : 'border-edge',
         )}
       >
-        <Text aria-live="polite" variant="caption" tone={error ? 'alarm' : 'muted'} className="flex-1">
+        <Text aria-live="polite" variant="caption" tone={isWrong ? 'alarm' : 'muted'} className="flex-1">
           {error ?? formatRange(spec)}
         </Text>
         <Text role="status" variant="keypad" tone={isTouched ? 'plain' : 'link'}>

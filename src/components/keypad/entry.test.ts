@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
-import { formatNumber, pressKey, readEntry } from './entry';
+import { formatNumber, isUnfinished, pressKey, readEntry } from './entry';
 
 const type = (keys, old = '129') => keys.reduce(pressKey, { text: old, fresh: true });
 const address = { range: { min: 1, max: 512 } };
@@ -32,6 +32,22 @@ test.each([
 test('a value out of range is explained, not clamped', () => {
   expect(readEntry(type([...'600']), address)).toEqual({ error: 'Must be from 1 to 512' });
   expect(readEntry(type([...'512']), address)).toEqual({ value: 512 });
+});
+
+test.each([
+  ['1', true],
+  ['320', true],
+  ['3200', false],
+  ['0', false],
+  ['32.', false],
+  ['1499', true],
+  ['25000', false],
+])('%s on the way to a Kelvin is unfinished: %s', (keys, expected) => {
+  expect(isUnfinished(type([...keys]), { range: { min: 1500, max: 20000 } })).toBe(expected);
+});
+
+test('a low number that no more digits can bring into range is simply wrong', () => {
+  expect(isUnfinished(type(['2']), { range: { min: 3.2, max: 12 } })).toBe(false);
 });
 
 test('more digits than the field keeps are explained, not rounded', () => {

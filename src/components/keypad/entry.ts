@@ -64,6 +64,15 @@ export function pressKey({ text, fresh, negated }: Entry, key: string): Entry {
   return typed(kept.replace(/^(-?)0$/, '$1') + key);
 }
 
+/** Whether a number is below its range only because digits are still to come, as 32 is on the way to 3200 K. */
+export function isUnfinished({ text }: Entry, { range }: Format): boolean {
+  if (!/^[1-9]\d*$/.test(text) || Number(text) >= range.min) return false;
+  for (let scale = 10; Number(text) * scale <= range.max; scale *= 10) {
+    if ((Number(text) + 1) * scale > range.min) return true;
+  }
+  return false;
+}
+
 /** The typed value, or why it cannot be taken. Both are absent while there is no digit yet. */
 export function readEntry(
   { text }: Entry,
