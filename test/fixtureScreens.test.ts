@@ -9,7 +9,7 @@ import { goTo, openRig } from './support/rig';
 
 const ORANGE = { generatorType: 'solid', params: { colour: { model: 'rgb', r: 200, g: 100, b: 50 } } };
 
-const type = (app, name, text) => app.page.getByRole('textbox', { name, exact: true }).last().fill(text);
+const type = (app, name, text) => app.textbox(name).last().fill(text);
 const savedFixtures = (app) => expect.poll(() => app.saved().fixtures);
 const switchOutputOn = (app) => app.press(app.page.getByRole('switch', { name: /^Output/ }).last());
 

@@ -1,14 +1,11 @@
 // A crew in a hurry, at phone size with Output on: light changes only when someone asks. The cases share one browser.
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { afterEach, beforeAll, describe, expect, it } from 'vitest';
 
-import { readProject } from '../src/show/projectText';
-import { openApp, pointIn } from './support/app';
+import { pointIn } from './support/app';
 import { putFile, tempFolder } from './support/cli';
-import { connect } from './support/connect';
 import { LAMP_LEVELS, oneLamp } from './support/oneLamp';
-import { startReceiver } from './support/receiver';
+import { openSharedRig } from './support/rig';
 import { titlesOn } from './support/titles';
 
 const BLUE = [0, 0, 255];
@@ -27,51 +24,30 @@ const HEAD = {
   ],
 };
 
+let rig;
 let app;
 let wire;
-let file;
-let opened = 0;
 
 beforeAll(async () => {
   const home = tempFolder();
   putFile(join(home, 'profiles.json'), { formatVersion: 1, profiles: [HEAD] });
-  wire = await startReceiver();
-  app = await openApp({ home });
-  app.page.setDefaultTimeout(20_000);
-});
-afterAll(async () => {
-  await app?.close();
-  wire?.close();
+  rig = await openSharedRig({ home });
+  ({ app, wire } = rig);
+  return rig.close;
 });
 afterEach(() => expect(app.errors.splice(0)).toEqual([]));
 
-const saved = () => readProject(readFileSync(file, 'utf8'));
+const saved = () => rig.saved();
 const expectWire = (levels) => expect.poll(() => wire.levels(1, levels.length)).toEqual(levels);
 const dialog = (name) => app.page.getByRole('dialog', { name, exact: true });
 const slider = (name) => app.page.getByRole('slider', { name, exact: true });
-const textbox = (name) => app.page.getByRole('textbox', { name, exact: true });
+const textbox = (name) => app.textbox(name);
 
-async function press(...names) {
-  for (const name of names) await app.press(name);
-}
+const press = (...names) => app.press(...names);
 
 /** Opens a new project on its Stage, and sends until the wire carries `levels`. */
 async function goLive(fixtures, levels, more = {}) {
-  const id = `hurry${++opened}`;
-  const output = { targets: [wire.target], ifaceName: '127.0.0.1' };
-  file = putFile(join(app.home, 'projects', `${id}.dapple`), {
-    ...oneLamp(),
-    project: { name: id },
-    fixtures,
-    output,
-    ...more,
-  });
-  await app.page.goto('about:blank');
-  await (await connect(app.host().address)).requests.openProject(id);
-  await app.resize('phone');
-  await app.reload();
-  wire.clear();
-  await app.press('Output');
+  await rig.send({ source: oneLamp().source, fixtures, ...more });
   await expectWire(levels);
   wire.clear();
 }

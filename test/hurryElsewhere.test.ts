@@ -1,17 +1,17 @@
 // A crew in a hurry away from the Stage: dialogs, the file sheet, switches, text fields and a tablet that is turned.
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { afterEach, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 
 import { settingsSchema } from '../src/model/schema/settings';
 import { startNode } from './network/artnetNode';
 import { closing } from './network/setup';
-import { openApp, pointIn, SIZES } from './support/app';
+import { pointIn, SIZES } from './support/app';
 import { putFile, tempFolder } from './support/cli';
 import { paintedClip } from './support/clips';
 import { connect } from './support/connect';
 import { oneLamp } from './support/oneLamp';
-import { startReceiver } from './support/receiver';
+import { openSharedRig } from './support/rig';
 import { titlesOn } from './support/titles';
 
 const LOOPBACK_BROADCASTS = process.platform === 'linux';
@@ -22,53 +22,35 @@ const KEY = {
   colour: { use: 'fixed', value: { model: 'rgb', r: 0, g: 0, b: 255 } },
 };
 
+let rig;
 let app;
 let wire;
 let folder;
 let name;
-let opened = 0;
 
 beforeAll(async () => {
   folder = tempFolder();
   putFile(join(folder, 'patch.csv'), 'Name,Address,Type\nPar,1/20,Dimmer\nOdd,1/30,Zzyzx');
   putFile(join(folder, 'day 2', 'car.dapple'), oneLamp());
   await paintedClip(folder, () => [200, 40, 40], { name: 'plate.mov', frames: 10 });
-  wire = await startReceiver();
-  app = await openApp({ env: { HOME: folder } });
-  app.page.setDefaultTimeout(20_000);
-});
-afterAll(async () => {
-  await app?.close();
-  wire?.close();
+  rig = await openSharedRig({ env: { HOME: folder } });
+  ({ app, wire } = rig);
+  return rig.close;
 });
 
 beforeEach(async () => {
-  name = `take${++opened}`;
-  putFile(join(app.home, 'projects', `${name}.dapple`), {
-    ...oneLamp(wire.target),
-    project: { name },
-    fixtures: [KEY],
-    output: { targets: [wire.target], ifaceName: LOOPBACK_BROADCASTS ? 'lo' : null },
-  });
-  await app.page.goto('about:blank');
-  await (await connect(app.host().address)).requests.openProject(name);
-  await app.resize('phone');
-  await app.reload();
-  wire.clear();
-  await app.press('Output');
+  name = await rig.send({ source: oneLamp().source, fixtures: [KEY] });
   await expect.poll(() => wire.levels(1, 3)).toEqual(BLUE);
   wire.clear();
 });
 afterEach(() => expect(app.errors.splice(0)).toEqual([]));
 
-const textbox = (label) => app.page.getByRole('textbox', { name: label, exact: true });
+const textbox = (label) => app.textbox(label);
 const focusedField = () => app.page.evaluate(() => document.querySelector('input:focus')?.ariaLabel);
-const targets = () => JSON.parse(readFileSync(join(app.home, 'projects', `${name}.dapple`), 'utf8')).output.targets;
+const targets = () => rig.saved().output.targets;
 const titles = () => titlesOn(app.page);
 
-async function press(...names) {
-  for (const each of names) await app.press(each);
-}
+const press = (...names) => app.press(...names);
 
 /** The different levels that the wire has carried since it was cleared, after a few more frames. */
 async function levelsSent() {

@@ -16,13 +16,11 @@ afterEach(() => expect(app.errors).toEqual([]));
 const onPicture = (x, y) => pointIn(app.page.getByRole('img', { name: 'Live picture' }), x, y);
 const onBar = (bar, y = 0.5) => onPicture((bar + 0.5) / 8, y);
 const frameOf = (name) => app.page.getByRole('img', { name: `${name} on the Stage` });
-const textbox = (name) => app.page.getByRole('textbox', { name, exact: true });
+const textbox = (name) => app.textbox(name);
 const expectWire = (levels) => expect.poll(() => wire.levels(1, levels.length)).toEqual(levels);
 const expectBars = (...bars) => expectWire(bars.flatMap((bar) => BARS[bar] ?? [0, 0, 0]));
 
-async function press(...names) {
-  for (const name of names) await app.press(name);
-}
+const press = (...names) => app.press(...names);
 
 /** Lamps A, B and C on the first three colour bars. */
 async function openThree(options, more = {}) {

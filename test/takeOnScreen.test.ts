@@ -1,16 +1,13 @@
 // Running a take from the screens, with Output on and the wire watched. The cases share one browser.
-import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { afterAll, afterEach, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
+import { afterEach, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
-import { readProject } from '../src/show/projectText';
 import { moreFramesAt } from './host/watching';
-import { openApp, pointIn } from './support/app';
-import { putFile, tempFolder } from './support/cli';
+import { pointIn } from './support/app';
+import { tempFolder } from './support/cli';
 import { frameNumber, numberedClip, paintedClip } from './support/clips';
-import { connect } from './support/connect';
 import { startConsole } from './support/console';
-import { startReceiver } from './support/receiver';
+import { openSharedRig } from './support/rig';
 import { titlesOn } from './support/titles';
 
 const [RED, GREEN, BLUE] = [
@@ -35,49 +32,28 @@ const LAMPS = ['Key', 'Fill', 'Back'].map((name, at) => ({
 const SECONDS = 100;
 const FPS = 10;
 
+let rig;
 let app;
 let wire;
-let file;
 let street;
-let opened = 0;
 const folder = tempFolder();
 
 beforeAll(async () => {
   street = { name: 'Street', videoUri: await numberedClip(folder, { frames: SECONDS * FPS, fps: FPS }) };
-  wire = await startReceiver();
-  app = await openApp();
-  app.page.setDefaultTimeout(20_000);
-});
-afterAll(async () => {
-  await app?.close();
-  wire?.close();
+  rig = await openSharedRig();
+  ({ app, wire } = rig);
+  return rig.close;
 });
 afterEach(() => expect(app.errors.splice(0)).toEqual([]));
 
 async function open(sources, more = {}) {
-  const id = `take${++opened}`;
-  const output = { targets: [wire.target], ifaceName: '127.0.0.1' };
-  file = putFile(join(app.home, 'projects', `${id}.dapple`), {
-    formatVersion: 2,
-    sources,
-    fixtures: LAMPS,
-    output,
-    ...more,
-  });
-  await app.page.goto('about:blank');
-  await (await connect(app.host().address)).requests.openProject(id);
-  await app.resize('phone');
-  await app.reload();
-  wire.clear();
-  await app.press('Output');
+  await rig.send({ formatVersion: 2, sources, fixtures: LAMPS, ...more });
   await moreFramesAt(wire, 1);
 }
 
-async function press(...names) {
-  for (const name of names) await app.press(name);
-}
+const press = (...names) => app.press(...names);
 
-const saved = () => readProject(readFileSync(file, 'utf8'));
+const saved = () => rig.saved();
 const titles = () => titlesOn(app.page);
 const tile = (number) => app.control(new RegExp(`^Source ${number}: `));
 const key = (name) => app.page.keyboard.press(name);

@@ -9,7 +9,7 @@ async function goLive(universes) {
   await app.press('Output');
   await goTo(app, 'Output');
   await expect.poll(() => wire.levels(1, 3)).toEqual(COLOUR);
-  const field = (name) => app.page.getByRole('textbox', { name, exact: true }).last();
+  const field = (name) => app.textbox(name).last();
   return { app, wire, field, sees: (text) => app.text(text).waitFor() };
 }
 

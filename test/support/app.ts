@@ -88,9 +88,11 @@ export async function openApp(options: AppOptions = {}) {
     return PRESSABLE.reduce((any, role) => any.or(page.getByRole(role, named)), page.getByRole('button', named)).last();
   }
 
-  function press(target: string | RegExp | Locator): Promise<void> {
-    const element = typeof target === 'string' || target instanceof RegExp ? control(target) : target;
-    return isTouch ? element.tap() : element.click();
+  async function press(...targets: (string | RegExp | Locator)[]): Promise<void> {
+    for (const target of targets) {
+      const element = typeof target === 'string' || target instanceof RegExp ? control(target) : target;
+      await (isTouch ? element.tap() : element.click());
+    }
   }
 
   /** Taps a number into the open keypad. */
@@ -120,6 +122,7 @@ export async function openApp(options: AppOptions = {}) {
     reload: load,
     /** The visible element with this text. */
     text: (text: string | RegExp) => page.getByText(text).filter({ visible: true }).last(),
+    textbox: (name: string) => page.getByRole('textbox', { name, exact: true }),
     /** Opens the keypad on the numeric field with this label, and sets it. */
     async setNumber(label: string, value: number | string) {
       await press(page.locator(`[role=button][aria-label^=${JSON.stringify(`${label}: `)}]:visible`).last());
