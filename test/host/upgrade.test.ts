@@ -5,6 +5,7 @@ import { join } from 'node:path';
 import { beforeEach, describe, expect, it } from 'vitest';
 
 import { closing } from '../network/setup';
+import bundledLamps from '../samples/bundled-lamps-0.1.0.json';
 import { putFile, runDapple, tempFolder } from '../support/cli';
 import { paintedClip } from '../support/clips';
 import { distance } from '../support/decoding';
@@ -114,4 +115,13 @@ it('the project and the patch sheet in the manual of 0.1.0 still import and play
   ];
   expect(JSON.parse(stdout).rows).toMatchObject(added.map((row, at) => ({ ...row, line: at + 2, errors: [] })));
   expect(JSON.parse(textOf('shows/Car.dapple')).fixtures.slice(2)).toMatchObject(added);
+});
+
+it('the bundled lamps of 0.1.0 keep their ids, and their modes still come first', async () => {
+  const lamps = JSON.parse((await dapple('fixtures', '--json')).stdout);
+  const listed = bundledLamps.map(({ id, modes }) => {
+    const lamp = lamps.find((each) => each.id === id);
+    return { ...lamp, modes: lamp?.modes.slice(0, modes.length) };
+  });
+  expect(listed).toEqual(bundledLamps);
 });
