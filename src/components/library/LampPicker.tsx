@@ -14,6 +14,8 @@ interface Props {
   /** Opens at this lamp's modes. */
   firstLampId?: string;
   firstSearch?: string;
+  /** The mode that a lamp's list opens at, where that is not its first. */
+  firstModeOf?(lamp: Lamp): string | undefined;
   /** Offered under the list, for a lamp that is not in it. */
   onBuild?(): void;
   onPick(lamp: Lamp, mode: Mode): void;
@@ -22,7 +24,7 @@ interface Props {
 }
 
 /** The library in a sheet, for screens that need a mode and not a new fixture. */
-export function LampPicker({ title, firstLampId, firstSearch, onBuild, onPick, onClose }: Props) {
+export function LampPicker({ title, firstLampId, firstSearch, firstModeOf, onBuild, onPick, onClose }: Props) {
   const lamps = useCatalogue();
   const [lampId, setLampId] = useState(firstLampId);
   const [modeName, setModeName] = useState<string>();
@@ -41,10 +43,14 @@ export function LampPicker({ title, firstLampId, firstSearch, onBuild, onPick, o
     );
   }
 
-  const mode = modeOrFirst(lamp, modeName);
+  const mode = modeOrFirst(lamp, modeName ?? firstModeOf?.(lamp));
+  function showLamps() {
+    setLampId(undefined);
+    setModeName(undefined);
+  }
   const footer = (
     <>
-      <Button label="Another lamp" onPress={() => setLampId(undefined)} className="flex-1" />
+      <Button label="Another lamp" onPress={showLamps} className="flex-1" />
       <Button
         kind="primary"
         label="Use this mode"

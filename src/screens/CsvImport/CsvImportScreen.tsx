@@ -12,7 +12,7 @@ import { useOutputOn } from '../../components/shell/OutputSwitch';
 import { Column } from '../../components/shell/Panes';
 import type { Routes } from '../../components/shell/routes';
 import { Screen } from '../../components/shell/Screen';
-import { lampKey } from '../../fixtures/csv/lamps';
+import { lampKey, modeNamedBy } from '../../fixtures/csv/lamps';
 import { fixturesOf, type PreviewRow } from '../../fixtures/csv/preview';
 import { withLeftOut } from '../../fixtures/csv/review';
 import { newProfileId } from '../../fixtures/draft';
@@ -50,7 +50,8 @@ export function CsvImportScreen({ navigation }: NativeStackScreenProps<Routes, '
 
   async function chooseFile() {
     const file = await files.pick('sheet').catch(toastFailure);
-    if (file && (await open(file))) setStep('Columns');
+    // A wide screen shows the rows at once, and turning it upright must not hide them.
+    if (file && (await open(file))) setStep(isTablet ? 'Preview' : 'Columns');
   }
 
   function importRows() {
@@ -103,6 +104,9 @@ export function CsvImportScreen({ navigation }: NativeStackScreenProps<Routes, '
       title={picking.row.written.type || 'Choose lamp'}
       firstLampId={picking.row.lamp?.id}
       firstSearch={nearestSearch(lamps, picking.row.written.type)}
+      firstModeOf={(lamp) =>
+        (lamp.id === picking.row.lamp?.id && picking.row.modeName) || modeNamedBy(picking.row.written, lamp)
+      }
       onPick={({ id }, { name }) => pickLamp(picking.key, { lampId: id, modeName: name })}
       onBuild={() => buildProfile(picking.row, picking.key)}
       onClose={() => setPicking(null)}
