@@ -39,6 +39,19 @@ test('a target’s universes act only on Save, and typed text survives Back', as
   expect(wire.frames.filter(({ levels }) => levels[0] !== COLOUR[0])).toEqual([]);
 });
 
+test('Undo puts back a target that one tap removed', async () => {
+  const { app, wire, field, sees } = await goLive([1, 2]);
+  await field('Target address').fill('127.0.0.9');
+  await field('Universes').fill('2');
+  await app.press('Add');
+  await app.press(`Remove ${wire.target}`);
+  await sees('No target takes universe 1.');
+  await expect.poll(() => wire.terminated.length).toBe(6);
+  const sent = wire.frames.length;
+  await app.press('Undo');
+  await expect.poll(() => distinct(wire.frames.slice(sent), 'universe')).toEqual([1, 2]);
+});
+
 // Only Linux broadcasts on loopback.
 test.runIf(process.platform === 'linux')('one tap makes a found node a target, which health lists', async () => {
   const fields = { address: '127.0.0.20', longName: '<b>Truss</b>', takes: [1] };

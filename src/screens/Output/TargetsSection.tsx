@@ -22,7 +22,7 @@ import { toast } from '../../stores/toast';
 import { NodesSheet } from './NodesSheet';
 import { draftOf, EMPTY_DRAFT } from './targetEdits';
 import { TargetDetails, TargetField } from './TargetFields';
-import { useTargetForm } from './targetForm';
+import { saveTarget, useTargetForm } from './targetForm';
 import { TargetSheet } from './TargetSheet';
 
 function TargetRow({ target, index, onRemove }: { target: Target; index: number; onRemove(): void }) {
@@ -109,16 +109,26 @@ export function TargetsSection() {
   const close = () => setOpen(null);
 
   function remove(index: number) {
-    const targets = output.targets.filter((_, at) => at !== index);
-    if (isOn && mayReachEveryone && targets.length === 0) setOpen('question');
-    else changeOutput({ targets });
+    const target = readTarget(output.targets[index]);
+    changeOutput({ targets: output.targets.filter((_, at) => at !== index) });
+    toast(`Removed ${titleOf(target)}.`, { label: 'Undo', run: () => saveTarget(draftOf(target)) });
+  }
+
+  function askOrRemove(index: number) {
+    if (isOn && mayReachEveryone && output.targets.length === 1) setOpen('question');
+    else remove(index);
   }
 
   return (
     <Section title="Targets" icon="locate-outline">
       <Explanation hasTargets={output.targets.length > 0} everyone={everyone} />
       {output.targets.map(readTarget).map((target, index) => (
-        <TargetRow key={`${index} ${target.address}`} target={target} index={index} onRemove={() => remove(index)} />
+        <TargetRow
+          key={`${index} ${target.address}`}
+          target={target}
+          index={index}
+          onRemove={() => askOrRemove(index)}
+        />
       ))}
       {untaken.length > 0 && <Notice kind="warning" message={noTargetTakes(untaken)} />}
       <Button label="Find nodes" icon="search" onPress={() => setOpen('nodes')} />
@@ -129,7 +139,7 @@ export function TargetsSection() {
           title="Send to the whole network?"
           message={`Output is on, and with no targets levels go by ${everyone} to every node on these universes. To change a target, tap it instead.`}
           cancelLabel="Keep target"
-          confirm={{ label: `Use ${everyone}`, kind: 'warning', onPress: () => changeOutput({ targets: [] }) }}
+          confirm={{ label: `Use ${everyone}`, kind: 'warning', onPress: () => remove(0) }}
           onClose={close}
         />
       )}
