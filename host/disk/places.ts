@@ -25,6 +25,7 @@ export function pickPath(written: string): Picked {
 
 async function read({ uri, name }: Picked, maxBytes: number): Promise<Uint8Array> {
   const stats = await stat(uri);
+  if (stats.isDirectory()) throw new Fault(`${name} is a folder. Choose a file in it.`);
   if (!stats.isFile()) throw new Fault(`${name} is not a file.`);
   if (stats.size > maxBytes) throw tooBig(name, stats.size, maxBytes);
   return readFile(uri);

@@ -98,7 +98,7 @@ describe('dapple play', () => {
     const big = projectFile();
     truncateSync(big, 500_000_000);
     expectFault(await runDapple(['play', 'nothing.dapple']), 'nothing.dapple was not found');
-    expectFault(await runDapple(['play', tempFolder()]), 'is not a file');
+    expectFault(await runDapple(['play', tempFolder()]), 'is a folder. Choose a file in it');
     expectFault(await runDapple(['play', big]), 'the limit is 20 MB');
   });
 });
