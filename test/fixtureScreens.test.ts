@@ -112,6 +112,23 @@ describe('the fixture library', () => {
 });
 
 describe('the profile builder', () => {
+  it('asks before a reload drops a new profile, and offers the saved one whatever was searched for', async () => {
+    const { app } = await openRig({}, { size: 'tablet' });
+    await goTo(app, 'Add fixture');
+    await type(app, 'Search lamps', 'glowworm');
+    await app.press('New profile');
+    await type(app, 'Name', 'Wand');
+    await app.press('Add Red');
+    const asked = app.page.waitForEvent('dialog').then((question) => question.dismiss());
+    await app.page.evaluate('setTimeout(() => location.reload())');
+    await asked;
+
+    await app.press('Save');
+    await app.control(/^Wand My profile/).waitFor();
+    await app.press('Add');
+    await savedFixtures(app).toMatchObject([{ name: 'Wand 1' }]);
+  });
+
   it('saves only a whole profile, and a project keeps its copy through edits and deletion', async () => {
     const { app, wire } = await openRig({ source: ORANGE }, { size: 'tablet' });
     await goTo(app, 'Add fixture');
@@ -164,6 +181,20 @@ describe('the profile builder', () => {
 });
 
 describe('CSV import', () => {
+  it('offers the sheet’s mode for a chosen lamp, and keeps the rows in view when a tablet turns', async () => {
+    const { app } = await openRig({}, { size: 'tablet' });
+    await goTo(app, 'Add fixture');
+    await app.press('Import CSV');
+    await chooseSheet(app, ['Name,Address,Type,Mode', 'Key,1/1,SkyPanel S60,Mode 6', 'Tape,2/1,RGB,Disco']);
+    for (const name of ['Choose lamp', /^Skypanel S60C/, 'Use this mode']) await app.press(name);
+    for (const name of ['Choose mode', /^16-bit/, 'Use this mode']) await app.press(name);
+
+    await app.page.setViewportSize({ width: 820, height: 1180 });
+    for (const name of ['Correct Tape', /^Generic RGB/, 'Use this mode', 'Done']) await app.press(name);
+    await app.press('Import 2 rows');
+    await savedFixtures(app).toMatchObject([{ modeName: 'P06: CCT & RGBW 16bit' }, { modeName: '16-bit' }]);
+  });
+
   it('says so when the rows pass the tier', async () => {
     const { app } = await openRig({}, { tier: 'player' });
     await goTo(app, 'Add fixture');

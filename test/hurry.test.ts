@@ -139,8 +139,8 @@ describe('a gesture', () => {
       await textbox('Name').fill('Wand');
       await press(/^Add Red/, /^Add Fan/);
       const fan = [/^Channel 2\b/, `${builder} > Channel 2: Fan`];
-      await walk(fan, ['Done', builder], fan, ['Remove', builder], ['Save', library]);
-      await walk([/^Wand My profile/, `${library} > Wand`], ['Edit profile', builder]);
+      await walk(fan, ['Done', builder], fan, ['Remove', builder], ['Save', `${library} > Wand`]);
+      await walk(['Close', library], [/^Wand My profile/, `${library} > Wand`], ['Edit profile', builder]);
       await walk(['Delete profile', `${builder} > Delete “Wand”?`], ['Delete', library], back);
 
       const test = 'Test / Merge';

@@ -11,6 +11,7 @@ import { Text } from '../../components/kit/Text';
 import type { Routes } from '../../components/shell/routes';
 import { Screen } from '../../components/shell/Screen';
 import { fullName } from '../../fixtures/catalogue';
+import { newProfileId } from '../../fixtures/draft';
 import { libraryIdOf } from '../../model/edits';
 import { useProject } from '../../stores/project';
 import { useIsShort } from '../../theme/useIsShort';
@@ -27,10 +28,19 @@ export function LibraryScreen({ route, navigation }: NativeStackScreenProps<Rout
   const replacing = useProject(({ fixtures }) => fixtures.find(({ id }) => id === route.params?.replaceFor));
   const [lampId, setLampId] = useState(replacing && libraryIdOf(replacing.profileId));
   const [choices, setChoices] = useState<Choices>({});
+  const [builtId, setBuiltId] = useState<string>();
 
   function pick(id: string | undefined) {
     if (id !== lampId) setChoices({});
     setLampId(id);
+  }
+
+  /** Once it is saved, the new profile is the chosen lamp, in a list that no earlier search hides. */
+  function buildProfile() {
+    const profileId = newProfileId();
+    pick(profileId);
+    setBuiltId(profileId);
+    navigation.navigate('ProfileBuilder', { profileId });
   }
 
   const lamp = lamps.find(({ id }) => id === lampId);
@@ -47,12 +57,7 @@ export function LibraryScreen({ route, navigation }: NativeStackScreenProps<Rout
   );
   const footer = (
     <>
-      <Button
-        label="New profile"
-        icon="construct-outline"
-        onPress={() => navigation.navigate('ProfileBuilder')}
-        className="flex-1"
-      />
+      <Button label="New profile" icon="construct-outline" onPress={buildProfile} className="flex-1" />
       {!replacing && (
         <Button
           label="Import CSV"
@@ -67,7 +72,7 @@ export function LibraryScreen({ route, navigation }: NativeStackScreenProps<Rout
   return (
     <Screen title={replacing ? `Profile for ${replacing.name}` : 'Fixture library'} footer={footer}>
       <View className="flex-1 flex-row gap-4 px-4">
-        <LampList lamps={lamps} chosenId={lampId} onPick={pick} />
+        <LampList key={builtId} lamps={lamps} chosenId={lampId} onPick={pick} />
         {hasPane && (
           <View className="w-pane">
             {lamp ? (

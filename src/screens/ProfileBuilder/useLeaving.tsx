@@ -1,5 +1,6 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { Platform } from 'react-native';
 
 import { Dialog } from '../../components/kit/Dialog';
 
@@ -11,6 +12,14 @@ export function useLeaving(isUnsaved: boolean): { leave(): void; question: React
   usePreventRemove(isUnsaved, ({ data }) =>
     isFinished.current ? navigation.dispatch(data.action) : setWanted(data.action),
   );
+
+  // A reload or a closed tab passes the navigator by, so the browser asks.
+  useEffect(() => {
+    if (!isUnsaved || Platform.OS !== 'web') return;
+    const ask = (event: Event) => event.preventDefault();
+    window.addEventListener('beforeunload', ask);
+    return () => window.removeEventListener('beforeunload', ask);
+  }, [isUnsaved]);
 
   return {
     leave() {
