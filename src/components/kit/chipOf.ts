@@ -19,6 +19,9 @@ const ROLE_LABELS: Record<ChannelRole, string> = {
 /** "Pan" or "Tilt 2", but not "Pan/Tilt speed". */
 const MOVEMENT = /^(pan|tilt)(?: \d+| coarse| master)?$/i;
 
+/** A channel that was given no name goes by its type. */
+export const channelName = ({ name, type }: { name: string; type: ChannelType }): string => name || CHIPS[type].name;
+
 export interface Chip {
   type: ChannelType;
   label: string;

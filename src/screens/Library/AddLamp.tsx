@@ -7,6 +7,7 @@ import { forecast } from '../../components/fixture/forecast';
 import { StartFields } from '../../components/fixture/StartFields';
 import { NumberField } from '../../components/keypad/NumberField';
 import { Button } from '../../components/kit/Button';
+import { channelName } from '../../components/kit/chipOf';
 import { Notice } from '../../components/kit/Notice';
 import { SwitchRow } from '../../components/kit/Row';
 import { Text } from '../../components/kit/Text';
@@ -31,7 +32,6 @@ import { nextFreeAddress } from '../../model/patch';
 import type { Fixture } from '../../model/types';
 import { usePatch } from '../../stores/patch';
 import { edit, useProject } from '../../stores/project';
-import { CHIPS } from '../../theme/tokens';
 import { useIsShort } from '../../theme/useIsShort';
 import { rememberAdded, useLastAdded } from './lastAdded';
 
@@ -97,7 +97,7 @@ export function AddLamp({ lamp, choices, onChoose, replacing, onLeave }: Props) 
   const choice = { profile: lamp.profile(), modeName: mode.name };
   const isGridFree = hasFreeGrid(choice.profile, mode);
   const kept = replacing && carryOver({ profiles }, replacing, choice);
-  const dropped = kept?.dropped.map(({ name, type }) => name || CHIPS[type].name).join(', ');
+  const dropped = kept?.dropped.map(channelName).join(', ');
   const usual = kept?.grid ?? defaultGrid(mode);
   const { pixelCols = usual.pixelCols, pixelRows = usual.pixelRows } = isGridFree ? chosen : usual;
   const grid = { pixelCols, pixelRows };

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 
 import { NumberField } from '../../components/keypad/NumberField';
 import { Button, IconButton } from '../../components/kit/Button';
+import { channelName } from '../../components/kit/chipOf';
 import { ChoiceField } from '../../components/kit/ChoiceField';
 import { SwitchRow } from '../../components/kit/Row';
 import { Sheet } from '../../components/kit/Sheet';
@@ -88,7 +89,7 @@ export function ChannelSheet({ draft, mode, index, onChange, onClose }: Props) {
   const isCoarse = !isFine(channel);
   const partners = coarseChoices(draft, channel).map((coarse) => ({
     value: coarse.key,
-    label: `Channel ${numbers[draft.channels.indexOf(coarse)]}, ${coarse.name}`,
+    label: `Channel ${numbers[draft.channels.indexOf(coarse)]}, ${channelName(coarse)}`,
   }));
 
   const footer = (

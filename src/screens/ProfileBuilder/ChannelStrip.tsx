@@ -1,11 +1,10 @@
 import { View } from 'react-native';
 
 import { ChannelChip } from '../../components/kit/ChannelChip';
-import { chipOf } from '../../components/kit/chipOf';
+import { channelName, chipOf } from '../../components/kit/chipOf';
 import { Text } from '../../components/kit/Text';
 import { channelNumbers } from '../../fixtures/describe';
 import type { Mode } from '../../model/types';
-import { CHIPS } from '../../theme/tokens';
 
 interface Props {
   mode: Mode;
@@ -35,7 +34,7 @@ export function ChannelStrip({ mode, selected, onSelect }: Props) {
         label={chipOf(mode, at).label}
         caption={numbers[at]}
         value={fine === undefined ? undefined : `${numbers[fineOf ?? at]}+${numbers[fine]}`}
-        name={`Channel ${numbers[at]}, ${name || CHIPS[type].name}`}
+        name={`Channel ${numbers[at]}, ${channelName({ name, type })}`}
         selected={at === selected}
         onPress={() => onSelect(at)}
       />

@@ -1,4 +1,4 @@
-import { chipOf, type Chip } from '../../components/kit/chipOf';
+import { channelName, chipOf, type Chip } from '../../components/kit/chipOf';
 import { slotOf } from '../../model/address';
 import { SHARED } from '../../model/footprint';
 import { UNIVERSE_SIZE } from '../../model/limits';
@@ -20,12 +20,11 @@ export function channelsOf(universe: number, fixtures: Fixture[], patch: Patch):
     if (!patched?.universes.includes(universe) || patched.withheld === 'off' || (patched.withheld && isSent)) continue;
     for (const { slot, channel, cell } of patched.channels) {
       if (slot < firstSlot || slot >= firstSlot + UNIVERSE_SIZE) continue;
-      const { name: role } = patched.mode.channels[channel];
-      const channelName = cell === SHARED || pixelCols * pixelRows === 1 ? role : `${role}, cell ${cell + 1}`;
+      const role = channelName(patched.mode.channels[channel]);
       channels[slot - firstSlot].owner = {
         fixtureId: id,
         fixtureName: name,
-        channelName,
+        channelName: cell === SHARED || pixelCols * pixelRows === 1 ? role : `${role}, cell ${cell + 1}`,
         ...chipOf(patched.mode, channel, colour),
       };
     }
