@@ -14,6 +14,7 @@ import type { ShowState } from '../../src/protocol/show';
 import type { Show } from '../../src/show';
 import { alertsOf, type Alert } from '../../src/show/alerts';
 import { mediaAlert } from '../../src/show/alerts/take';
+import { didNotOpen } from '../../src/show/media/phase';
 import { MissingClip, MissingDevice } from '../../src/show/media/service';
 import { dataFolder } from '../disk/storage';
 import { readProjectFile } from '../files';
@@ -90,7 +91,7 @@ function reportStatus(show: Show, project: Project, state: ShowState, wait: bool
     if (!status) return;
     const { media } = state;
     // A clip that is opening is no news, and one that can't be opened is the command's own fault unless it waits.
-    const isWaitingForClip = wait && (media?.phase === 'missing' || media?.phase === 'failed');
+    const isWaitingForClip = wait && didNotOpen(media?.phase);
     if (startedAt === null && !isWaitingForClip && (status.idle === 'noPicture' || lacksFirstFrame(media))) return;
     const alerts = [...alertsOf({ ...state, status, patch })];
     // Here no tile shows the fault of a source that is not running.

@@ -18,7 +18,7 @@ interface FixtureState {
 }
 
 /** Why the lamp cannot follow the picker, most decisive first. */
-function obstacleOf(show: ShowStore, lamp?: FixtureState): string | undefined {
+function whyStuck(show: ShowStore, lamp?: FixtureState): string | undefined {
   const { status, tier } = show;
   if (tier === 'none') return 'No licence: nothing is sent to the lamp.';
   if (!status?.output) return 'Output off: the lamp can’t follow.';
@@ -50,8 +50,8 @@ export function useObstacle(fixtureIds: readonly string[]): string | undefined {
   const lamps = useStates(fixtureIds);
   const stuck = lamps.filter(({ withheld, overlaps, dimmer }) => withheld || overlaps || dimmer === 0);
   return useShow((show) => {
-    const obstacle = obstacleOf(show, stuck.at(0));
-    if (lamps.length < 2 || obstacle === obstacleOf(show)) return obstacle;
+    const obstacle = whyStuck(show, stuck.at(0));
+    if (lamps.length < 2 || obstacle === whyStuck(show)) return obstacle;
     return `${stuck.length} of ${lamps.length} can’t follow. ${obstacle?.replace('This fixture’s', 'A fixture’s')}`;
   });
 }

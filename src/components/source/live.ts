@@ -5,6 +5,7 @@ import { goLive } from '../../model/edits';
 import { findSource, liveSource, sourceName } from '../../model/sources';
 import type { Project, Source } from '../../model/types';
 import type { ShowState } from '../../protocol/show';
+import { didNotOpen } from '../../show/media/phase';
 import { edit, useProject } from '../../stores/project';
 import { command, useShow } from '../../stores/show';
 import { toast } from '../../stores/toast';
@@ -29,8 +30,8 @@ export function explainConsole(channel: 'Playback' | 'Source' | 'Speed' | 'Fade'
 /** What keeps a source off the lamps now. A camera is tried afresh each time, so it has none. */
 export function obstacleOf(source: Source, { sources, tier }: Pick<ShowState, 'sources' | 'tier'>) {
   if (isLocked(source, tier)) return 'locked';
-  const phase = source.kind === 'video' && sources[source.id]?.phase;
-  return phase === 'missing' || phase === 'failed' ? phase : null;
+  const phase = sources[source.id]?.phase;
+  return source.kind === 'video' && didNotOpen(phase) ? phase : null;
 }
 
 /** Returns the function that tells whether a source can't light lamps now, and if so says why. */

@@ -1,7 +1,7 @@
 // A source's numbers as the keypad takes them, so that the Stage and the Source screen set each in the same way.
 import { speedFields, speedOf, speedRangeOf } from '../../engine/generators/speed';
 import { trimSource, updateSource } from '../../model/edits';
-import { messageOf } from '../../model/fault';
+import { refusalOf } from '../../model/fault';
 import { findSource } from '../../model/sources';
 import type { Project, Source } from '../../model/types';
 import { isStill } from '../../show/media/clipRules';
@@ -48,14 +48,7 @@ export function trimSpec({ source, length }: Clip, end: End): NumberSpec {
     ...secondsUpTo(length),
     label: end === 'in' ? 'In' : 'Out',
     value: source[end] ?? length,
-    refuse(seconds) {
-      try {
-        trimTo(seconds)(currentProject());
-        return null;
-      } catch (fault) {
-        return messageOf(fault);
-      }
-    },
+    refuse: (seconds) => refusalOf(() => trimTo(seconds)(currentProject())),
     onChange: (seconds) => edit(trimTo(seconds)),
   };
 }

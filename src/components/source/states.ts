@@ -1,5 +1,6 @@
 import { isLocked } from '../../engine/generators';
 import type { Source } from '../../model/types';
+import { didNotOpen } from '../../show/media/phase';
 import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
 import type { Tone } from '../../theme/tokens';
@@ -34,7 +35,7 @@ export function useSourceStates(source: Source): SourceState[] {
     locked,
     interrupted: phase === 'interrupted',
     live,
-    opening: isWanted && !live && !locked && phase !== 'missing' && phase !== 'failed',
+    opening: isWanted && !live && !locked && !didNotOpen(phase),
     fading: useShow(({ status }) => !!status?.take.fadingIds.includes(id)) && !live,
     pinned: useProject(({ fixtures }) => fixtures.some(({ sourceId }) => sourceId === id)),
   };

@@ -2,7 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import { useShallow } from 'zustand/shallow';
 
-import type { Grade, Triple } from '../../colour/colour';
+import { neutralGrade, type Grade, type Triple } from '../../colour/colour';
 import { NumberField } from '../../components/keypad/NumberField';
 import { Button } from '../../components/kit/Button';
 import type { IconName } from '../../components/kit/Icon';
@@ -10,14 +10,13 @@ import { Section } from '../../components/kit/Section';
 import { Slider, type Scale } from '../../components/kit/Slider';
 import { withDetails } from '../../model/details';
 import { RANGES } from '../../model/limits';
-import { gradeSchema } from '../../model/schema/colour';
 import { edit, useProject } from '../../stores/project';
 import { CHIPS } from '../../theme/tokens';
 import { useIsShort } from '../../theme/useIsShort';
 import { useIsTablet } from '../../theme/useIsTablet';
 import { Trackball } from './Trackball';
 
-const NEUTRAL = gradeSchema.parse({});
+const NEUTRAL = neutralGrade();
 const COLOURS = [CHIPS.red, CHIPS.green, CHIPS.blue];
 /** Puts a gamma of 1 in the middle of its track. */
 const GAMMA_SCALE: Scale = { toPlace: (gamma) => Math.log2(gamma) / 4 + 0.5, toValue: (place) => 2 ** (4 * place - 2) };

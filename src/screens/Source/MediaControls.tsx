@@ -10,6 +10,7 @@ import { Scrubber } from '../../components/source/Scrubber';
 import { updateSource } from '../../model/edits';
 import type { Source } from '../../model/types';
 import type { MediaState } from '../../protocol/show';
+import { didNotOpen } from '../../show/media/phase';
 import { edit } from '../../stores/project';
 import { useShow } from '../../stores/show';
 import { playOriginal, preOptimize, useIsOptimizing } from './chooseSource';
@@ -28,7 +29,7 @@ function formatLength(seconds: number): string {
 
 function factsOf(source: Source, { name, phase, size, seconds }: MediaState): string {
   if (phase === 'opening') return `${name} · Opening…`;
-  if (phase === 'missing' || phase === 'failed' || !size) return `${name} · Not playing`;
+  if (didNotOpen(phase) || !size) return `${name} · Not playing`;
   const length = seconds !== null && hasTime(source) ? ` · ${formatLength(seconds)}` : '';
   return `${name} · ${size.width} × ${size.height}${length}`;
 }

@@ -1,3 +1,4 @@
+import { freeName } from '../../model/freeName';
 import { newId } from '../../model/schema/fields';
 import { sourceSchema } from '../../model/schema/project';
 import { sourceName } from '../../model/sources';
@@ -13,9 +14,9 @@ export const placeOf = (sourceId: string): SourcePlace => ({ projectId: currentP
 export async function addSource(choice: Partial<Source>): Promise<string> {
   const { project, sources } = currentProject();
   const source = sourceSchema.parse({ ...choice, id: newId() });
-  const taken = new Set(sources.map(sourceName));
   const own = sourceName(source);
-  for (let number = 2; taken.has(sourceName(source)); number++) source.name = `${own} ${number}`;
+  const name = freeName(sources.map(sourceName), own);
+  if (name !== own) source.name = name;
   await show().chooseSource(project.id, source);
   return source.id;
 }

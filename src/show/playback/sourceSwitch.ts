@@ -4,6 +4,7 @@ import { inPastEnd } from '../../model/sources';
 import type { Source } from '../../model/types';
 import type { EngineCommand } from '../../protocol/engine';
 import type { MediaState } from '../../protocol/show';
+import { didNotOpen } from '../media/phase';
 import { MissingClip, MissingDevice, type MediaService } from '../media/service';
 import { aspectOf } from '../media/sizes';
 import { mediaKey, openSource, waitingState, type OpenSource } from './openSource';
@@ -53,7 +54,7 @@ export function createSourceSwitch<Media>(sourceId: string, ports: SwitchPorts<M
   function publish(): void {
     const wasMissing = isMissing;
     const phase = state()?.phase;
-    isMissing = phase === 'missing' || phase === 'failed';
+    isMissing = didNotOpen(phase);
     // Later, so that a caller who gives up at this fault closes the engine before it has sent anything.
     if (isMissing && !wasMissing) setTimeout(tellIfMissing, 0);
     onChange();
