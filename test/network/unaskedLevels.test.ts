@@ -4,7 +4,7 @@ import { expect, test, vi } from 'vitest';
 
 import { controlLevels } from '../support/console';
 import { ETHERNET, LO, WIFI } from '../support/fakeNetwork';
-import { solid } from '../support/take';
+import { solid, withoutRepeats } from '../support/take';
 import { REPEAT_MS, startWiredShow } from '../support/wiredShow';
 
 const [LTP, HTP, WHITE, TAKE, CONTROL] = [1, 2, 3, 4, 10];
@@ -202,7 +202,7 @@ async function run(steps) {
       const frames = packets.filter(({ wireUniverse }) => wireUniverse === universe);
       const asked = model.levels(universe);
       const before = wire[universe] ?? asked;
-      const moves = (levels) => levels.filter((level, at) => level !== levels[at - 1]).join(' to ');
+      const moves = (levels) => withoutRepeats(levels).join(' to ');
       const seen = before.map((level, slot) => moves([level, ...frames.map(({ levels }) => levels[slot])]));
       const allowed = before.map((level, slot) => moves([level, asked[slot]]));
       const from = universe === TAKE ? 1 : 0;

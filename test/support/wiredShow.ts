@@ -11,6 +11,7 @@ import type { StartThread } from '../../src/show/ports';
 import { LO, WIFI } from './fakeNetwork';
 import { artDmxPacket, decodeLevels, PORTS, sacnPacket, type DecodedLevels, type WireProtocol } from './packets';
 import { startShow } from './show';
+import { withoutRepeats } from './take';
 
 /** How often a console that stands still repeats its levels. */
 export const REPEAT_MS = 900;
@@ -93,10 +94,8 @@ export async function startWiredShow(written: object, interfaces = [LO, WIFI]) {
 
     /** Each different state, in order, that the first channels of a universe on the wire have been in. */
     history(wireUniverse = 1, count = 3): string[] {
-      return packets
-        .filter((packet) => packet.wireUniverse === wireUniverse && !packet.terminated)
-        .map(({ levels }) => levels.subarray(0, count).join())
-        .filter((levels, at, all) => levels !== all[at - 1]);
+      const sent = packets.filter((packet) => packet.wireUniverse === wireUniverse && !packet.terminated);
+      return withoutRepeats(sent.map(({ levels }) => levels.subarray(0, count).join()));
     },
 
     /** The packets that a receiver would drop as late or doubled. */

@@ -3,6 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 
 import { Fault } from '../../model/fault';
 import { projectSchema } from '../../model/schema/project';
+import { UNWATCHED } from '../../protocol/engine';
 import { createRpc } from '../../protocol/rpc';
 import { createDocument } from '../document/document';
 import { MissingClip, UNPLAYABLE } from '../media/service';
@@ -17,7 +18,6 @@ const ID = 'only';
 const PLACE = { projectId: ID, sourceId: ID };
 const OPEN_MS = 100;
 const SETTLE_MS = 10;
-const UNWATCHED = { cells: false, picture: false, control: false, universes: [] };
 const RESTING = { playing: true, input: {}, test: { set: [], chase: null } };
 const wait = (milliseconds = OPEN_MS + SETTLE_MS) => vi.advanceTimersByTimeAsync(milliseconds);
 const withClip = (videoUri, more = {}) =>

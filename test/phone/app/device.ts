@@ -214,9 +214,6 @@ const OBJECTS = {
   Hdmi: () => ({
     watch: jest.fn(),
     configure: jest.fn(),
-    grade: jest.fn(expectNative),
-    slide: jest.fn(),
-    show: jest.fn(expectNative),
   }),
 };
 
