@@ -1,16 +1,10 @@
 import { catalogue } from '../../src/fixtures/catalogue';
 import { guessColumns } from '../../src/fixtures/csv/columns';
 import { createLampMatcher } from '../../src/fixtures/csv/lamps';
+import { numberingOf, usuallyCountsFromZero } from '../../src/fixtures/csv/numbering';
 import { withOwnColumns } from '../../src/fixtures/csv/ownSheet';
 import { describeRow, fixturesOf, previewRows } from '../../src/fixtures/csv/preview';
-import {
-  describeRows,
-  numberingOf,
-  reviewRows,
-  usuallyCountsFromZero,
-  withLeftOut,
-  type ReviewedRow,
-} from '../../src/fixtures/csv/review';
+import { describeRows, reviewRows, withLeftOut, type ReviewedRow } from '../../src/fixtures/csv/review';
 import { readPatchSheet } from '../../src/fixtures/csv/sheet';
 import { importFixtures } from '../../src/model/edits';
 import { Fault } from '../../src/model/fault';

@@ -1,6 +1,6 @@
 import { SwitchRow } from '../../components/kit/Row';
+import { numberingOf } from '../../fixtures/csv/numbering';
 import type { PreviewRow } from '../../fixtures/csv/preview';
-import { numberingOf } from '../../fixtures/csv/review';
 import { setCountsFromZero } from './sheetChoices';
 
 /** Shown for a sheet that says Art-Net or has a universe 0. */
