@@ -175,7 +175,7 @@ test('10. Camera permission', async () => {
   const camera = fakeCamera(tempFolder());
   camera.deny();
   const { app, wire } = await openRig({ source: WHITE, fixtures: [RGB] }, { env: camera.env });
-  await goTo(app, 'Source');
+  await app.press('Add source');
   await app.press('Camera');
   await app.press(/^Test camera/);
   await app.text('Enable camera in Settings').waitFor();
@@ -209,7 +209,7 @@ test('11. Output off, while sending with Pro', async () => {
 
 test('12. Reaction diffusion gating', async () => {
   const { app } = await openRig({ source: WHITE }, { tier: 'show' });
-  await goTo(app, 'Source');
+  await app.press('Add source');
   await app.press('Generators');
   await app.press(/^Reaction diffusion, locked/);
   await app.page.getByRole('heading', { name: 'Licence' }).waitFor();

@@ -63,6 +63,7 @@ test('a generator’s declared parameters are its controls', async () => {
   await app.setNumber('Level', 40);
   await expect.poll(() => wire.levels(1, 6)).toEqual([102, 102, 102, 102, 102, 0]);
 
+  await app.press('Add source');
   await app.press('Gradient sweep');
   await app.press('Go live');
   for (const colour of [4, 3, 2]) await app.press(`Remove colour ${colour}`);

@@ -91,12 +91,12 @@ describe('a double tap', { timeout: 200_000 }, () => {
   });
 
   it('does one thing in the file sheet, the Pre-optimize dialog and the import’s sheets', async () => {
-    await press('Menu', 'Source', 'Video');
+    await press('Add source', 'Video');
     const sheet = 'Source > Choose a clip';
     const choose = ['Choose from Files', sheet];
     const clip = [/^plate\.mov/, 'Source > Pre-optimize this clip?'];
     await walk(choose, ['Close', 'Source'], choose, ['day 2', sheet], ['Home', sheet], clip, ['Not now', 'Source']);
-    await walk(choose);
+    await walk(['Add source', 'Source'], choose);
     await textbox('Path').fill(join(folder, 'plate.mov'));
     await walk(['Go', clip[1]], ['Pre-optimize', 'Source'], ['Play the original', 'Source']);
     await app.control('Pre-optimize').waitFor();

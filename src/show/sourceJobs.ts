@@ -92,8 +92,9 @@ export function createSourceJobs({ media, document, playback, reporter }: Parts)
     reporter.setState({ optimizing: 0 });
     try {
       const isChosen = await choose(place, makeCopy);
-      const use = document.ifOpen(place.projectId) ? 'Playing the optimized copy.' : 'The optimized copy is ready.';
-      reporter.notice(isChosen ? use : 'The source has changed, so the optimized copy is not used.');
+      reporter.notice(
+        isChosen ? 'The optimized copy is ready.' : 'The source has changed, so the optimized copy is not used.',
+      );
     } catch (error) {
       if (signal.aborted) return;
       reporter.setState({ optimizeFault: messageOf(error) });

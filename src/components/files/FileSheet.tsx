@@ -123,6 +123,12 @@ export function FileSheet({ kind, list, onDone }: Props) {
           keyExtractor={({ uri }) => uri}
           initialNumToRender={20}
           contentContainerClassName="px-3 py-1"
+          // A phone has room for only the start of the path.
+          ListHeaderComponent={
+            <Text variant="caption" tone="muted" numberOfLines={1} className="py-1">
+              In {listing.folder.name}
+            </Text>
+          }
           ListEmptyComponent={
             <Text tone="muted" className="p-6 text-center">
               {none}

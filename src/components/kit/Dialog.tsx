@@ -72,6 +72,7 @@ export function NameDialog({ title, name, refuse, onSave, onClose }: NameDialogP
         autoFocus
         selectTextOnFocus
         returnKeyType="done"
+        blurOnSubmit={false}
         onSubmitEditing={() => {
           if (disabled) return;
           onClose();

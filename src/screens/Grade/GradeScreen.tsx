@@ -2,6 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
 
 import { ConsoleStatus } from '../../components/ConsoleStatus';
+import { UndoButtons } from '../../components/fixture/UndoButtons';
 import { Notice } from '../../components/kit/Notice';
 import { LiveCard } from '../../components/picture/LiveCard';
 import { Panes } from '../../components/shell/Panes';
@@ -21,7 +22,7 @@ function ConsoleNotice() {
 
 export function GradeScreen() {
   return (
-    <Screen title="Grade">
+    <Screen title="Grade" actions={<UndoButtons />}>
       <Panes
         preview={<LiveCard />}
         side={

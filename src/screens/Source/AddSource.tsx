@@ -1,12 +1,8 @@
 import { View } from 'react-native';
 
 import { DotTabs } from '../../components/kit/DotTabs';
-import { Notice } from '../../components/kit/Notice';
 import { Text } from '../../components/kit/Text';
-import { MAX_SOURCES } from '../../model/limits';
-import { TOO_MANY_SOURCES } from '../../model/sources';
 import { platform } from '../../services/platform';
-import { useProject } from '../../stores/project';
 import { CameraTab } from './CameraTab';
 import { ClipButtons } from './ClipButtons';
 import { GeneratorTiles } from './GeneratorTiles';
@@ -42,8 +38,6 @@ interface Props {
 
 /** Every choice here becomes a new source, so none can spoil one that is tuned or live. */
 export function AddSource({ clips, tab, onTab, onAdded }: Props) {
-  const isFull = useProject(({ sources }) => sources.length >= MAX_SOURCES);
-  if (isFull) return <Notice message={TOO_MANY_SOURCES} />;
   return (
     <View className="gap-2">
       <View className="flex-row flex-wrap items-center justify-between">

@@ -3,13 +3,15 @@ import { useState } from 'react';
 import { View } from 'react-native';
 
 import { ColourFieldHost } from '../../components/ColourPicker/ColourField';
+import { Notice } from '../../components/kit/Notice';
 import { Empty } from '../../components/kit/Placeholder';
 import { Panes } from '../../components/shell/Panes';
 import type { Routes } from '../../components/shell/routes';
 import { Screen } from '../../components/shell/Screen';
 import { useSourceOnLamps } from '../../components/source/live';
 import { SourceStrip } from '../../components/source/SourceStrip';
-import { findSource, pinnedIds } from '../../model/sources';
+import { MAX_SOURCES } from '../../model/limits';
+import { findSource, pinnedIds, TOO_MANY_SOURCES } from '../../model/sources';
 import type { Source } from '../../model/types';
 import { useProject } from '../../stores/project';
 import { useIsShort } from '../../theme/useIsShort';
@@ -32,10 +34,13 @@ export function SourceScreen({ route, navigation }: NativeStackScreenProps<Route
   const [openedOn] = useState(liveId);
   const source = useProject((project) => findSource(project, route.params ? route.params.sourceId : openedOn));
   const hasSources = useProject(({ sources }) => sources.length > 0);
+  const isFull = useProject(({ sources }) => sources.length >= MAX_SOURCES);
   const isPinned = useProject((project) => !!source && pinnedIds(project).includes(source.id));
   const [tab, setTab] = useState(tabOf(source?.kind));
   const [dialog, setDialog] = useState<'rename' | 'delete' | null>(null);
   const [isTablet, isShort] = [useIsTablet(), useIsShort()];
+  const isRoomy = isTablet && !isShort;
+  const isPictureBeside = isShort && !isTablet && !!source;
   const turnTo = (sourceId: string | null) => navigation.setParams({ sourceId });
   const clips = useClipImport(turnTo);
 
@@ -52,7 +57,7 @@ export function SourceScreen({ route, navigation }: NativeStackScreenProps<Route
     <View className="flex-row">
       <SourceStrip
         currentId={source?.id ?? null}
-        isLarge={isTablet && !isShort}
+        isLarge={isRoomy}
         onPress={({ id }) => turnTo(id)}
         onAdd={() => turnTo(null)}
       />
@@ -67,16 +72,19 @@ export function SourceScreen({ route, navigation }: NativeStackScreenProps<Route
       <Panes
         sideFirst
         subject={source?.id}
+        preview={isPictureBeside && <Preview source={source} />}
         side={settings ?? (isTablet && NO_SETTINGS)}
         pinned={
           <View className="gap-2">
             {!isShort && picture}
             {tiles}
+            {isPictureBeside && <OptimizeProgress />}
           </View>
         }
       >
-        {isShort && picture}
-        <AddSource clips={clips} tab={tab} onTab={setTab} onAdded={turnTo} />
+        {isShort && !isPictureBeside && picture}
+        {isFull && <Notice message={TOO_MANY_SOURCES} />}
+        {!isFull && (isRoomy || !source) && <AddSource clips={clips} tab={tab} onTab={setTab} onAdded={turnTo} />}
       </Panes>
       {source && dialog === 'rename' && <RenameDialog source={source} onClose={() => setDialog(null)} />}
       {source && dialog === 'delete' && <DeleteDialog source={source} onClose={() => setDialog(null)} />}

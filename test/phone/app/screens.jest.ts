@@ -48,7 +48,7 @@ async function runFirstShow() {
 
 async function visitSources() {
   device.cameraAllowed = false;
-  await press('Menu', 'Source', 'Camera', 'Back camera');
+  await press('Add source', 'Camera', 'Back camera');
   shows('Enable camera in Settings');
   await press('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();

@@ -32,12 +32,19 @@ interface Selected {
 /** The buttons down the card's right side are one width. */
 const ACTION = 'basis-2/5';
 
-function Title({ ids, patched, hidesRows }: Selected & { patched: PatchedFixture[]; hidesRows: boolean }) {
+interface TitleProps extends Selected {
+  patched: PatchedFixture[];
+  hidesRows: boolean;
+  /** Beside Identify's arrows, where a line that wrapped would move the buttons under it. */
+  isNarrow: boolean;
+}
+
+function Title({ ids, patched, hidesRows, isNarrow }: TitleProps) {
   const name = useSelectionName(ids);
   const size = ids.length === 1 ? universesLabel(patched[0]) : count(ids.length, 'fixture');
   const span = formatSpan(spanOf(patched));
   const pin = useProject((project) => {
-    if (!hidesRows) return null;
+    if (!hidesRows || isNarrow) return null;
     const [sourceId, ...others] = new Set(findFixtures(project, ids).map((fixture) => fixture.sourceId));
     const source = others.length === 0 ? findSource(project, sourceId) : null;
     return source && sourceName(source);
@@ -49,7 +56,7 @@ function Title({ ids, patched, hidesRows }: Selected & { patched: PatchedFixture
       </Text>
       <View className="flex-row items-center gap-1">
         <Text variant="caption" tone="muted" className="shrink">
-          {size === name || pin ? span : `${size} · ${span}`}
+          {size === name || pin || isNarrow ? span : `${size} · ${span}`}
         </Text>
         {!!pin && <PinTag name={pin} />}
       </View>
@@ -180,7 +187,7 @@ export function SelectionCard({ ids, takesTurns, isUnfolded, className }: Props)
   const isWalking = useIsIdentifying() && ids.length === 1;
   const patched = ids.flatMap((id) => byId.get(id) ?? []);
   if (patched.length === 0) return null;
-  const title = <Title ids={ids} patched={patched} hidesRows={takesTurns && !isShut} />;
+  const title = <Title ids={ids} patched={patched} hidesRows={takesTurns && !isShut} isNarrow={isWalking} />;
   return (
     <View
       role="region"
