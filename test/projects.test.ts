@@ -90,8 +90,11 @@ it('opens a project from Files, by browsing or by a pasted path', async () => {
   await app.press('Open from Files');
   await typePath(join(folder, 'day 3'));
   await app.page.getByRole('alert').filter({ hasText: 'day 3' }).waitFor();
+  // A slow drive answers for the typed path only after the tap, which must still win.
+  app.host().child.kill('SIGSTOP');
   await typePath(folder);
   await app.press('day 2');
+  app.host().child.kill('SIGCONT');
   await app.control(/^car\.dapple/).waitFor();
   expect(await app.axe()).toEqual([]);
   await app.press(/^car\.dapple/);

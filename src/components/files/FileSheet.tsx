@@ -41,6 +41,8 @@ export function FileSheet({ kind, list, onDone }: Props) {
   const [typed, setTyped] = useState<string | null>(null);
   const [error, setError] = useState<string | null>(null);
   const newest = useRef<Promise<FolderListing>>(null);
+  /** The typed path that is being checked. A folder tapped meanwhile wins over it. */
+  const following = useRef<Picked>(null);
 
   function showListing(request: Promise<FolderListing>, onRefusal = (cause: unknown) => setError(messageOf(cause))) {
     newest.current = request;
@@ -51,6 +53,7 @@ export function FileSheet({ kind, list, onDone }: Props) {
   }
 
   function enter(folder: Picked) {
+    following.current = null;
     setTyped(folder.uri);
     setError(null);
     showListing(list(folder.uri));
@@ -59,9 +62,12 @@ export function FileSheet({ kind, list, onDone }: Props) {
   /** What cannot be listed and looks like a file is handed on: whoever opens it can say best what is wrong with it. */
   async function follow(text: string, onFolder: (folder: Picked) => void) {
     const path = typedPath(text);
+    following.current = path;
     try {
-      onFolder((await list(path.uri || (listing?.folder.uri ?? null))).folder);
+      const { folder } = await list(path.uri || (listing?.folder.uri ?? null));
+      if (following.current === path) onFolder(folder);
     } catch (cause) {
+      if (following.current !== path) return;
       if (!isForFolder && hasExtension(path)) onDone(path);
       else setError(messageOf(cause));
     }
