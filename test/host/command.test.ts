@@ -160,17 +160,17 @@ it('dapple demo plays its clip to this computer alone, from a data folder of its
   const home = tempFolder();
   const runDemo = async (edit) => {
     const demo = await startHost({ home }, 'demo');
-    const link = await connect(demo.address);
-    const { project } = await link.requests.attach();
+    const connection = await connect(demo.address);
+    const { project } = await connection.requests.attach();
     expect(project).toMatchObject({
       sources: [{ kind: 'video' }, { generatorType: 'noiseFire' }, { generatorType: 'television' }],
       output: { protocol: 'sacn', targets: ['127.0.0.1'] },
     });
-    await edit?.(link, project);
+    await edit?.(connection, project);
     await demo.stop();
   };
-  await runDemo(async (link, { output }) => {
-    link.change({ output: { ...output, targets: [receiver.target] } });
+  await runDemo(async (connection, { output }) => {
+    connection.change({ output: { ...output, targets: [receiver.target] } });
     await expect.poll(() => [1, 2].every((universe) => receiver.levels(universe).some(Boolean))).toBe(true);
   });
   await runDemo();

@@ -21,41 +21,43 @@ async function sending({ fields = {}, onSmallDisk = false } = {}) {
   if (onSmallDisk) home = seenBy(host, home);
 
   const file = putFile(join(home, 'projects/a.dapple'), { ...oneLamp(receiver.target), ...fields });
-  const link = await connect(host.address);
-  await link.requests.purchase('pro', 'year');
-  await link.requests.openProject('a');
+  const connection = await connect(host.address);
+  await connection.requests.purchase('pro', 'year');
+  await connection.requests.openProject('a');
   const startedAt = performance.now();
-  link.command({ type: 'output', on: true });
+  connection.command({ type: 'output', on: true });
 
   const moreFrames = () => moreFramesAt(receiver);
   await moreFrames();
   /** A busy machine can only send fewer than this. */
   const framesDue = (stoppedMs = 0) => ((performance.now() - startedAt - stoppedMs) / 1000) * 44 + 2;
   const savedDimmer = () => JSON.parse(readFileSync(file, 'utf8')).fixtures[0].dimmer;
-  return { receiver, home, host, link, moreFrames, framesDue, savedDimmer };
+  return { receiver, home, host, connection, moreFrames, framesDue, savedDimmer };
 }
 
 it.runIf(HAS_SIGNALS)('sends no burst after being suspended for 5 s, and says what happened', async () => {
-  const { receiver, host, link, moreFrames, framesDue } = await sending();
+  const { receiver, host, connection, moreFrames, framesDue } = await sending();
   host.child.kill('SIGSTOP');
   await sleep(5000);
   host.child.kill('SIGCONT');
   await moreFrames();
   await moreFrames();
   expect(receiver.frames.length).toBeLessThan(framesDue(4500));
-  await expect.poll(() => link.events).toContainEqual({ type: 'notice', message: expect.stringContaining('held up') });
+  await expect
+    .poll(() => connection.events)
+    .toContainEqual({ type: 'notice', message: expect.stringContaining('held up') });
   expect(receiver.terminated).toEqual([]);
 });
 
 it('keeps its pace and saves when the wall clock jumps either way', async () => {
-  const { receiver, home, link, moreFrames, framesDue, savedDimmer } = await sending();
+  const { receiver, home, connection, moreFrames, framesDue, savedDimmer } = await sending();
   for (const [jump, dimmer] of [
     [HOUR_MS, 0.5],
     [-HOUR_MS, 0.25],
   ]) {
     putFile(join(home, 'clock-jump'), jump);
     await moreFrames();
-    link.change(dimLamp(dimmer));
+    connection.change(dimLamp(dimmer));
     await expect.poll(savedDimmer).toBe(dimmer);
     await moreFrames();
   }
@@ -64,9 +66,11 @@ it('keeps its pace and saves when the wall clock jumps either way', async () => 
 
 it('carries on with its clip after the engine throws, with no goodbye or black frame, and says so', async () => {
   const videoUri = await numberedClip(tempFolder(), { frames: 25 });
-  const { receiver, home, link, moreFrames } = await sending({ fields: { source: { videoUri } } });
+  const { receiver, home, connection, moreFrames } = await sending({ fields: { source: { videoUri } } });
   putFile(join(home, 'engine-throws'), '');
-  await expect.poll(() => link.events).toContainEqual({ type: 'notice', message: expect.stringContaining('(boom)') });
+  await expect
+    .poll(() => connection.events)
+    .toContainEqual({ type: 'notice', message: expect.stringContaining('(boom)') });
   await moreFrames();
   const resumedOn = frameNumber(receiver.levels(1, 3));
   await expect.poll(() => frameNumber(receiver.levels(1, 3))).not.toBe(resumedOn);
@@ -76,13 +80,13 @@ it('carries on with its clip after the engine throws, with no goodbye or black f
 });
 
 it.runIf(hasSmallDisk)('keeps the old file and the show on a full disk, and saves once there is room', async () => {
-  const { receiver, home, link, savedDimmer } = await sending({ onSmallDisk: true });
-  const saveFault = async () => (await link.requests.attach()).state.saveFault;
-  link.change(dimLamp(0.25));
+  const { receiver, home, connection, savedDimmer } = await sending({ onSmallDisk: true });
+  const saveFault = async () => (await connection.requests.attach()).state.saveFault;
+  connection.change(dimLamp(0.25));
   await expect.poll(savedDimmer).toBe(0.25);
 
   expect(() => writeFileSync(join(home, 'filler'), Buffer.alloc(2_000_000))).toThrow('ENOSPC');
-  link.change(dimLamp(0.5));
+  connection.change(dimLamp(0.5));
   await expect.poll(saveFault).toContain('the disk is full');
   await expect.poll(() => receiver.levels(1, 3)).toEqual([100, 50, 25]);
   await expect.poll(() => readdirSync(join(home, 'projects'))).toEqual(['a.dapple']);
@@ -94,9 +98,9 @@ it.runIf(hasSmallDisk)('keeps the old file and the show on a full disk, and save
 });
 
 it.runIf(HAS_SIGNALS)('saves the last edit and ends its streams when it is told to quit', async () => {
-  const { receiver, host, link, savedDimmer } = await sending();
-  link.change(dimLamp(0.5));
-  await link.requests.attach();
+  const { receiver, host, connection, savedDimmer } = await sending();
+  connection.change(dimLamp(0.5));
+  await connection.requests.attach();
   expect((await host.stop('SIGTERM')).status).toBe(0);
   expect(savedDimmer()).toBe(0.5);
   await expect.poll(() => receiver.terminated).toHaveLength(3);

@@ -11,7 +11,7 @@ import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
 import { useOutputOn } from '../../components/shell/OutputSwitch';
 import { TARGET_STATES } from '../../components/UniverseHealthList';
-import { universesWithoutTarget } from '../../engine/status';
+import { isSending, universesWithoutTarget } from '../../engine/status';
 import { EVERYONE, protocolOf, readTarget, titleOf, usualProtocol, type Target } from '../../model/target';
 import { nameUniverses, noTargetTakes } from '../../model/universeList';
 import { PROTOCOL_NAMES } from '../../model/words';
@@ -28,7 +28,7 @@ import { TargetSheet } from './TargetSheet';
 function TargetRow({ target, index, onRemove }: { target: Target; index: number; onRemove(): void }) {
   const { name, address, universes } = target;
   const protocol = useProject(({ output }) => protocolOf(target, output));
-  const state = useShow(({ status }) => (status?.output && !status.idle ? status.network.targets[index]?.state : null));
+  const state = useShow(({ status }) => (isSending(status) ? status?.network.targets[index]?.state : null));
   const form = useTargetForm(draftOf(target), index);
   const [editing, setEditing] = useState(false);
   const fault = state && TARGET_STATES[state].isFault && TARGET_STATES[state].word;
