@@ -8,6 +8,11 @@ export const isPlaying = ({ input, playing }: EngineStatus): boolean =>
 
 export const hasTestValues = ({ test }: EngineStatus): boolean => !!test.chase || test.set.length > 0;
 
+/** Those that have a chase or a test value, the chased one first. */
+export const testedUniverses = ({ test }: EngineStatus): number[] => [
+  ...new Set([test.chase ?? [], test.set].flat().map(({ universe }) => universe)),
+];
+
 export const isListening = ({ input, merges }: EngineStatus): boolean => input.state !== 'off' || merges.length > 0;
 
 export const universesWithoutTarget = ({ universes }: EngineStatus): number[] =>

@@ -128,6 +128,9 @@ test('Test sets, chases, blacks out and releases channels, also where there is n
   await app.press('Chase');
   const lit = () => receiver.levels(7).indexOf(255) + 1;
   await expect.poll(lit).toBeGreaterThan(1);
+  await app.press('Back');
+  await sees('Test values lie over the picture in universes 1, 7.');
+  for (const name of ['Menu', 'Test']) await app.press(name);
   await app.setNumber('Chase speed', 0);
   await app.control('Chase speed: 0 steps/s').waitFor();
   const stoppedAt = parseInt(await app.text(/^\d+ · Free$/).innerText());

@@ -7,6 +7,7 @@ import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
 import { Column } from '../../components/shell/Panes';
 import { Screen } from '../../components/shell/Screen';
+import { testedUniverses } from '../../engine/status';
 import { tierLimitMessage, TIERS } from '../../model/licence';
 import { isAddressable } from '../../model/target';
 import { usePatch } from '../../stores/patch';
@@ -40,7 +41,10 @@ export function TestScreen() {
   const mergeRules = useProject((project) => project.mergeRules);
   const used = [...patch.fixtures.flatMap((each) => each.universes), ...mergeRules.map((rule) => rule.universe)];
   used.sort((a, b) => a - b);
-  const [universe, setUniverse] = useState(used.at(0) ?? 1);
+  const [universe, setUniverse] = useState(() => {
+    const { status } = useShow.getState();
+    return (status && testedUniverses(status).at(0)) ?? used.at(0) ?? 1;
+  });
   const [editing, setEditing] = useState<number | null>(null);
   const channels = useMemo(() => channelsOf(universe, fixtures, patch), [universe, fixtures, patch]);
   useShownUniverse(universe);

@@ -1,6 +1,6 @@
-import { hasTestValues, universesWithoutTarget } from '../../engine/status';
+import { hasTestValues, testedUniverses, universesWithoutTarget } from '../../engine/status';
 import type { Patch } from '../../model/patch';
-import { noTargetTakes } from '../../model/universeList';
+import { nameUniverses, noTargetTakes } from '../../model/universeList';
 import { count } from '../../model/words';
 import type { EngineStatus, Idle } from '../../protocol/engine';
 import type { ShowState } from '../../protocol/show';
@@ -94,7 +94,8 @@ export function* alertsOf(watched: Watched): Generator<Alert> {
   yield* otherSourceAlerts(status, watched.sources);
   if (saveFault) yield { title: 'Save problem', detail: saveFault, isAdvice: true };
   if (hasTestValues(status)) {
-    yield { title: 'Test values', detail: 'Test values lie over the picture.', remedy: 'testRelease' };
+    const detail = `Test values lie over the picture in ${nameUniverses(testedUniverses(status))}.`;
+    yield { title: 'Test values', detail, remedy: 'testRelease' };
   }
   if (patch) yield* withheldAlerts(status, patch, tier);
   const untaken = universesWithoutTarget(status);
