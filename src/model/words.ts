@@ -40,3 +40,6 @@ export const formatMoment = (iso: string): string =>
     hour: 'numeric',
     minute: '2-digit',
   });
+
+/** For a master below full, which must never read 100. */
+export const masterPercent = (master: number): number => Math.min(99, Math.round(100 * master));

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { hasTestValues } from '../../engine/status';
 import { tierLimitMessage } from '../../model/licence';
 import type { Withheld } from '../../model/patch';
-import { count } from '../../model/words';
+import { count, masterPercent } from '../../model/words';
 import { alertsOf } from '../../show/alerts';
 import { usePatch } from '../../stores/patch';
 import { currentProject } from '../../stores/project';
@@ -28,7 +28,7 @@ function whyStuck(show: ShowStore, lamp?: FixtureState): string | undefined {
   const { idle, network, blackout, input, master } = status;
   const [alert] = alertsOf(show);
   if (idle || network.sendFault || blackout) return `${alert.title}: the lamp can’t follow.`;
-  if (master < 1) return `The master is at ${Math.min(99, Math.round(100 * master))}%.`;
+  if (master < 1) return `The master is at ${masterPercent(master)}%.`;
   if (input.master < 1) return `The console’s master is at ${Math.floor(100 * input.master)}%.`;
   if (lamp?.dimmer === 0) return 'This fixture’s dimmer is at 0%.';
   if (lamp?.overlaps) return 'Another fixture shares these channels.';

@@ -1,3 +1,4 @@
+import { masterPercent } from '../../model/words';
 import type { EngineStatus } from '../../protocol/engine';
 import type { MediaState, ShowState } from '../../protocol/show';
 import type { Alert } from '.';
@@ -30,7 +31,7 @@ export function* otherSourceAlerts({ take }: EngineStatus, sources: ShowState['s
 export function* takeAlerts({ master, input }: EngineStatus): Generator<Alert> {
   if (master < 1) {
     yield {
-      title: `Master ${Math.min(99, Math.round(master * 100))}%`,
+      title: `Master ${masterPercent(master)}%`,
       detail: 'The Stage’s master is below full.',
       isOnStage: true,
     };
