@@ -62,7 +62,7 @@ test('a missing clip is asked for and relinked, and an unplayable one changes no
   expect([...(await app.axe()), ...app.errors]).toEqual([]);
 });
 
-test('pre-optimising shows its progress, can be cancelled, and ends on the copy', async () => {
+test('pre-optimizing shows its progress, can be cancelled, and ends on the copy', async () => {
   const { app, pick, lampShows } = await openSource(null);
   const copies = () => readdirSync(app.home, { recursive: true }).filter((name) => /\.(mov|partial)$/.test(name));
   const accept = () =>

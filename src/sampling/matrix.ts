@@ -20,7 +20,7 @@ export interface YuvMatrix {
   blueU: number;
 }
 
-export function matrixOf({ bits, matrix, fullRange }: Yuv): YuvMatrix {
+export function matrixOf({ bits, matrix, fullRange }: Omit<Yuv, 'layout'>): YuvMatrix {
   const { red, blue } = WEIGHTS[matrix];
   const green = 1 - red - blue;
   const scale = 2 ** (bits - 8);

@@ -10,7 +10,7 @@ export { hasHermes } from '../../scripts/packEngine.mjs';
 const root = path.join(__dirname, '../..');
 const hermes = path.join(root, 'node_modules/hermes-engine-cli', HERMES_BUILD, 'hermes');
 
-/** Returns what a script wrote with `print`. The script is optimised first, as it is for a phone. */
+/** Returns what a script wrote with `print`. The script is optimized first, as it is for a phone. */
 export function runOnHermes(script: string): string {
   mkdirSync(path.join(root, 'build'), { recursive: true });
   const folder = mkdtempSync(path.join(root, 'build/hermes-'));

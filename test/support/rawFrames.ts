@@ -35,7 +35,7 @@ export function colourAt(frame: PixelFrame, x: number, y: number): number[] {
 }
 
 /** Pre-optimizes a clip, and returns the copy's path. */
-export async function optimised(clip: string): Promise<string> {
+export async function optimized(clip: string): Promise<string> {
   await optimizeClip(clip, `${clip}.copy.mov`, () => {}, new AbortController().signal);
   return `${clip}.copy.mov`;
 }

@@ -105,7 +105,7 @@ test('a clip of more than three minutes is decoded on every lap', () => {
   expectEveryFrame(reds(), FRAMES / 2);
 });
 
-test.each([true, false])('an optimised copy takes over at the playing frame (playing: %s)', (on) => {
+test.each([true, false])('an optimized copy takes over at the playing frame (playing: %s)', (on) => {
   const run = afterOneLap();
   run.command({ type: 'play', on });
   run.tick(2);

@@ -11,7 +11,7 @@ const COPY_PIXELS = 1920 * 1080;
 
 const scaleFor = ({ width, height }: Size, pixels: number) => Math.sqrt(pixels / (width * height));
 
-function shrink({ width, height }: Size, scale: number, step = 1): Size {
+function scaled({ width, height }: Size, scale: number, step = 1): Size {
   const side = (length: number) => step * Math.max(1, Math.round((length * Math.min(1, scale)) / step));
   return { width: side(width), height: side(height) };
 }
@@ -20,9 +20,9 @@ export const sameSize = (a: Size, b: Size): boolean => a.width === b.width && a.
 
 /** The size of the frames that the screens show. Nothing is enlarged. */
 export const previewSize = (size: Size): Size =>
-  shrink(size, Math.max(scaleFor(size, PREVIEW_PIXELS), PREVIEW_MIN_WIDTH / size.width));
+  scaled(size, Math.max(scaleFor(size, PREVIEW_PIXELS), PREVIEW_MIN_WIDTH / size.width));
 
-export const thumbnailSize = (size: Size): Size => shrink(size, scaleFor(size, THUMBNAIL_PIXELS));
+export const thumbnailSize = (size: Size): Size => scaled(size, scaleFor(size, THUMBNAIL_PIXELS));
 
 /** The size at which a source is sampled: its own, divided by the smallest whole factor that makes it small enough. */
 export function sampledSize({ width, height }: Size): Size {
@@ -31,7 +31,7 @@ export function sampledSize({ width, height }: Size): Size {
 }
 
 /** The size of an optimized copy: even on both sides, as 4:2:0 needs. */
-export const copySize = (size: Size): Size => shrink(size, scaleFor(size, COPY_PIXELS), 2);
+export const copySize = (size: Size): Size => scaled(size, scaleFor(size, COPY_PIXELS), 2);
 
 /** The colour matrix of a clip that names none, by its size in stored pixels, as players assume. */
 export const assumedMatrix = ({ width, height }: Size) => (width >= 1280 || height > 576 ? 'bt709' : 'bt601');

@@ -150,7 +150,7 @@ test('a missing clip is asked for, and plays by itself when its drive returns', 
   expect(seen.log).toEqual(['sourceMissing', 'open a', 'play a']);
 });
 
-test('the original plays when its optimised copy is gone', async () => {
+test('the original plays when its optimized copy is gone', async () => {
   const { show, seen } = start();
   seen.absent.add('copy');
   await Promise.all([show.load(withClip('a', { optimizedUri: 'copy' })), wait(1000)]);
@@ -196,7 +196,7 @@ test('after any rush of changes, the last source plays and no other decoder is l
   );
 });
 
-test('pre-optimising reports progress, runs one at a time, and can be cancelled', async () => {
+test('pre-optimizing reports progress, runs one at a time, and can be cancelled', async () => {
   const { show, seen } = await playing(withClip('a'));
   seen.optimize.mockImplementation((_, onProgress, signal) => {
     onProgress(0.256);

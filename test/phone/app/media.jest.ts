@@ -197,7 +197,7 @@ describe('clips', () => {
   });
 });
 
-describe('pre-optimise', () => {
+describe('pre-optimize', () => {
   afterEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
   const leftovers = () => [...namesIn('optimized'), ...namesIn('unfinished', Paths.cache)];
 
