@@ -1,5 +1,6 @@
 import { Fault } from '../src/model/fault';
 import type { Job } from '../src/show/waiting';
+import { QUIT_SIGNALS } from './quitSignals';
 
 const BAR_WIDTH = 30;
 
@@ -25,7 +26,7 @@ function progressBar() {
 /** Runs a command's long job under a progress bar. Ctrl-C cancels it, and a second one still lets it tidy up. */
 export async function withProgress(work: (job: Job) => Promise<unknown>): Promise<void> {
   const cancel = new AbortController();
-  for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => cancel.abort());
+  for (const signal of QUIT_SIGNALS) process.on(signal, () => cancel.abort());
   const bar = progressBar();
   try {
     await work({ onProgress: bar.draw, signal: cancel.signal });

@@ -15,9 +15,9 @@ import { places } from './disk/places';
 import { createStorage } from './disk/storage';
 import { startWorker } from './engine/startWorker';
 import { createKeepAwake } from './keepAwake';
+import { QUIT_SIGNALS } from './quitSignals';
 import { printInBackground, say } from './terminal';
 
-const QUIT_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP', 'SIGBREAK'];
 const QUIT_WAIT_MS = 20_000;
 const LAST_WORDS_MS = 2000;
 const SLEEP_WARNING_MS = 3000;
