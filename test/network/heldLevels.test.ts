@@ -36,7 +36,7 @@ describe('the first frame', () => {
     expect(show.alerts()).toEqual(['Waiting for the console']);
     await show.wait(600);
     expect(show.history(1, 4)).toEqual(['0,0,0,200']);
-    expect(show.alerts()).toEqual(['Console master 0%']);
+    expect(show.alerts()).toEqual(['Console master 0%', 'Console merge']);
   });
 
   test.each([
@@ -288,5 +288,5 @@ test('while a clip is missing, the universes of Test and merges are sent, also a
   show.command({ type: 'testRelease' });
   await show.wait(200);
   expect([show.history(1, 4), show.history(2), show.history(3)]).toEqual([['0,0,0,200'], ['99,0,0', DARK], []]);
-  expect(show.alerts()).toEqual(['Clip is missing']);
+  expect(show.alerts()).toEqual(['Clip is missing', 'Console merge']);
 });

@@ -32,10 +32,10 @@ export function Alerts({ forStage, onRemedy }: { forStage?: boolean; onRemedy?()
   }
 
   const alerts = useAlerts().filter(({ isOnStage }) => !(forStage && isOnStage));
-  return alerts.map(({ title, detail, remedy, sourceId }) => (
+  return alerts.map(({ title, detail, remedy, sourceId, isRoutine }) => (
     <Notice
       key={detail}
-      kind="warning"
+      kind={isRoutine ? 'info' : 'warning'}
       title={title}
       message={detail}
       action={remedy && { label: LABELS[remedy], onPress: () => apply(remedy, sourceId) }}

@@ -47,6 +47,7 @@ export function PillStatus({ className }: { className: string }) {
   const on = useOutputOn();
   const alerts = useAlerts();
   const alert = alerts.at(0);
+  const warns = !!alert && !alert.isRoutine;
   const protocol = PROTOCOL_NAMES[useProject(({ output }) => output.protocol)];
   const summary = useShow(({ status, tier }) => {
     if (tier === 'none') return 'Preview only';
@@ -64,7 +65,7 @@ export function PillStatus({ className }: { className: string }) {
         <FittedText variant="label" numberOfLines={1}>
           {on ? 'Output on' : 'Output off'}
         </FittedText>
-        <FittedText variant={alert ? 'tag' : 'caption'} tone={alert ? 'alarm' : 'muted'} numberOfLines={2}>
+        <FittedText variant={warns ? 'tag' : 'caption'} tone={warns ? 'alarm' : 'muted'} numberOfLines={2}>
           {alert?.title ?? summary}
           {alerts.length > 1 && ` +${alerts.length - 1}`}
         </FittedText>
@@ -80,7 +81,7 @@ export function PillStatus({ className }: { className: string }) {
 
 /** Holds the status and the controls that belong under the thumb. */
 export function Pill({ className, children }: PropsWithChildren<{ className?: string }>) {
-  const border = useAlerts().length > 0 ? 'border-warning' : 'border-edge';
+  const border = useAlerts().some(({ isRoutine }) => !isRoutine) ? 'border-warning' : 'border-edge';
   return (
     <View
       className={clsx('min-h-pill flex-1 flex-row items-center rounded-pill border-2 bg-card px-1', border, className)}

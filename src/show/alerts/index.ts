@@ -19,10 +19,12 @@ export interface Alert {
   remedy?: Remedy;
   /** The source that it is about. */
   sourceId?: string;
-  /** It changes no light for now, so the universe health stays green. */
+  /** It holds no light back, so the universe health stays green. */
   isAdvice?: boolean;
   /** A control on the Stage shows it already, so it needs no notice there. */
   isOnStage?: boolean;
+  /** It is how the crew set the show up, so it is stated with no warning colour. */
+  isRoutine?: boolean;
 }
 
 const IDLE: Record<Idle, Alert> = {
@@ -61,6 +63,13 @@ function* consoleAlerts({ input, merges, playing }: EngineStatus): Generator<Ale
     const title = input.playback === 'cue' ? 'Cued by console' : 'Stopped by console';
     yield { title, detail: 'A console holds the picture still.', remedy: 'Input' };
   }
+}
+
+function* mergeAlerts({ merges }: EngineStatus): Generator<Alert> {
+  const heard = merges.flatMap(({ universe, state }) => (state === 'live' ? universe : []));
+  if (heard.length === 0) return;
+  const detail = `A console’s levels are merged into ${nameUniverses(heard)}.`;
+  yield { title: 'Console merge', detail, isAdvice: true, isOnStage: true, isRoutine: true };
 }
 
 type Watched = Pick<ShowState, 'media' | 'sources' | 'saveFault' | 'licence' | 'tier' | 'graceUntil'> & {
@@ -104,4 +113,5 @@ export function* alertsOf(watched: Watched): Generator<Alert> {
   if (status.output && network.warning) yield { title: 'Network warning', detail: network.warning, remedy: 'Output' };
   const ending = licenceAlert(watched);
   if (ending) yield ending;
+  yield* mergeAlerts(status);
 }
