@@ -1,10 +1,10 @@
 import clsx from 'clsx';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 
 import { Button, IconButton } from '../../components/kit/Button';
 import { Icon } from '../../components/kit/Icon';
-import { CheckRow } from '../../components/kit/Row';
+import { CheckRow, SwitchRow } from '../../components/kit/Row';
 import { Text } from '../../components/kit/Text';
 import { describeRow } from '../../fixtures/csv/preview';
 import { describeRows, type ReviewedRow } from '../../fixtures/csv/review';
@@ -68,6 +68,10 @@ interface Props {
 }
 
 export function RowList({ rows, notices, onChooseLamp, onCorrect }: Props) {
+  const [showsOnlyBad, setShowsOnlyBad] = useState(false);
+  const bad = rows.filter(({ errors }) => errors.length > 0);
+  const isMixed = bad.length > 0 && bad.length < rows.length;
+  if (showsOnlyBad && !isMixed) setShowsOnlyBad(false);
   const fresh = rows.filter(({ errors, twin, quantity }) => errors.length === 0 && !twin && quantity > 0);
   const tickAll = (on: boolean) =>
     tickRows(
@@ -77,19 +81,22 @@ export function RowList({ rows, notices, onChooseLamp, onCorrect }: Props) {
 
   return (
     <FlatList
-      data={rows}
+      data={showsOnlyBad ? bad : rows}
       keyExtractor={({ key }) => key}
       windowSize={5}
       ListHeaderComponent={
-        <View className="gap-2">
+        <View className="mb-2 gap-2">
           {notices}
           <CheckRow
             label="All new rows"
             detail={describeRows(rows)}
             value={fresh.length > 0 && fresh.every(({ isTicked }) => isTicked)}
             onChange={tickAll}
-            className="mb-2 px-3.5"
+            className="px-3.5"
           />
+          {isMixed && (
+            <SwitchRow label="Show only errors" value={showsOnlyBad} onChange={setShowsOnlyBad} className="px-3.5" />
+          )}
         </View>
       }
       renderItem={({ item: row }) => {
