@@ -21,6 +21,17 @@ export const PROJECT_EXTENSION = '.dapple';
 /** Hidden files don't count, since a Mac leaves a hidden twin of each file on a memory stick. */
 export const isProjectFile = (name: string): boolean => name.endsWith(PROJECT_EXTENSION) && !name.startsWith('.');
 
+/** The one project among the names in an exported folder. */
+export function projectNameIn(folderName: string, names: string[]): string {
+  const projects = names.filter(isProjectFile);
+  if (projects.length === 1) return projects[0];
+  throw new Fault(
+    projects.length === 0
+      ? `${folderName} holds no Dapple project. Choose the folder that Export made.`
+      : `${folderName} holds ${projects.length} projects. Choose one of their files, or move the others out.`,
+  );
+}
+
 const MODES_NAMED = 6;
 
 const writtenSchema = projectSchema.extend({ fixtures: z.array(writtenFixtureSchema).default([]) });

@@ -28,13 +28,17 @@ const KINDS: Record<PickKind, { title: string; icon: IconName; none: string }> =
 
 const lastFolders = new Map<PickKind, string>();
 
+/** Rejects with the reason why a folder will not do. The sheet then shows it and stays open. */
+export type FolderCheck = (folder: Picked) => Promise<void>;
+
 interface Props {
   kind: PickKind;
   list(folder: string | null): Promise<FolderListing>;
+  checkFolder?: FolderCheck;
   onDone(file: Picked | null): void;
 }
 
-export function FileSheet({ kind, list, onDone }: Props) {
+export function FileSheet({ kind, list, checkFolder, onDone }: Props) {
   const { title, icon, none } = KINDS[kind];
   const isForFolder = KINDS[kind] === FOLDER;
   const [listing, setListing] = useState<FolderListing | null>(null);
@@ -60,12 +64,15 @@ export function FileSheet({ kind, list, onDone }: Props) {
   }
 
   /** What cannot be listed and looks like a file is handed on: whoever opens it can say best what is wrong with it. */
-  async function follow(text: string, onFolder: (folder: Picked) => void) {
+  async function follow(text: string, onFolder: (folder: Picked) => void, check?: FolderCheck) {
     const path = typedPath(text);
     following.current = path;
     try {
-      const { folder } = await list(path.uri || (listing?.folder.uri ?? null));
-      if (following.current === path) onFolder(folder);
+      const found = await list(path.uri || (listing?.folder.uri ?? null));
+      // The right folder is often inside the one that is refused.
+      if (check && following.current === path) showListing(Promise.resolve(found));
+      await check?.(found.folder);
+      if (following.current === path) onFolder(found.folder);
     } catch (cause) {
       if (following.current !== path) return;
       if (!isForFolder && hasExtension(path)) onDone(path);
@@ -87,7 +94,12 @@ export function FileSheet({ kind, list, onDone }: Props) {
       onClose={() => onDone(null)}
       footer={
         isForFolder && (
-          <Button kind="primary" label="Use this folder" className="flex-1" onPress={() => follow(path, onDone)} />
+          <Button
+            kind="primary"
+            label="Use this folder"
+            className="flex-1"
+            onPress={() => follow(path, onDone, checkFolder)}
+          />
         )
       }
     >

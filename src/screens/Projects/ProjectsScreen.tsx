@@ -7,6 +7,7 @@ import { Button, IconButton } from '../../components/kit/Button';
 import { Busy, Empty } from '../../components/kit/Placeholder';
 import { useAnswer } from '../../components/kit/useAnswer';
 import { Screen } from '../../components/shell/Screen';
+import { projectNameIn } from '../../model/projectFile';
 import type { Picked, ProjectSummary } from '../../protocol/show';
 import { platform } from '../../services/platform';
 import { show } from '../../stores/show';
@@ -18,6 +19,13 @@ import { ProjectOptions } from './ProjectOptions';
 import { useOpener } from './useOpener';
 
 const listProjects = () => show().listProjects();
+
+async function checkExported(folder: Picked) {
+  const { files } = platform();
+  if (files.by !== 'listing') return;
+  const names = (await files.list(folder.uri, 'project')).files.map(({ name }) => name);
+  projectNameIn(folder.name, names);
+}
 
 export function ProjectsScreen() {
   const navigation = useNavigation();
@@ -51,7 +59,7 @@ export function ProjectsScreen() {
     kind: 'link',
     label: 'Open an exported folder',
     busy: busy === 'folder',
-    onPress: () => pick('showFolder').then(openFolder, toastFailure),
+    onPress: () => pick('showFolder', checkExported).then(openFolder, toastFailure),
   } as const;
   const createButton = {
     kind: 'primary',

@@ -1,5 +1,4 @@
-import { Fault } from '../../model/fault';
-import { isProjectFile } from '../../model/projectFile';
+import { projectNameIn } from '../../model/projectFile';
 import type { Project } from '../../model/types';
 import type { Picked } from '../../protocol/show';
 import type { Shelf } from '../document/shelf';
@@ -9,13 +8,7 @@ import { stopIfCancelled, type Job } from '../waiting';
 
 /** The one project in a folder. */
 export async function projectFileIn(places: Places, folder: Picked): Promise<Picked> {
-  const names = (await places.namesIn(folder)).filter(isProjectFile);
-  if (names.length === 1) return places.inside(folder, names[0]);
-  throw new Fault(
-    names.length === 0
-      ? `${folder.name} holds no Dapple project. Choose the folder that Export made.`
-      : `${folder.name} holds ${names.length} projects. Choose one of their files, or move the others out.`,
-  );
+  return places.inside(folder, projectNameIn(folder.name, await places.namesIn(folder)));
 }
 
 /** Stores a project with copies of its folder's clips. One that is not there is asked for when the project opens. */
