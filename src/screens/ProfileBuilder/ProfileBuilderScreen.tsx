@@ -30,7 +30,7 @@ import { channelCount } from '../../model/footprint';
 import { RANGES } from '../../model/limits';
 import type { Profile } from '../../model/types';
 import { count } from '../../model/words';
-import { currentProject, edit } from '../../stores/project';
+import { currentProject, edit, setLocked, useIsLocked } from '../../stores/project';
 import { show, useShow } from '../../stores/show';
 import { dismissToast, toast, toastFailure } from '../../stores/toast';
 import { CHIPS } from '../../theme/tokens';
@@ -56,6 +56,7 @@ export function ProfileBuilderScreen({ route }: NativeStackScreenProps<Routes, '
   const [offer, setOffer] = useState<{ profile: Profile; fixtureCount: number }>();
   const [hasTriedSaving, setTriedSaving] = useState(false);
   const [isBusy, setBusy] = useState(false);
+  const isLocked = useIsLocked();
   const { leave, question } = useLeaving(draft !== first);
 
   const mode = useMemo(() => modeOf(draft), [draft]);
@@ -81,6 +82,11 @@ export function ProfileBuilderScreen({ route }: NativeStackScreenProps<Routes, '
       if (fixtureCount > 0) setOffer({ profile, fixtureCount });
       else leave();
     });
+  }
+
+  function updateFixtures(profile: Profile) {
+    if (isLocked) setLocked(false);
+    edit((project) => withProfileUpdated(project, profile));
   }
 
   return (
@@ -181,7 +187,7 @@ export function ProfileBuilderScreen({ route }: NativeStackScreenProps<Routes, '
           title={`Update ${count(offer.fixtureCount, 'fixture')}?`}
           message="The profile is saved, and this project still uses its earlier version. Updating keeps each fixture’s address, and changes what it sends at once."
           cancelLabel="Not now"
-          confirm={{ label: 'Update', onPress: () => edit((project) => withProfileUpdated(project, offer.profile)) }}
+          confirm={{ label: isLocked ? 'Unlock and update' : 'Update', onPress: () => updateFixtures(offer.profile) }}
           onClose={() => {
             setOffer(undefined);
             leave();
