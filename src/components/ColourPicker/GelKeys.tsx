@@ -17,14 +17,17 @@ interface KeyProps {
   stripe?: Colour;
   chosen?: boolean;
   disabled?: boolean;
+  /** As for Touch. */
+  meaning?: string;
   onPress(): void;
 }
 
-export function Key({ text, caption, label, stripe, chosen, disabled, onPress }: KeyProps) {
+export function Key({ text, caption, label, stripe, chosen, disabled, meaning, onPress }: KeyProps) {
   return (
     <Touch
       aria-label={label}
       aria-current={chosen}
+      meaning={meaning}
       disabled={disabled}
       onPress={() => {
         hapticTick();
@@ -95,12 +98,14 @@ const KELVIN_GELS = [
   { kind: 'CTB', hue: 212 },
 ] as const;
 
-/** A row each of CTO and CTB. */
+/** A row each of CTO and CTB. Each gel on the stack makes them new controls, so a double tap adds one. */
 export function KelvinGelKeys({
   disabled,
+  stacked,
   onPress,
 }: {
   disabled: boolean;
+  stacked: number;
   onPress(gel: { name: string; mireds: number }): void;
 }) {
   return KELVIN_GELS.map(({ kind, hue }) => (
@@ -113,6 +118,7 @@ export function KelvinGelKeys({
           label={`${sign} ${kind}`}
           stripe={stripeOf(hue, stop)}
           disabled={disabled}
+          meaning={String(stacked)}
           onPress={() => onPress({ name: `${sign} ${kind}`, mireds })}
         />
       ))}

@@ -26,6 +26,8 @@ const presetOf = ({ colour, isSet }: Draft) =>
 const keyTintOf = ({ colour, isSet }: Draft) =>
   isSet && colour.model === 'cct' && KEY_TINTS.includes(tintOf(colour.duv)) ? tintOf(colour.duv) : null;
 
+const useStacked = () => useDraft(({ gels }) => gels.length);
+
 function Presets() {
   const { adjust } = usePick();
   const chosen = useDraft(presetOf);
@@ -58,7 +60,7 @@ function KelvinGels() {
   const disabled = useDraft(({ colour, isSet, others }) => isSet && others.length === 0 && !whiteOf(colour));
   return (
     <View className="flex-1 gap-1">
-      <KelvinGelKeys disabled={disabled} onPress={usePick().addGel} />
+      <KelvinGelKeys disabled={disabled} stacked={useStacked()} onPress={usePick().addGel} />
     </View>
   );
 }
@@ -71,13 +73,12 @@ function Remover({
   lines: string[];
   narrow?: boolean;
   disabled?: boolean;
+  meaning?: string;
   onPress(): void;
 }) {
-  const label = lines.join(' ');
   return (
     <Touch
-      aria-label={label}
-      meaning={label}
+      aria-label={lines.join(' ')}
       className={clsx('items-center justify-center', narrow ? 'w-target' : 'w-16')}
       {...props}
     >
@@ -95,7 +96,10 @@ function NoTint({ narrow }: { narrow?: boolean }) {
 
 function TakeOff() {
   const last = useDraft(({ gels }) => gels.at(-1)?.name);
-  return <Remover lines={['Take off', last ?? 'gel']} disabled={!last} onPress={usePick().takeOffGel} />;
+  const meaning = String(useStacked());
+  return (
+    <Remover lines={['Take off', last ?? 'gel']} meaning={meaning} disabled={!last} onPress={usePick().takeOffGel} />
+  );
 }
 
 /** The Kelvin presets and the gels. What takes each kind of gel off stands over it, or else beside it. */
