@@ -26,11 +26,23 @@ interface Props extends PropsWithChildren {
   ownsPill?: boolean;
   /** Where the actions leave it no room. A screen reader still finds it. */
   hideTitle?: boolean;
+  /** Classes that place a toast, where the screen's foot will not do. */
+  toastPlace?: string;
 }
 
 const FILL = { flex: 1 };
 
-export function Screen({ title, isRoot, outsideProject, actions, footer, ownsPill, hideTitle, children }: Props) {
+export function Screen({
+  title,
+  isRoot,
+  outsideProject,
+  actions,
+  footer,
+  ownsPill,
+  hideTitle,
+  toastPlace = 'bottom-2',
+  children,
+}: Props) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const isTablet = useIsTablet();
@@ -54,7 +66,7 @@ export function Screen({ title, isRoot, outsideProject, actions, footer, ownsPil
             </View>
             <View className="flex-1">
               {children}
-              {isFocused && <Toasts className={ownsPill ? 'bottom-20' : 'bottom-2'} />}
+              {isFocused && <Toasts className={toastPlace} />}
             </View>
             {(hasPill || !!footer) && (
               <View className={clsx('gap-2 px-4 py-2', isTablet && 'flex-row-reverse items-center')}>

@@ -2,6 +2,7 @@ import clsx from 'clsx';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { FixturePickerHost } from '../../components/ColourPicker/FixturePickerHost';
+import { KeypadScope } from '../../components/keypad/KeypadScope';
 import { Screen } from '../../components/shell/Screen';
 import { useProject } from '../../stores/project';
 import { useShow } from '../../stores/show';
@@ -40,6 +41,8 @@ export function StageScreen() {
   return (
     <Screen
       ownsPill
+      // On a wide Stage the take and the notices fill the foot, so a toast lies over the picture.
+      toastPlace={isWide && !isLow ? 'top-2 mr-pane' : 'bottom-20'}
       title={width < BAR.named ? 'Stage' : name}
       hideTitle={width - (hasLongHealth ? LONG_HEALTH : 0) < BAR.titled * fontScale}
       actions={<TopBar hasRoom={barHasRoom} />}
@@ -47,7 +50,10 @@ export function StageScreen() {
       <View className={clsx('flex-1 px-4', isWide ? 'flex-row gap-3' : 'gap-1')}>
         <View className={clsx(isRoomy ? 'gap-2' : 'gap-1', isWide && 'flex-1', isLow && 'pb-1')}>
           <StageView maxHeight={isWide ? height : height * PICTURE_SHARE} />
-          <Take hasRoom={barHasRoom && height >= ROOMY_HEIGHT} />
+          {/* The keypad's Next stays among the take's numbers, or among the selection's. */}
+          <KeypadScope>
+            <Take hasRoom={barHasRoom && height >= ROOMY_HEIGHT} isNarrow={isWide && !barHasRoom} />
+          </KeypadScope>
           {isRoomy && (
             <ScrollView className="min-h-16 flex-1">
               <Notices />
@@ -55,7 +61,9 @@ export function StageScreen() {
           )}
         </View>
         <View className={clsx(isWide ? 'w-pane' : 'flex-1', isLow && 'pb-16')}>
-          <Panel hasNotices={!isRoomy} hasUndo={!barHasRoom} />
+          <KeypadScope>
+            <Panel hasNotices={!isRoomy} hasUndo={!barHasRoom} />
+          </KeypadScope>
         </View>
       </View>
       <Dock

@@ -67,7 +67,8 @@ export function TestScreen() {
   );
 
   return (
-    <Screen title="Test / Merge" footer={<TestButtons universe={universe} />}>
+    // A toast stays clear of the chase's bar.
+    <Screen title="Test / Merge" toastPlace="bottom-20" footer={<TestButtons universe={universe} />}>
       <View className="flex-1 flex-row">
         <View className="flex-1">
           {!isTablet && <View className="pb-2 pl-2 pr-4">{choices}</View>}

@@ -21,7 +21,7 @@ function Fade() {
 }
 
 /** The transport, the sources' tiles and Fade. Under `memo`, React would never refresh its keys' handler. */
-export function Take({ hasRoom }: { hasRoom: boolean }) {
+export function Take({ hasRoom, isNarrow }: { hasRoom: boolean; isNarrow: boolean }) {
   const navigation = useNavigation();
   const source = useSourceOnLamps();
   const anyMoves = useProject(({ sources }) => sources.some(hasTime));
@@ -30,7 +30,7 @@ export function Take({ hasRoom }: { hasRoom: boolean }) {
   if (!source) return null;
   return (
     <View role="group" aria-label="Take" {...KEEPS_CUES} className={hasRoom ? 'gap-2' : 'gap-1'}>
-      {anyMoves && <Transport source={source} hasRoom={hasRoom} />}
+      {anyMoves && <Transport source={source} hasRoom={hasRoom} isNarrow={isNarrow} />}
       <View className="flex-row gap-1">
         <SourceStrip
           currentId={source.id}

@@ -1,8 +1,9 @@
+import clsx from 'clsx';
 import { View } from 'react-native';
 
 import { useKeypadProps } from '../../../components/keypad/KeypadScope';
 import { NumberButton } from '../../../components/keypad/NumberField';
-import { IconButton } from '../../../components/kit/Button';
+import { Button, IconButton } from '../../../components/kit/Button';
 import { Icon, type IconName } from '../../../components/kit/Icon';
 import { Text } from '../../../components/kit/Text';
 import { hasTime, speedSpec, trimSpec, type Clip } from '../../../components/source/numbers';
@@ -16,6 +17,8 @@ import { command, useShow } from '../../../stores/show';
 import { SharedNumber } from './TakeNumber';
 
 export const backToOne = (): void => command({ type: 'backToOne' });
+
+const BACK_TO_ONE = { kind: 'plain', label: 'Back to one', icon: 'play-skip-back', onPress: backToOne } as const;
 
 /** Stands in the scrub bar's place, so that the tiles never move when another source goes live. */
 function NoBar({ icon, text }: { icon: IconName; text: string }) {
@@ -68,18 +71,21 @@ function Time({ source, hasRoom }: Props) {
   return <ClipTime {...{ source, length, hasRoom }} />;
 }
 
-export function Transport({ source, hasRoom }: Props) {
+/** In a narrow pane the scrub bar has a row to itself, over Back to one and Speed. */
+export function Transport({ source, hasRoom, isNarrow }: Props & { isNarrow: boolean }) {
   const speed = useShow(({ status }) => status?.input.speed ?? null);
   const pinsMove = useProject((project) => {
     const pinned = pinnedIds(project);
     return project.sources.some((each) => pinned.includes(each.id) && hasTime(each));
   });
+  const canGoBack = hasTime(source) || pinsMove;
   return (
-    <View role="group" aria-label="Transport" className="min-h-target flex-row gap-1">
-      {(hasTime(source) || pinsMove) && (
-        <IconButton kind="plain" label="Back to one" icon="play-skip-back" onPress={backToOne} />
-      )}
-      <Time key={source.id} source={source} hasRoom={hasRoom} />
+    <View role="group" aria-label="Transport" className="flex-row flex-wrap gap-1">
+      {canGoBack && !isNarrow && <IconButton {...BACK_TO_ONE} />}
+      <View className={clsx('min-h-target flex-row gap-1', isNarrow ? 'w-full' : 'flex-1')}>
+        <Time key={source.id} source={source} hasRoom={hasRoom} />
+      </View>
+      {isNarrow && <View className="min-h-target flex-1">{canGoBack && <Button {...BACK_TO_ONE} />}</View>}
       {hasTime(source) && (
         <SharedNumber spec={speedSpec(source)} channel="Speed" fromConsole={speed === null ? null : 100 * speed} />
       )}
