@@ -72,6 +72,14 @@ export function CsvImportScreen({ navigation }: NativeStackScreenProps<Routes, '
     navigation.navigate('ProfileBuilder', { profileId, lampType: written.type, modeName: written.mode ?? '' });
   }
 
+  /** Props for a pane. Of a wide screen's two, the one that was last touched stays when the screen is turned upright. */
+  const paneOf = (own: typeof step) => ({
+    onStartShouldSetResponderCapture() {
+      setStep(own);
+      return false;
+    },
+  });
+
   // A phone's picker may hand over only a copy, so there the file is chosen again.
   const reload = opened && platform().files.by === 'listing' ? () => void open(opened.file) : undefined;
   const fileStep = (
@@ -85,7 +93,7 @@ export function CsvImportScreen({ navigation }: NativeStackScreenProps<Routes, '
   );
   const columnsStep = opened && columns && <ColumnsCard sheet={opened.sheet} columns={columns} />;
   const previewStep = (
-    <View className="flex-1 px-4">
+    <View className="flex-1 px-4" {...paneOf('Preview')}>
       <RowList
         rows={rows}
         notices={
@@ -125,7 +133,7 @@ export function CsvImportScreen({ navigation }: NativeStackScreenProps<Routes, '
     return isTablet ? (
       <View className="flex-1 flex-row">
         {previewStep}
-        <View className="-ml-4 w-dialog">
+        <View className="-ml-4 w-dialog" {...paneOf('Columns')}>
           <Column>
             {fileStep}
             {columnsStep}
