@@ -2,8 +2,8 @@
 // cell's side, so between two stops a loop adds pixels up without touching memory.
 //
 // Every sampler on a thread shares these arrays, because V8 reaches a constant array faster than one that is handed in.
+import { WIDEST_FRAME } from './frame';
 
-export const WIDEST_FRAME = 32_768;
 /** The most columns from one stop to the next, which keeps their sum within 32 bits. */
 export const LONGEST_RUN = 64;
 

@@ -15,6 +15,8 @@ export interface Yuv {
 
 export const isYuv = (planar?: Planar): planar is Yuv => planar !== undefined && planar.layout !== 'gbr';
 
+export const WIDEST_FRAME = 32_768;
+
 export interface FrameFormat {
   width: number;
   height: number;

@@ -1,7 +1,6 @@
 import type { Grade } from '../colour/colour';
-import { WIDEST_FRAME } from './band';
 import { resetExactTones } from './exactTones';
-import { chromaShiftX, chromaShiftY, frameBytes, type FrameFormat } from './frame';
+import { chromaShiftX, chromaShiftY, frameBytes, WIDEST_FRAME, type FrameFormat } from './frame';
 import { GradeTable } from './gradeTable';
 
 /** Reads frames of one format into the band. Each pixel is converted, clipped and graded before it is added. */

@@ -1,7 +1,7 @@
 // The hottest loops on a computer. They keep to 32-bit integers, and `| 0` spares V8 its check for overflow.
 import type { Grade } from '../colour/colour';
 import * as band from './band';
-import type { FrameFormat, Yuv } from './frame';
+import { WIDEST_FRAME, type FrameFormat, type Yuv } from './frame';
 import { matrixOf } from './matrix';
 import { PixelReader } from './pixelReader';
 import * as videoTones from './videoTones';
@@ -20,7 +20,7 @@ function addRun(stop: number, red: number, green: number, blue: number): void {
 }
 
 /** The pixels that a row's loop put aside, since a call would slow it: each one's stop and column, in 16 bits each. */
-const STEEP_PIXELS = new Int32Array(band.WIDEST_FRAME);
+const STEEP_PIXELS = new Int32Array(WIDEST_FRAME);
 
 /** Nearly all video: YUV of up to 12 bits, in which two pixels side by side share their chroma. */
 export class VideoReader extends PixelReader {

@@ -1,7 +1,7 @@
 // One pass, in whole numbers, from a frame as it arrived to graded RGBA.
 import { toByte } from '../../colour/convert';
 import { clamp } from '../../colour/maths';
-import { isSameFormat, isYuv, type FrameFormat, type PixelFrame } from '../../sampling/frame';
+import { isSameFormat, isYuv, WIDEST_FRAME, type FrameFormat, type PixelFrame } from '../../sampling/frame';
 import { matrixOf, rgbOf, type YuvMatrix } from '../../sampling/matrix';
 import { TONE_STEPS, type GradeTables } from './gradeTables';
 
@@ -16,6 +16,9 @@ const PARTS = new Int32Array(3 * TONE_STEPS);
  */
 const PIXELS = new Int32Array(1 << 24);
 const USED_CHROMAS = new Uint8Array(1 << 16);
+
+/** The row in hand, graded but not yet panned. */
+const ROW = new Int32Array(WIDEST_FRAME + 1);
 
 let loaded: { format: FrameFormat; tables: GradeTables } | undefined;
 
@@ -58,27 +61,43 @@ function gradeYuv(entry: number, matrix: YuvMatrix): number {
   return (PIXELS[entry] = gradeRgb(toByte(rgb[0]), toByte(rgb[1]), toByte(rgb[2])));
 }
 
-/** With an odd width, `into` needs room for one pixel more. */
-function gradeYuvRow({ width, height, pixels }: PixelFrame, matrix: YuvMatrix, row: number, into: Int32Array): void {
+/** Returns whether every pixel was known. It makes no call, and `| 0` spares V8 its check for overflow. */
+function lookUpRow(samples: DataView, ys: number, us: number, vs: number, pairs: number): boolean {
   const known = PIXELS;
-  const chromaWidth = (width + 1) >> 1;
-  const chromaSize = Math.imul(chromaWidth, (height + 1) >> 1);
-  let u = (Math.imul(width, height) + Math.imul(row >> 1, chromaWidth)) | 0;
-  // `| 0` spares V8 its check for overflow.
-  for (let x = 0, y = Math.imul(row, width); x < width; x = (x + 2) | 0, y = (y + 2) | 0, u = (u + 1) | 0) {
-    const chroma = (pixels[u] << 16) | (pixels[(u + chromaSize) | 0] << 8);
-    const left = chroma | pixels[y];
-    const right = chroma | pixels[(y + 1) | 0];
-    into[x] = known[left] || gradeYuv(left, matrix);
-    into[(x + 1) | 0] = known[right] || gradeYuv(right, matrix);
+  const into = ROW;
+  let alphas = -1;
+  for (let pair = 0; pair < pairs; pair++) {
+    const x = pair << 1;
+    const chroma = (samples.getUint8((us + pair) | 0) << 16) | (samples.getUint8((vs + pair) | 0) << 8);
+    const lumas = samples.getUint16((ys + x) | 0, true);
+    alphas &= (into[x] = known[chroma | (lumas & 255)]) & (into[x | 1] = known[chroma | (lumas >> 8)]);
   }
+  return alphas < 0;
 }
 
-function gradeRgbRow({ width, height, planar, pixels }: PixelFrame, row: number, into: Int32Array): void {
+function yuvRows({ width, height, pixels }: PixelFrame, matrix: YuvMatrix) {
+  const samples = new DataView(pixels.buffer, pixels.byteOffset, pixels.length);
+  const pairs = (width + 1) >> 1;
+  return (row: number) => {
+    const ys = row * width;
+    const us = width * height + (row >> 1) * pairs;
+    const vs = us + pairs * ((height + 1) >> 1);
+    if (lookUpRow(samples, ys, us, vs, pairs)) return;
+    ROW[width] = 0;
+    for (let x = 0; (x = ROW.indexOf(0, x)) < width;) {
+      const entry = (pixels[us + (x >> 1)] << 16) | (pixels[vs + (x >> 1)] << 8) | pixels[ys + x];
+      ROW[x] = PIXELS[entry] || gradeYuv(entry, matrix);
+    }
+  };
+}
+
+function rgbRows({ width, height, planar, pixels }: PixelFrame) {
   const [step, red, green, blue] = planar ? [1, 2 * width * height, 0, width * height] : [4, 0, 1, 2];
-  for (let x = 0, at = step * row * width; x < width; x++, at += step) {
-    into[x] = gradeRgb(pixels[at + red], pixels[at + green], pixels[at + blue]);
-  }
+  return (row: number) => {
+    for (let x = 0, at = step * row * width; x < width; x++, at += step) {
+      ROW[x] = gradeRgb(pixels[at + red], pixels[at + green], pixels[at + blue]);
+    }
+  };
 }
 
 /** Fills `into` with the frame under its grade, pan and tilt. The frame has 8 bits, and if it is YUV, is 4:2:0. */
@@ -86,14 +105,11 @@ export function gradeFrame(frame: PixelFrame, tables: GradeTables, into: Int32Ar
   const { width, height, planar } = frame;
   const [across, down] = tables.shift;
   const cut = Math.round(across * width) % width;
-  const matrix = isYuv(planar) && matrixOf(planar);
-  const graded = new Int32Array(width + 1);
-  const [left, right] = [graded.subarray(0, cut), graded.subarray(cut, width)];
+  const gradeRow = isYuv(planar) ? yuvRows(frame, matrixOf(planar)) : rgbRows(frame);
+  const [left, right] = [ROW.subarray(0, cut), ROW.subarray(cut, width)];
   load(frame, tables);
   for (let row = 0; row < height; row++) {
-    const from = clamp(row + Math.round(down * height), 0, height - 1);
-    if (matrix) gradeYuvRow(frame, matrix, from, graded);
-    else gradeRgbRow(frame, from, graded);
+    gradeRow(clamp(row + Math.round(down * height), 0, height - 1));
     into.set(right, row * width);
     into.set(left, (row + 1) * width - cut);
   }
