@@ -12,6 +12,9 @@ const { NEXT_STOP, SUMS } = band;
 const { BLUE_AT, COLOUR_BITS, COLOURS, FULL, GREEN_AT, MIX_BITS, TABLE_BITS, TONES, clip } = videoTones;
 const { imul, round } = Math;
 
+/** Where `COLOURS` holds a chroma's lumas. They lie in a row, so a slot needs to name only its chroma. */
+const lumasOf = (chroma: number) => (imul(chroma, 0x61c88647) >>> (32 - COLOUR_BITS)) << 2;
+
 function addRun(stop: number, red: number, green: number, blue: number): void {
   const at = imul(3, stop);
   SUMS[at] += red;
@@ -136,7 +139,7 @@ export class VideoReader extends PixelReader {
 
   /** Two rows of 8-bit 4:2:0 with any grade. Such a frame has far fewer colours than pixels, so each is graded once. */
   private addSquaresByColour(row: number, from: number, to: number, shift: number): void {
-    const { bytes } = this;
+    const { bytes, tones } = this;
     const colours = COLOURS;
     const upper = imul(row, this.format.width);
     const lower = (upper + this.format.width) | 0;
@@ -150,27 +153,25 @@ export class VideoReader extends PixelReader {
         const chroma = (bytes.getUint8((us + (x >> 1)) | 0) << 16) | bytes.getUint8((vs + (x >> 1)) | 0);
         const above = bytes.getUint16((upper + x) | 0, true);
         const below = bytes.getUint16((lower + x) | 0, true);
-        let one = this.slotOf(above & 255, chroma);
-        let other = this.slotOf(below & 255, chroma);
-        redSum = (redSum + colours[one + 1] + colours[other + 1]) | 0;
-        greenSum = (greenSum + colours[one + 2] + colours[other + 2]) | 0;
-        blueSum = (blueSum + colours[one + 3] + colours[other + 3]) | 0;
+        const lumas = lumasOf(chroma);
+        let one = (lumas + ((above & 255) << 2)) | 0;
+        let other = (lumas + ((below & 255) << 2)) | 0;
+        if (colours[one] !== chroma) tones.gradeInto(one, above & 255, chroma);
+        if (colours[other] !== chroma) tones.gradeInto(other, below & 255, chroma);
+        redSum = (redSum + colours[one | 1] + colours[other | 1]) | 0;
+        greenSum = (greenSum + colours[one | 2] + colours[other | 2]) | 0;
+        blueSum = (blueSum + colours[one | 3] + colours[other | 3]) | 0;
         if ((x & 1) === 1 || (x = (x + 1) | 0) === end) continue;
-        one = this.slotOf(above >> 8, chroma);
-        other = this.slotOf(below >> 8, chroma);
-        redSum = (redSum + colours[one + 1] + colours[other + 1]) | 0;
-        greenSum = (greenSum + colours[one + 2] + colours[other + 2]) | 0;
-        blueSum = (blueSum + colours[one + 3] + colours[other + 3]) | 0;
+        one = (lumas + ((above >> 8) << 2)) | 0;
+        other = (lumas + ((below >> 8) << 2)) | 0;
+        if (colours[one] !== chroma) tones.gradeInto(one, above >> 8, chroma);
+        if (colours[other] !== chroma) tones.gradeInto(other, below >> 8, chroma);
+        redSum = (redSum + colours[one | 1] + colours[other | 1]) | 0;
+        greenSum = (greenSum + colours[one | 2] + colours[other | 2]) | 0;
+        blueSum = (blueSum + colours[one | 3] + colours[other | 3]) | 0;
       }
       addRun(NEXT_STOP[stop], redSum, greenSum, blueSum);
     }
-  }
-
-  /** Where `COLOURS` holds a colour. One chroma's lumas lie in a row, so a slot needs to name only its chroma. */
-  private slotOf(y: number, chroma: number): number {
-    const slot = (((imul(chroma, 0x61c88647) >>> (32 - COLOUR_BITS)) + y) & ((1 << COLOUR_BITS) - 1)) << 2;
-    if (COLOURS[slot] !== chroma) this.tones.gradeInto(slot, y, chroma);
-    return slot;
   }
 
   /** One row of any depth, with any grade. */
@@ -183,7 +184,10 @@ export class VideoReader extends PixelReader {
       const x = STEEP_PIXELS[at] & 0xffff;
       const u = sampleAt(bytes, us + (x >> 1), largest);
       const v = sampleAt(bytes, us + (x >> 1) + chromaSize, largest);
-      const slot = this.slotOf(sampleAt(bytes, ys + x, largest), (u << 16) | v);
+      const y = sampleAt(bytes, ys + x, largest);
+      const chroma = (u << 16) | v;
+      const slot = lumasOf(chroma) + (y << 2);
+      if (COLOURS[slot] !== chroma) this.tones.gradeInto(slot, y, chroma);
       addRun(STEEP_PIXELS[at] >>> 16, COLOURS[slot + 1], COLOURS[slot + 2], COLOURS[slot + 3]);
     }
   }

@@ -26,7 +26,7 @@ const STEEP = -2 * LONGEST_RUN * FULL;
 
 export const COLOUR_BITS = 16;
 /** The colours that this frame has needed, four numbers each: U × 65,536 + V, and the graded red, green and blue. */
-export const COLOURS = new Int32Array(4 << COLOUR_BITS);
+export const COLOURS = new Int32Array((4 << COLOUR_BITS) + (4 << TABLE_BITS));
 
 /** With no branch, since grain makes one unpredictable. */
 export const clip = (value: number): number => (value | ((FULL - value) >> 31)) & ~(value >> 31) & FULL;
