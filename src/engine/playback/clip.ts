@@ -125,6 +125,8 @@ export class ClipFootage implements Footage {
     }
 
     if (this.aimAge >= AHEAD_MS) {
+      // Behind these samples, the screens would get their frame late, and all be at work when the next packets are due.
+      if (this.sampledAt(position)) passes.show(position);
       this.sample(position, Math.max(ahead, frameLeft), end);
       this.sample(first, ahead, end);
     } else if (wasStill || this.asked - this.answered < (passes.holding(position + ahead / 2) ? 2 : 1)) {

@@ -163,3 +163,13 @@ describe('quick taps through eight clips in a long fade', () => {
     expect(run.clips[1].reads).toContain(40 * shown);
   });
 });
+
+test('the screens get their frame before the frames ahead are sampled', () => {
+  const run = ready(1, { openingPolls: 0 });
+  const [clip] = run.clips;
+  const samplesWhenShown = [];
+  Object.defineProperty(clip, 'shown', { set: () => samplesWhenShown.push(clip.samples) });
+  const { samples } = clip;
+  run.tick(3);
+  expect([samplesWhenShown, clip.samples]).toEqual([counting(samples, 3), samples + 3]);
+});
