@@ -1,5 +1,4 @@
 // The engine's thread on a computer.
-import { constants, setPriority } from 'node:os';
 import { parentPort, workerData } from 'node:worker_threads';
 
 import { createNodeTransport } from '../../modules/dmx-transport/node';
@@ -8,13 +7,9 @@ import { createEngine } from '../../src/engine';
 import { isListening } from '../../src/engine/status';
 import { runEngineThread } from '../../src/engine/thread';
 import { createNodeClock } from './clock';
+import { raisePriority } from './priority';
 
-try {
-  // Linux raises this thread alone, and other systems the whole process.
-  setPriority(constants.priority.PRIORITY_HIGH);
-} catch {
-  // On Linux and macOS that takes a right which most users lack.
-}
+raisePriority();
 
 let listening = false;
 
