@@ -201,7 +201,8 @@ export class ClipFootage implements Footage {
 
   private forget(): void {
     this.reel.keepAfter(0, 0, -Infinity);
-    this.shown.end = this.shown.start;
+    // No frame starts at NaN, so the same one counts as new when it is sampled again.
+    this.shown.start = this.shown.end = NaN;
   }
 
   /** Lets a cued clip's decoder rest. Played, the clip starts from memory while a new pass catches up. */
