@@ -22,10 +22,10 @@ export function startTake(draft: Draft, tier?: Tier) {
   return {
     ...run,
     /** Eight seconds at 25 frames a second. Red is the frame's number times `step`, and green tells clips apart. */
-    handIn(sourceId: string, { green = 0, step = 1, ...plan } = {}) {
+    handIn(sourceId: string, { green = 0, step = 1, joins = false, ...plan } = {}) {
       const times = Array.from({ length: 201 }, (_, at) => 40 * at);
       const clip = standInClip({ times, pictureOf: (at) => rowOf([(at * step) % 256, green, 0]), ...plan });
-      run.command({ type: 'media', sourceId, media: clip.decoder, aspect: 1, seconds: 8 });
+      run.command({ type: 'media', sourceId, media: clip.decoder, aspect: 1, seconds: 8, joins });
       return clip;
     },
     set: (project: Partial<Project['project']>) => run.change({ project }),

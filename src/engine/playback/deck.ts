@@ -106,6 +106,7 @@ export class Deck {
     incoming?.player.footage.close();
     this.incoming = { player, joins: joins && (incoming?.joins ?? this.player?.footage instanceof ClipFootage) };
     this.lack = null;
+    this.recountAims();
   }
 
   /** What is on the lamps stays there for as long as it runs. */
@@ -212,10 +213,14 @@ export class Deck {
     playhead.advance(time, playback);
   }
 
+  /** Each player counts its own aims, so one's count means nothing to the next. */
+  private recountAims(): void {
+    if (this.wokenAim !== null) this.wokenAim = NaN;
+  }
+
   private replace(player: Player, joins: boolean): void {
     this.onReplace(this, joins);
-    // Each player counts its own aims.
-    if (this.player && this.wokenAim !== null) this.wokenAim = NaN;
+    if (this.player) this.recountAims();
     this.player?.footage.close();
     this.player = player;
     this.incoming = this.generator = this.resumed = null;

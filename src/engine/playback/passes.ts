@@ -74,7 +74,7 @@ export class Passes {
     this.overtaken = isOvertaken ? this.playing : null;
     const playing = (this.playing = this.want(this.overtaken?.from ?? next, reach));
     if (playing?.state === 'failed' && playing.reached() + ROUNDING_MS < end) {
-      this.want(playing.reached())?.makeRoom(position, end);
+      this.want(playing.reached())?.makeRoom(playing.reached(), end);
     } else if (gap !== null && !isAwaited && !this.holding(position) && this.find(gap)) {
       // One that is there already covers for a pass that might not catch up in time.
       this.want(gap)?.makeRoom(gap, end);
