@@ -72,8 +72,7 @@ export const useIsLocked = (): boolean => useProject(({ project }) => project.lo
 
 export const setLocked = (locked: boolean): void => void edit((whole) => withDetails(whole, { locked }));
 
-export const explainLock = (): void =>
-  toast('The Stage is locked, so nothing moves or is repatched.', { label: 'Unlock', run: () => setLocked(false) });
+export const explainLock = (): void => toast('The Stage is locked.', { label: 'Unlock', run: () => setLocked(false) });
 
 /** Lock is kept here, so that no screen, key or Undo gets round it. */
 function passesLock(next: Pick<Project, 'fixtures'>): boolean {

@@ -41,8 +41,8 @@ export function StageScreen() {
   return (
     <Screen
       ownsPill
-      // On a wide Stage the take and the notices fill the foot, so a toast lies over the picture.
-      toastPlace={isWide && !isLow ? 'top-2 mr-pane' : 'bottom-20'}
+      // A toast lies over the picture: anywhere else it would cover a control.
+      toastPlace={clsx('top-1 px-1', isWide ? 'mr-pane pr-4' : 'mr-0')}
       title={width < BAR.named ? 'Stage' : name}
       hideTitle={width - (hasLongHealth ? LONG_HEALTH : 0) < BAR.titled * fontScale}
       actions={<TopBar hasRoom={barHasRoom} />}

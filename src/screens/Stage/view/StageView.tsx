@@ -10,6 +10,9 @@ import { Fixtures } from './Fixtures';
 import { TouchSurface } from './TouchSurface';
 import { FITTED, MARGIN, panned, pictureBox, zoomed } from './viewport';
 
+/** Room for a toast with Fit under it, however thin the picture. */
+const LEAST_HEIGHT = 136;
+
 function Layers({ size, aspect }: { size: Size; aspect: number }) {
   const [zoom, setZoom] = useState(FITTED);
   const viewport = useMemo(() => ({ ...size, aspect }), [size, aspect]);
@@ -35,7 +38,7 @@ function Layers({ size, aspect }: { size: Size; aspect: number }) {
         zoomBy={(factor, about) => setZoom((now) => zoomed(viewport, now, factor, about))}
       />
       {zoom.scale !== 1 && (
-        <Button label="Fit" icon="contract" className="absolute right-1 top-1" onPress={() => setZoom(FITTED)} />
+        <Button label="Fit" icon="contract" className="absolute bottom-1 right-1" onPress={() => setZoom(FITTED)} />
       )}
     </>
   );
@@ -49,7 +52,11 @@ export const StageView = memo(function StageView({ maxHeight }: { maxHeight: num
   const needed = size ? Math.round((size.width - 2 * MARGIN) / tallest) + 2 * MARGIN : 0;
   return (
     <View className="shrink overflow-hidden rounded-card border-2 border-outline bg-card">
-      <View onLayout={measure} className="shrink" style={{ height: Math.min(maxHeight, needed) }}>
+      <View
+        onLayout={measure}
+        className="shrink"
+        style={{ height: Math.min(maxHeight, Math.max(needed, LEAST_HEIGHT)) }}
+      >
         {size && size.height > 2 * MARGIN && <Layers size={size} aspect={aspect} />}
       </View>
     </View>
