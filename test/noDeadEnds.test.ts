@@ -64,7 +64,9 @@ test('a locked project’s fixtures take a saved profile in one step, and a doub
   await goTo(app, 'Add fixture');
   await app.press(/^Wand My profile/, 'Edit profile');
   await app.setNumber('Cells', 2);
-  await app.press('Add White', 'Save', 'Unlock and update', 'Back', 'Output');
+  await app.press('Add White', 'Save');
+  await app.text('The Stage is locked. Updating leaves it unlocked.').waitFor();
+  await app.press('Unlock and update', 'Back', 'Output');
   await expect.poll(() => wire.levels(1, 4)).toEqual([255, 255, 255, 255]);
 
   await app.press(/^Colour of Wand/, '3200 K');

@@ -39,11 +39,16 @@ export function Key({ text, caption, label, stripe, chosen, disabled, meaning, o
         stripe ? 'pb-1.5' : 'pb-0',
       )}
     >
-      <Text variant="label" tone={chosen ? 'white' : 'plain'} className="text-center tracking-tight">
+      {/* A gel's fraction has digits of half the size, so it needs larger type. */}
+      <Text
+        variant={caption ? 'title' : 'label'}
+        tone={chosen ? 'white' : 'plain'}
+        className="text-center tracking-tight"
+      >
         {text}
       </Text>
       {!!caption && (
-        <Text variant="caption" tone={chosen ? 'white' : 'muted'} className="-mt-1 tracking-tight">
+        <Text variant="caption" tone={chosen ? 'white' : 'muted'} className="-mt-1 tracking-tighter">
           {caption}
         </Text>
       )}

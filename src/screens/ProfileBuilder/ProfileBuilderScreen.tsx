@@ -192,7 +192,9 @@ export function ProfileBuilderScreen({ route }: NativeStackScreenProps<Routes, '
             setOffer(undefined);
             leave();
           }}
-        />
+        >
+          {isLocked && <Notice kind="warning" message="The Stage is locked. Updating leaves it unlocked." />}
+        </Dialog>
       )}
       {question}
     </Screen>
