@@ -1,7 +1,10 @@
+import { join } from 'node:path';
 import { afterEach, describe, expect, it } from 'vitest';
 
 import { pointIn } from './support/app';
-import { openRig } from './support/rig';
+import { putFile, tempFolder } from './support/cli';
+import { LAMP_LEVELS } from './support/oneLamp';
+import { expectSteadyOn, openRig } from './support/rig';
 
 let app;
 let wire;
@@ -105,4 +108,49 @@ it('sets a name, an undriven channel, the white mix and the primaries', async ()
   await app.press('BT.2020');
   await expect.poll(() => wire.levels(1)[0]).toBeLessThan(170);
   expect(await app.axe()).toEqual([]);
+});
+
+describe('a change of mode', () => {
+  const pixels = (count) => [...Array(count).fill(LAMP_LEVELS).flat(), 0, 0, 0];
+  const channel = (name) => ({ name, type: ['Pan', 'Tilt', 'Gobo'].includes(name) ? 'generic' : name.toLowerCase() });
+  const HEAD = {
+    id: 'custom:head',
+    name: 'Head',
+    modes: [
+      { name: 'Full', channels: ['Dimmer', 'Gobo', 'Pan', 'Tilt'].map(channel) },
+      { name: 'Basic', channels: ['Pan', 'Tilt', 'Dimmer'].map(channel) },
+    ],
+  };
+
+  it('leaves a strip as long as it was', async () => {
+    await openEditor(LAMP_LEVELS, { profileId: 'bundled:generic/strip', pixelCols: 60 });
+    await expectWire(...pixels(60));
+    wire.clear();
+    await app.press(/Mode: /, 'Use this mode');
+    await expectSteadyOn(wire, pixels(60));
+  });
+
+  it('makes a par of a tube', async () => {
+    await openEditor(LAMP_LEVELS, { profileId: 'ofl:astera/fp1-titan-tube', modeName: '43: RGBW RGBW 16pix' });
+    await expectWire(...LAMP_LEVELS, 50, 200);
+    await app.press(/Mode: /, 'Close');
+    await app.textbox('Search lamps').fill('generic rgb');
+    await app.press(/^RGB Generic/, 'Use this mode');
+    await expectWire(...pixels(1));
+  });
+
+  it('keeps hand-set values, says which it can’t, and outlasts turning the tablet', async () => {
+    const [home, profiles] = [tempFolder(), [HEAD]];
+    putFile(join(home, 'profiles.json'), { formatVersion: 1, profiles });
+    await openEditor(LAMP_LEVELS, { profileId: HEAD.id, channelValues: { 1: 30, 3: 77 } }, { home, profiles });
+    await expectWire(118, 30, 0, 77);
+    wire.clear();
+    await app.press(/Mode: /, /^Basic/);
+    await app.resize('tablet');
+    await app.page.getByRole('dialog', { name: 'Head', exact: true }).waitFor({ state: 'detached' });
+    await app.text('won’t keep the values set by hand for Gobo.').waitFor();
+    await expectSteadyOn(wire, [118, 30, 0, 77]);
+    await app.press('Use this mode');
+    await expectWire(0, 77, 118, 0);
+  });
 });

@@ -5,7 +5,7 @@ import { afterEach, beforeAll, describe, expect, it } from 'vitest';
 import { pointIn } from './support/app';
 import { putFile, tempFolder } from './support/cli';
 import { LAMP_LEVELS, oneLamp } from './support/oneLamp';
-import { openSharedRig } from './support/rig';
+import { expectSteadyOn, openSharedRig } from './support/rig';
 import { titlesOn } from './support/titles';
 
 const BLUE = [0, 0, 255];
@@ -14,24 +14,12 @@ const KEY = { name: 'Key', profileId: 'bundled:generic/rgb' };
 const FILL = { ...KEY, name: 'Fill', startAddress: 4, colour: fixed(BLUE) };
 const BOTH = [...LAMP_LEVELS, ...BLUE];
 
-const channel = (name) => ({ name, type: ['Pan', 'Tilt', 'Gobo'].includes(name) ? 'generic' : name.toLowerCase() });
-const HEAD = {
-  id: 'custom:head',
-  name: 'Head',
-  modes: [
-    { name: 'Full', channels: ['Dimmer', 'Gobo', 'Pan', 'Tilt'].map(channel) },
-    { name: 'Basic', channels: ['Pan', 'Tilt', 'Dimmer'].map(channel) },
-  ],
-};
-
 let rig;
 let app;
 let wire;
 
 beforeAll(async () => {
-  const home = tempFolder();
-  putFile(join(home, 'profiles.json'), { formatVersion: 1, profiles: [HEAD] });
-  rig = await openSharedRig({ home });
+  rig = await openSharedRig();
   ({ app, wire } = rig);
   return rig.close;
 });
@@ -39,6 +27,7 @@ afterEach(() => expect(app.errors.splice(0)).toEqual([]));
 
 const saved = () => rig.saved();
 const expectWire = (levels) => expect.poll(() => wire.levels(1, levels.length)).toEqual(levels);
+const expectSteady = (levels, message) => expectSteadyOn(wire, levels, message);
 const dialog = (name) => app.page.getByRole('dialog', { name, exact: true });
 const slider = (name) => app.page.getByRole('slider', { name, exact: true });
 const textbox = (name) => app.textbox(name);
@@ -50,17 +39,6 @@ async function goLive(fixtures, levels, more = {}) {
   await rig.send({ source: oneLamp().source, fixtures, ...more });
   await expectWire(levels);
   wire.clear();
-}
-
-/** Every frame since the wire was last cleared, and a few more, carry these levels. */
-async function expectSteady(levels, message) {
-  const seen = wire.frames.length;
-  await expect.poll(() => wire.frames.length, { message, interval: 10 }).toBeGreaterThan(seen + 3);
-  const frames = wire.frames.filter(({ universe }) => universe === 1);
-  expect([...new Set(frames.map((frame) => frame.levels.slice(0, levels.length).join()))], message).toEqual([
-    levels.join(),
-  ]);
-  expect(wire.terminated, message).toEqual([]);
 }
 
 describe('a gesture', () => {
@@ -349,39 +327,5 @@ describe('until it is confirmed', () => {
     await expect.poll(() => wire.terminated.length).toBe(3);
     await app.press('Use multicast');
     await expect.poll(() => saved().output.targets).toEqual([]);
-  });
-});
-
-describe('a change of mode', () => {
-  const pixels = (count) => [...Array(count).fill(LAMP_LEVELS).flat(), 0, 0, 0];
-
-  it('leaves a strip as long as it was', async () => {
-    await goLive([{ ...KEY, profileId: 'bundled:generic/strip', pixelCols: 60 }], pixels(60));
-    await press(/^Key 1\//, 'Edit', /Mode: /, 'Use this mode');
-    await expectSteady(pixels(60));
-  });
-
-  it('makes a par of a tube', async () => {
-    await goLive(
-      [{ ...KEY, profileId: 'ofl:astera/fp1-titan-tube', modeName: '43: RGBW RGBW 16pix' }],
-      [...LAMP_LEVELS, 50, 200],
-    );
-    await press(/^Key 1\//, 'Edit', /Mode: /, 'Close');
-    await textbox('Search lamps').fill('generic rgb');
-    await press(/^RGB Generic/, 'Use this mode');
-    await expectWire(pixels(1));
-  });
-
-  it('keeps hand-set values, says which it can’t, and outlasts turning the tablet', async () => {
-    await goLive([{ ...KEY, profileId: 'custom:head', channelValues: { 1: 30, 3: 77 } }], [118, 30, 0, 77], {
-      profiles: [HEAD],
-    });
-    await press(/^Key 1\//, 'Edit', /Mode: /, /^Basic/);
-    await app.resize('tablet');
-    await dialog('Head').waitFor({ state: 'detached' });
-    await app.text('won’t keep the values set by hand for Gobo.').waitFor();
-    await expectSteady([118, 30, 0, 77]);
-    await app.press('Use this mode');
-    await expectWire([0, 77, 118, 0]);
   });
 });

@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
-import { onTestFinished } from 'vitest';
+import { expect, onTestFinished } from 'vitest';
 
 import { readProject } from '../../src/show/projectText';
 import { openApp, type App, type AppOptions } from './app';
@@ -51,6 +51,17 @@ export async function openSharedRig(options: AppOptions = {}) {
     saved: () => readProject(readFileSync(file, 'utf8')),
     close: () => app.close().finally(wire.close),
   };
+}
+
+/** Every frame since the wire was last cleared, and a few more, carry these levels. */
+export async function expectSteadyOn(wire: Receiver, levels: number[], message?: string): Promise<void> {
+  const seen = wire.frames.length;
+  await expect.poll(() => wire.frames.length, { message, interval: 10 }).toBeGreaterThan(seen + 3);
+  const frames = wire.frames.filter(({ universe }) => universe === 1);
+  expect([...new Set(frames.map((frame) => frame.levels.slice(0, levels.length).join()))], message).toEqual([
+    levels.join(),
+  ]);
+  expect(wire.terminated, message).toEqual([]);
 }
 
 export async function goTo(app: App, tile: string): Promise<void> {

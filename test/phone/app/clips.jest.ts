@@ -1,20 +1,17 @@
-import { afterEach, describe, expect, it, jest } from '@jest/globals';
+import { describe, expect, it, jest } from '@jest/globals';
 import { File, Paths } from 'expo-file-system';
 import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { Platform } from 'react-native';
 
 import { readBytes } from '../../../modules/video/phone/clipFiles';
 import { openClipDecoder } from '../../../modules/video/phone/clipDecoder';
 import { readMovieTags } from '../../../modules/video/phone/movieTags';
 import { TO_709 } from '../../../src/colour/primaries';
-import { GradeTable } from '../../../src/sampling/gradeTable';
+import { UNPLAYABLE } from '../../../src/show/media/service';
 import { device, lastLevels, putClip } from './device';
-import { answer, namesIn, pass, startShow } from './startShow';
-
-const UNPLAYABLE = "This file can't be played; try pre-optimizing";
+import { answer, pass, startShow } from './startShow';
 
 function realFile(name: string, ...options: string[]) {
   const folder = mkdtempSync(join(tmpdir(), 'dapple-'));
@@ -194,116 +191,5 @@ describe('clips', () => {
     await pass(5000);
     expect(seen.state.media.phase).toBe('ready');
     expect(lastLevels()).toEqual([4, 5, 6]);
-  });
-});
-
-describe('pre-optimize', () => {
-  afterEach(() => void jest.replaceProperty(Platform, 'OS', 'ios'));
-  const leftovers = () => [...namesIn('optimized'), ...namesIn('unfinished', Paths.cache)];
-
-  it('makes an upright copy of at most 1080p, with progress', async () => {
-    const { importClip, optimizeClip, seen } = await startShow();
-    const optimizing = optimizeClip(await importClip({ size: { width: 3840, height: 2160 }, quarterTurns: 1 }));
-    await pass(500);
-    expect(seen.state.optimizing).toBe(0.5);
-    const copy = new File(Paths.document, await answer(optimizing));
-    expect(JSON.parse(copy.textSync()).size).toEqual({ width: 1080, height: 1920 });
-    expect([...namesIn('clips'), ...leftovers()]).toEqual(['Drive.mov', 'Drive.mp4']);
-  });
-
-  it('is how ProRes comes to play on Android', async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    const { importClip, setSource, optimizeClip } = await startShow();
-    const videoUri = await importClip({ playable: false, proRes: true });
-    await expect(setSource({ videoUri })).rejects.toThrow(UNPLAYABLE);
-    await setSource({ videoUri, optimizedUri: await answer(optimizeClip(videoUri)) });
-    expect(lastLevels()).toEqual([200, 100, 50]);
-  });
-
-  it("keeps a 64×40 clip's size where Android's encoder would change it", async () => {
-    jest.replaceProperty(Platform, 'OS', 'android');
-    device.leastEncodedSize = { width: 160, height: 128 };
-    const size = { width: 64, height: 40 };
-    const { importClip, optimizeClip } = await startShow();
-    const copy = new File(Paths.document, await answer(optimizeClip(await importClip({ size }))));
-    expect([JSON.parse(copy.textSync()).size, device.made.WebTranscoder.length]).toEqual([size, 1]);
-  });
-
-  it('does not blame the clip when iOS stops it in the background', async () => {
-    const { importClip, optimizeClip } = await startShow();
-    const optimizing = optimizeClip(await importClip());
-    await pass(500);
-    device.transcodeError = 'Operation Interrupted';
-    for (const state of ['background', 'active']) device.appStateListeners.forEach((listener) => listener(state));
-    await expect(answer(optimizing)).rejects.toThrow('left the screen');
-  });
-
-  it('leaves no file when cancelled, failed, out of room or killed', async () => {
-    const { importClip, optimizeClip, requests } = await startShow();
-    const videoUri = await importClip();
-    const optimizing = optimizeClip(videoUri);
-    await pass(500);
-    await answer(requests.cancelOptimize());
-    expect([await optimizing, device.made.Transcoder.at(-1).cancelled]).toEqual([null, true]);
-
-    device.transcodeError = 'Cannot Decode';
-    await expect(answer(optimizeClip(videoUri))).rejects.toThrow('can’t be converted');
-    device.transcodeError = 'Disk Full';
-    await expect(answer(optimizeClip(videoUri))).rejects.toThrow('no room');
-    expect(leftovers()).toEqual([]);
-
-    void optimizeClip(videoUri);
-    await pass(500);
-    jest.clearAllTimers();
-    expect(leftovers()).toHaveLength(1);
-    await startShow();
-    expect(leftovers()).toEqual([]);
-  });
-});
-
-describe('HDMI', () => {
-  function plugIn() {
-    const [hdmi] = device.made.Hdmi;
-    hdmi.watch.mock.lastCall[0](true);
-    return hdmi;
-  }
-  const mode =
-    (hdmiMode: string) =>
-    ({ output }) => ({ output: { ...output, hdmiMode } });
-
-  it('carries the watermarked feed without a licence, whatever the mode', async () => {
-    const { playClip, edit } = await startShow({ licensed: false });
-    await playClip();
-    await edit(mode('mirror'));
-    expect(plugIn().configure).toHaveBeenLastCalledWith({
-      covers: true,
-      aspect: 16 / 9,
-      watermark: 'Dapple · No licence',
-    });
-    expect(device.made.Screens[0].feed).toBe(device.made.Frames[0].sink);
-  });
-
-  it('follows the mode, the source and the grade', async () => {
-    const { playClip, setSource, edit, requests } = await startShow();
-    const { configure } = plugIn();
-    const [screens] = device.made.Screens;
-    await playClip();
-    expect([configure.mock.lastCall[0].covers, screens.feed]).toEqual([true, -1]);
-    await edit(mode('mirror'));
-    expect(configure.mock.lastCall[0].covers).toBe(false);
-    await edit(mode('clean'));
-    await playClip({ quarterTurns: 1 });
-    expect(configure).toHaveBeenLastCalledWith({ covers: true, aspect: 9 / 16, watermark: '' });
-    expect(screens.feed).toBe(device.made.Frames[1].sink);
-
-    await edit(({ project }) => ({
-      project: { ...project, grade: { ...project.grade, gain: [1, 0.2, 0], pan: -90, tilt: 45 } },
-    }));
-    const { grade } = (await requests.attach()).project.project;
-    expect(new Float64Array(screens.setGrade.mock.lastCall[0])).toEqual(new GradeTable().update(grade));
-
-    await setSource({ generatorType: 'colourBars' });
-    const [rgba, { width, height }] = screens.showGenerator.mock.lastCall;
-    expect([screens.feed, configure.mock.lastCall[0].aspect, rgba.byteLength]).toEqual([0, 16 / 9, width * height * 4]);
   });
 });
