@@ -1,4 +1,4 @@
-import type { Side } from './lab';
+import type { Program, Side } from './lab';
 import { decodeLevels, type DecodedLevels } from './packets';
 
 const FILE_HEADER_SIZE = 24;
@@ -13,6 +13,12 @@ export interface CapturedFrame extends DecodedLevels {
   fromPort: number;
   to: string;
   ttl: number;
+}
+
+interface Wire {
+  /** The interface's name. */
+  on?: string;
+  filter?: string;
 }
 
 export interface Capture {
@@ -38,26 +44,42 @@ function decodeRecord(record: Buffer): CapturedFrame | null {
   );
 }
 
-/** Watches one of the lab's interfaces through Wireshark's dumpcap. */
-export async function startCapture(side: Side, { on = 'eth0', filter = 'udp' } = {}): Promise<Capture> {
+/** Watches an interface through Wireshark's dumpcap. It gives each level packet, and the pcap file piece by piece. */
+export async function watchWire(
+  side: Pick<Side, 'start'>,
+  { on = 'eth0', filter = 'udp' }: Wire,
+  onFrame: (frame: CapturedFrame) => void,
+  onPcap?: (chunk: Buffer) => void,
+): Promise<Program> {
   const dumpcap = side.start(['dumpcap', '-q', '-P', '-B', '32', '-i', on, '-f', `ip and (${filter})`, '-w', '-']);
-  const frames: CapturedFrame[] = [];
-  const chunks: Buffer[] = [];
   let unread = Buffer.alloc(0);
   let at = FILE_HEADER_SIZE;
 
   dumpcap.child.stdout.on('data', (chunk: Buffer) => {
-    chunks.push(chunk);
+    onPcap?.(chunk);
     unread = Buffer.concat([unread, chunk]);
     while (unread.length >= at + RECORD.frame) {
       const end = at + RECORD.frame + unread.readUInt32LE(at + RECORD.length);
       if (end > unread.length) break;
       const frame = decodeRecord(unread.subarray(at, end));
-      if (frame) frames.push(frame);
+      if (frame) onFrame(frame);
       unread = unread.subarray(end);
       at = 0;
     }
   });
   await dumpcap.said('File:');
+  return dumpcap;
+}
+
+/** Keeps all that passes one of the lab's interfaces. */
+export async function startCapture(side: Side, wire: Wire = {}): Promise<Capture> {
+  const frames: CapturedFrame[] = [];
+  const chunks: Buffer[] = [];
+  const dumpcap = await watchWire(
+    side,
+    wire,
+    (frame) => frames.push(frame),
+    (chunk) => chunks.push(chunk),
+  );
   return { frames, stop: () => dumpcap.stop().then(() => Buffer.concat(chunks)) };
 }

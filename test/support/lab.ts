@@ -52,7 +52,7 @@ export interface Lab {
   close(): Promise<unknown>;
 }
 
-function startProgram([command, ...words]: string[], env?: Record<string, string>): Program {
+export function startProgram([command, ...words]: string[], env?: Record<string, string>): Program {
   const child = spawn(command, words, { env: { ...process.env, ...env } });
   const program: Program = {
     child,
