@@ -11,7 +11,7 @@ const STEPS_PER_SIDE = 128;
 /** The numbers of one side. It runs down from (x0, y0) to (x1, y1), and `sign` is −1 where that reversed it. */
 export const SIDE = { x0: 0, y0: 1, x1: 2, y1: 3, step: 4, sign: 5, length: 6 } as const;
 
-/** A shift of whole pixels, but for rounding, must leave no sliver of another pixel to go on beyond the Stage's edge. */
+/** Rounding must leave no sliver of another pixel: it would need a stop of its own, or go on beyond the Stage's edge. */
 const snap = (pixels: number) => (Math.abs(pixels - Math.round(pixels)) < 1e-9 ? Math.round(pixels) : pixels);
 
 /**
@@ -122,8 +122,8 @@ export class Outline {
     const toY = y + toCol * colY + toRow * rowY;
     if ((step === 0) !== (fromY === toY)) return;
 
-    const fromX = x + fromCol * colX + fromRow * rowX;
-    const toX = x + toCol * colX + toRow * rowX;
+    const fromX = snap(x + fromCol * colX + fromRow * rowX);
+    const toX = snap(x + toCol * colX + toRow * rowX);
     const down = fromY < toY;
     const top = down ? fromY : toY;
     const at = SIDE.length * side;
@@ -162,10 +162,11 @@ export class Outline {
     if (step > 0) return;
     // One of colX and rowX is 0, according to the quarter turn.
     for (let line = 0, lines = colX === 0 ? rows : cols; line <= lines; line++) {
-      const column = Math.min(Math.max(x + line * (colX + rowX), 0), lastColumn) | 0;
+      const side = snap(x + line * (colX + rowX));
+      const column = Math.min(Math.max(side, 0), lastColumn) | 0;
       for (let stripe = top; stripe <= bottom; stripe++) {
         const stop = 32 * stripe * this.stopWords + column;
-        markStops(this.stops, stop, stop + 1);
+        markStops(this.stops, stop, side === column ? stop : stop + 1);
       }
     }
   }

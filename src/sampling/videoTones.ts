@@ -25,8 +25,11 @@ export const TONES = new Int32Array(3 * GREEN_AT);
 const STEEP = -2 * LONGEST_RUN * FULL;
 
 export const COLOUR_BITS = 16;
-/** The colours that this frame has needed, four numbers each: U × 65,536 + V, and the graded red, green and blue. */
+/** The colours that this grade has needed, four numbers each: U × 65,536 + V, and the graded red, green and blue. */
 export const COLOURS = new Int32Array((4 << COLOUR_BITS) + (4 << TABLE_BITS));
+
+/** What the two tables now hold. */
+let loaded: { table: GradeTable; revision: number; saturation: number } | undefined;
 
 /** With no branch, since grain makes one unpredictable. */
 export const clip = (value: number): number => (value | ((FULL - value) >> 31)) & ~(value >> 31) & FULL;
@@ -47,7 +50,11 @@ export class VideoTones {
 
   /** The table's saturation is 1 or more. */
   load(table: GradeTable): void {
-    const anySteep = this.loadTones(table, this.loadMix(table.values[GRADE_AT.saturation]));
+    const { revision } = table;
+    const saturation = table.values[GRADE_AT.saturation];
+    if (loaded?.table === table && loaded.revision === revision && loaded.saturation === saturation) return;
+    loaded = { table, revision, saturation };
+    const anySteep = this.loadTones(table, this.loadMix(saturation));
     this.loadMatrix(table.steps, anySteep);
     if (anySteep || this.saturates) COLOURS.fill(-1);
   }
