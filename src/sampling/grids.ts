@@ -12,10 +12,10 @@ export const GRID_LENGTH = 8;
 /** A fixture squeezed to nothing still reads the picture under it, with cells large enough to sum well. */
 const SMALLEST_SIDE = 2e-5;
 
-/** The rig's geometry on a Stage of that aspect ratio, for frames of any size. It fills `reuse`, if that fits. */
-export function gridsOf(fixtures: readonly Placement[], aspect: number, reuse?: Float64Array): Float64Array {
+/** The rig's geometry on a Stage of that aspect ratio, for frames of any size. */
+export function gridsOf(fixtures: readonly Placement[], aspect: number): Float64Array {
   const length = GRID_LENGTH * fixtures.length;
-  const grids = reuse?.length === length ? reuse : new Float64Array(length);
+  const grids = new Float64Array(length);
   const { abs, cos, max, round, sin, sqrt, PI } = Math;
   for (let index = 0, at = 0; at < length; index++) {
     const { rect, rotation, pixelCols: cols, pixelRows: rows } = fixtures[index];

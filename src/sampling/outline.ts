@@ -45,10 +45,16 @@ export class Outline {
   /** The Stage's corner and size, and then the grid in hand, in pixels. */
   private readonly stage = { x: 0.5, y: 0.5, width: 0, height: 0 };
   private readonly grid = { cols: 0, rows: 0, x: 0.5, y: 0.5, colX: 0.5, colY: 0.5, rowX: 0.5, rowY: 0.5 };
+  private readonly traced = { grids: null as Float64Array | null, left: NaN, top: NaN };
 
-  /** `left` and `top` place the Stage in the picture, as shares of its size. */
+  /** `left` and `top` place the Stage in the picture, as shares of its size. A rig that stands still is traced once. */
   trace(grids: Float64Array, width: number, height: number, left: number, top: number): void {
-    const { stage } = this;
+    const { stage, traced } = this;
+    const isStill = grids === traced.grids && left === traced.left && top === traced.top;
+    if (isStill && width === stage.width && height === stage.height) return;
+    traced.grids = grids;
+    traced.left = left;
+    traced.top = top;
     const stageLeft = snap(left * width);
     this.leftColumn = (stageLeft % width) | 0;
     stage.x = stageLeft % 1;

@@ -3,6 +3,8 @@ import { describe, expect, test } from 'vitest';
 
 import { anyScene, anySize, expectBruteForceMeans, noiseAt, sample, sceneOf } from '../../test/support/sampling';
 import { frameBytes, type FrameFormat, type PixelFrame, type Planar } from './frame';
+import { cellsIn, gridsOf } from './grids';
+import { Sampler } from './sampler';
 
 const HD = { width: 1920, height: 1080 };
 const VIDEO = { layout: 'yuv420', bits: 8, matrix: 'rec709', fullRange: false } as const;
@@ -140,4 +142,29 @@ test('continues the Stage’s own edge pixels after any pan of whole pixels', ()
 
 test('refuses a frame that is too short for its size', () => {
   expect(() => sample({ width: 2, height: 2, pixels: new Uint8Array(15) }, sceneOf([{}]))).toThrow('too few bytes');
+});
+
+test('what samplers keep between frames never shows, whichever of rig, picture and grade changes', () => {
+  const two = <T>(any: fc.Arbitrary<T>) => fc.tuple(any, any);
+  const anyFrame = fc
+    .tuple(anySize, anyYuv(['yuv420', 'yuv422'], [8, 10]))
+    .map(([size, planar]) => frameOf({ ...size, planar }, (at) => noiseAt(at) >>> (32 - planar.bits)));
+  const anyChanges = fc.array(fc.constantFrom('sampler', 'frame', 'rig', 'gamma', 'saturation', 'pan', 'tilt'));
+  fc.assert(
+    fc.property(two(anyFrame), two(anyScene), anyChanges, (frames, scenes, changes) => {
+      const rigs = scenes.map(({ fixtures }) => gridsOf(fixtures, 1));
+      const play = (samplerOf: (which: number) => Sampler) =>
+        changes.map((_, step) => {
+          const which = (part: string) => changes.slice(0, step).filter((change) => change === part).length % 2;
+          const grade = { ...scenes[0].grade };
+          for (const part of Object.keys(grade)) grade[part] = scenes[which(part)].grade[part];
+          const means = new Float64Array(3 * cellsIn(rigs[which('rig')]));
+          samplerOf(which('sampler')).sample(frames[which('frame')], rigs[which('rig')], grade, means);
+          return means;
+        });
+      const kept = [new Sampler(), new Sampler()];
+      expect(play((which) => kept[which])).toEqual(play(() => new Sampler()));
+    }),
+    { numRuns: 60 },
+  );
 });

@@ -49,7 +49,7 @@ export class Sampler {
 
   /**
    * Fills `means` with red, green and blue (0–1) for each cell: fixture after fixture, each in reading order.
-   * `grids` comes from `gridsOf`.
+   * `grids` comes from `gridsOf`, and is not changed afterwards.
    */
   sample(frame: PixelFrame, grids: Float64Array, grade: Grade, means: Float32Array | Float64Array): void {
     const { outline } = this;
