@@ -21,8 +21,6 @@ function frameSender(socket: WebSocket, factorOf: (frame: PixelFrame) => number)
   let waiting: { frame: PixelFrame; aspect: number } | null = null;
 
   function flush(): void {
-    // A decoder that this page has left, but that plays on for another, takes its frame's memory back.
-    if (waiting?.frame.pixels.length === 0) waiting = null;
     if (!waiting || inFlight >= FRAMES_IN_FLIGHT) return;
     const image = shrink(waiting.frame, factorOf(waiting.frame));
     socket.send(imageHeader(image, waiting.aspect), { fin: false });
