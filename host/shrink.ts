@@ -1,30 +1,21 @@
 import {
-  chromaShiftX,
-  chromaShiftY,
   frameBytes,
   isSameFormat,
   isYuv,
+  planesOf,
   type PixelFrame,
   type Planar,
+  type Plane,
 } from '../src/sampling/frame';
 
-interface Plane {
+interface FilledPlane extends Plane {
   samples: Uint8Array | Uint16Array;
-  width: number;
-  height: number;
 }
 
-function planesOf({ width, height, pixels }: PixelFrame, planar: Planar): Plane[] {
-  const samples = planar.bits > 8 ? new Uint16Array(pixels.buffer, pixels.byteOffset, pixels.length / 2) : pixels;
-  const chroma = {
-    width: Math.ceil(width / 2 ** chromaShiftX(planar)),
-    height: Math.ceil(height / 2 ** chromaShiftY(planar)),
-  };
-  const starts = [0, width * height, width * height + chroma.width * chroma.height];
-  return starts.map((start) => ({
-    samples: samples.subarray(start),
-    ...(start ? chroma : { width, height }),
-  }));
+function filledPlanes(frame: PixelFrame, { bits }: Planar): FilledPlane[] {
+  const { pixels } = frame;
+  const samples = bits > 8 ? new Uint16Array(pixels.buffer, pixels.byteOffset, pixels.length / 2) : pixels;
+  return planesOf(frame).map((plane) => ({ ...plane, samples: samples.subarray(plane.start) }));
 }
 
 /** Each of a plane's samples as a byte. */
@@ -37,13 +28,13 @@ function tableOf(planar: Planar, plane: number): Uint8Array {
   return new Uint8Array(table.buffer);
 }
 
-function translate({ samples }: Plane, to: Plane, table: Uint8Array): void {
+function translate({ samples }: FilledPlane, to: FilledPlane, table: Uint8Array): void {
   const bytes = to.samples;
   for (let at = 0, end = to.width * to.height; at < end; at++) bytes[at] = table[samples[at]];
 }
 
 /** The mean of each block's four corners is near enough for the eye. */
-function average({ samples, width, height }: Plane, to: Plane, table: Uint8Array): void {
+function average({ samples, width, height }: FilledPlane, to: FilledPlane, table: Uint8Array): void {
   const across = Math.ceil(width / to.width);
   const down = Math.ceil(height / to.height);
   const right = across - 1;
@@ -70,8 +61,8 @@ export function shrink(frame: PixelFrame, factor: number): PixelFrame {
   };
   if (!format || isSameFormat(frame, format)) return { ...frame, pixels: pixels.slice() };
   const small = { ...format, pixels: new Uint8Array(frameBytes(format)) };
-  const sources = planesOf(frame, planar);
-  planesOf(small, small.planar).forEach((to, at) => {
+  const sources = filledPlanes(frame, planar);
+  filledPlanes(small, small.planar).forEach((to, at) => {
     const from = sources[at];
     (from.width === to.width && from.height === to.height ? translate : average)(from, to, tableOf(planar, at));
   });

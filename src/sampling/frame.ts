@@ -29,14 +29,36 @@ export interface PixelFrame extends FrameFormat {
   pixels: Uint8Array;
 }
 
-/** A pixel's place in the second and third planes is its own, shifted right by these. */
-export const chromaShiftX = ({ layout }: Planar): number => (layout === 'yuv420' || layout === 'yuv422' ? 1 : 0);
-export const chromaShiftY = ({ layout }: Planar): number => (layout === 'yuv420' ? 1 : 0);
+/** In samples. */
+export interface Plane {
+  start: number;
+  width: number;
+  height: number;
+  /** A pixel's place in the plane is its own, shifted right by these. */
+  shiftX: number;
+  shiftY: number;
+}
 
-export function frameBytes({ width, height, planar }: FrameFormat): number {
-  if (!planar) return 4 * width * height;
-  const chroma = Math.ceil(width / 2 ** chromaShiftX(planar)) * Math.ceil(height / 2 ** chromaShiftY(planar));
-  return (width * height + 2 * chroma) * (planar.bits > 8 ? 2 : 1);
+/** Y, U and V, or green, blue and red. */
+export function planesOf({ width, height, planar }: FrameFormat): [Plane, Plane, Plane] {
+  const shiftX = planar?.layout === 'yuv420' || planar?.layout === 'yuv422' ? 1 : 0;
+  const shiftY = planar?.layout === 'yuv420' ? 1 : 0;
+  const chroma = { width: (width + shiftX) >> shiftX, height: (height + shiftY) >> shiftY, shiftX, shiftY };
+  return [
+    { start: 0, width, height, shiftX: 0, shiftY: 0 },
+    { start: width * height, ...chroma },
+    { start: width * height + chroma.width * chroma.height, ...chroma },
+  ];
+}
+
+/** The place of the sample that covers a pixel. */
+export const placeIn = ({ start, width, shiftX, shiftY }: Plane, column: number, row: number): number =>
+  start + (row >> shiftY) * width + (column >> shiftX);
+
+export function frameBytes(format: FrameFormat): number {
+  if (!format.planar) return 4 * format.width * format.height;
+  const [, , last] = planesOf(format);
+  return (last.start + last.width * last.height) * (format.planar.bits > 8 ? 2 : 1);
 }
 
 export function isSameFormat(a: FrameFormat, b: FrameFormat): boolean {

@@ -61,7 +61,8 @@ export class GeneralReader extends PixelReader {
   }
 
   private addRow(row: number, from: number, to: number, shift: number): void {
-    const { bytes, bits, matrix, tones, shiftX, chromaSize } = this;
+    const { bytes, bits, matrix, tones } = this;
+    const { shiftX } = this.planes[1];
     const { values } = this.table;
     const packed = this.format.planar ? 0 : 1;
     const changesColour = values[GRADE_AT.changesColour] | 0;
@@ -75,8 +76,9 @@ export class GeneralReader extends PixelReader {
     const scale = 1 / largest;
     const greenAt = 1 << bits;
     const blueAt = 2 << bits;
-    const firstPlane = row * this.format.width;
-    const secondPlane = this.lumaSize + (row >> this.shiftY) * this.chromaWidth;
+    const firstPlane = this.rowIn(0, row);
+    const secondPlane = this.rowIn(1, row);
+    const thirdPlane = this.rowIn(2, row);
     for (let stop = from, x = (from + shift) | 0; stop < to;) {
       let redSum = 0;
       let greenSum = 0;
@@ -92,7 +94,7 @@ export class GeneralReader extends PixelReader {
           b = (pixel >> 16) & 255;
         } else {
           const second = (secondPlane + (x >> shiftX)) | 0;
-          const third = (second + chromaSize) | 0;
+          const third = (thirdPlane + (x >> shiftX)) | 0;
           // Y, U and V lie in the same planes as green, blue and red.
           if (bits > 8) {
             g = bytes.getUint16(first << 1, true);

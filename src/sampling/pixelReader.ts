@@ -1,6 +1,6 @@
 import type { Grade } from '../colour/colour';
 import { resetExactTones } from './exactTones';
-import { chromaShiftX, chromaShiftY, frameBytes, WIDEST_FRAME, type FrameFormat } from './frame';
+import { frameBytes, placeIn, planesOf, WIDEST_FRAME, type FrameFormat, type Plane } from './frame';
 import { GradeTable } from './gradeTable';
 
 /** Reads frames of one format into the band. Each pixel is converted, clipped and graded before it is added. */
@@ -11,12 +11,7 @@ export abstract class PixelReader {
 
   protected bytes: DataView = new DataView(new ArrayBuffer(0));
   protected readonly bits: number;
-  protected readonly shiftX: number;
-  protected readonly shiftY: number;
-  /** In samples: the first plane's size, and the width and size of each of the others. */
-  protected readonly lumaSize: number;
-  protected readonly chromaWidth: number;
-  protected readonly chromaSize: number;
+  protected readonly planes: Plane[];
 
   private readonly views = new WeakMap<Uint8Array, DataView>();
 
@@ -24,15 +19,11 @@ export abstract class PixelReader {
     readonly format: FrameFormat,
     steps: number,
   ) {
-    const { width, height, planar } = format;
+    const { width, planar } = format;
     if (width > WIDEST_FRAME) throw new RangeError(`A frame can be at most ${WIDEST_FRAME} pixels wide.`);
     this.table = new GradeTable(steps);
     this.bits = planar?.bits ?? 8;
-    this.shiftX = planar ? chromaShiftX(planar) : 0;
-    this.shiftY = planar ? chromaShiftY(planar) : 0;
-    this.lumaSize = width * height;
-    this.chromaWidth = (width + this.shiftX) >> this.shiftX;
-    this.chromaSize = this.chromaWidth * ((height + this.shiftY) >> this.shiftY);
+    this.planes = planesOf(format);
   }
 
   load(pixels: Uint8Array, grade: Grade): void {
@@ -49,4 +40,9 @@ export abstract class PixelReader {
    * is `shift` more than its own.
    */
   abstract add(top: number, bottom: number, from: number, to: number, shift: number): void;
+
+  /** Where a row of the picture starts in one of the planes, in samples. */
+  protected rowIn(plane: number, row: number): number {
+    return placeIn(this.planes[plane], 0, row) | 0;
+  }
 }

@@ -50,7 +50,7 @@ export class VideoReader extends PixelReader {
     const { saturates } = this.tones;
     for (let row = top; row < bottom; row++) {
       // A steep tone has others near it, so the quick loop is not tried again in its row.
-      if (this.shiftY === 1 && this.bits === 8 && (row & 1) === 0 && row + 1 < bottom) {
+      if (this.planes[1].shiftY === 1 && this.bits === 8 && (row & 1) === 0 && row + 1 < bottom) {
         const stop = saturates ? from : this.addSquares(row, from, to, shift);
         if (stop < to) this.addSquaresByColour(row, stop, to, shift);
         row++;
@@ -66,10 +66,10 @@ export class VideoReader extends PixelReader {
     const { bytes } = this;
     const tones = TONES;
     const { redV, greenU, greenV, blueU, red, green, blue } = this.tones.places;
-    const upper = imul(row, this.format.width);
-    const lower = (upper + this.format.width) | 0;
-    const us = (this.lumaSize + imul(row >> 1, this.chromaWidth)) | 0;
-    const vs = (us + this.chromaSize) | 0;
+    const upper = this.rowIn(0, row);
+    const lower = this.rowIn(0, row + 1);
+    const us = this.rowIn(1, row);
+    const vs = this.rowIn(2, row);
     for (let stop = from; stop < to; stop = NEXT_STOP[stop]) {
       let redSum = 0;
       let greenSum = 0;
@@ -108,9 +108,9 @@ export class VideoReader extends PixelReader {
     const { redV, greenU, greenV, blueU, red, green, blue } = this.tones.places;
     const largest = (1 << this.bits) - 1;
     const scale = 1 << (TABLE_BITS - this.bits);
-    const ys = imul(row, this.format.width);
-    const us = (this.lumaSize + imul(row >> this.shiftY, this.chromaWidth)) | 0;
-    const vs = (us + this.chromaSize) | 0;
+    const ys = this.rowIn(0, row);
+    const us = this.rowIn(1, row);
+    const vs = this.rowIn(2, row);
     for (let stop = from; stop < to; stop = NEXT_STOP[stop]) {
       let redSum = 0;
       let greenSum = 0;
@@ -141,10 +141,10 @@ export class VideoReader extends PixelReader {
   private addSquaresByColour(row: number, from: number, to: number, shift: number): void {
     const { bytes, tones } = this;
     const colours = COLOURS;
-    const upper = imul(row, this.format.width);
-    const lower = (upper + this.format.width) | 0;
-    const us = (this.lumaSize + imul(row >> 1, this.chromaWidth)) | 0;
-    const vs = (us + this.chromaSize) | 0;
+    const upper = this.rowIn(0, row);
+    const lower = this.rowIn(0, row + 1);
+    const us = this.rowIn(1, row);
+    const vs = this.rowIn(2, row);
     for (let stop = from; stop < to; stop = NEXT_STOP[stop]) {
       let redSum = 0;
       let greenSum = 0;
@@ -176,14 +176,15 @@ export class VideoReader extends PixelReader {
 
   /** One row of any depth, with any grade. */
   private addSlowly(row: number, from: number, to: number, shift: number): void {
-    const { bytes, chromaSize } = this;
+    const { bytes } = this;
     const largest = (1 << this.bits) - 1;
-    const ys = row * this.format.width;
-    const us = this.lumaSize + (row >> this.shiftY) * this.chromaWidth;
+    const ys = this.rowIn(0, row);
+    const us = this.rowIn(1, row);
+    const vs = this.rowIn(2, row);
     for (let at = 0, end = this.addAllButSteep(row, from, to, shift); at < end; at++) {
       const x = STEEP_PIXELS[at] & 0xffff;
       const u = sampleAt(bytes, us + (x >> 1), largest);
-      const v = sampleAt(bytes, us + (x >> 1) + chromaSize, largest);
+      const v = sampleAt(bytes, vs + (x >> 1), largest);
       const y = sampleAt(bytes, ys + x, largest);
       const chroma = (u << 16) | v;
       const slot = lumasOf(chroma) + (y << 2);
@@ -203,9 +204,9 @@ export class VideoReader extends PixelReader {
     const { redGrey, greenGrey, blueGrey } = this.tones.mix;
     const largest = (1 << this.bits) - 1;
     const scale = 1 << (TABLE_BITS - this.bits);
-    const ys = imul(row, this.format.width);
-    const us = (this.lumaSize + imul(row >> this.shiftY, this.chromaWidth)) | 0;
-    const vs = (us + this.chromaSize) | 0;
+    const ys = this.rowIn(0, row);
+    const us = this.rowIn(1, row);
+    const vs = this.rowIn(2, row);
     for (let stop = from | 0; stop < to;) {
       let redSum = 0;
       let greenSum = 0;

@@ -1,7 +1,15 @@
 // One pass, in whole numbers, from a frame as it arrived to graded RGBA.
 import { toByte } from '../../colour/convert';
 import { clamp } from '../../colour/maths';
-import { isSameFormat, isYuv, WIDEST_FRAME, type FrameFormat, type PixelFrame } from '../../sampling/frame';
+import {
+  isSameFormat,
+  isYuv,
+  placeIn,
+  planesOf,
+  WIDEST_FRAME,
+  type FrameFormat,
+  type PixelFrame,
+} from '../../sampling/frame';
 import { matrixOf, rgbOf, type YuvMatrix } from '../../sampling/matrix';
 import { TONE_STEPS, type GradeTables } from './gradeTables';
 
@@ -75,14 +83,13 @@ function lookUpRow(samples: DataView, ys: number, us: number, vs: number, pairs:
   return alphas < 0;
 }
 
-function yuvRows({ width, height, pixels }: PixelFrame, matrix: YuvMatrix) {
+function yuvRows(frame: PixelFrame, matrix: YuvMatrix) {
+  const { width, pixels } = frame;
+  const planes = planesOf(frame);
   const samples = new DataView(pixels.buffer, pixels.byteOffset, pixels.length);
-  const pairs = (width + 1) >> 1;
   return (row: number) => {
-    const ys = row * width;
-    const us = width * height + (row >> 1) * pairs;
-    const vs = us + pairs * ((height + 1) >> 1);
-    if (lookUpRow(samples, ys, us, vs, pairs)) return;
+    const [ys, us, vs] = planes.map((plane) => placeIn(plane, 0, row));
+    if (lookUpRow(samples, ys, us, vs, planes[1].width)) return;
     ROW[width] = 0;
     for (let x = 0; (x = ROW.indexOf(0, x)) < width;) {
       const entry = (pixels[us + (x >> 1)] << 16) | (pixels[vs + (x >> 1)] << 8) | pixels[ys + x];
@@ -91,8 +98,10 @@ function yuvRows({ width, height, pixels }: PixelFrame, matrix: YuvMatrix) {
   };
 }
 
-function rgbRows({ width, height, planar, pixels }: PixelFrame) {
-  const [step, red, green, blue] = planar ? [1, 2 * width * height, 0, width * height] : [4, 0, 1, 2];
+function rgbRows(frame: PixelFrame) {
+  const { width, planar, pixels } = frame;
+  const step = planar ? 1 : 4;
+  const [green, blue, red] = planar ? planesOf(frame).map(({ start }) => start) : [1, 2, 0];
   return (row: number) => {
     for (let x = 0, at = step * row * width; x < width; x++, at += step) {
       ROW[x] = gradeRgb(pixels[at + red], pixels[at + green], pixels[at + blue]);
