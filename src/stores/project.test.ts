@@ -9,7 +9,7 @@ import { removeFixtures } from '../model/edits';
 import { Fault } from '../model/fault';
 import { newId } from '../model/schema/fields';
 import { putSource } from '../model/sources';
-import { cancelStep, currentProject, edit, endTrial, redo, TRIAL, undo } from './project';
+import { cancelStep, currentProject, edit, endTrial, redo, setLocked, TRIAL, undo } from './project';
 import { useShow } from './show';
 import { toast, useToast } from './toast';
 
@@ -186,5 +186,15 @@ test('a toast’s offer ends with its project, so that Undo never edits the next
   expect(toasted()).toBe('Panned.');
   await show.openProject('b');
   await page.settle();
+  expect(toasted()).toBeUndefined();
+});
+
+test('the toast that explains Lock ends with the lock', async () => {
+  const { page } = await editing();
+  setLocked(true);
+  edit((old) => removeFixtures(old, [old.fixtures[0].id]));
+  await page.settle();
+  expect(toasted()).toBe('The Stage is locked.');
+  setLocked(false);
   expect(toasted()).toBeUndefined();
 });

@@ -15,7 +15,7 @@ import type { Snapshot } from '../protocol/show';
 import { ConnectionLost } from '../services/showClient';
 import { applyChecked } from '../show/document/checkChange';
 import { show } from './show';
-import { toast, toastFailure, withdrawOffer } from './toast';
+import { toast, toastFailure, useToast, withdrawOffer } from './toast';
 
 const UNDO_DEPTH = 200;
 
@@ -72,7 +72,9 @@ export const useIsLocked = (): boolean => useProject(({ project }) => project.lo
 
 export const setLocked = (locked: boolean): void => void edit((whole) => withDetails(whole, { locked }));
 
-export const explainLock = (): void => toast('The Stage is locked.', { label: 'Unlock', run: () => setLocked(false) });
+const UNLOCK = { label: 'Unlock', run: () => setLocked(false) };
+
+export const explainLock = (): void => toast('The Stage is locked.', UNLOCK);
 
 /** Lock is kept here, so that no screen, key or Undo gets round it. */
 function passesLock(next: Pick<Project, 'fixtures'>): boolean {
@@ -96,6 +98,7 @@ function attempt(recipe: Recipe): Project | null {
 function publish(state: Partial<ProjectStore> = {}): void {
   const project = (trial && attempt(trial)) ?? edited;
   if (trial) show().tryOut(project.project.id, changeBetween(edited, project)).catch(toastFailure);
+  if (!project.project.locked && useToast.getState().toast?.action === UNLOCK) withdrawOffer();
   useProjectStore.setState({ ...state, project });
 }
 
