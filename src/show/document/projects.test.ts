@@ -43,15 +43,17 @@ it('makes a sample show that fits the smallest licence with no overlap', async (
 it('starts to save within a second of an edit, even while edits keep coming', async () => {
   const show = await startShow();
   await show.openWritten('a', oneLamp());
-  const write = vi.spyOn(show.storage, 'write');
+  const savedDimmer = async () => (await show.saved('a')).fixtures[0].dimmer;
   vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
   for (let step = 1; step <= 9; step++) {
     show.change(dimLamp(step / 10));
     await vi.advanceTimersByTimeAsync(100);
   }
-  expect(write).toHaveBeenCalled();
+  // This drops the timers still pending, so only a save that has begun can reach the disk, however slow that is.
+  vi.useRealTimers();
+  await expect.poll(savedDimmer).toBeLessThan(1);
   await show.close();
-  expect((await show.saved('a')).fixtures[0].dimmer).toBe(0.9);
+  expect(await savedDimmer()).toBe(0.9);
 });
 
 it('lists, copies and leaves the open project with its unsaved edits', async () => {
