@@ -85,11 +85,13 @@ function lookUpRow(samples: DataView, ys: number, us: number, vs: number, pairs:
 
 function yuvRows(frame: PixelFrame, matrix: YuvMatrix) {
   const { width, pixels } = frame;
-  const planes = planesOf(frame);
+  const [yPlane, uPlane, vPlane] = planesOf(frame);
   const samples = new DataView(pixels.buffer, pixels.byteOffset, pixels.length);
   return (row: number) => {
-    const [ys, us, vs] = planes.map((plane) => placeIn(plane, 0, row));
-    if (lookUpRow(samples, ys, us, vs, planes[1].width)) return;
+    const ys = placeIn(yPlane, 0, row);
+    const us = placeIn(uPlane, 0, row);
+    const vs = placeIn(vPlane, 0, row);
+    if (lookUpRow(samples, ys, us, vs, uPlane.width)) return;
     ROW[width] = 0;
     for (let x = 0; (x = ROW.indexOf(0, x)) < width;) {
       const entry = (pixels[us + (x >> 1)] << 16) | (pixels[vs + (x >> 1)] << 8) | pixels[ys + x];
