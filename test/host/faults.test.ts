@@ -16,7 +16,7 @@ const hasSmallDisk = canMakeSmallDisk();
 async function sending({ fields = {}, onSmallDisk = false } = {}) {
   const receiver = await startReceiver();
   let home = tempFolder();
-  const host = await startHost({ home, env: MISHAPS, launcher: onSmallDisk ? smallDiskAt(home) : [] });
+  const host = await startHost({ home, env: MISHAPS, wrapper: onSmallDisk ? smallDiskAt(home) : [] });
   onTestFinished(() => host.stop().then(receiver.close));
   if (onSmallDisk) home = seenBy(host, home);
 

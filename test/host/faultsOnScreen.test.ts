@@ -66,7 +66,7 @@ it.runIf(HAS_SIGNALS)('says that the last frame is held while the decoder and it
 
 it.runIf(canMakeSmallDisk())('says that the disk is full, until there is room', async () => {
   const home = tempFolder();
-  const app = await openApp({ home, tier: 'none', launcher: smallDiskAt(home) });
+  const app = await openApp({ home, tier: 'none', wrapper: smallDiskAt(home) });
   onTestFinished(app.close);
   await app.press('Create');
   await goTo(app, 'Source');

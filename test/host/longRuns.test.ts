@@ -78,11 +78,11 @@ describe('dapple play --wait', () => {
     const plugIn = `until [ -e plugged ]; do [ -e show.dapple ] || exit; sleep 0.1; done
       ip link add stage0 type veth peer name node0; ip address add 10.9.0.1/24 dev stage0
       ip link set node0 up; ip link set stage0 up`;
-    const launcher = ['unshare', '--net', '--map-root-user', 'sh', '-c', `(${plugIn}) & exec "$@"`, 'sh'];
+    const wrapper = ['unshare', '--net', '--map-root-user', 'sh', '-c', `(${plugIn}) & exec "$@"`, 'sh'];
     const play = spawnDapple(['play', file, '--wait', '--seconds', '0.1'], {
       home: homeWith('pro'),
       cwd: folder,
-      launcher,
+      wrapper,
     });
     await expect.poll(() => play.output.stderr).toContain('stage0 is not connected');
     expect(play.output.stderr).not.toContain('Playing');
@@ -131,8 +131,8 @@ describe.runIf(process.platform === 'linux')('a blocked terminal holds up no fra
 
   /** Runs dapple in a pseudo-terminal on which Ctrl-S has already been pressed. */
   function inStoppedTerminal(args, home) {
-    const launcher = ['sh', '-c', 'exec script -qec "read line; exec $(printf "\'%s\' " "$@")" /dev/null', 'sh'];
-    const dapple = spawnDapple(args, { home, launcher, input: null, env: { SHELL: '/bin/sh' } });
+    const wrapper = ['sh', '-c', 'exec script -qec "read line; exec $(printf "\'%s\' " "$@")" /dev/null', 'sh'];
+    const dapple = spawnDapple(args, { home, wrapper, input: null, env: { SHELL: '/bin/sh' } });
     dapple.child.stdin.write(`${CTRL_S}\n`);
     return async (words) => {
       expect(dapple.output.stdout).not.toContain(words);
@@ -168,11 +168,11 @@ describe.runIf(process.platform === 'linux')('a blocked terminal holds up no fra
     const pipe = openSync(join(folder, 'pipe'), constants.O_RDWR | constants.O_NONBLOCK);
     onTestFinished(() => closeSync(pipe));
     expect(writeSync(pipe, Buffer.alloc(1 << 22))).toBeLessThan(1 << 22);
-    const launcher = ['sh', '-c', 'exec "$@" 2>pipe', 'sh'];
+    const wrapper = ['sh', '-c', 'exec "$@" 2>pipe', 'sh'];
     const play = spawnDapple(['play', projectFile(LATE_CLIP, folder), '--wait'], {
       home: home,
       cwd: folder,
-      launcher,
+      wrapper,
     });
     await expectClipToPlay(folder);
     await play.stop('SIGTERM');

@@ -33,7 +33,7 @@ describe.runIf(process.platform !== 'win32')('one app runs on a data folder', ()
   it.runIf(process.platform === 'linux')('also from another network and user namespace', async () => {
     const home = tempFolder();
     const first = await startHost({ home });
-    await expectRefused({ home, launcher: ['unshare', '--net', '--map-root-user'] }, first);
+    await expectRefused({ home, wrapper: ['unshare', '--net', '--map-root-user'] }, first);
     await first.stop();
   });
 

@@ -10,7 +10,7 @@ export const MISHAPS = { NODE_OPTIONS: `--require ${JSON.stringify(join(__dirnam
 
 export const HAS_SIGNALS = process.platform !== 'win32';
 
-/** The launcher of a host for which this folder is a disk of 1 MB. */
+/** The wrapper of a host for which this folder is a disk of 1 MB. */
 export function smallDiskAt(folder: string): string[] {
   const mount = 'mount -t tmpfs -o size=1m tmpfs "$0" && exec "$@"';
   return ['unshare', '--mount', '--map-root-user', 'sh', '-c', mount, folder];

@@ -35,7 +35,7 @@ export interface AppOptions {
   /** For the host. */
   env?: Record<string, string>;
   /** A program and its arguments, which then run the host. */
-  launcher?: string[];
+  wrapper?: string[];
   /** Device pixels to a point. */
   scale?: number;
 }
@@ -48,7 +48,7 @@ export type App = Awaited<ReturnType<typeof openApp>>;
 
 /** Starts the built host on a fresh data folder, with a Pro licence unless told otherwise, and opens it in Chromium. */
 export async function openApp(options: AppOptions = {}) {
-  const { tier = 'pro', theme, size = 'phone', input = 'touch', project, store, env, launcher, scale } = options;
+  const { tier = 'pro', theme, size = 'phone', input = 'touch', project, store, env, wrapper, scale } = options;
   const home = options.home ?? tempFolder();
   const projectFile = join(home, 'projects', `${PROJECT_ID}.dapple`);
   const setStore = (outcome: StoreOutcome) => void putFile(join(home, OUTCOME_FILE), outcome);
@@ -58,7 +58,7 @@ export async function openApp(options: AppOptions = {}) {
   if (store) setStore(store);
 
   async function start() {
-    const started = await startHost({ home, env, launcher, scripted: !!store });
+    const started = await startHost({ home, env, wrapper, scripted: !!store });
     if (project) await (await connect(started.address)).requests.openProject(PROJECT_ID);
     return started;
   }

@@ -20,7 +20,7 @@ interface RunOptions {
   /** Runs the build whose LicenceService is scripted. */
   scripted?: boolean;
   /** A program and its arguments, which then run the command. */
-  launcher?: string[];
+  wrapper?: string[];
 }
 
 const leftovers: (() => void)[] = [];
@@ -58,9 +58,9 @@ export function homeWith(tier: Tier): string {
 
 /** Starts the built `dapple` command. `output` grows as it prints. */
 export function spawnDapple(args: string[], options: RunOptions = {}) {
-  const { home = tempFolder(), env, input, cwd, scripted, launcher = [] } = options;
+  const { home = tempFolder(), env, input, cwd, scripted, wrapper = [] } = options;
   const command = join(ROOT, scripted ? 'build/test-host' : 'dist', 'cli.cjs');
-  const [program, ...words] = [...launcher, process.execPath, command, ...args];
+  const [program, ...words] = [...wrapper, process.execPath, command, ...args];
   const child = spawn(program, words, { cwd, env: { ...process.env, PATH, DAPPLE_HOME: home, ...env } });
   leftovers.push(() => child.kill('SIGKILL'));
   const output = { stdout: '', stderr: '' };
