@@ -11,6 +11,7 @@ const HOST_ENTRIES = {
   cli: settings.commandModule,
   worker: 'host/engine/worker.ts',
   decoder: 'modules/video/node/decoderThread.ts',
+  launcher: 'modules/video/node/launcherProcess.ts',
 };
 
 /**

@@ -7,6 +7,7 @@ const throws = workerData?.cid ? 'engine-throws' : 'decoder-throws';
 const [throwFile, jumpFile, blockFile] = [throws, 'clock-jump', 'main-blocks'].map((name) =>
   join(process.env.DAPPLE_HOME, name),
 );
+const isHostMain = isMainThread && process.argv[1].endsWith('cli.cjs');
 const realNow = Date.now;
 let jump = 0;
 
@@ -15,7 +16,7 @@ globalThis.Date = new Proxy(Date, { construct: (Real, args) => new Real(...(args
 
 setInterval(() => {
   if (existsSync(jumpFile)) jump = Number(readFileSync(jumpFile, 'utf8'));
-  while (isMainThread && existsSync(blockFile)) Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 20);
+  while (isHostMain && existsSync(blockFile)) Atomics.wait(new Int32Array(new SharedArrayBuffer(4)), 0, 0, 20);
   if (isMainThread || !existsSync(throwFile)) return;
   rmSync(throwFile);
   throw new Error('boom');

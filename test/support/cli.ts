@@ -7,6 +7,7 @@ import { promisify } from 'node:util';
 import type { Licence, Tier } from '../../src/model/licence';
 
 const ROOT = join(__dirname, '../..');
+export const BUILT_LAUNCHER = join(ROOT, 'dist/launcher.cjs');
 /** Stand-ins come first, so that no test opens this computer's browser or changes its power settings. */
 const PATH = `${join(__dirname, 'standIns')}${delimiter}${process.env.PATH}`;
 

@@ -17,6 +17,7 @@ import type { PixelFrame } from '../../src/sampling/frame';
 import { imageHeader, readImage } from '../../src/services/previewWire';
 import type { Decoder, MediaInput } from '../../src/show/media/service';
 import { aspectOf } from '../../src/show/media/sizes';
+import { BUILT_LAUNCHER } from './cli';
 import { frameNumber } from './clips';
 import { makeProject, type Draft } from './engine';
 import { onThisThread } from './onThisThread';
@@ -91,7 +92,7 @@ export async function playFrames({ media, size, seconds }: Decoder<DecoderAddres
 
 /** Opens a clip or camera for one test, and plays it onto a rig: by default, one cell over the whole picture. */
 export async function openMedia(from: string | MediaInput, draft?: Draft) {
-  const service = createNodeMedia({ optimizedFolder: tmpdir(), clipsFolder: tmpdir() }, onThisThread);
+  const service = createNodeMedia({ optimizedFolder: tmpdir(), clipsFolder: tmpdir() }, onThisThread, BUILT_LAUNCHER);
   const decoder = await service.open(typeof from === 'string' ? { kind: 'video', uri: from } : from);
   onTestFinished(() => decoder.close());
   service.present({ preview: decoder, display: decoder });
