@@ -3,7 +3,7 @@ import { Command, InvalidArgumentError } from 'commander';
 
 import { description, version } from '../package.json';
 import { messageOf } from '../src/model/fault';
-import { allPrinted, say } from './terminal';
+import { allPrinted, dropLostTerminalsOnExit, say } from './terminal';
 
 const LAST_PORT = 65535;
 /** The longest that a timer can wait. */
@@ -103,6 +103,7 @@ export function createProgram(): Command {
 export async function runProgram(program: Command): Promise<void> {
   // A reader that has seen enough, such as `head`, closes the pipe. A lost terminal must not stop a show.
   process.stdout.on('error', () => process.exit());
+  dropLostTerminalsOnExit();
   process.stderr.on('error', () => null);
 
   // Commander's own default command would take a misspelt one for an argument.

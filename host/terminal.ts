@@ -1,5 +1,5 @@
 import { once } from 'node:events';
-import { write } from 'node:fs';
+import { closeSync, write } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { isatty } from 'node:tty';
 import { promisify } from 'node:util';
@@ -70,6 +70,11 @@ let hasStatusLine = false;
 /** From now on other threads do the printing, so that Ctrl-S or a full pipe never holds up this one. */
 export function printInBackground(): void {
   isInBackground = true;
+}
+
+/** As it exits, Node restores each terminal's settings, and crashes on one whose window has been closed. */
+export function dropLostTerminalsOnExit(): void {
+  for (const fd of [0, 1, 2].filter(isatty)) process.once('exit', () => isatty(fd) || closeSync(fd));
 }
 
 export const allPrinted = (): Promise<unknown> => Promise.all([results.drained(), status.drained()]);

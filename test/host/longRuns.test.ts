@@ -179,3 +179,17 @@ describe.runIf(process.platform === 'linux')('a blocked terminal holds up no fra
     await expect.poll(() => wire.terminated).toHaveLength(9);
   });
 });
+
+it('dapple play ends its streams and exits cleanly when its terminal is closed', async () => {
+  const cwd = tempFolder();
+  const status = putFile(join(cwd, 'status'), '');
+  // As a login shell does, it passes the hang-up on.
+  putFile(join(cwd, 'shell'), `"$@" & trap 'kill -HUP $!' HUP; wait; wait $!; echo $? >status`);
+  const wrapper = ['sh', '-c', 'exec script -qec "exec sh shell $(printf "\'%s\' " "$@")" /dev/null', 'sh'];
+  const options = { home: homeWith('player'), cwd, wrapper, input: null, env: { SHELL: '/bin/sh' } };
+  const terminal = spawnDapple(['play', projectFile()], options);
+  await expect.poll(() => wire.levels(1, 3)).toEqual(LAMP_LEVELS);
+  await terminal.stop('SIGKILL');
+  await expect.poll(() => readFileSync(status, 'utf8')).toBe('0\n');
+  await expect.poll(() => wire.terminated).toHaveLength(3);
+});
