@@ -53,6 +53,16 @@ it('plays on when the launcher is killed, and uses a new one', async () => {
   expect(play.parents().map(parentOf)).toEqual([play.child.pid]);
 });
 
+it('plays on by itself, and still quits, while the launcher is frozen', async () => {
+  const play = await playing(tempFolder());
+  const [launcher] = play.parents();
+  process.kill(launcher, 'SIGSTOP');
+  onTestFinished(() => void process.kill(launcher, 'SIGKILL'));
+  for (const pid of play.ffmpegs()) process.kill(pid, 'SIGKILL');
+  await play.expectToPlayOn();
+  expect((await play.stop()).status).toBe(0);
+});
+
 it('plays on by itself when the temporary folder is emptied', async () => {
   const temp = tempFolder();
   const play = await playing(temp);
