@@ -69,11 +69,13 @@ export function movedWhite(colour: Colour, move: (white: White) => Partial<White
   return colour.model === 'xy' ? asXy(moved) : moved;
 }
 
+/** Moves a white's Kelvin, as far as the range allows. */
+export const withKelvin = (colour: Colour, move: (kelvin: number) => number): Colour =>
+  movedWhite(colour, ({ kelvin }) => ({ kelvin: clamp(round(move(kelvin), 3), KELVIN_LIMITS.min, KELVIN_LIMITS.max) }));
+
 /** Behind a CTO or CTB of so many mireds. */
 export const withGel = (colour: Colour, mireds: number): Colour =>
-  movedWhite(colour, ({ kelvin }) => ({
-    kelvin: clamp(round(addMireds(kelvin, mireds), 3), KELVIN_LIMITS.min, KELVIN_LIMITS.max),
-  }));
+  withKelvin(colour, (kelvin) => addMireds(kelvin, mireds));
 
 /** A meter's reading becomes Kelvin and tint where it has them, so that it can use a lamp's own white. */
 export function storable(colour: Colour): Colour {

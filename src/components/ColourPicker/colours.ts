@@ -23,6 +23,10 @@ const CLEAR: FixtureColour = { use: 'filter', value: rgbColour([255, 255, 255]) 
 export const leadColour = ({ colour, isSet, use }: Colours): FixtureColour | null =>
   isSet ? { use, value: colour } : null;
 
+/** The colour that a step or a gel moves: another fixture's by its id, or else the leading one's. */
+export const colourOf = (colours: Colours, id?: string): Colour =>
+  ((id === undefined ? leadColour(colours) : colours.theirs.get(id)) ?? CLEAR).value;
+
 export function changedEach(
   colours: Colours,
   change: (own: FixtureColour | null, id?: string) => FixtureColour | null,
@@ -40,8 +44,8 @@ export function sameForAll(colours: Colours): Colours {
 }
 
 /** Moves each fixture from its own colour, so that their differences stay. */
-export const movedEach = (colours: Colours, recipe: Recipe): Colours =>
-  changedEach(colours, (own) => {
+export const movedEach = (colours: Colours, move: (colour: Colour, id?: string) => Colour): Colours =>
+  changedEach(colours, (own, id) => {
     const { use, value } = own ?? CLEAR;
-    return { use, value: recipe(value) };
+    return { use, value: move(value, id) };
   });

@@ -1,11 +1,12 @@
 import { createContext, useContext, useEffect, useLayoutEffect, useState } from 'react';
 import { createStore, useStore } from 'zustand';
 
-import { whiteOf, withGel } from '../../colour/adjust';
+import { whiteOf, withGel, withKelvin } from '../../colour/adjust';
 import type { Colour } from '../../colour/colour';
 import type { Match } from '../../colour/match';
 import { endTrial, TRIAL } from '../../stores/project';
-import { movedEach, sameForAll, type Colours, type Recipe } from './colours';
+import { toast } from '../../stores/toast';
+import { colourOf, movedEach, sameForAll, type Colours, type Recipe } from './colours';
 import { nudged, type Part } from './parts';
 
 interface Gel {
@@ -24,13 +25,16 @@ interface PickState extends Draft {
   blind: boolean;
   isChanged: boolean;
   /** The CTO and CTB that can still come off, the latest last. */
-  gels: (Gel & { before: Colours; after: Colours })[];
+  gels: (Gel & { before: Colours; under: Colours; after: Colours })[];
 }
 
 /** Writes a draft into the project, by one `edit` with this step. Until Done that is only a trial. */
 type Apply = (draft: Draft, step: object) => void;
 
-const kelvinOf = (colour: Colour) => Math.round(whiteOf(colour)?.kelvin ?? 0);
+const kelvinOf = (colours: Colours, id?: string) => whiteOf(colourOf(colours, id))?.kelvin ?? 0;
+
+const hasSameKelvins = (a: Colours, b: Colours) =>
+  [undefined, ...b.others].every((id) => Math.abs(kelvinOf(a, id) - kelvinOf(b, id)) < 0.5);
 
 /** One visit to the picker. It is a store so that a drag draws only the parts that it changes. */
 export function createPick(start: Partial<Colours> & Pick<Colours, 'colour'>, apply: Apply) {
@@ -55,7 +59,8 @@ export function createPick(start: Partial<Colours> & Pick<Colours, 'colour'>, ap
 
   function change(changed: Partial<PickState>): void {
     // None, or a new Kelvin, is a fresh start, with no gel on it.
-    const isFresh = changed.isSet === false || (changed.colour && kelvinOf(changed.colour) !== kelvinOf(now().colour));
+    const isFresh =
+      changed.isSet === false || (now().gels.length > 0 && !hasSameKelvins(now(), { ...now(), ...changed }));
     follow({ ...(isFresh && { gels: [] }), ...changed, isChanged: true });
   }
 
@@ -79,16 +84,18 @@ export function createPick(start: Partial<Colours> & Pick<Colours, 'colour'>, ap
     const isFirstPick = !isSet && use === 'fixed' && others.every((id) => !theirs.get(id));
     const under = isFirstPick ? sameForAll({ ...before, isSet: true }) : before;
     const after = movedEach(under, (own) => withGel(own, gel.mireds));
-    change({ ...after, gels: [...gels, { ...gel, before, after }] });
+    if (hasSameKelvins(under, after)) return toast('That gel can take the colour no further.');
+    change({ ...after, gels: [...gels, { ...gel, before, under, after }] });
   }
 
-  /** Where nothing else has changed, the colours come back exactly, even from the end of the Kelvin range. */
+  /** Each Kelvin is put back, not worked out, since the gel may have stopped at the end of the range. */
   function takeOffGel(): void {
     const { gels, colour, theirs } = now();
     const gel = gels.at(-1);
     if (!gel) return;
     const isUntouched = colour === gel.after.colour && theirs === gel.after.theirs;
-    const bare = isUntouched ? gel.before : movedEach(now(), (own) => withGel(own, -gel.mireds));
+    const putBack = (own: Colour, id?: string) => withKelvin(own, () => kelvinOf(gel.under, id));
+    const bare = isUntouched ? gel.before : movedEach(now(), putBack);
     change({ ...bare, gels: gels.slice(0, -1) });
   }
 

@@ -1,12 +1,15 @@
+import fc from 'fast-check';
 import { expect, test } from 'vitest';
 
 import { makeProject } from '../../../test/support/engine';
 import { DAYLIGHT, withPreset } from '../../colour/adjust';
 import { formatWhite } from '../../colour/format';
 import { readoutOf } from '../../colour/readout';
+import { GELS } from '../../colour/tint';
 import { patchOf } from '../../model/patch';
+import { useToast } from '../../stores/toast';
 import { fixturePick } from './fixturePick';
-import { INTENSITY, KELVIN } from './parts';
+import { INTENSITY, KELVIN, TINT } from './parts';
 import { createPick } from './pick';
 import { mixedFromColours, warningFor } from './warnings';
 
@@ -75,6 +78,32 @@ test('a gel comes off after a change of intensity, but not after a new Kelvin', 
   pick.preset(5600);
   pick.takeOffGel();
   expect(pick.whites()).toEqual(['fixed 5600 K']);
+});
+
+test('any gels come off to each lamp’s own Kelvin, whatever tint and intensity were set between them', () => {
+  const kelvin = fc.integer({ min: 1500, max: 20_000 });
+  const mireds = fc.constantFrom(...GELS.flatMap(({ CTO, CTB }) => [CTO, CTB]));
+  const steps = fc.array(fc.tuple(mireds, fc.constantFrom(INTENSITY, TINT, null)));
+  fc.assert(
+    fc.property(fc.array(kelvin, { minLength: 1, maxLength: 3 }), steps, (kelvins, gels) => {
+      const pick = pickFor(...kelvins.map((each) => fixed(each)));
+      for (const [mireds, part] of gels) {
+        pick.addGel({ name: 'gel', mireds });
+        if (part) pick.nudge(part, -1);
+      }
+      gels.forEach(pick.takeOffGel);
+      expect(pick.selected().map(({ colour }) => colour.value.kelvin)).toEqual(kelvins);
+    }),
+  );
+});
+
+test('a gel that can change nothing says so, and is not stacked', () => {
+  const pick = pickFor(fixed(6500));
+  pick.addGel(FULL_CTB);
+  pick.addGel(FULL_CTB);
+  expect(useToast.getState().toast.message).toBe('That gel can take the colour no further.');
+  pick.takeOffGel();
+  expect(pick.whites()).toEqual(['fixed 6500 K']);
 });
 
 test('from black, a preset lights', () => {
