@@ -65,10 +65,10 @@ export function FileSheet({ kind, list, checkFolder, onDone }: Props) {
 
   /** What cannot be listed and looks like a file is handed on: whoever opens it can say best what is wrong with it. */
   async function follow(text: string, onFolder: (folder: Picked) => void, check?: FolderCheck) {
-    const path = typedPath(text);
+    const path = typedPath(text, listing?.folder.uri);
     following.current = path;
     try {
-      const found = await list(path.uri || (listing?.folder.uri ?? null));
+      const found = await list(path.uri);
       // The right folder is often inside the one that is refused.
       if (check && following.current === path) showListing(Promise.resolve(found));
       await check?.(found.folder);
