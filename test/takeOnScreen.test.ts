@@ -138,6 +138,19 @@ describe('the transport', () => {
     expect(saved().sources[0]).toMatchObject({ in: 0, out: null });
   });
 
+  it('holds a trim under Lock, against Undo and on the Source screen too', async () => {
+    await open([street]);
+    const openSource = () => app.longPress(app.control(/Street/));
+    await openSource();
+    await app.setNumber('In', 5);
+    await app.press('Back', 'Lock', 'Undo');
+    await app.text('The Stage is locked').waitFor();
+    await openSource();
+    await app.press('Locked', 'Unlock');
+    await app.setNumber('Out', 9);
+    await expect.poll(() => saved().sources[0]).toMatchObject({ in: 5, out: 9 });
+  });
+
   it('has one Speed, also for a generator that was saved with its own', async () => {
     await open([street, { generatorType: 'noiseFire', params: { speed: 3 } }]);
     await app.setNumber('Speed', 0);

@@ -77,7 +77,7 @@ const UNLOCK = { label: 'Unlock', run: () => setLocked(false) };
 export const explainLock = (): void => toast('The Stage is locked.', UNLOCK);
 
 /** Lock is kept here, so that no screen, key or Undo gets round it. */
-function passesLock(next: Pick<Project, 'fixtures'>): boolean {
+function passesLock(next: Project | Stage): boolean {
   if (!breaksLock(edited, next)) return true;
   explainLock();
   return false;

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { clamp } from '../../colour/maths';
 import { playheadOf } from '../../stores/live';
-import { explainLock } from '../../stores/project';
+import { explainLock, useIsLocked } from '../../stores/project';
 import { toast } from '../../stores/toast';
 import { useKeypadProps } from '../keypad/KeypadScope';
 import { NumberButton } from '../keypad/NumberField';
@@ -53,14 +53,13 @@ function Handle({ end, isLocked }: { end: End; isLocked: boolean }) {
 }
 
 interface Props extends Clip {
-  /** Keeps In and Out where they are. */
-  isLocked?: boolean;
   onTapHandle?(end: End): void;
 }
 
 /** A clip's time, and its bar with the playhead and the In and Out handles. Only a sideways drag moves any of them. */
-export function Scrubber({ isLocked = false, onTapHandle, ...clip }: Props) {
+export function Scrubber({ onTapHandle, ...clip }: Props) {
   const { source, length } = clip;
+  const isLocked = useIsLocked();
   const [held, setHeld] = useState<Held | null>(null);
   const marker = useRef<MarkerHandle>(null);
   const drag = useRef<{ part: End | 'playhead'; seconds: number; hasMoved: boolean } | null>(null);

@@ -17,6 +17,7 @@ import {
   restoreFixtures,
   updateFixtures,
   updateGroup,
+  updateSource,
   usualStart,
 } from '.';
 
@@ -111,6 +112,13 @@ describe('Add', () => {
     expect(added(strips)).toEqual(['RGB 1 5/1', 'RGB 2 6/2']);
     expect(added({ ...strips, wholePixels: true })).toEqual(['RGB 1 5/1', 'RGB 2 6/4']);
   });
+});
+
+it('locks a clip’s In and Out, and leaves its speed and file free', () => {
+  const locked = read({ project: { locked: true }, sources: [{ id: 'clip', videoUri: '/a.mov', in: 1 }] });
+  const breaks = (fields) => breaksLock(locked, updateSource(locked, 'clip', fields));
+  expect([{ in: 0 }, { out: 5 }].map(breaks)).toEqual([true, true]);
+  expect([{ speed: 0.5 }, { videoUri: '/b.mov', in: 0 }].map(breaks)).toEqual([false, false]);
 });
 
 it('locks places, the patch and the order, and leaves levels, groups and new fixtures free', () => {

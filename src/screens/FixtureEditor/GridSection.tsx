@@ -9,6 +9,7 @@ import { Section } from '../../components/kit/Section';
 import { Segments } from '../../components/kit/Segments';
 import { Text } from '../../components/kit/Text';
 import { Touch } from '../../components/kit/Touch';
+import { Lockable } from '../../components/Lockable';
 import { hasFixedCells, readingIndex } from '../../model/cells';
 import type { PatchedFixture } from '../../model/patch';
 import type { Wiring } from '../../model/types';
@@ -127,14 +128,16 @@ export function GridSection({ patched: { id, profile, mode } }: { patched: Patch
   const isLine = Math.min(columns, rows) === 1;
   return (
     <Section title="Grid" icon="grid-outline">
-      <View className="flex-row gap-2">
-        <GridFields id={id} />
-      </View>
-      <Text variant="caption" tone="muted">
-        {hasFixedCells(profile, mode) ? `This mode has ${cells}. The grid only arranges them.` : cells}
-      </Text>
-      {!isLine && <GridWiring wiring={wiring} onChange={onChange} />}
-      {isLine && columns !== rows && <LineWiring wiring={wiring} onChange={onChange} upright={rows > 1} />}
+      <Lockable className="gap-3">
+        <View className="flex-row gap-2">
+          <GridFields id={id} />
+        </View>
+        <Text variant="caption" tone="muted">
+          {hasFixedCells(profile, mode) ? `This mode has ${cells}. The grid only arranges them.` : cells}
+        </Text>
+        {!isLine && <GridWiring wiring={wiring} onChange={onChange} />}
+        {isLine && columns !== rows && <LineWiring wiring={wiring} onChange={onChange} upright={rows > 1} />}
+      </Lockable>
     </Section>
   );
 }

@@ -10,6 +10,7 @@ import { Card } from '../../components/kit/Card';
 import { Row, SwitchRow } from '../../components/kit/Row';
 import { Section } from '../../components/kit/Section';
 import { Text } from '../../components/kit/Text';
+import { Lockable } from '../../components/Lockable';
 import { Panes } from '../../components/shell/Panes';
 import { fullName } from '../../fixtures/catalogue';
 import { formatSlot } from '../../model/address';
@@ -49,30 +50,34 @@ export function PatchTab({ patched }: { patched: PatchedFixture }) {
     <>
       <Card>
         <NameField id={id} />
-        <Row
-          label={fullName(profile)}
-          detail={`Mode: ${mode.name}`}
-          trailing={
-            <Text variant="label" tone="link">
-              Change
-            </Text>
-          }
-          onPress={() => navigation.navigate('Library', { replaceFor: id })}
-        />
+        <Lockable>
+          <Row
+            label={fullName(profile)}
+            detail={`Mode: ${mode.name}`}
+            trailing={
+              <Text variant="label" tone="link">
+                Change
+              </Text>
+            }
+            onPress={() => navigation.navigate('Library', { replaceFor: id })}
+          />
+        </Lockable>
       </Card>
       <Section title="Address" icon="git-network-outline">
-        <View className="flex-row gap-2">
+        <Lockable className="flex-row gap-2">
           <AddressFields id={id} />
-        </View>
+        </Lockable>
         <Span patched={patched} />
         <PatchNotices patched={patched} />
-        <SwitchRow
-          label="Keep pixels whole"
-          detail={universes.length > 1 ? 'A pixel that would be split starts the next universe.' : undefined}
-          value={wholePixels}
-          onChange={(on) => editFixture(id, { wholePixels: on })}
-        />
-        <SendSwitch ids={[id]} />
+        <Lockable className="gap-3">
+          <SwitchRow
+            label="Keep pixels whole"
+            detail={universes.length > 1 ? 'A pixel that would be split starts the next universe.' : undefined}
+            value={wholePixels}
+            onChange={(on) => editFixture(id, { wholePixels: on })}
+          />
+          <SendSwitch ids={[id]} />
+        </Lockable>
       </Section>
     </>
   );

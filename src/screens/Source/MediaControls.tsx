@@ -5,6 +5,7 @@ import { Button } from '../../components/kit/Button';
 import { Notice } from '../../components/kit/Notice';
 import { SwitchRow } from '../../components/kit/Row';
 import { Text } from '../../components/kit/Text';
+import { Lockable } from '../../components/Lockable';
 import { hasTime, trimSpec, type Clip } from '../../components/source/numbers';
 import { Scrubber } from '../../components/source/Scrubber';
 import { updateSource } from '../../model/edits';
@@ -40,10 +41,10 @@ function Trim(clip: Clip) {
       <View className="flex-row">
         <Scrubber {...clip} />
       </View>
-      <View className="flex-row gap-2">
+      <Lockable className="flex-row gap-2">
         <NumberField {...trimSpec(clip, 'in')} className="flex-1" />
         <NumberField {...trimSpec(clip, 'out')} className="flex-1" />
-      </View>
+      </Lockable>
     </>
   );
 }

@@ -12,6 +12,7 @@ import { Icon } from '../../../components/kit/Icon';
 import { Notice } from '../../../components/kit/Notice';
 import { Text } from '../../../components/kit/Text';
 import { Touch } from '../../../components/kit/Touch';
+import { Lockable } from '../../../components/Lockable';
 import { findFixtures, updateFixtures } from '../../../model/edits';
 import type { PatchedFixture } from '../../../model/patch';
 import { findSource, sourceName } from '../../../model/sources';
@@ -81,14 +82,8 @@ function SplitPixelNotice({ patched }: { patched: PatchedFixture[] }) {
 }
 
 function PatchAndPosition({ ids }: Selected) {
-  const isLocked = useIsLocked();
   return (
-    <View
-      role="group"
-      aria-disabled={isLocked}
-      pointerEvents={isLocked ? 'none' : 'auto'}
-      className={clsx('gap-1.5', isLocked ? 'opacity-40' : 'opacity-100')}
-    >
+    <Lockable className="gap-1.5">
       {ids.length === 1 ? (
         <View className="flex-row gap-1.5">
           <AddressFields id={ids[0]} />
@@ -99,7 +94,7 @@ function PatchAndPosition({ ids }: Selected) {
       )}
       <PlaceFields ids={ids} />
       <SendSwitch ids={ids} />
-    </View>
+    </Lockable>
   );
 }
 

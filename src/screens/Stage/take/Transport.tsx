@@ -40,7 +40,7 @@ function ClipTime({ hasRoom, ...clip }: Clip & { hasRoom: boolean }) {
   const keypads = { in: useKeypadProps(specs.in), out: useKeypadProps(specs.out) };
   return (
     <>
-      <Scrubber {...clip} isLocked={isLocked} onTapHandle={(end) => keypads[end].onPress()} />
+      <Scrubber {...clip} onTapHandle={(end) => keypads[end].onPress()} />
       {hasRoom &&
         (['in', 'out'] as const).map((end) => (
           <NumberButton
