@@ -1,10 +1,10 @@
-import { execFile, spawn } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { mkdirSync, mkdtempSync, realpathSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { delimiter, dirname, join } from 'node:path';
-import { promisify } from 'node:util';
 
 import type { Licence, Tier } from '../../src/model/licence';
+import { megabytesOf } from './processes';
 
 const ROOT = join(__dirname, '../..');
 export const BUILT_LAUNCHER = join(ROOT, 'dist/launcher.cjs');
@@ -76,11 +76,7 @@ export function spawnDapple(args: string[], options: RunOptions = {}) {
     child,
     output,
     ended,
-    /** Its resident memory. */
-    async megabytes() {
-      const { stdout } = await promisify(execFile)('ps', ['-o', 'rss=', '-p', `${child.pid}`]);
-      return (Number(stdout) * 1024) / 1e6;
-    },
+    megabytes: () => megabytesOf(child.pid),
     stop(signal: NodeJS.Signals = 'SIGINT') {
       child.kill(signal);
       return ended;
