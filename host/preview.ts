@@ -21,7 +21,8 @@ function frameSender(socket: WebSocket, factorOf: (frame: PixelFrame) => number)
   let waiting: { frame: PixelFrame; aspect: number } | null = null;
 
   function flush(): void {
-    if (!waiting || inFlight >= FRAMES_IN_FLIGHT) return;
+    // A frame is emptied if its source has left this page and plays on for another.
+    if (!waiting?.frame.pixels.length || inFlight >= FRAMES_IN_FLIGHT) return;
     const image = shrink(waiting.frame, factorOf(waiting.frame));
     socket.send(imageHeader(image, waiting.aspect), { fin: false });
     socket.send(image.pixels);

@@ -6,13 +6,16 @@ export interface SampledFrame extends Span {
   values: Uint16Array;
 }
 
+/** Several seconds' worth, as a cut or an edit drops. Left to the garbage collector, they would pile up for minutes. */
+const MOST_SPARES = 256;
+
 /** A clip's sampled frames, in order. It holds a whole loop, or only the frames that are about to be on. */
 export class Reel {
   bytes = 0;
 
   private readonly frames: SampledFrame[] = [];
-  /** A dropped frame, whose memory the next one takes. */
-  private spare: SampledFrame | null = null;
+  /** Dropped frames, whose memory the next ones take. */
+  private readonly spares: SampledFrame[] = [];
 
   at(time: number): SampledFrame | null {
     const index = this.indexUpTo(time);
@@ -26,8 +29,7 @@ export class Reel {
     if (index < 0 || frames[index].start + ROUNDING_MS < start) {
       index++;
       for (let at = frames.length; at > index; at--) frames[at] = frames[at - 1];
-      frames[index] = this.spare ?? { start, end, aim, values: new Uint16Array(values.length) };
-      this.spare = null;
+      frames[index] = this.spares.pop() ?? { start, end, aim, values: new Uint16Array(values.length) };
     } else {
       this.bytes -= frames[index].values.byteLength;
     }
@@ -64,7 +66,7 @@ export class Reel {
         frames[kept++] = frame;
       } else {
         this.bytes -= frame.values.byteLength;
-        this.spare = frame;
+        if (this.spares.length < MOST_SPARES) this.spares.push(frame);
       }
     }
     frames.length = kept;
